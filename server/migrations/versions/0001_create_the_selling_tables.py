@@ -1,0 +1,375 @@
+"""Create the selling tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("currency", sa.CHAR(length=3), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("pay_period", sa.Enum("monthly", "biweekly", name="payperiod"), nullable=False),
+        sa.Column("pay_period_anchor_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(pay_period = 'biweekly') = (pay_period_anchor_date IS NOT NULL)",
+            name=op.f("ck_companies_anchor_date"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("used_generation", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("purpose", sa.Enum("product", name="filepurpose"), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_files_company_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_files_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_index(op.f("ix_files_company_id"), "files", ["company_id"], unique=False)
+    op.create_index(op.f("ix_files_uploader_id"), "files", ["uploader_id"], unique=False)
+    op.create_table(
+        "warehouses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_warehouses_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_warehouses")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_warehouses_company_id_id")),
+    )
+    op.create_index(
+        "uq_warehouses_name", "warehouses", ["company_id", sa.literal_column("lower(name)")], unique=True
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("low_stock_at", sa.Integer(), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=True),
+        sa.Column("barcode_key", sa.Text(), nullable=True),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("icon", sa.Text(), nullable=True),
+        sa.Column(
+            "color",
+            sa.Enum("blue", "green", "amber", "red", "indigo", "teal", "rose", name="tilecolor"),
+            nullable=True,
+        ),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("track_stock", sa.Boolean(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "change_xid",
+            sa.BigInteger(),
+            server_default=sa.text("pg_current_xact_id()::text::bigint"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "price >= 0 AND cost >= 0 AND low_stock_at >= 0", name=op.f("ck_products_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_products_company_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["files.id"], name=op.f("fk_products_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_products_company_id_id")),
+    )
+    op.create_index("uq_products_barcode", "products", ["company_id", "barcode_key"], unique=True)
+    op.create_index(
+        "uq_products_sku", "products", ["company_id", sa.literal_column("lower(sku)")], unique=True
+    )
+    op.create_table(
+        "stock_adjustments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("receive", "count", "damage", "transfer", name="adjustmentkind"), nullable=False
+        ),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("to_warehouse_id", sa.Uuid(), nullable=True),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'transfer') = (to_warehouse_id IS NOT NULL)",
+            name=op.f("ck_stock_adjustments_destination"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "to_warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_adjustments_company_id_to_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_adjustments_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_adjustments_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_adjustments")),
+    )
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stores_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_stores_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_stores_company_id_id")),
+    )
+    op.create_index("uq_stores_name", "stores", ["company_id", sa.literal_column("lower(name)")], unique=True)
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("owner", "manager", "cashier", name="role"), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(role = 'owner') = (store_id IS NULL)", name=op.f("ck_memberships_store_by_role")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_memberships_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_memberships_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_memberships_company_id_id")),
+        sa.UniqueConstraint("user_id", "company_id", name=op.f("uq_memberships_user_id_company_id")),
+    )
+    op.create_table(
+        "sales",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_code", sa.Text(), nullable=False),
+        sa.Column("channel", sa.Enum("offline", "online", name="salechannel"), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "payment", sa.Enum("cash", "card", "other", "online", name="paymentmethod"), nullable=False
+        ),
+        sa.Column("status", sa.Enum("completed", "voided", name="salestatus"), nullable=False),
+        sa.Column("paid_status", sa.Enum("paid", "receivable", name="paidstatus"), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_queued", sa.Boolean(), nullable=False),
+        sa.Column("has_price_mismatch", sa.Boolean(), nullable=False),
+        sa.Column("cashier_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint("(status = 'voided') = (voided_at IS NOT NULL)", name=op.f("ck_sales_voided_at")),
+        sa.CheckConstraint("total >= 0 AND cost >= 0", name=op.f("ck_sales_not_negative")),
+        sa.ForeignKeyConstraint(["cashier_id"], ["users.id"], name=op.f("fk_sales_cashier_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_sales_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sales_company_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_sales_sender_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_sales_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_sales_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_sales_company_id_at_id"),
+        "sales",
+        ["company_id", "at", "id"],
+        unique=False,
+        postgresql_include=["store_id", "status", "total", "cost"],
+    )
+    op.create_index(
+        op.f("ix_sales_company_id_receipt_code"),
+        "sales",
+        ["company_id", "receipt_code"],
+        unique=False,
+        postgresql_ops={"receipt_code": "text_pattern_ops"},
+    )
+    op.create_index(
+        "ix_sales_voided",
+        "sales",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("voided_at IS NOT NULL"),
+    )
+    op.create_table(
+        "stock_levels",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("version", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "change_xid",
+            sa.BigInteger(),
+            server_default=sa.text("pg_current_xact_id()::text::bigint"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_levels_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_levels_company_id_warehouse_id"),
+        ),
+        sa.PrimaryKeyConstraint("product_id", "warehouse_id", name=op.f("pk_stock_levels")),
+    )
+    op.create_index(
+        op.f("ix_stock_levels_company_id_warehouse_id"),
+        "stock_levels",
+        ["company_id", "warehouse_id"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_moves",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("sale", "receive", "count", "damage", "transfer", "online", "void", name="movekind"),
+            nullable=False,
+        ),
+        sa.Column("unit_cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_stock_moves_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_moves_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_moves_company_id_warehouse_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_moves")),
+    )
+    op.create_index(op.f("ix_stock_moves_company_id_at"), "stock_moves", ["company_id", "at"], unique=False)
+    op.create_index(op.f("ix_stock_moves_product_id_at"), "stock_moves", ["product_id", "at"], unique=False)
+    op.create_index(op.f("ix_stock_moves_ref_id"), "stock_moves", ["ref_id"], unique=False)
+    op.create_table(
+        "employees",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "membership_id"],
+            ["memberships.company_id", "memberships.id"],
+            name=op.f("fk_employees_company_id_membership_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_employees_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_employees")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_employees_company_id_id")),
+        sa.UniqueConstraint("membership_id", name=op.f("uq_employees_membership_id")),
+    )
+    op.create_table(
+        "sale_lines",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("list_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "qty > 0 AND discount >= 0 AND discount <= qty * unit_price", name=op.f("ck_sale_lines_amounts")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_sale_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "sale_id"],
+            ["sales.company_id", "sales.id"],
+            name=op.f("fk_sale_lines_company_id_sale_id"),
+        ),
+        sa.PrimaryKeyConstraint("sale_id", "position", name=op.f("pk_sale_lines")),
+    )
+    op.create_index(
+        op.f("ix_sale_lines_company_id_at"),
+        "sale_lines",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_include=["store_id", "sale_id", "product_id", "qty", "total"],
+    )
+    op.create_index(op.f("ix_sale_lines_product_id_at"), "sale_lines", ["product_id", "at"], unique=False)
+    op.create_table(
+        "sale_payments",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.Column("method", sa.Enum("cash", "card", "other", "online", name="paymentmethod"), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("tendered", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.CheckConstraint("amount >= 0 AND tendered >= amount", name=op.f("ck_sale_payments_amounts")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "sale_id"],
+            ["sales.company_id", "sales.id"],
+            name=op.f("fk_sale_payments_company_id_sale_id"),
+        ),
+        sa.PrimaryKeyConstraint("sale_id", "position", name=op.f("pk_sale_payments")),
+    )

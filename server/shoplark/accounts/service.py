@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.accounts.models import AuthSession, User
+from shoplark.accounts.passwords import hash_password, verify_password
+from shoplark.accounts.schemas import SignInRequest, SignUpRequest, TokenResponse
+from shoplark.accounts.tokens import InvalidTokenError, TokenClaims, issue_tokens
+from shoplark.core.database import translate_constraint_errors
+from shoplark.core.errors import ConflictError, UnauthorizedError
+from shoplark.core.time import get_current_time
+from shoplark.live.service import Audience, EventType, publish_event
+from shoplark.settings import Settings
+
+
+async def create_user(session: AsyncSession, request: SignUpRequest, settings: Settings) -> User:
+    user = User(
+        email=request.email,
+        full_name=request.full_name,
+        password_hash=await hash_password(request.password, settings),
+    )
+    session.add(user)
+    email_error = ConflictError("email_taken", "That email already has an account. Sign in.", field="email")
+    with translate_constraint_errors({"uq_users_email": email_error}):
+        await session.flush()
+    return user
+
+
+async def authenticate_user(session: AsyncSession, request: SignInRequest) -> User:
+    user = await session.scalar(select(User).where(User.email == request.email))
+    if user is None or not await verify_password(request.password, user.password_hash):
+        raise UnauthorizedError("invalid_credentials", "The email or password is incorrect.")
+    return user
+
+
+async def start_auth_session(session: AsyncSession, user_id: UUID, settings: Settings) -> TokenResponse:
+    auth_session = AuthSession(user_id=user_id)
+    session.add(auth_session)
+    await session.flush()
+    return issue_tokens(auth_session, settings)
+
+
+async def check_auth_session(session: AsyncSession, claims: TokenClaims) -> None:
+    """Refuse a token whose session has been revoked."""
+    if not await session.scalar(select(exists().where(AuthSession.id == claims.auth_session_id))):
+        raise InvalidTokenError
+
+
+async def rotate_tokens(
+    session: AsyncSession, claims: TokenClaims, settings: Settings
+) -> TokenResponse | None:
+    """Exchange a refresh token for the next generation, or revoke its session and return None.
+
+    A token can be exchanged again until its successor is used, so a lost response signs nobody out.
+    Reuse after that means that two parties hold the session's tokens.
+    """
+    auth_session = await session.scalar(
+        update(AuthSession)
+        .where(AuthSession.id == claims.auth_session_id, AuthSession.used_generation <= claims.generation)
+        .values(used_generation=claims.generation, refreshed_at=get_current_time())
+        .returning(AuthSession)
+    )
+    if auth_session is None:
+        await revoke_auth_session(session, claims)
+        return None
+    return issue_tokens(auth_session, settings)
+
+
+async def revoke_auth_session(session: AsyncSession, claims: TokenClaims) -> None:
+    revoked_id = await session.scalar(
+        delete(AuthSession).where(AuthSession.id == claims.auth_session_id).returning(AuthSession.id)
+    )
+    if revoked_id is not None:
+        publish_event(session, EventType.access_changed, Audience(user_id=claims.user_id))

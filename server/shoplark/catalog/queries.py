@@ -1,0 +1,104 @@
+"""Reads products with the stock levels and fields that the member's role may see."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, or_, select, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.catalog.codes import list_scan_codes, normalize_code
+from shoplark.catalog.models import Product
+from shoplark.catalog.schemas import CatalogPage, CatalogQuery, ProductQuery, ProductResponse
+from shoplark.core.change_tracking import open_sync_window
+from shoplark.core.database import get_company_entity
+from shoplark.core.pagination import AnyRow, AnySelect, Page, fetch_page_rows
+from shoplark.core.permissions import Member, Permission
+from shoplark.core.time import get_current_time
+from shoplark.files.schemas import build_file_path
+from shoplark.inventory.models import StockLevel
+
+
+async def get_product(session: AsyncSession, member: Member, product_id: UUID) -> ProductResponse:
+    await get_company_entity(session, Product, product_id, member.company_id)
+    rows = await session.execute(select_products(member).where(Product.id == product_id))
+    [product] = await build_product_responses(session, member, rows.all())
+    return product
+
+
+async def list_products(session: AsyncSession, member: Member, query: ProductQuery) -> Page[ProductResponse]:
+    statement = select_products(member).where(Product.archived == query.archived)
+    if query.search:
+        statement = statement.where(match_product_search(query.search))
+    rows, next_cursor = await fetch_page_rows(session, statement, query, sort_key=[Product.name, Product.id])
+    return Page(items=await build_product_responses(session, member, rows), next_cursor=next_cursor)
+
+
+async def get_catalog_page(session: AsyncSession, member: Member, query: CatalogQuery) -> CatalogPage:
+    window = await open_sync_window(session, query.sync_token)
+    statement = select_products(member)
+    if window.since_xid is not None:
+        changed_ids = union(
+            select(Product.id).where(
+                Product.company_id == member.company_id, Product.change_xid >= window.since_xid
+            ),
+            select(StockLevel.product_id).where(
+                match_visible_levels(member), StockLevel.change_xid >= window.since_xid
+            ),
+        )
+        statement = statement.where(Product.id.in_(changed_ids))
+    rows, next_cursor = await fetch_page_rows(session, statement, query, sort_key=[Product.id])
+    return CatalogPage(
+        items=await build_product_responses(session, member, rows),
+        next_cursor=next_cursor,
+        is_delta=window.since_xid is not None,
+        sync_token=window.next_token,
+        server_time=get_current_time(),
+    )
+
+
+def select_products(member: Member) -> AnySelect:
+    return select(Product.__table__).where(Product.company_id == member.company_id)
+
+
+def match_product_search(search: str) -> ColumnElement[bool]:
+    return or_(
+        Product.name.icontains(search, autoescape=True),
+        Product.sku.icontains(search, autoescape=True),
+        Product.barcode_key == normalize_code(search),
+    )
+
+
+def match_visible_levels(member: Member) -> ColumnElement[bool]:
+    condition = StockLevel.company_id == member.company_id
+    if member.warehouse_id is None:
+        return condition
+    return condition & (StockLevel.warehouse_id == member.warehouse_id)
+
+
+async def build_product_responses(
+    session: AsyncSession, member: Member, rows: Sequence[AnyRow]
+) -> list[ProductResponse]:
+    product_ids = literal([row.id for row in rows], ARRAY(Uuid))
+    levels = await session.execute(
+        select(StockLevel.product_id, StockLevel.warehouse_id, StockLevel.qty, StockLevel.version)
+        .where(match_visible_levels(member), StockLevel.product_id == any_(product_ids))
+        .order_by(StockLevel.warehouse_id)
+    )
+    levels_by_product_id = defaultdict(list)
+    for level in levels:
+        levels_by_product_id[level.product_id].append(level)
+
+    can_view_costs = member.has_permission(Permission.view_costs)
+    return [
+        ProductResponse.model_validate(
+            row._asdict()
+            | {
+                "cost": row.cost if can_view_costs else None,
+                "scan_codes": list_scan_codes(row.sku, row.barcode),
+                "photo_path": build_file_path(row.photo_id),
+                "stock_levels": levels_by_product_id[row.id],
+            }
+        )
+        for row in rows
+    ]

@@ -1,0 +1,61 @@
+"""Request dependencies that select and authorize the caller's membership."""
+
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import Header, Security
+from fastapi.security import SecurityScopes
+from sqlalchemy import bindparam
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.accounts.access import AccessClaims
+from shoplark.accounts.models import AuthSession
+from shoplark.accounts.service import check_auth_session
+from shoplark.accounts.tokens import TokenClaims
+from shoplark.companies.memberships import SELECT_MEMBERS, build_member
+from shoplark.companies.models import Membership
+from shoplark.core.database import DatabaseSession
+from shoplark.core.errors import ForbiddenError, InvalidInputError
+from shoplark.core.permissions import Member, Permission
+
+CompanyIdHeader = Annotated[
+    UUID | None, Header(alias="X-Company-Id", description="Optional for a user with exactly one company.")
+]
+
+# Joining the auth session checks the token and reads the role in one round trip.
+SELECT_SESSION_MEMBERS = SELECT_MEMBERS.join(AuthSession, AuthSession.user_id == Membership.user_id).where(
+    AuthSession.id == bindparam("auth_session_id"), Membership.active
+)
+
+
+async def find_member(session: AsyncSession, claims: TokenClaims, company_id: UUID | None) -> Member | None:
+    """Return the membership in `company_id`, or else the only one. None means that the user has none."""
+    rows = await session.execute(SELECT_SESSION_MEMBERS, {"auth_session_id": claims.auth_session_id})
+    members = [build_member(row) for row in rows if company_id in (None, row.company_id)]
+    if len(members) > 1:
+        raise InvalidInputError("company_required", "Choose one of your companies.")
+    if members:
+        return members[0]
+    await check_auth_session(session, claims)
+    if company_id is not None:
+        raise ForbiddenError("wrong_company", "You aren’t a member of that company.")
+    return None
+
+
+async def get_membership(
+    required: SecurityScopes,
+    claims: AccessClaims,
+    session: DatabaseSession,
+    company_id: CompanyIdHeader = None,
+) -> Member:
+    member = await find_member(session, claims, company_id)
+    if member is None:
+        raise ForbiddenError("no_company", "Create or join a company first.")
+    for scope in required.scopes:
+        member.check_permission(Permission(scope))
+    return member
+
+
+def require_permission(permission: Permission) -> Any:
+    """Return a `Member` dependency that enforces `permission` and declares it in the OpenAPI file."""
+    return Security(get_membership, scopes=[permission])

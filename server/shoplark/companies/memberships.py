@@ -1,0 +1,96 @@
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.companies.models import Company, Membership, Store, Warehouse
+from shoplark.companies.schemas import MembershipResponse
+from shoplark.companies.stores import select_stores, select_warehouses
+from shoplark.core.errors import ForbiddenError
+from shoplark.core.pagination import AnyRow
+from shoplark.core.permissions import ROLE_PERMISSIONS, Member, Role
+from shoplark.core.time import get_current_time, get_local_date
+from shoplark.employees.models import Employee
+
+SELECT_MEMBERS = (
+    select(
+        Membership.id,
+        Membership.user_id,
+        Membership.company_id,
+        Membership.role,
+        Membership.store_id,
+        Store.warehouse_id,
+        Company.currency,
+        Company.timezone,
+    )
+    .join(Company, Company.id == Membership.company_id)
+    .outerjoin(Store, Store.id == Membership.store_id)
+)
+
+
+def build_member(row: AnyRow) -> Member:
+    """Convert a row of `SELECT_MEMBERS`."""
+    return Member(
+        user_id=row.user_id,
+        company_id=row.company_id,
+        role=row.role,
+        store_id=row.store_id,
+        warehouse_id=row.warehouse_id,
+        currency=row.currency,
+        timezone=ZoneInfo(row.timezone),
+    )
+
+
+async def get_member(session: AsyncSession, company_id: UUID, user_id: UUID) -> Member:
+    result = await session.execute(
+        SELECT_MEMBERS.where(
+            Membership.company_id == company_id, Membership.user_id == user_id, Membership.active
+        )
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise ForbiddenError("wrong_company", "That person isn’t a member of this company.")
+    return build_member(row)
+
+
+async def add_member(
+    session: AsyncSession, company: Company, user_id: UUID, *, role: Role, store_id: UUID | None
+) -> Employee:
+    """Create the membership of `user_id` and its Employee row, which starts today without pay."""
+    membership = Membership(company_id=company.id, user_id=user_id, role=role, store_id=store_id)
+    session.add(membership)
+    await session.flush()
+    employee = Employee(
+        company_id=company.id,
+        membership_id=membership.id,
+        start_date=get_local_date(get_current_time(), ZoneInfo(company.timezone)),
+    )
+    session.add(employee)
+    await session.flush()
+    return employee
+
+
+async def list_memberships(session: AsyncSession, user_id: UUID) -> list[MembershipResponse]:
+    rows = await session.execute(
+        SELECT_MEMBERS.add_columns(Company)
+        .where(Membership.user_id == user_id, Membership.active)
+        .order_by(Company.created_at)
+    )
+    memberships = []
+    for row in rows:
+        member = build_member(row)
+        stores = await session.execute(select_stores(member).order_by(Store.created_at))
+        warehouses = await session.execute(select_warehouses(member).order_by(Warehouse.created_at))
+        memberships.append(
+            MembershipResponse(
+                id=row.id,
+                company=row.Company,
+                role=member.role,
+                permissions=sorted(ROLE_PERMISSIONS[member.role]),
+                store_id=member.store_id,
+                stores=stores.all(),
+                warehouses=warehouses.all(),
+            )
+        )
+    return memberships

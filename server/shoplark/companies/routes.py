@@ -1,0 +1,87 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+from sqlalchemy import select
+
+from shoplark.accounts.access import CurrentUser
+from shoplark.companies import locales, service, stores
+from shoplark.companies.access import require_permission
+from shoplark.companies.locales import LocaleOptionsResponse
+from shoplark.companies.models import Company, Membership, Store, Warehouse
+from shoplark.companies.schemas import (
+    CompanyResponse,
+    CreateCompanyRequest,
+    CreateStoreRequest,
+    StoreResponse,
+    WarehouseRequest,
+    WarehouseResponse,
+)
+from shoplark.core.database import DatabaseSession
+from shoplark.core.pagination import Page, PageQuery, fetch_page
+from shoplark.core.permissions import Member, Permission
+
+router = APIRouter(tags=["companies"])
+
+CompanyViewer = Annotated[Member, require_permission(Permission.view_company)]
+CompanyManager = Annotated[Member, require_permission(Permission.manage_company)]
+
+
+@router.get("/locale-options")
+def get_locale_options(_user: CurrentUser) -> LocaleOptionsResponse:
+    """Return the currencies and time zones that a company can choose."""
+    return locales.get_locale_options()
+
+
+@router.post("/companies", status_code=201)
+async def create_company(
+    request: CreateCompanyRequest, session: DatabaseSession, user: CurrentUser
+) -> CompanyResponse:
+    return CompanyResponse.model_validate(await service.create_company(session, user.id, request))
+
+
+@router.get("/companies")
+async def list_companies(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, user: CurrentUser
+) -> Page[CompanyResponse]:
+    statement = (
+        select(Company.__table__)
+        .join(Membership, Membership.company_id == Company.id)
+        .where(Membership.user_id == user.id, Membership.active)
+    )
+    return await fetch_page(
+        session, statement, query, CompanyResponse, sort_key=[Company.created_at, Company.id]
+    )
+
+
+@router.post("/stores", status_code=201)
+async def create_store(
+    request: CreateStoreRequest, session: DatabaseSession, member: CompanyManager
+) -> StoreResponse:
+    return StoreResponse.model_validate(await stores.create_store(session, member.company_id, request))
+
+
+@router.get("/stores")
+async def list_stores(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, member: CompanyViewer
+) -> Page[StoreResponse]:
+    return await fetch_page(
+        session, stores.select_stores(member), query, StoreResponse, sort_key=[Store.created_at, Store.id]
+    )
+
+
+@router.post("/warehouses", status_code=201)
+async def create_warehouse(
+    request: WarehouseRequest, session: DatabaseSession, member: CompanyManager
+) -> WarehouseResponse:
+    warehouse = await stores.create_warehouse(session, member.company_id, request.name)
+    return WarehouseResponse.model_validate(warehouse)
+
+
+@router.get("/warehouses")
+async def list_warehouses(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, member: CompanyViewer
+) -> Page[WarehouseResponse]:
+    statement = stores.select_warehouses(member)
+    return await fetch_page(
+        session, statement, query, WarehouseResponse, sort_key=[Warehouse.created_at, Warehouse.id]
+    )

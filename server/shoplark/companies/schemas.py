@@ -1,0 +1,98 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints, computed_field
+
+from shoplark.companies.locales import UtcOffset, get_currency_codes, get_timezone_names, list_utc_offsets
+from shoplark.companies.models import PayPeriod
+from shoplark.core.money import get_currency_digits
+from shoplark.core.permissions import Permission, Role
+from shoplark.core.schemas import LocalDate, Name, Schema, limit_text
+from shoplark.core.time import get_current_time
+
+
+def check_currency(code: str) -> str:
+    if code not in get_currency_codes():
+        raise ValueError("Choose a currency from the list.")
+    return code
+
+
+def check_timezone(name: str) -> str:
+    if name not in get_timezone_names():
+        raise ValueError("Choose a time zone from the list.")
+    return name
+
+
+CurrencyCode = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, to_upper=True),
+    AfterValidator(check_currency),
+    Field(examples=["USD"]),
+]
+TimezoneName = Annotated[
+    str, limit_text(64), AfterValidator(check_timezone), Field(examples=["America/New_York"])
+]
+
+
+class CreateCompanyRequest(Schema):
+    # A repeated request with the same `id` returns the first company.
+    id: UUID | None = None
+    name: Name
+    currency: CurrencyCode
+    timezone: TimezoneName
+    pay_period: PayPeriod
+    pay_period_anchor_date: LocalDate | None = Field(
+        default=None, description="First day of a biweekly period. Defaults to this week's Monday."
+    )
+
+
+class CompanyResponse(Schema):
+    id: UUID
+    name: str
+    currency: str
+    timezone: str
+    pay_period: PayPeriod
+    pay_period_anchor_date: date | None
+    created_at: datetime
+
+    @computed_field
+    def currency_digits(self) -> int:
+        return get_currency_digits(self.currency)
+
+    @computed_field
+    def utc_offsets(self) -> list[UtcOffset]:
+        """The offsets of `timezone`, so that a device shows company time without a zone database."""
+        return list_utc_offsets(self.timezone, self.created_at.year - 2, get_current_time().year + 2)
+
+
+class WarehouseRequest(Schema):
+    name: Name
+
+
+class WarehouseResponse(Schema):
+    id: UUID
+    name: str
+
+
+class CreateStoreRequest(Schema):
+    name: Name
+    warehouse_id: UUID | None = Field(
+        default=None, description="The warehouse that the store sells from. Defaults to a new one."
+    )
+
+
+class StoreResponse(Schema):
+    id: UUID
+    name: str
+    warehouse_id: UUID
+
+
+class MembershipResponse(Schema):
+    id: UUID
+    company: CompanyResponse
+    role: Role
+    permissions: list[Permission]
+    store_id: UUID | None
+    stores: list[StoreResponse]
+    warehouses: list[WarehouseResponse]

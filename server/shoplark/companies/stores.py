@@ -1,0 +1,62 @@
+"""Stores and the warehouses that they sell from."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.companies.models import Store, Warehouse
+from shoplark.companies.schemas import CreateStoreRequest
+from shoplark.core.database import get_company_entity, translate_constraint_errors
+from shoplark.core.errors import ConflictError
+from shoplark.core.pagination import AnySelect
+from shoplark.core.permissions import Member, Permission
+
+
+def select_stores(member: Member) -> AnySelect:
+    statement = select(Store.id, Store.name, Store.warehouse_id).where(Store.company_id == member.company_id)
+    return statement if member.store_id is None else statement.where(Store.id == member.store_id)
+
+
+def select_warehouses(member: Member) -> AnySelect:
+    """Select the member's own warehouse, and the others if the member can transfer stock to them."""
+    statement = select(Warehouse.id, Warehouse.name).where(Warehouse.company_id == member.company_id)
+    if member.has_permission(Permission.adjust_stock):
+        return statement
+    return statement.where(Warehouse.id == member.warehouse_id)
+
+
+async def get_store(session: AsyncSession, member: Member, store_id: UUID) -> Store:
+    store = await get_company_entity(session, Store, store_id, member.company_id)
+    member.check_store_access(store.id)
+    return store
+
+
+async def find_store_scope(session: AsyncSession, member: Member, store_id: UUID | None) -> Store | None:
+    """Return the store that a query with the optional filter `store_id` covers, or None for all."""
+    scope_id = member.resolve_store_scope(store_id)
+    return None if scope_id is None else await get_store(session, member, scope_id)
+
+
+async def create_warehouse(session: AsyncSession, company_id: UUID, name: str) -> Warehouse:
+    warehouse = Warehouse(company_id=company_id, name=name)
+    session.add(warehouse)
+    await flush_unique_names(session)
+    return warehouse
+
+
+async def create_store(session: AsyncSession, company_id: UUID, request: CreateStoreRequest) -> Store:
+    if request.warehouse_id is None:
+        warehouse = await create_warehouse(session, company_id, request.name)
+    else:
+        warehouse = await get_company_entity(session, Warehouse, request.warehouse_id, company_id)
+    store = Store(company_id=company_id, name=request.name, warehouse_id=warehouse.id)
+    session.add(store)
+    await flush_unique_names(session)
+    return store
+
+
+async def flush_unique_names(session: AsyncSession) -> None:
+    name_error = ConflictError("duplicate_name", "A store or warehouse already has that name.", field="name")
+    with translate_constraint_errors({"uq_stores_name": name_error, "uq_warehouses_name": name_error}):
+        await session.flush()

@@ -1,0 +1,79 @@
+"""The engine, the per-request transaction, and row lookup within a company."""
+
+from collections.abc import AsyncIterator, Iterator, Mapping
+from contextlib import contextmanager
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+import asyncpg
+from fastapi import Depends, Request
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+
+from shoplark.core.errors import ApiError, NotFoundError, UnavailableError, WrongCompanyError
+from shoplark.core.models import CompanyEntity
+
+CONNECT_TIMEOUT_SECONDS = 3
+
+SessionFactory = async_sessionmaker[AsyncSession]
+EntityT = TypeVar("EntityT", bound=CompanyEntity)
+
+
+async def connect_to_database(database_url: str) -> asyncpg.Connection:
+    """Open a connection. asyncpg parses `database_url`, so libpq options such as `sslmode` apply."""
+    try:
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise UnavailableError("database_unavailable", "The server is busy. Try again shortly.") from error
+
+
+def create_engine(database_url: str, *, pool_size: int = 5) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=lambda: connect_to_database(database_url),
+        pool_size=pool_size,
+        # Statement parameters can be personal data, and exceptions are logged.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield the request's one transaction. An exception rolls it back."""
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory.begin() as session:
+        yield session
+
+
+# With scope="function" the commit happens before the response is sent.
+DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def get_company_entity(
+    session: AsyncSession, model: type[EntityT], entity_id: UUID, company_id: UUID, *, lock: bool = False
+) -> EntityT:
+    """Return the `model` row with `entity_id`, or refuse if it is missing or another company's."""
+    # FOR NO KEY UPDATE, unlike FOR UPDATE, does not block inserts that reference the row.
+    entity = await session.get(
+        model, entity_id, with_for_update={"key_share": True} if lock else None, populate_existing=lock
+    )
+    if entity is None:
+        raise NotFoundError("not_found", "That record doesn’t exist.")
+    if entity.company_id != company_id:
+        raise WrongCompanyError
+    return entity
+
+
+@contextmanager
+def translate_constraint_errors(errors_by_constraint: Mapping[str, ApiError]) -> Iterator[None]:
+    """Raise the refusal that `errors_by_constraint` lists for a violated constraint's name."""
+    try:
+        yield
+    except IntegrityError as error:
+        constraint_name = getattr(error.driver_exception, "constraint_name", "")
+        if constraint_name in errors_by_constraint:
+            raise errors_by_constraint[constraint_name] from error
+        raise

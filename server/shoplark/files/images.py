@@ -1,0 +1,53 @@
+"""Decodes an upload and encodes it again, which applies its orientation and drops its metadata."""
+
+from io import BytesIO
+from typing import BinaryIO, NamedTuple
+
+from PIL import Image, ImageOps
+
+from shoplark.core.errors import InvalidInputError, TooLargeError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_SOURCE_PIXELS = 65_000_000
+CONTENT_SIZE = (1600, 1600)
+THUMBNAIL_SIZE = (480, 480)
+JPEG_QUALITY = 85
+
+
+class EncodedPhoto(NamedTuple):
+    content: bytes
+    thumbnail: bytes
+
+
+def encode_photo(source: BinaryIO) -> EncodedPhoto:
+    """Return `source` as upright JPEGs. This is CPU-bound: call it in a worker thread."""
+    try:
+        image = decode_image(source)
+    except Image.DecompressionBombError as error:
+        raise TooLargeError("image_too_large", "That photo is too large. Choose a smaller one.") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidInputError(
+            "invalid_image", "That file isn’t a photo. Choose a JPEG, PNG or WebP image.", field="file"
+        ) from error
+    content = encode_jpeg(image)
+    image.thumbnail(THUMBNAIL_SIZE)
+    return EncodedPhoto(content, encode_jpeg(image))
+
+
+def decode_image(source: BinaryIO) -> Image.Image:
+    with Image.open(source, formats=ACCEPTED_FORMATS) as image:
+        # Only the header has been read so far.
+        if image.width * image.height > MAX_SOURCE_PIXELS:
+            raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_SOURCE_PIXELS} pixels")
+        image.thumbnail(CONTENT_SIZE)
+        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+    # A new image has no metadata, and its white background replaces transparency.
+    flattened_image = Image.new("RGB", upright_image.size, "white")
+    flattened_image.paste(upright_image, mask=upright_image)
+    return flattened_image
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()

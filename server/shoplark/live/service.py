@@ -1,0 +1,68 @@
+"""Publishes live events with PostgreSQL's NOTIFY, which delivers them only if the transaction commits."""
+
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, bindparam, event, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
+
+from shoplark.core.permissions import Member, Permission
+from shoplark.core.schemas import Schema
+
+CHANNEL = "shoplark_live"
+PENDING_EVENTS_KEY = "pending_live_events"
+NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text)))))
+
+
+class EventType(StrEnum):
+    sale_created = "sale.created"
+    sale_voided = "sale.voided"
+    stock_low = "stock.low"
+    stock_changed = "stock.changed"
+    product_changed = "product.changed"
+    company_changed = "company.changed"
+    # Closes the audience's sockets; a client that reconnects is authenticated again.
+    access_changed = "access.changed"
+
+
+class Audience(Schema):
+    """Who receives an event: one user, or the members of a company who match every field that is set."""
+
+    user_id: UUID | None = None
+    company_id: UUID | None = None
+    store_id: UUID | None = None
+    warehouse_id: UUID | None = None
+    permission: Permission = Permission.view_company
+
+    def includes_subscriber(self, user_id: UUID, member: Member | None) -> bool:
+        if self.user_id is not None:
+            return self.user_id == user_id
+        if member is None or member.company_id != self.company_id:
+            return False
+        is_in_scope = member.store_id is None or (
+            self.store_id in (None, member.store_id) and self.warehouse_id in (None, member.warehouse_id)
+        )
+        return is_in_scope and member.has_permission(self.permission)
+
+
+class LiveEvent(Schema):
+    type: EventType
+    audience: Audience
+    data: dict[str, Any]
+
+
+def publish_event(
+    session: AsyncSession, event_type: EventType, audience: Audience, data: dict[str, Any] | None = None
+) -> None:
+    """Queue an event for the commit of `session`. `data` must not contain personal data."""
+    live_event = LiveEvent(type=event_type, audience=audience, data=data or {})
+    session.info.setdefault(PENDING_EVENTS_KEY, []).append(live_event.model_dump_json(exclude_none=True))
+
+
+@event.listens_for(Session, "before_commit")
+def notify_pending_events(session: Session) -> None:
+    """Send all events of the transaction in one statement."""
+    if payloads := session.info.pop(PENDING_EVENTS_KEY, None):
+        session.execute(NOTIFY_STATEMENT, {"payloads": payloads})

@@ -1,0 +1,110 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shoplark.core.models import Base, CompanyEntity, build_company_foreign_key
+
+
+class SaleChannel(StrEnum):
+    offline = auto()  # In a store, as opposed to the online product. Unrelated to the offline queue.
+    online = auto()
+
+
+class PaymentMethod(StrEnum):
+    cash = auto()
+    card = auto()
+    other = auto()
+    online = auto()
+
+
+class SaleStatus(StrEnum):
+    completed = auto()
+    voided = auto()
+
+
+class PaidStatus(StrEnum):
+    paid = auto()
+    receivable = auto()
+
+
+class Sale(CompanyEntity):
+    __tablename__ = "sales"
+    __table_args__ = (
+        UniqueConstraint("company_id", "id"),
+        build_company_foreign_key("store_id", "stores"),
+        Index(None, "company_id", "at", "id", postgresql_include=["store_id", "status", "total", "cost"]),
+        Index(None, "company_id", "receipt_code", postgresql_ops={"receipt_code": "text_pattern_ops"}),
+        Index("ix_sales_voided", "company_id", "at", postgresql_where=text("voided_at IS NOT NULL")),
+        CheckConstraint("total >= 0 AND cost >= 0", "not_negative"),
+        CheckConstraint("(status = 'voided') = (voided_at IS NOT NULL)", "voided_at"),
+    )
+
+    store_id: Mapped[UUID]
+    receipt_code: Mapped[str]
+    channel: Mapped[SaleChannel]
+    total: Mapped[Decimal]
+    cost: Mapped[Decimal]
+    payment: Mapped[PaymentMethod]  # The method of the largest payment.
+    status: Mapped[SaleStatus]
+    paid_status: Mapped[PaidStatus]
+    at: Mapped[datetime]
+    received_at: Mapped[datetime]
+    is_queued: Mapped[bool]
+    has_price_mismatch: Mapped[bool]
+    cashier_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Set only if a different user sent the sale from the device's queue.
+    sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    voided_at: Mapped[datetime | None]
+    voided_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    void_reason: Mapped[str | None]
+
+
+class SalePart(Base):
+    __abstract__ = True
+
+    company_id: Mapped[UUID] = mapped_column(sort_order=-1)
+    sale_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    position: Mapped[int] = mapped_column(SmallInteger, primary_key=True, sort_order=-1)
+
+
+class SaleLine(SalePart):
+    """A product as it was when it was sold."""
+
+    __tablename__ = "sale_lines"
+    __table_args__ = (
+        build_company_foreign_key("sale_id", "sales"),
+        build_company_foreign_key("product_id", "products"),
+        Index(
+            None, "company_id", "at", postgresql_include=["store_id", "sale_id", "product_id", "qty", "total"]
+        ),
+        Index(None, "product_id", "at"),
+        CheckConstraint("qty > 0 AND discount >= 0 AND discount <= qty * unit_price", "amounts"),
+    )
+
+    product_id: Mapped[UUID]
+    name: Mapped[str]
+    qty: Mapped[int]
+    unit_price: Mapped[Decimal]
+    list_price: Mapped[Decimal]  # The catalog price when the server received the sale.
+    discount: Mapped[Decimal]
+    total: Mapped[Decimal]
+    unit_cost: Mapped[Decimal]
+    # Copied from the sale, so that best sellers are read from one index without a join.
+    store_id: Mapped[UUID]
+    at: Mapped[datetime]
+
+
+class SalePayment(SalePart):
+    __tablename__ = "sale_payments"
+    __table_args__ = (
+        build_company_foreign_key("sale_id", "sales"),
+        CheckConstraint("amount >= 0 AND tendered >= amount", "amounts"),
+    )
+
+    method: Mapped[PaymentMethod]
+    amount: Mapped[Decimal]
+    tendered: Mapped[Decimal | None]

@@ -1,0 +1,78 @@
+"""Reads sales with the fields that the member's role may see."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.accounts.people import select_person_name
+from shoplark.companies.models import Store
+from shoplark.core.errors import NotFoundError, WrongCompanyError
+from shoplark.core.pagination import AnyRow, AnySelect
+from shoplark.core.permissions import Member, Permission
+from shoplark.core.time import get_current_time, is_same_local_day
+from shoplark.sales.models import Sale, SaleLine, SalePart, SalePayment, SaleStatus
+from shoplark.sales.schemas import SaleResponse
+
+SELECT_SALES: AnySelect = select(
+    Sale.__table__,
+    Store.name.label("store_name"),
+    Store.warehouse_id,
+    select_person_name(Sale.company_id, Sale.cashier_id).label("cashier_name"),
+    select_person_name(Sale.company_id, Sale.sender_id).label("sender_name"),
+    select_person_name(Sale.company_id, Sale.voided_by_id).label("voided_by_name"),
+).join(Store, Store.id == Sale.store_id)
+SELECT_SALE_BY_ID = SELECT_SALES.where(Sale.id == bindparam("sale_id"))
+
+Fields = dict[str, Any]
+
+
+async def find_sale_row(session: AsyncSession, sale_id: UUID) -> AnyRow | None:
+    """Return the `SELECT_SALES` row of `sale_id`, whichever company it belongs to."""
+    return (await session.execute(SELECT_SALE_BY_ID, {"sale_id": sale_id})).one_or_none()
+
+
+async def get_sale(session: AsyncSession, member: Member, sale_id: UUID) -> SaleResponse:
+    sale = await find_sale_row(session, sale_id)
+    if sale is None:
+        raise NotFoundError("sale_not_found", "That sale doesn’t exist.")
+    if sale.company_id != member.company_id:
+        raise WrongCompanyError
+    member.check_store_access(sale.store_id)
+    [fields] = await load_sale_fields(session, member, [sale])
+    return SaleResponse.model_validate(fields)
+
+
+async def load_sale_fields(session: AsyncSession, member: Member, sales: Sequence[AnyRow]) -> list[Fields]:
+    """Return the `SaleResponse` fields of each `SELECT_SALES` row, in two queries for any number."""
+    sale_ids = [sale.id for sale in sales]
+    lines = await load_sale_parts(session, SaleLine, sale_ids)
+    payments = await load_sale_parts(session, SalePayment, sale_ids)
+    return [build_sale_fields(member, sale, lines[sale.id], payments[sale.id]) for sale in sales]
+
+
+async def load_sale_parts(
+    session: AsyncSession, model: type[SalePart], sale_ids: list[UUID]
+) -> dict[UUID, list[Fields]]:
+    rows = await session.execute(
+        select(model.__table__).where(model.sale_id.in_(sale_ids)).order_by(model.position)
+    )
+    parts_by_sale_id = defaultdict(list)
+    for row in rows:
+        parts_by_sale_id[row.sale_id].append(row._asdict())
+    return parts_by_sale_id
+
+
+def build_sale_fields(member: Member, sale: AnyRow, lines: list[Fields], payments: list[Fields]) -> Fields:
+    can_void = (
+        member.has_permission(Permission.void_sales)
+        and sale.status is SaleStatus.completed
+        and is_same_local_day(sale.at, get_current_time(), member.timezone)
+    )
+    fields = sale._asdict() | {"lines": lines, "payments": payments, "can_void": can_void}
+    if not member.has_permission(Permission.view_costs):
+        fields |= {"cost": None, "lines": [line | {"unit_cost": None} for line in lines]}
+    return fields

@@ -1,0 +1,122 @@
+from datetime import datetime
+from decimal import Decimal
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from shoplark.core.pagination import PageQuery
+from shoplark.core.schemas import (
+    AbsentIfNone,
+    LocalDate,
+    Money,
+    MoneyInput,
+    OptionalName,
+    Qty,
+    Reason,
+    Schema,
+)
+from shoplark.inventory.schemas import ChangedStockLevel
+from shoplark.sales.models import PaidStatus, PaymentMethod, SaleChannel, SaleStatus
+
+MAX_SALE_LINES = 500
+MAX_PAYMENTS = 10
+
+
+class SaleLineRequest(Schema):
+    product_id: UUID
+    qty: Qty
+    unit_price: MoneyInput
+    discount: MoneyInput = Field(default=Decimal("0.00"), description="Off the whole line.")
+    name: OptionalName = Field(default=None, description="For a queued sale: the name on its receipt.")
+
+
+class PaymentRequest(Schema):
+    method: Literal["cash", "card", "other"]
+    amount: MoneyInput
+    tendered: MoneyInput | None = Field(default=None, description="The cash that the customer handed over.")
+
+
+class CreateSaleRequest(Schema):
+    id: UUID
+    store_id: UUID
+    lines: list[SaleLineRequest] = Field(min_length=1, max_length=MAX_SALE_LINES)
+    payments: list[PaymentRequest] = Field(min_length=1, max_length=MAX_PAYMENTS)
+
+    is_queued: bool = Field(
+        default=False, description="The sale has already happened. The fields below apply only if true."
+    )
+    author_id: UUID | None = Field(default=None, description="The user who made the sale.")
+    occurred_at: AwareDatetime | None = Field(default=None, description="The device's time at the sale.")
+    sent_at: AwareDatetime | None = Field(default=None, description="The device's time at this attempt.")
+    last_server_time: AwareDatetime | None = Field(
+        default=None, description="The last server time that the device saw before the sale."
+    )
+
+
+class VoidSaleRequest(Schema):
+    reason: Reason
+
+
+class SaleQuery(PageQuery):
+    search: OptionalName = Field(default=None, description="A receipt code, or a product's name or code.")
+    from_date: LocalDate | None = Field(default=None, alias="from")
+    to_date: LocalDate | None = Field(default=None, alias="to")
+    store_id: UUID | None = None
+    cashier_id: UUID | None = None
+    payment: PaymentMethod | None = None
+    channel: SaleChannel | None = None
+    status: SaleStatus | None = None
+    is_flagged: bool = Field(default=False, description="Only sales with a price mismatch or another sender.")
+
+
+class SaleLineResponse(Schema):
+    product_id: UUID
+    name: str
+    qty: int
+    unit_price: Money
+    list_price: Money
+    discount: Money
+    total: Money
+    unit_cost: Annotated[Money | None, AbsentIfNone] = None
+
+
+class PaymentResponse(Schema):
+    method: PaymentMethod
+    amount: Money
+    tendered: Money | None
+
+
+class SaleResponse(Schema):
+    id: UUID
+    receipt_code: str
+    store_id: UUID
+    store_name: str
+    channel: SaleChannel
+    status: SaleStatus
+    paid_status: PaidStatus
+    payment: PaymentMethod
+    total: Money
+    cost: Annotated[Money | None, AbsentIfNone] = None
+    at: datetime
+    received_at: datetime
+    cashier_id: UUID | None
+    cashier_name: str | None
+    is_queued: bool
+    has_price_mismatch: bool = Field(description="A queued line was charged at other than the list price.")
+    sender_name: str | None = Field(description="Set if another user sent the sale from the queue.")
+    can_void: bool = Field(description="Whether the caller may void the sale now.")
+    voided_at: datetime | None
+    voided_by_name: str | None
+    void_reason: str | None
+    lines: list[SaleLineResponse]
+    payments: list[PaymentResponse]
+
+
+class CreatedSaleResponse(SaleResponse):
+    stock_levels: list[ChangedStockLevel] = Field(description="The current levels of the sold products.")
+
+
+class CashierResponse(Schema):
+    id: UUID
+    full_name: str

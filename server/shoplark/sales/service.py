@@ -1,0 +1,216 @@
+"""Books a sale."""
+
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.catalog.service import ProductSnapshot, get_product_snapshots
+from shoplark.companies.memberships import get_member
+from shoplark.companies.stores import get_store
+from shoplark.core.errors import ConflictError, IdConflictError
+from shoplark.core.pagination import AnyRow
+from shoplark.core.permissions import Member
+from shoplark.core.time import correct_device_time, get_current_time
+from shoplark.inventory.models import MoveKind
+from shoplark.inventory.service import Level, Move, apply_moves, list_stock_levels
+from shoplark.live.service import Audience, EventType, publish_event
+from shoplark.sales import totals
+from shoplark.sales.models import PaidStatus, Sale, SaleChannel, SaleLine, SalePayment, SaleStatus
+from shoplark.sales.queries import build_sale_fields, find_sale_row, load_sale_fields
+from shoplark.sales.receipt_code import derive_receipt_code
+from shoplark.sales.schemas import CreatedSaleResponse, CreateSaleRequest, SaleLineRequest, SaleLineResponse
+
+INSERT_SALE = insert(Sale).on_conflict_do_nothing().returning(Sale.id)
+INSERT_LINE = insert(SaleLine)
+INSERT_PAYMENT = insert(SalePayment)
+
+Products = dict[UUID, ProductSnapshot]
+
+
+def resolve_sale_time(request: CreateSaleRequest) -> datetime:
+    now = get_current_time()
+    if not request.is_queued or request.occurred_at is None:
+        return now
+    return correct_device_time(
+        occurred_at=request.occurred_at,
+        sent_at=request.sent_at or now,
+        now=now,
+        last_server_time=request.last_server_time,
+    )
+
+
+async def create_sale(
+    session: AsyncSession, sender: Member, request: CreateSaleRequest, *, at: datetime
+) -> CreatedSaleResponse:
+    """Book `request` at the time `at`. A known `request.id` returns the first sale unchanged.
+
+    A queued sale has already happened, so it is booked whatever the price, stock or archive state.
+    """
+    if existing_sale := await find_sale_row(session, request.id):
+        return await build_repeat_response(session, sender, request, existing_sale)
+
+    author = await resolve_author(session, sender, request)
+    store = await get_store(session, author, request.store_id)
+    products = await get_product_snapshots(
+        session, sender.company_id, (line.product_id for line in request.lines)
+    )
+    line_rows = build_line_rows(request, products, at)
+    payment_rows = build_payment_rows(request, sender.company_id)
+
+    # The insert waits for a concurrent request with the same id, so it precedes the checks of stored state.
+    connection = await session.connection()
+    inserted_id = await connection.scalar(INSERT_SALE, build_sale_row(request, line_rows, author, sender, at))
+    sale = await find_sale_row(session, request.id)
+    assert sale is not None
+    if inserted_id is None:
+        return await build_repeat_response(session, sender, request, sale)
+
+    if not request.is_queued:
+        check_products_are_current(request, products)
+    await connection.execute(INSERT_LINE, line_rows)
+    await connection.execute(INSERT_PAYMENT, payment_rows)
+    moves = build_sale_moves(request, products, store.warehouse_id, author.user_id, at)
+    levels = await apply_moves(session, sender.company_id, moves, allow_negative=request.is_queued)
+
+    publish_sale_event(session, EventType.sale_created, sale)
+    return build_created_response(sender, build_sale_fields(sender, sale, line_rows, payment_rows), levels)
+
+
+def publish_sale_event(session: AsyncSession, event_type: EventType, sale: Sale | AnyRow) -> None:
+    audience = Audience(company_id=sale.company_id, store_id=sale.store_id)
+    data = {"saleId": sale.id, "storeId": sale.store_id, "total": sale.total}
+    publish_event(session, event_type, audience, data)
+
+
+async def resolve_author(session: AsyncSession, sender: Member, request: CreateSaleRequest) -> Member:
+    """Return who made the sale. On a shared device, the next user to sign in sends the queue."""
+    if not request.is_queued or request.author_id is None or request.author_id == sender.user_id:
+        return sender
+    return await get_member(session, sender.company_id, request.author_id)
+
+
+def check_products_are_current(request: CreateSaleRequest, products: Products) -> None:
+    for product in products.values():
+        if product.archived:
+            raise ConflictError(
+                "product_archived",
+                f"{product.name} is no longer for sale.",
+                details={"productId": product.id},
+            )
+    new_prices = {
+        str(line.product_id): products[line.product_id].price
+        for line in request.lines
+        if line.unit_price != products[line.product_id].price
+    }
+    if new_prices:
+        raise ConflictError(
+            "price_changed", "A price has changed. Check the new total.", details={"prices": new_prices}
+        )
+
+
+def build_sale_row(
+    request: CreateSaleRequest, line_rows: list[dict[str, Any]], author: Member, sender: Member, at: datetime
+) -> dict[str, Any]:
+    """Return the sale's columns, or refuse a request whose amounts do not add up."""
+    total = totals.calculate_sale_total(request.lines)
+    cost = sum((line["qty"] * line["unit_cost"] for line in line_rows), Decimal(0))
+    totals.check_lines(request.lines, sender.currency)
+    totals.check_storable(max(total, cost))
+    totals.check_payments(request.payments, total, sender.currency)
+    return {
+        "id": request.id,
+        "company_id": sender.company_id,
+        "store_id": request.store_id,
+        "receipt_code": derive_receipt_code(request.id),
+        "channel": SaleChannel.offline,
+        "total": total,
+        "cost": cost,
+        "payment": max(request.payments, key=lambda payment: payment.amount).method,
+        "status": SaleStatus.completed,
+        "paid_status": PaidStatus.paid,
+        "at": at,
+        "received_at": get_current_time() if request.is_queued else at,
+        "is_queued": request.is_queued,
+        "has_price_mismatch": any(line["unit_price"] != line["list_price"] for line in line_rows),
+        "cashier_id": author.user_id,
+        "sender_id": None if sender is author else sender.user_id,
+    }
+
+
+def build_line_rows(request: CreateSaleRequest, products: Products, at: datetime) -> list[dict[str, Any]]:
+    rows = []
+    for position, line in enumerate(request.lines):
+        product = products[line.product_id]
+        rows.append(
+            {
+                "company_id": product.company_id,
+                "sale_id": request.id,
+                "position": position,
+                "product_id": product.id,
+                "name": line.name if request.is_queued and line.name else product.name,
+                "qty": line.qty,
+                "unit_price": line.unit_price,
+                "list_price": product.price,
+                "discount": line.discount,
+                "total": totals.calculate_line_total(line),
+                "unit_cost": product.cost,
+                "store_id": request.store_id,
+                "at": at,
+            }
+        )
+    return rows
+
+
+def build_payment_rows(request: CreateSaleRequest, company_id: UUID) -> list[dict[str, Any]]:
+    return [
+        {"company_id": company_id, "sale_id": request.id, "position": position, **dict(payment)}
+        for position, payment in enumerate(request.payments)
+    ]
+
+
+def build_sale_moves(
+    request: CreateSaleRequest, products: Products, warehouse_id: UUID, author_id: UUID, at: datetime
+) -> list[Move]:
+    return [
+        Move(
+            product=product,
+            warehouse_id=warehouse_id,
+            delta=-line.qty,
+            kind=MoveKind.sale,
+            unit_cost=product.cost,
+            at=at,
+            ref_id=request.id,
+            author_id=author_id,
+        )
+        for line in request.lines
+        if (product := products[line.product_id]).track_stock
+    ]
+
+
+async def build_repeat_response(
+    session: AsyncSession, sender: Member, request: CreateSaleRequest, sale: AnyRow
+) -> CreatedSaleResponse:
+    """Return the stored `sale` if `request` repeats it, and refuse any other use of its id."""
+    if (sale.company_id, sale.store_id) != (sender.company_id, request.store_id):
+        raise IdConflictError
+    [fields] = await load_sale_fields(session, sender, [sale])
+    levels = await list_stock_levels(session, sale.warehouse_id, [line.product_id for line in request.lines])
+    response = build_created_response(sender, fields, levels)
+    if sorted(map(get_line_identity, response.lines)) != sorted(map(get_line_identity, request.lines)):
+        raise IdConflictError
+    return response
+
+
+def get_line_identity(line: SaleLineRequest | SaleLineResponse) -> tuple[UUID, int, Decimal, Decimal]:
+    return line.product_id, line.qty, line.unit_price, line.discount
+
+
+def build_created_response(
+    sender: Member, fields: dict[str, Any], levels: list[Level]
+) -> CreatedSaleResponse:
+    visible_levels = [level for level in levels if sender.warehouse_id in (None, level.warehouse_id)]
+    return CreatedSaleResponse.model_validate(fields | {"stock_levels": visible_levels})

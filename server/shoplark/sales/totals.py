@@ -1,0 +1,55 @@
+"""Sale arithmetic. The app computes the same totals offline, in src/utils/saleTotals.js."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+
+from shoplark.core.errors import InvalidInputError
+from shoplark.core.money import check_minor_unit
+from shoplark.core.schemas import MAX_MONEY
+from shoplark.sales.schemas import PaymentRequest, SaleLineRequest
+
+
+def calculate_line_total(line: SaleLineRequest) -> Decimal:
+    return line.qty * line.unit_price - line.discount
+
+
+def calculate_sale_total(lines: Sequence[SaleLineRequest]) -> Decimal:
+    return sum(map(calculate_line_total, lines), Decimal(0))
+
+
+def check_lines(lines: Sequence[SaleLineRequest], currency: str) -> None:
+    for index, line in enumerate(lines):
+        check_minor_unit(line.unit_price, currency, field=f"lines.{index}.unitPrice")
+        check_minor_unit(line.discount, currency, field=f"lines.{index}.discount")
+        if calculate_line_total(line) < 0:
+            raise InvalidInputError(
+                "discount_too_large",
+                "A discount can’t be more than its line.",
+                field=f"lines.{index}.discount",
+            )
+
+
+def check_payments(payments: Sequence[PaymentRequest], total: Decimal, currency: str) -> None:
+    for index, payment in enumerate(payments):
+        check_minor_unit(payment.amount, currency, field=f"payments.{index}.amount")
+        check_minor_unit(payment.tendered, currency, field=f"payments.{index}.tendered")
+        if payment.tendered is not None and payment.tendered < payment.amount:
+            raise InvalidInputError(
+                "tendered_too_small",
+                "The cash received is less than the amount due.",
+                field=f"payments.{index}.tendered",
+            )
+    paid_total = sum(payment.amount for payment in payments)
+    if paid_total != total:
+        raise InvalidInputError(
+            "payment_mismatch",
+            f"The payments add up to {paid_total:.2f}, but the total is {total:.2f}.",
+            field="payments",
+        )
+
+
+def check_storable(amount: Decimal) -> None:
+    if amount > MAX_MONEY:
+        raise InvalidInputError(
+            "total_too_large", "That sale is too large. Check the quantities.", field="lines"
+        )
