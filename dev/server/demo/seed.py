@@ -1,0 +1,68 @@
+"""Creates the demo company if it is missing, and brings its trading up to the present."""
+
+from datetime import date, datetime, timedelta
+from random import Random
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.server.demo.company import DEMO_COMPANY_ID, create_demo_company
+from dev.server.demo.trading import ROWS_BY_SKU, StoreSimulation
+from shoplark.catalog.models import Product
+from shoplark.companies.memberships import SELECT_MEMBERS, build_member
+from shoplark.companies.models import Company, Membership, Store
+from shoplark.core.database import create_engine, create_session_factory
+from shoplark.core.permissions import Role
+from shoplark.core.time import get_current_time, get_day_start, get_local_date
+from shoplark.sales.models import Sale
+from shoplark.settings import Settings
+
+# For the first and second store today. The shop has grown, so earlier days are quieter.
+DAILY_SALE_COUNTS = (32, 18)
+DAILY_GROWTH = 1.012
+
+
+async def seed_demo_company(settings: Settings, *, history_days: int = 90) -> None:
+    engine = create_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+    now = get_current_time()
+
+    async with session_factory.begin() as session:
+        company = await session.get(Company, DEMO_COMPANY_ID) or await create_demo_company(session, settings)
+        last_sale_at = await session.scalar(select(func.max(Sale.at)).where(Sale.company_id == company.id))
+    timezone = ZoneInfo(company.timezone)
+    today = get_local_date(now, timezone)
+    history_start = get_day_start(today - timedelta(days=history_days), timezone)
+    start = max(history_start, last_sale_at or history_start)
+
+    for days_ago in range((today - get_local_date(start, timezone)).days, -1, -1):
+        async with session_factory.begin() as session:
+            day = today - timedelta(days=days_ago)
+            await simulate_company_day(session, day, traffic=DAILY_GROWTH**-days_ago, start=start, end=now)
+    await engine.dispose()
+
+
+async def simulate_company_day(
+    session: AsyncSession, day: date, *, traffic: float, start: datetime, end: datetime
+) -> None:
+    member_rows = await session.execute(
+        SELECT_MEMBERS.where(Membership.company_id == DEMO_COMPANY_ID, Membership.active)
+    )
+    members = [build_member(row) for row in member_rows]
+    owner = next(member for member in members if member.role is Role.owner)
+    products = await session.scalars(
+        select(Product)
+        .where(Product.company_id == DEMO_COMPANY_ID, Product.sku.in_(ROWS_BY_SKU), ~Product.archived)
+        .order_by(Product.sku)
+    )
+    demo_products = list(products)
+    stores = await session.scalars(
+        select(Store).where(Store.company_id == DEMO_COMPANY_ID).order_by(Store.created_at)
+    )
+    for store, sale_count in zip(stores, DAILY_SALE_COUNTS, strict=False):
+        staff = [member for member in members if member.store_id == store.id] or [owner]
+        simulation = StoreSimulation(
+            session, store, owner, staff, demo_products, Random(f"{day} {store.name}")
+        )
+        await simulation.simulate_day(day, sale_count=sale_count * traffic, start=start, end=end)
