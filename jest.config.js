@@ -1,0 +1,20 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'mobx.*',
+  'recyclerlistview',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: {'\\.(jsx|mjs)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  setupFiles: ['@shopify/flash-list/jestSetup'],
+  testTimeout: 60_000,
+};
