@@ -1,0 +1,29 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Linking} from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+
+import {createLockManager} from '../../utils/async';
+import {cameraScanner} from './cameraScanner';
+import {subscribeToConnectivity} from './connectivity';
+import {KeyboardScanner} from './KeyboardScanner';
+import {photoPicker, removePickedPhotos} from './photoPicker';
+import {shareText} from './sharing';
+import {tokenStorage} from './tokenStorage';
+
+/** @returns {import('..').Platform} */
+export function createNativePlatform() {
+  return {
+    tokenStorage,
+    keyValueStorage: createAsyncStorage('shoplark'),
+    runExclusive: createLockManager(),
+    subscribeToConnectivity,
+    photoPicker,
+    removeTemporaryFiles: removePickedPhotos,
+    shareText,
+    printReceipt: null,
+    cameraScanner,
+    KeyboardScanner,
+    openSystemSettings: () => Linking.openSettings(),
+    hideSplashScreen: () => BootSplash.hide({fade: true}),
+  };
+}
