@@ -1,13 +1,13 @@
 """Every test runs against migrated PostgreSQL with real tokens and real commits."""
 
+from datetime import datetime
+
 import pytest
-from httpx2 import ASGITransport, AsyncClient
 
 from dev.server.databases import create_temporary_database
-from shoplark.app import create_app
 from shoplark.core.models import Base
 from shoplark.settings import Settings
-from tests.support.api import Api
+from tests.support.api import Api, run_app
 from tests.support.shop import create_shop
 
 
@@ -19,21 +19,23 @@ def settings():
         )
 
 
+@pytest.fixture(scope="module")
+def isolated_settings(settings):
+    """Settings with a database that one test module has to itself."""
+    with create_temporary_database() as database_url:
+        yield settings.model_copy(update={"database_url": database_url})
+
+
 @pytest.fixture(scope="session")
 async def app(settings):
-    app = create_app(settings)
-    async with app.router.lifespan_context(app):
+    async with run_app(settings) as app:
         yield app
 
 
 @pytest.fixture
 async def api(app):
     """The API and its database. Every table is emptied after the test."""
-    transport = ASGITransport(app)
-    yield Api(
-        create_client=lambda: AsyncClient(transport=transport, base_url="https://shoplark.test"),
-        session_factory=app.state.session_factory,
-    )
+    yield Api(app)
     async with app.state.session_factory.begin() as session:
         for table in reversed(Base.metadata.sorted_tables):
             await session.execute(table.delete())
@@ -42,6 +44,34 @@ async def api(app):
 @pytest.fixture
 async def shop(api):
     return await create_shop(api)
+
+
+@pytest.fixture
+async def other_shop(api):
+    return await create_shop(api, name="Rival Coffee")
+
+
+@pytest.fixture
+async def other_store(shop):
+    return await shop.add_store()
+
+
+@pytest.fixture
+async def product(shop):
+    """A product priced 14.00 that costs 6.20, with 10 units in the first store."""
+    return await shop.create_product(stock_qty=10)
+
+
+@pytest.fixture
+async def untracked_product(shop):
+    """A product priced 5.00 that costs 2.00, which every store can sell without stock."""
+    return await shop.create_product(name="Chai Latte", price="5.00", cost="2.00", trackStock=False)
+
+
+@pytest.fixture
+def set_time(time_machine):
+    """Stop the server's clock at an ISO 8601 instant. In the past, existing tokens stay valid."""
+    return lambda instant: time_machine.move_to(datetime.fromisoformat(instant), tick=False)
 
 
 @pytest.fixture

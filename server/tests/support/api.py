@@ -1,10 +1,10 @@
-from collections.abc import Callable
-from dataclasses import dataclass
+from contextlib import asynccontextmanager
 from uuid import uuid4
 
-from httpx2 import AsyncClient
+from httpx2 import ASGITransport, AsyncClient
 
-from shoplark.core.database import SessionFactory
+from shoplark.app import create_app
+from shoplark.core.models import Base
 
 PASSWORD = "correct horse battery"
 
@@ -15,16 +15,74 @@ def read_json(response):
     return response.json()
 
 
-@dataclass
+def read_refusal(response):
+    """Return the status and `code` of a response that must have the `{code, message}` shape."""
+    assert response.is_error, response.text
+    assert response.json()["message"]
+    return response.status_code, response.json()["code"]
+
+
+async def get_json(client, path, **params):
+    return read_json(await client.get(path, params=params))
+
+
+async def list_items(client, path, **params):
+    return (await get_json(client, path, **params))["items"]
+
+
+async def list_values(client, path, field_name, **params):
+    return [item[field_name] for item in await list_items(client, path, **params)]
+
+
+def use_tokens(client, tokens):
+    client.tokens = tokens
+    client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
+
+
+async def sign_out(client):
+    response = await client.post("/auth/logout", json={"refreshToken": client.tokens["refreshToken"]})
+    assert response.status_code == 204
+
+
+@asynccontextmanager
+async def run_app(settings):
+    app = create_app(settings)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
 class Api:
-    create_client: Callable[[], AsyncClient]
-    session_factory: SessionFactory
+    """An application, called in process, and its database."""
+
+    def __init__(self, app, *, raise_app_exceptions=True):
+        self.transport = ASGITransport(app, raise_app_exceptions=raise_app_exceptions)
+        self.session_factory = app.state.session_factory
+
+    def create_client(self):
+        return AsyncClient(transport=self.transport, base_url="https://shoplark.test")
+
+    async def execute_statement(self, statement):
+        async with self.session_factory.begin() as session:
+            return await session.execute(statement)
+
+    async def dump_tables(self):
+        """Return every row by table name, for checking that a request wrote nothing."""
+        async with self.session_factory() as session:
+            return {
+                name: (await session.execute(table.select().order_by(*table.primary_key))).all()
+                for name, table in Base.metadata.tables.items()
+            }
+
+    async def sign_in(self, email, password=PASSWORD):
+        return await self.start_session("/auth/login", {"email": email, "password": password})
 
     async def sign_up(self, *, full_name="Sam Patel", email=None):
-        """Return a client that is signed in as a new user, with that user in `account` and `tokens`."""
-        client = self.create_client()
         body = {"email": email or f"{uuid4().hex}@example.com", "password": PASSWORD, "fullName": full_name}
-        client.tokens = read_json(await client.post("/auth/signup", json=body))
-        client.headers["Authorization"] = f"Bearer {client.tokens['accessToken']}"
-        client.account = read_json(await client.get("/me"))
+        return await self.start_session("/auth/signup", body)
+
+    async def start_session(self, path, body):
+        """Return a signed-in client, with its user in `account` and its token pair in `tokens`."""
+        client = self.create_client()
+        use_tokens(client, read_json(await client.post(path, json=body)))
+        client.account = await get_json(client, "/me")
         return client
