@@ -1,13 +1,13 @@
 """The engine, the per-request transaction, and row lookup within a company."""
 
 from collections.abc import AsyncIterator, Iterator, Mapping
-from contextlib import contextmanager
+from contextlib import asynccontextmanager, contextmanager
 from typing import Annotated, TypeVar
 from uuid import UUID
 
 import asyncpg
 from fastapi import Depends, Request
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import exc
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
 from shoplark.core.errors import ApiError, NotFoundError, UnavailableError, WrongCompanyError
@@ -19,12 +19,17 @@ SessionFactory = async_sessionmaker[AsyncSession]
 EntityT = TypeVar("EntityT", bound=CompanyEntity)
 
 
+class DatabaseUnavailableError(UnavailableError):
+    def __init__(self) -> None:
+        super().__init__("database_unavailable", "The server is busy. Try again shortly.")
+
+
 async def connect_to_database(database_url: str) -> asyncpg.Connection:
     """Open a connection. asyncpg parses `database_url`, so libpq options such as `sslmode` apply."""
     try:
         return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
     except (OSError, asyncpg.PostgresError) as error:
-        raise UnavailableError("database_unavailable", "The server is busy. Try again shortly.") from error
+        raise DatabaseUnavailableError from error
 
 
 def create_engine(database_url: str, *, pool_size: int = 5) -> AsyncEngine:
@@ -41,10 +46,24 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
+@asynccontextmanager
+async def begin_transaction(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """Commit on exit, or roll back on an exception. A lost or unobtainable connection becomes a 503."""
+    try:
+        async with session_factory.begin() as session:
+            yield session
+    except exc.TimeoutError as error:
+        raise DatabaseUnavailableError from error
+    except exc.DBAPIError as error:
+        # SQLAlchemy has discarded every pooled connection, so a retry gets a new one.
+        if error.connection_invalidated:
+            raise DatabaseUnavailableError from error
+        raise
+
+
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
-    """Yield the request's one transaction. An exception rolls it back."""
-    session_factory: SessionFactory = request.app.state.session_factory
-    async with session_factory.begin() as session:
+    """Yield the request's one transaction."""
+    async with begin_transaction(request.app.state.session_factory) as session:
         yield session
 
 
@@ -72,7 +91,7 @@ def translate_constraint_errors(errors_by_constraint: Mapping[str, ApiError]) ->
     """Raise the refusal that `errors_by_constraint` lists for a violated constraint's name."""
     try:
         yield
-    except IntegrityError as error:
+    except exc.IntegrityError as error:
         constraint_name = getattr(error.driver_exception, "constraint_name", "")
         if constraint_name in errors_by_constraint:
             raise errors_by_constraint[constraint_name] from error

@@ -25,7 +25,7 @@ VALIDATION_MESSAGES = {
     "int_type": "Enter a whole number.",
     "int_parsing": "Enter a whole number.",
     "decimal_parsing": "Enter an amount such as 12.50.",
-    "decimal_max_places": "Use at most {decimal_places} decimal places.",
+    "finite_number": "Enter a number.",
     "enum": "Choose {expected}.",
     "literal_error": "Choose {expected}.",
 }
@@ -65,6 +65,9 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        # The framework answers 400 for a body that it cannot parse.
+        if error.status_code == 400:
+            return InvalidInputError(*MALFORMED_REQUEST).build_response()
         code, message = HTTP_ERRORS.get(error.status_code, MALFORMED_REQUEST)
         return JSONResponse({"code": code, "message": message}, error.status_code, error.headers)
 

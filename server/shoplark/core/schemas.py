@@ -42,6 +42,14 @@ def normalize_text(value: str) -> str:
     return unicodedata.normalize("NFC", value)
 
 
+def normalize_money(amount: Decimal) -> Decimal:
+    """Return `amount` with exactly two decimal places. PostgreSQL refuses a scale such as 0E-99999."""
+    normalized_amount = amount.quantize(Decimal("0.01"))
+    if normalized_amount != amount:
+        raise ValueError("Use at most 2 decimal places.")
+    return normalized_amount
+
+
 def replace_empty_with_none(value: str | None) -> str | None:
     return value or None
 
@@ -70,5 +78,5 @@ MONEY_SERIALIZER = PlainSerializer(lambda amount: f"{amount:z.2f}", return_type=
 
 Money = Annotated[Decimal, MONEY_SERIALIZER, MONEY_JSON_SCHEMA]
 MoneyInput = Annotated[
-    Decimal, Field(ge=0, le=MAX_MONEY, decimal_places=2), MONEY_SERIALIZER, MONEY_JSON_SCHEMA
+    Decimal, Field(ge=0, le=MAX_MONEY), AfterValidator(normalize_money), MONEY_SERIALIZER, MONEY_JSON_SCHEMA
 ]

@@ -1,0 +1,34 @@
+import pytest
+from pydantic import ValidationError
+
+from shoplark.app import create_app
+from shoplark.settings import Settings
+
+
+@pytest.fixture(autouse=True)
+def set_valid_environment(monkeypatch, tmp_path):
+    monkeypatch.chdir(tmp_path)  # A directory without a `.env` file.
+    monkeypatch.setenv("DATABASE_URL", "postgresql://shoplark:hidden@localhost/shoplark")
+    monkeypatch.setenv("JWT_SECRET", "hidden" * 6)
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET"])
+def test_server_does_not_start_without_required_setting(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(ValidationError, match=name.lower()):
+        create_app()
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET", "WEB_DIRECTORY"])
+def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
+    monkeypatch.setenv(name, "hidden")
+
+    with pytest.raises(ValidationError, match=name.lower()) as error:
+        create_app()
+
+    assert "hidden" not in str(error.value)
+
+
+def test_settings_representation_holds_no_secret():
+    assert "hidden" not in repr(Settings())
