@@ -7,10 +7,7 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass, field
 from uuid import UUID
 
-import asyncpg
-
 from shoplark.core.database import connect_to_database
-from shoplark.core.errors import UnavailableError
 from shoplark.core.permissions import Member
 from shoplark.live.service import CHANNEL, EventType, LiveEvent
 
@@ -27,7 +24,7 @@ class Subscription:
     """One socket's outgoing messages. None in `messages` tells the socket to close."""
 
     user_id: UUID
-    member: Member | None
+    member: Member | None = None
     messages: asyncio.Queue[str | None] = field(default_factory=asyncio.Queue)
 
 
@@ -50,8 +47,8 @@ class EventBroker:
                 await task
 
     @contextmanager
-    def open_subscription(self, user_id: UUID, member: Member | None) -> Iterator[Subscription]:
-        subscription = Subscription(user_id, member)
+    def open_subscription(self, user_id: UUID) -> Iterator[Subscription]:
+        subscription = Subscription(user_id)
         self.subscriptions.add(subscription)
         try:
             yield subscription
@@ -78,7 +75,7 @@ class EventBroker:
         while True:
             try:
                 await self.listen_until_disconnected()
-            except (UnavailableError, OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            except Exception as error:  # asyncpg's errors share no base class, and none may end this loop.
                 logger.warning("LISTEN connection failed (%r); reconnecting", error.__cause__ or error)
             self.is_listening.clear()
             for subscription in list(self.subscriptions):

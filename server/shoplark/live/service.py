@@ -66,3 +66,8 @@ def notify_pending_events(session: Session) -> None:
     """Send all events of the transaction in one statement."""
     if payloads := session.info.pop(PENDING_EVENTS_KEY, None):
         session.execute(NOTIFY_STATEMENT, {"payloads": payloads})
+
+
+@event.listens_for(Session, "after_rollback")
+def discard_pending_events(session: Session) -> None:
+    session.info.pop(PENDING_EVENTS_KEY, None)
