@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.catalog.codes import list_scan_codes, normalize_code
+from shoplark.catalog.codes import list_code_variants, list_scan_codes, normalize_code
 from shoplark.catalog.models import Product
 from shoplark.catalog.schemas import CatalogPage, CatalogQuery, ProductQuery, ProductResponse
 from shoplark.core.change_tracking import open_sync_window
@@ -64,7 +64,8 @@ def select_products(member: Member) -> AnySelect:
 def match_product_search(search: str) -> ColumnElement[bool]:
     return or_(
         Product.name.icontains(search, autoescape=True),
-        Product.sku.icontains(search, autoescape=True),
+        # The shortest variant of a code is contained in all the others.
+        Product.sku.icontains(list_code_variants(search)[0], autoescape=True),
         Product.barcode_key == normalize_code(search),
     )
 

@@ -54,6 +54,12 @@ async def get_member(session: AsyncSession, company_id: UUID, user_id: UUID) -> 
     return build_member(row)
 
 
+async def find_membership(session: AsyncSession, company_id: UUID, user_id: UUID) -> Membership | None:
+    """Return the current or former membership of `user_id` in `company_id`."""
+    memberships = await session.scalars(select(Membership).filter_by(company_id=company_id, user_id=user_id))
+    return memberships.one_or_none()
+
+
 async def add_member(
     session: AsyncSession, company: Company, user_id: UUID, *, role: Role, store_id: UUID | None
 ) -> Employee:

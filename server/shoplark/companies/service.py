@@ -5,11 +5,11 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.companies.memberships import add_member, get_member
+from shoplark.companies.memberships import add_member, find_membership
 from shoplark.companies.models import Company, PayPeriod
 from shoplark.companies.schemas import CreateCompanyRequest, CreateStoreRequest
 from shoplark.companies.stores import create_store, create_warehouse
-from shoplark.core.errors import InvalidInputError
+from shoplark.core.errors import IdConflictError, InvalidInputError
 from shoplark.core.permissions import Role
 from shoplark.core.time import get_current_time, get_local_date
 
@@ -36,8 +36,10 @@ async def create_company(session: AsyncSession, owner_id: UUID, request: CreateC
         .returning(Company)
     )
     if company is None:
-        member = await get_member(session, company_id, owner_id)
-        return await session.get_one(Company, member.company_id)
+        membership = await find_membership(session, company_id, owner_id)
+        if membership is None or not membership.active:
+            raise IdConflictError
+        return await session.get_one(Company, company_id)
 
     warehouse = await create_warehouse(session, company.id, DEFAULT_WAREHOUSE_NAME)
     store_request = CreateStoreRequest(name=DEFAULT_STORE_NAME, warehouse_id=warehouse.id)

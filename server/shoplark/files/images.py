@@ -39,12 +39,18 @@ def decode_image(source: BinaryIO) -> Image.Image:
         # Only the header has been read so far.
         if image.width * image.height > MAX_SOURCE_PIXELS:
             raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_SOURCE_PIXELS} pixels")
-        image.thumbnail(CONTENT_SIZE)
-        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+        scaled_image = convert_to_8_bits(image)
+        scaled_image.thumbnail(CONTENT_SIZE)
+        upright_image = ImageOps.exif_transpose(scaled_image).convert("RGBA")
     # A new image has no metadata, and its white background replaces transparency.
     flattened_image = Image.new("RGB", upright_image.size, "white")
     flattened_image.paste(upright_image, mask=upright_image)
     return flattened_image
+
+
+def convert_to_8_bits(image: Image.Image) -> Image.Image:
+    """Scale the values of a 16-bit grayscale PNG; `convert` alone would clip them to white."""
+    return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

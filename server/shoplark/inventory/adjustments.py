@@ -166,11 +166,13 @@ async def update_average_costs(session: AsyncSession, member: Member, received_m
             currency=member.currency,
         )
         held_qtys[move.product.id] += move.delta
-    await session.execute(
-        update(Product), [{"id": product_id, "cost": cost} for product_id, cost in costs.items()]
-    )
-    audience = Audience(company_id=member.company_id, permission=Permission.view_costs)
-    publish_event(session, EventType.product_changed, audience)
+    changed_ids = {move.product.id for move in received_moves if costs[move.product.id] != move.product.cost}
+    if changed_ids:
+        await session.execute(
+            update(Product), [{"id": product_id, "cost": costs[product_id]} for product_id in changed_ids]
+        )
+        audience = Audience(company_id=member.company_id, permission=Permission.view_costs)
+        publish_event(session, EventType.product_changed, audience)
 
 
 async def remove_stock(
@@ -186,11 +188,18 @@ async def remove_stock(
 async def record_counts(
     session: AsyncSession, member: Member, warehouse_id: UUID, counts: Sequence[Move]
 ) -> None:
-    """Set each level to the counted quantity (`delta`) plus the moves made after it was counted (`at`)."""
+    """Set each level to the counted quantity (`delta`) plus the moves made after it was counted (`at`).
+
+    A count that is older than the level's latest count changes nothing.
+    """
     levels = await lock_stock_levels(session, member.company_id, (count.level_key for count in counts))
     later_deltas = await sum_later_moves(session, warehouse_id, counts)
     moves = []
     for count in counts:
+        level = levels[count.level_key]
+        if level.counted_at is not None and count.at < level.counted_at:
+            moves.append(replace(count, delta=0))
+            continue
         new_qty = count.delta + later_deltas.get(count.product.id, 0)
         if new_qty < 0:
             raise ConflictError(
@@ -198,7 +207,7 @@ async def record_counts(
                 f"More {count.product.name} went out since your count than you counted. Count it again.",
                 details={"productId": count.product.id},
             )
-        moves.append(replace(count, delta=new_qty - levels[count.level_key].qty))
+        moves.append(replace(count, delta=new_qty - level.qty))
     await record_moves(session, levels, moves)
 
 
