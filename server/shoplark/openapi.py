@@ -2,16 +2,17 @@
 
 import json
 import secrets
+from typing import Any
 
 from shoplark.app import create_app
 from shoplark.settings import Settings
 
 
-def main() -> None:
+def build_openapi_document() -> dict[str, Any]:
     # Building the document opens no connection and signs no token.
     settings = Settings(database_url="postgresql://", jwt_secret=secrets.token_hex())
-    print(json.dumps(create_app(settings).openapi(), indent=2))
+    return create_app(settings).openapi()
 
 
 if __name__ == "__main__":
-    main()
+    print(json.dumps(build_openapi_document(), indent=2))

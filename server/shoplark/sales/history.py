@@ -8,9 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.accounts.people import PEOPLE
 from shoplark.catalog.models import Product
 from shoplark.catalog.queries import match_product_search
+from shoplark.companies.memberships import find_membership
 from shoplark.companies.models import Membership
 from shoplark.companies.stores import find_store_scope
-from shoplark.core.errors import InvalidInputError
+from shoplark.core.errors import InvalidInputError, WrongCompanyError
 from shoplark.core.pagination import Page, PageQuery, fetch_page, fetch_page_rows
 from shoplark.core.permissions import Member
 from shoplark.core.time import get_day_start
@@ -21,6 +22,8 @@ from shoplark.sales.schemas import CashierResponse, SaleQuery, SaleResponse
 
 
 async def list_sales(session: AsyncSession, member: Member, query: SaleQuery) -> Page[SaleResponse]:
+    if query.cashier_id and not await find_membership(session, member.company_id, query.cashier_id):
+        raise WrongCompanyError
     statement = SELECT_SALES.where(Sale.company_id == member.company_id, *build_filters(member, query))
     if store := await find_store_scope(session, member, query.store_id):
         statement = statement.where(Sale.store_id == store.id)

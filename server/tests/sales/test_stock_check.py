@@ -1,5 +1,6 @@
 import asyncio
 from collections import Counter
+from random import Random
 
 from tests.support.requests import build_sale_line, build_sale_request
 
@@ -57,3 +58,24 @@ async def test_concurrent_sales_sell_exactly_the_stock_level(shop, cashier):
 
     assert Counter(response.status_code for response in responses) == {201: 10, 409: 30}
     assert await shop.get_stock_qty(product) == 0
+
+
+async def test_concurrent_sales_with_shuffled_lines_do_not_deadlock(shop, cashier):
+    products = [await shop.create_product(stock_qty=40) for _ in range(6)]
+    lines = [build_sale_line(product) for product in products]
+    requests = [build_sale_request(shop.store, Random(seed).sample(lines, 6)) for seed in range(40)]
+
+    responses = await asyncio.gather(*(cashier.post("/sales", json=request) for request in requests))
+
+    assert {response.status_code for response in responses} == {201}
+    assert {await shop.get_stock_qty(product) for product in products} == {0}
+
+
+async def test_sale_cannot_use_stock_of_another_store(shop, owner, product, other_store):
+    response = await owner.post("/sales", json=shop.build_sale_request(product, store=other_store))
+
+    assert response.json()["details"] == {
+        "productId": product["id"],
+        "productName": "Oolong Tin",
+        "availableQty": 0,
+    }

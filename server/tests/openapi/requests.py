@@ -1,0 +1,67 @@
+"""Fills request templates with ids, and sends them."""
+
+import json
+from collections import Counter
+from urllib.parse import quote, urlencode
+from uuid import uuid4
+
+import pytest
+
+from tests.openapi.operations import Reference
+
+
+def find_references(value, location=()):
+    """Yield the location and `Reference` of every placeholder in a template."""
+    if isinstance(value, Reference):
+        yield location, value
+    elif isinstance(value, dict | list):
+        for key, child in value.items() if isinstance(value, dict) else enumerate(value):
+            yield from find_references(child, (*location, key))
+
+
+def replace_value(container, location, value):
+    """Return a copy of `container` with `value` at `location`, creating any missing parents."""
+    if not location:
+        return value
+    key, *rest = location
+    if key == 0:
+        return [replace_value(container[0] if container else None, rest, value)]
+    container = container or {}
+    return container | {key: replace_value(container.get(key), rest, value)}
+
+
+def build_request(operation, ids_by_table):
+    """Return a request that refers only to `ids_by_table`. Two references to one table get two rows."""
+    request = template = operation.build_template()
+    use_counts = Counter()
+    for location, reference in find_references(template):
+        ids = ids_by_table[reference.table_name]
+        if not ids:
+            pytest.fail(
+                f"{operation}: the demo company needs a row in {reference.table_name} for {location}."
+            )
+        row_id = uuid4() if reference.is_new else ids[use_counts[reference] % len(ids)]
+        use_counts[reference] += 1
+        request = replace_value(request, location, f"{reference.prefix}{row_id}")
+    return request
+
+
+def encode_parameter(value):
+    return value if isinstance(value, bytes) else str(value).encode(errors="surrogatepass")
+
+
+async def send_request(client, operation, request, headers=None):
+    path = operation.path.format_map(
+        {name: quote(encode_parameter(value), safe="") for name, value in request["path"].items()}
+    )
+    query = urlencode(request["query"], doseq=True, errors="surrogatepass")
+    options = {"headers": headers or {}}
+    if operation.is_multipart:
+        options["files"] = {
+            name: ("upload" if isinstance(value, bytes) else None, encode_parameter(value))
+            for name, value in request["body"].items()
+        }
+    elif "body" in request:
+        options["content"] = json.dumps(request["body"])
+        options["headers"] = {"Content-Type": "application/json", **options["headers"]}
+    return await client.request(operation.method, f"{path}?{query}", **options)

@@ -1,0 +1,117 @@
+"""Checks authentication, roles and company isolation for every operation in the OpenAPI document."""
+
+import re
+from uuid import uuid4
+
+import pytest
+
+from shoplark.accounts.access import SIGNED_IN_SCOPE
+from shoplark.app import ROUTERS
+from shoplark.core.permissions import ROLE_PERMISSIONS, Permission, Role
+from tests.openapi.operations import OPERATIONS
+from tests.openapi.requests import build_request, find_references, replace_value, send_request
+from tests.support.api import read_refusal
+
+PUBLIC_OPERATION_IDS = {"sign_up", "sign_in", "refresh_tokens", "sign_out", "get_health"}
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+
+
+def is_allowed(operation, role):
+    return set(operation.scopes) <= {SIGNED_IN_SCOPE, *ROLE_PERMISSIONS[role]}
+
+
+PROTECTED_OPERATIONS = [operation for operation in OPERATIONS if operation.id not in PUBLIC_OPERATION_IDS]
+COMPANY_OPERATIONS = [
+    operation for operation in PROTECTED_OPERATIONS if operation.scopes != [SIGNED_IN_SCOPE]
+]
+CALLS = [(operation, role) for operation in PROTECTED_OPERATIONS for role in Role]
+FORBIDDEN_CALLS = [call for call in CALLS if not is_allowed(*call)]
+ALLOWED_READS = [call for call in CALLS if is_allowed(*call) and call[0].method == "GET"]
+REFERRING_OPERATIONS = [operation for operation in PROTECTED_OPERATIONS if operation.refers_to_rows()]
+
+
+def test_no_http_route_is_hidden_from_the_document():
+    routes = [route for router in ROUTERS for route in router.routes]
+
+    assert [route.path for route in routes if not getattr(route, "include_in_schema", True)] == []
+
+
+@pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
+def test_operation_declares_a_permission(operation):
+    assert operation.scopes, "Depend on require_permission(...) or CurrentUser."
+    assert set(operation.scopes) <= {SIGNED_IN_SCOPE, *Permission}
+
+
+@pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
+async def test_anonymous_caller_is_refused(tenants, operation):
+    request = build_request(operation, tenants.own_ids)
+
+    response = await send_request(tenants.anonymous_client, operation, request)
+
+    assert read_refusal(response) == (401, "invalid_token")
+
+
+@pytest.mark.parametrize(("operation", "role"), FORBIDDEN_CALLS, ids=str)
+async def test_role_without_the_permission_is_refused(tenants, operation, role):
+    request = build_request(operation, tenants.own_ids)
+
+    response = await send_request(tenants.clients_by_role[role], operation, request)
+
+    assert read_refusal(response) == (403, "permission_denied")
+
+
+@pytest.mark.parametrize("operation", COMPANY_OPERATIONS, ids=str)
+async def test_foreign_company_header_is_refused(tenants, owner, operation):
+    request = build_request(operation, tenants.foreign_ids)
+    headers = {"X-Company-Id": str(tenants.foreign_ids["companies"][0])}
+
+    response = await send_request(owner, operation, request, headers)
+
+    assert read_refusal(response) == (403, "wrong_company")
+
+
+@pytest.mark.parametrize("operation", REFERRING_OPERATIONS, ids=str)
+async def test_generated_request_passes_validation_and_access_checks(tenants, owner, operation):
+    """Without this, a refusal in the next two tests could have a cause other than the replaced id."""
+    response = await send_request(owner, operation, build_request(operation, tenants.own_ids))
+
+    assert response.is_success or response.status_code == 409, f"Extend FIELD_VALUES: {response.text}"
+
+
+@pytest.mark.parametrize("operation", REFERRING_OPERATIONS, ids=str)
+async def test_each_foreign_id_is_refused(tenants, owner, operation):
+    request = build_request(operation, tenants.own_ids)
+
+    for location, reference in find_references(operation.build_template()):
+        foreign_id = f"{reference.prefix}{tenants.foreign_ids[reference.table_name][0]}"
+        response = await send_request(owner, operation, replace_value(request, location, foreign_id))
+
+        if reference.is_new:
+            assert read_refusal(response) == (409, "id_conflict"), location
+        else:
+            assert response.status_code in (403, 404), location
+
+
+@pytest.mark.parametrize("operation", REFERRING_OPERATIONS, ids=str)
+async def test_each_unknown_id_is_refused(tenants, owner, operation):
+    request = build_request(operation, tenants.own_ids)
+
+    for location, reference in find_references(operation.build_template()):
+        unknown_id = f"{reference.prefix}{uuid4()}"
+        response = await send_request(owner, operation, replace_value(request, location, unknown_id))
+
+        assert reference.is_new or response.status_code in (403, 404), location
+
+
+@pytest.mark.parametrize(("operation", "role"), ALLOWED_READS, ids=str)
+async def test_response_holds_no_foreign_id(tenants, operation, role):
+    request = build_request(operation, tenants.own_ids)
+    # An optional filter by an own id would hide a missing company condition.
+    request["query"] = {name: request["query"][name] for name in operation.schemas["query"]["required"]}
+    foreign_ids = {str(row_id) for ids in tenants.foreign_ids.values() for row_id in ids}
+
+    response = await send_request(tenants.clients_by_role[role], operation, request)
+
+    # The generated id may belong to another store or person, which only the owner may read.
+    assert response.is_success or (role is not Role.owner and response.status_code == 403), response.text
+    assert foreign_ids.isdisjoint(UUID_PATTERN.findall(response.text))
