@@ -1,0 +1,113 @@
+import {FlashList} from '@shopify/flash-list';
+import {ActivityIndicator, View} from 'react-native';
+
+import {createStyles, radii, spacing, useLayout} from '../theme';
+import {Divider} from './Card';
+import {ErrorNotice} from './Notice';
+import {TableHeader, TableRow} from './Table';
+import {Text} from './Text';
+import {useRefreshControl} from './useRefreshControl';
+
+// New rows appear at the top of live lists and must come into view, not be scrolled past.
+const SCROLL_ANCHORING = {disabled: true};
+
+function NextPageStatus({query}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.nextPageStatus}>
+      {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
+      {query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />}
+    </View>
+  );
+}
+
+/**
+ * A virtualized list drawn as a card, or as one card per `getSectionTitle(item)`. Items need an `id`.
+ * With `columns` it is a table on the desktop; otherwise `renderRow(item, onPress)` draws each row.
+ * With `pagedQuery`, scrolling loads the next page.
+ */
+export function CardList({
+  items,
+  renderRow,
+  columns,
+  onPressItem,
+  getSectionTitle,
+  header,
+  emptyView,
+  onRefresh,
+  pagedQuery,
+}) {
+  const styles = useStyles();
+  const {isDesktop, gutter} = useLayout();
+  const refreshControl = useRefreshControl(onRefresh);
+  const isTable = isDesktop && columns !== undefined;
+
+  function renderItem({item, index}) {
+    const sectionTitle = getSectionTitle?.(item);
+    const isInSection = other => other !== undefined && getSectionTitle?.(other) === sectionTitle;
+    const isFirst = !isInSection(items[index - 1]);
+    const onPress = onPressItem && (() => onPressItem(item));
+    return (
+      <>
+        {isFirst && sectionTitle !== undefined && (
+          <Text
+            variant="label"
+            color="textMuted"
+            role="heading"
+            aria-level={2}
+            style={[styles.sectionTitle, index > 0 && styles.laterSectionTitle]}>
+            {sectionTitle}
+          </Text>
+        )}
+        <View
+          style={[
+            styles.item,
+            isFirst && styles.firstItem,
+            !isInSection(items[index + 1]) && styles.lastItem,
+          ]}>
+          {isFirst && isTable && <TableHeader columns={columns} />}
+          {(!isFirst || isTable) && <Divider />}
+          {isTable ? <TableRow columns={columns} item={item} onPress={onPress} /> : renderRow(item, onPress)}
+        </View>
+      </>
+    );
+  }
+
+  function loadNextPage() {
+    if (pagedQuery?.hasNextPage && !pagedQuery.isFetchingNextPage) {
+      pagedQuery.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => item.id}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={emptyView}
+      ListFooterComponent={pagedQuery && <NextPageStatus query={pagedQuery} />}
+      onEndReached={loadNextPage}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{paddingHorizontal: gutter, paddingBottom: gutter}}
+    />
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  header: {gap: spacing.md, paddingBottom: spacing.md},
+  sectionTitle: {paddingBottom: spacing.sm},
+  laterSectionTitle: {paddingTop: spacing.lg},
+  item: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstItem: {borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+  lastItem: {borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
+  nextPageStatus: {paddingTop: spacing.md},
+}));

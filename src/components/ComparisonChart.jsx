@@ -1,0 +1,149 @@
+import {useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import {spacing, useTheme} from '../theme';
+import {Row, Stack} from './Layout';
+import {Text} from './Text';
+
+const AXIS_STEPS = [1, 2, 3, 4, 6, 8, 10];
+const AXIS_LABEL_WIDTH = 56;
+const PALETTES = {
+  surface: {current: 'chartBar', previous: 'chartComparison', text: 'textMuted'},
+  fill: {current: 'onFill', previous: 'onFillFaint', text: 'onFill'},
+};
+
+/** Return a round number at or above `maxValue` whose half is also whole. */
+function calculateAxisMax(maxValue) {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(maxValue, 10)));
+  return AXIS_STEPS.map(step => step * magnitude).find(axisMax => axisMax >= maxValue);
+}
+
+function Bar({value, axisMax, color}) {
+  const {colors} = useTheme();
+  const height = `${(100 * value) / axisMax}%`;
+  return <View style={[styles.bar, {height, backgroundColor: colors[color]}]} />;
+}
+
+function LegendEntry({text, swatchColor, textColor}) {
+  const {colors} = useTheme();
+  return (
+    <Row gap="xs">
+      <View style={[styles.swatch, {backgroundColor: colors[swatchColor]}]} />
+      <Text variant="axis" color={textColor}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/**
+ * Bars of a period in front of those of the period before. Pressing a bar shows its values in the legend.
+ * @param {object} props
+ * @param {{name: string, axisLabel: string, value: string, previousValue: string}[]} props.points
+ * @param {'surface' | 'fill'} props.background On 'fill', the chart is compact and has no value axis.
+ */
+export function ComparisonChart({
+  points,
+  seriesName,
+  previousSeriesName,
+  summary,
+  formatValue,
+  formatAxisValue,
+  background = 'surface',
+  height,
+}) {
+  const {colors} = useTheme();
+  const [selectedName, setSelectedName] = useState(null);
+  const palette = PALETTES[background];
+  const hasValueAxis = background === 'surface';
+  const maxValue = Math.max(
+    1,
+    ...points.flatMap(point => [Number(point.value), Number(point.previousValue)]),
+  );
+  const axisMax = hasValueAxis ? calculateAxisMax(maxValue) : maxValue;
+  const labelInterval = points.length <= 7 ? 1 : Math.ceil(points.length / (hasValueAxis ? 12 : 4));
+  const selectedPoint = points.find(point => point.name === selectedName);
+  const describeSeries = (name, value) => (value === undefined ? name : `${name} ${formatValue(value)}`);
+
+  return (
+    <Stack gap={hasValueAxis ? 'md' : 'sm'} role="group" aria-label={summary}>
+      <Row gap="sm" align="flex-start">
+        {hasValueAxis && (
+          <Stack
+            aria-hidden
+            align="flex-end"
+            justify="space-between"
+            style={[styles.valueAxis, {height: height + 16}]}>
+            {[axisMax, axisMax / 2, 0].map(tick => (
+              <Text key={tick} variant="axis" allowFontScaling={false}>
+                {formatAxisValue(tick)}
+              </Text>
+            ))}
+          </Stack>
+        )}
+        <Row flex={1} align="flex-start">
+          {hasValueAxis &&
+            [0, height / 2].map(top => (
+              <View key={top} style={[styles.gridLine, {top, backgroundColor: colors.border}]} />
+            ))}
+          {points.map((point, index) => (
+            <Pressable
+              key={point.name}
+              role="button"
+              tabIndex={-1}
+              aria-label={`${point.name}: ${describeSeries(seriesName, point.value)}, ${describeSeries(previousSeriesName, point.previousValue)}`}
+              onPress={() => setSelectedName(point.name)}
+              onHoverIn={() => setSelectedName(point.name)}
+              onHoverOut={() => setSelectedName(null)}
+              style={styles.column}>
+              <View
+                style={[styles.bars, {height}, selectedPoint && point !== selectedPoint && styles.dimmed]}>
+                <Bar value={point.previousValue} axisMax={axisMax} color={palette.previous} />
+                {Number(point.value) > 0 && (
+                  <Bar value={point.value} axisMax={axisMax} color={palette.current} />
+                )}
+              </View>
+              <Text
+                variant="axis"
+                color={palette.text}
+                align="center"
+                allowFontScaling={false}
+                style={styles.axisLabel}>
+                {index % labelInterval === 0 ? point.axisLabel : ' '}
+              </Text>
+            </Pressable>
+          ))}
+        </Row>
+      </Row>
+      <Row canWrap justify={hasValueAxis ? 'center' : 'flex-start'} style={styles.legend}>
+        {selectedPoint && (
+          <Text variant="badge" color={palette.text}>
+            {selectedPoint.name}
+          </Text>
+        )}
+        <LegendEntry
+          text={describeSeries(seriesName, selectedPoint?.value)}
+          swatchColor={palette.current}
+          textColor={palette.text}
+        />
+        <LegendEntry
+          text={describeSeries(previousSeriesName, selectedPoint?.previousValue)}
+          swatchColor={palette.previous}
+          textColor={palette.text}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueAxis: {marginTop: -8},
+  gridLine: {position: 'absolute', left: 0, right: 0, height: 1},
+  column: {flex: 1, minWidth: 0, alignItems: 'center', gap: 6},
+  bars: {width: '76%', maxWidth: 64},
+  bar: {position: 'absolute', left: 0, right: 0, bottom: 0, minHeight: 3, borderRadius: 6},
+  dimmed: {opacity: 0.55},
+  axisLabel: {width: AXIS_LABEL_WIDTH, pointerEvents: 'none'},
+  legend: {columnGap: spacing.md},
+  swatch: {width: 8, height: 8, borderRadius: 2},
+});

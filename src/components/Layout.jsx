@@ -1,0 +1,37 @@
+import {Children} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing, useLayout} from '../theme';
+
+/** A column. `gap` names a step of `spacing`; `flex` makes it share the free space of its parent. */
+export function Stack({gap, align, justify, flex, style, ...viewProps}) {
+  const layout = {gap: spacing[gap], alignItems: align, justifyContent: justify, flex};
+  return <View style={[styles.stack, layout, style]} {...viewProps} />;
+}
+
+export function Row({align = 'center', canWrap = false, style, ...stackProps}) {
+  return <Stack align={align} style={[styles.row, canWrap && styles.wrap, style]} {...stackProps} />;
+}
+
+/** Equal columns, which stack on a compact screen. */
+export function Columns({gap = 'md', children}) {
+  const {isCompact} = useLayout();
+  if (isCompact) {
+    return <Stack gap={gap}>{children}</Stack>;
+  }
+  return (
+    <Row gap={gap} align="stretch">
+      {Children.toArray(children).map(child => (
+        <Stack key={child.key} flex={1}>
+          {child}
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: {minWidth: 0},
+  row: {flexDirection: 'row'},
+  wrap: {flexWrap: 'wrap'},
+});

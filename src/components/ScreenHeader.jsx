@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing, useLayout} from '../theme';
+import {IconButton} from './Button';
+import {Icon} from './Icon';
+import {Row, Stack} from './Layout';
+import {OptionSheet} from './OptionSheet';
+import {SegmentedControl} from './SegmentedControl';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const DESKTOP_SEGMENT_WIDTH = 110;
+
+/** The header of an inner screen: Back, the title, and `children` at the end. */
+export function ScreenHeader({title, onBack, children}) {
+  const navigation = useNavigation();
+  const {isDesktop} = useLayout();
+  return (
+    <Row gap="md">
+      <IconButton icon="arrow-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+      <Stack flex={1}>
+        <Text variant={isDesktop ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+/** The header of a tab: `eyebrow` over a large title, `children` as actions, and SegmentedControl props. */
+export function TabHeader({eyebrow, title, segments, children}) {
+  const {isDesktop} = useLayout();
+  return (
+    <>
+      <Row gap={isDesktop ? 'md' : 'sm'} canWrap={isDesktop}>
+        <Stack flex={1} align="flex-start" style={styles.titles}>
+          {eyebrow}
+          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        </Stack>
+        {segments && isDesktop && (
+          <View style={{width: segments.options.length * DESKTOP_SEGMENT_WIDTH}}>
+            <SegmentedControl {...segments} />
+          </View>
+        )}
+        {children}
+      </Row>
+      {segments && !isDesktop && <SegmentedControl {...segments} />}
+    </>
+  );
+}
+
+/** An eyebrow that names the selected one of `options`, and lets the user change it if there are several. */
+export function ScopePicker({label, prefix = '', options, value, onChange}) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = (options.find(option => option.value === value) ?? options[0]).label;
+  const caption = (
+    <Text variant="caption" numberOfLines={1}>
+      {prefix + selectedLabel}
+    </Text>
+  );
+  if (options.length === 1) {
+    return caption;
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${selectedLabel}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.scopeButton}>
+        {caption}
+        <Icon name="chevron-down" size={16} color="textMuted" />
+      </Touchable>
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: {minWidth: 120},
+  // The scope button's touch target reaches down over the title.
+  title: {maxWidth: '100%', pointerEvents: 'none'},
+  scopeButton: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingBottom: 26,
+    marginBottom: -26,
+    borderRadius: spacing.sm,
+  },
+});

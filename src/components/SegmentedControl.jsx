@@ -1,0 +1,47 @@
+import {View} from 'react-native';
+
+import {createStyles, radii, sizes, spacing} from '../theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** A single choice among a few `options` (`{value, label}`). */
+export function SegmentedControl({label, options, value, onChange}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}>
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="label"
+                color={isSelected ? 'heading' : 'text'}
+                align="center"
+                maxFontSizeMultiplier={1.5}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, shadows, isDark}) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.button,
+    backgroundColor: isDark ? colors.surface : colors.border,
+  },
+  target: {flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.button},
+  segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: 10},
+  selectedSegment: {backgroundColor: isDark ? colors.fieldBorder : colors.surface, boxShadow: shadows.card},
+}));

@@ -1,0 +1,32 @@
+import {Text as NativeText, StyleSheet} from 'react-native';
+
+import {typography, useTheme} from '../theme';
+
+const DEFAULT_COLORS = {body: 'text', label: 'text', badge: 'text', caption: 'textMuted', axis: 'textMuted'};
+// Text that is already large grows less, as in the system's own type ramp.
+const MAX_FONT_SCALES = {display: 1.3, title: 1.5};
+
+/** `variant` names a style in `typography`, and `color` a color of the theme. */
+export function Text({variant = 'body', color, align, isTabular = false, style, ...textProps}) {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        styles.text,
+        styles[variant],
+        {color: colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'], textAlign: align},
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  text: {flexShrink: 1},
+  // A number is never truncated to make room for its neighbor.
+  tabular: {fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%'},
+});

@@ -1,0 +1,40 @@
+const countFormatter = new Intl.NumberFormat();
+
+export function formatCount(count) {
+  return countFormatter.format(count).replace('-', '−');
+}
+
+export function formatSignedCount(count) {
+  return count > 0 ? `+${formatCount(count)}` : formatCount(count);
+}
+
+/** Return "1 sale" or "2 sales". */
+export function formatPlural(count, singular, plural = `${singular}s`) {
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function getInitials(fullName) {
+  const words = fullName.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return outerWords.map(word => [...word][0]?.toUpperCase()).join('');
+}
+
+/** Return `text` in lowercase without accents, so that "creme" finds "Crème". */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase();
+}
+
+/** Return the `items` whose normalized text contains every word of `search`. */
+export function filterBySearch(items, search, getSearchText) {
+  const words = normalizeSearchText(search).split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return items;
+  }
+  return items.filter(item => {
+    const searchText = getSearchText(item);
+    return words.every(word => searchText.includes(word));
+  });
+}
