@@ -2,13 +2,13 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Linking} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
-import {createLockManager} from '../../utils/async';
 import {cameraScanner} from './cameraScanner';
 import {subscribeToConnectivity} from './connectivity';
 import {KeyboardScanner} from './KeyboardScanner';
 import {photoPicker, removePickedPhotos} from './photoPicker';
 import {shareText} from './sharing';
 import {tokenStorage} from './tokenStorage';
+import {createLockManager} from '../../utils/async';
 
 /** @returns {import('..').Platform} */
 export function createNativePlatform() {

@@ -1,0 +1,117 @@
+import {applySnapshot, flow, getEnv, getSnapshot, onSnapshot, types} from 'mobx-state-tree';
+import {v7 as createUuid} from 'uuid';
+
+import {ignoreStorageError} from '../services/deviceStorage';
+import {subtractAmounts} from '../utils/money';
+import {MAX_QTY} from '../utils/numberInput';
+import {calculateDiscount, calculateTotals} from '../utils/saleTotals';
+
+/**
+ * @typedef {object} CartLine
+ * @property {string} productId
+ * @property {string} name
+ * @property {string} unitPrice
+ * @property {number} qty
+ * @property {{kind: 'amount' | 'percent', value: string} | null} discountRule
+ */
+
+export const CartModel = types
+  .model('Cart', {
+    // Every edit assigns a new id, so one id never stands for two different sales, even across browser tabs.
+    saleId: types.maybeNull(types.string),
+    /** @type {Map<string, CartLine>} */
+    linesByProductId: types.map(types.frozen()),
+    paymentMethod: types.optional(types.enumeration(['cash', 'card', 'other']), 'cash'),
+    // The cash that the customer handed over; null for the exact amount.
+    tendered: types.maybeNull(types.string),
+  })
+  .volatile(() => ({isLocked: false}))
+  .views(self => ({
+    get lines() {
+      return [...self.linesByProductId.values()].map(line => ({
+        ...line,
+        discount: calculateDiscount(line, line.discountRule, getEnv(self).currencyDigits),
+      }));
+    },
+    get isEmpty() {
+      return self.linesByProductId.size === 0;
+    },
+    get itemCount() {
+      return self.lines.reduce((count, line) => count + line.qty, 0);
+    },
+    get totals() {
+      return calculateTotals(self.lines);
+    },
+    get changeDue() {
+      return subtractAmounts(self.tendered ?? self.totals.total, self.totals.total);
+    },
+    getQty(productId) {
+      return self.linesByProductId.get(productId)?.qty ?? 0;
+    },
+    buildSaleRequest(storeId) {
+      return {
+        id: self.saleId,
+        storeId,
+        lines: self.lines.map(({productId, name, qty, unitPrice, discount}) => ({
+          productId,
+          name,
+          qty,
+          unitPrice,
+          discount,
+        })),
+        payments: [{method: self.paymentMethod, amount: self.totals.total, tendered: self.tendered}],
+      };
+    },
+  }))
+  .actions(self => {
+    const {storage, storageKey} = getEnv(self);
+
+    /** Apply `changes` to a line, and remove the line at quantity 0. A locked cart ignores edits. */
+    function updateLine(productId, changes) {
+      if (self.isLocked) {
+        return;
+      }
+      const line = {discountRule: null, ...self.linesByProductId.get(productId), productId, ...changes};
+      if (line.qty > 0) {
+        self.linesByProductId.set(productId, {...line, qty: Math.min(line.qty, MAX_QTY)});
+      } else {
+        self.linesByProductId.delete(productId);
+      }
+      // The cash was counted against the previous total.
+      self.setPayment(self.paymentMethod);
+    }
+
+    return {
+      addProduct(product) {
+        updateLine(product.id, {
+          name: product.name,
+          unitPrice: product.price,
+          qty: self.getQty(product.id) + 1,
+        });
+      },
+      setQty: (productId, qty) => updateLine(productId, {qty}),
+      setDiscountRule: (productId, discountRule) => updateLine(productId, {discountRule}),
+      setUnitPrice: (productId, unitPrice) => updateLine(productId, {unitPrice}),
+
+      setPayment(paymentMethod, tendered = null) {
+        if (!self.isLocked) {
+          self.paymentMethod = paymentMethod;
+          self.tendered = tendered;
+          self.saleId = createUuid();
+        }
+      },
+      setLocked(isLocked) {
+        self.isLocked = isLocked;
+      },
+      clearCart: () => applySnapshot(self, {}),
+
+      saveCart: () =>
+        storage.runExclusive(storageKey, () => storage.writeValue(storageKey, getSnapshot(self))),
+
+      restoreCart: flow(function* () {
+        const snapshot = yield storage.readValue(storageKey).catch(ignoreStorageError);
+        applySnapshot(self, snapshot ?? {});
+        onSnapshot(self, () => self.saveCart().catch(ignoreStorageError));
+      }),
+    };
+  });

@@ -1,0 +1,29 @@
+import {applySnapshot, flow, getEnv, onSnapshot, types} from 'mobx-state-tree';
+
+import {ignoreStorageError} from '../services/deviceStorage';
+
+const STORAGE_KEY = 'preferences';
+
+/** Choices that belong to the device and outlast a sign-out. */
+export const PreferencesModel = types
+  .model('Preferences', {
+    appearance: types.optional(types.enumeration(['system', 'light', 'dark']), 'system'),
+    companyId: types.maybeNull(types.string),
+    sellingStoreId: types.maybeNull(types.string),
+  })
+  .actions(self => ({
+    restorePreferences: flow(function* () {
+      const {storage} = getEnv(self);
+      applySnapshot(self, (yield storage.readValue(STORAGE_KEY).catch(ignoreStorageError)) ?? {});
+      onSnapshot(self, snapshot => storage.writeValue(STORAGE_KEY, snapshot).catch(ignoreStorageError));
+    }),
+    setAppearance(appearance) {
+      self.appearance = appearance;
+    },
+    selectCompany(companyId) {
+      self.companyId = companyId;
+    },
+    selectSellingStore(storeId) {
+      self.sellingStoreId = storeId;
+    },
+  }));

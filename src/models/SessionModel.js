@@ -1,0 +1,69 @@
+import {flow, getEnv, getParent, types} from 'mobx-state-tree';
+
+import * as authApi from '../services/api/auth';
+import {QUERY_ROOTS} from '../services/api/queryKeys';
+import {CACHE_PREFIX, ignoreStorageError} from '../services/deviceStorage';
+import {persistQueries} from '../services/queryPersistence';
+
+export const SessionModel = types
+  .model('Session', {
+    status: types.optional(types.enumeration(['restoring', 'signedOut', 'signedIn']), 'restoring'),
+    userId: types.maybeNull(types.string),
+    // The server ended the session; the user did not sign out.
+    hasExpired: false,
+  })
+  .actions(self => {
+    const {http, platform, queryClient, storage} = getEnv(self);
+    let stopPersistingAccount = null;
+
+    const openSession = flow(function* openSession(userId) {
+      queryClient.clear();
+      stopPersistingAccount = yield persistQueries({
+        queryClient,
+        storage,
+        storageKey: `${CACHE_PREFIX}account`,
+        scope: userId,
+        queryKeys: [[QUERY_ROOTS.account]],
+      });
+      self.userId = userId;
+      self.status = 'signedIn';
+    });
+
+    /** Remove everything that was cached for the user. The sync queue stays. */
+    const closeSession = flow(function* closeSession({hasExpired}) {
+      self.status = 'signedOut';
+      self.userId = null;
+      self.hasExpired = hasExpired;
+      stopPersistingAccount?.();
+      yield getParent(self).switchWorkspace(null);
+      queryClient.clear();
+      yield Promise.all([storage.removeCachedValues(), platform.removeTemporaryFiles()]).catch(
+        ignoreStorageError,
+      );
+    });
+
+    return {
+      restoreSession: flow(function* () {
+        const userId = yield http.tokenManager.restoreTokens().catch(ignoreStorageError);
+        if (userId === null) {
+          self.status = 'signedOut';
+        } else {
+          yield openSession(userId);
+        }
+      }),
+
+      /** @param {import('../services/api/schema').components['schemas']['TokenResponse']} tokens */
+      startSession: flow(function* (tokens) {
+        yield openSession(yield http.tokenManager.saveTokens(tokens));
+      }),
+
+      signOut: flow(function* () {
+        const tokens = yield http.tokenManager.clearTokens();
+        // Offline, the revocation fails; no copy of the refresh token remains, and it expires by itself.
+        authApi.signOut(http.anonymous, {refreshToken: tokens?.refreshToken}).catch(() => {});
+        yield closeSession({hasExpired: false});
+      }),
+
+      expireSession: () => closeSession({hasExpired: true}),
+    };
+  });

@@ -1,0 +1,108 @@
+import {CartModel} from './CartModel';
+import {CheckoutModel} from './CheckoutModel';
+import {startLiveUpdates} from './liveUpdates';
+import {SyncQueueModel} from './SyncQueueModel';
+import {QUERY_ROOTS, SALE_QUERY_ROOTS, STOCK_QUERY_ROOTS} from '../services/api/queryKeys';
+import {createSale, SALE_QUERY_KEYS} from '../services/api/sales';
+import {createCatalogPersistence} from '../services/catalog/catalogPersistence';
+import {startCatalogSync} from '../services/catalog/catalogSync';
+import {CACHE_PREFIX, ignoreStorageError} from '../services/deviceStorage';
+import {createRefetchScheduler} from '../services/queryClient';
+import {persistQueries} from '../services/queryPersistence';
+
+const WORKSPACE_CACHE_PREFIX = `${CACHE_PREFIX}workspace:`;
+const SCOPE_KEY = `${WORKSPACE_CACHE_PREFIX}scope`;
+// The allowlist of queries that are available offline, besides the catalog.
+const PERSISTED_QUERY_KEYS = [[QUERY_ROOTS.dashboard], SALE_QUERY_KEYS.unfilteredList];
+
+/** Return a key of everything that determines what the server lets `membership` read. */
+export function getWorkspaceScope(membership) {
+  if (membership === null) {
+    return null;
+  }
+  const ownStore = membership.stores.find(store => store.id === membership.storeId);
+  return [
+    membership.id,
+    membership.role,
+    ownStore?.id,
+    ownStore?.warehouseId,
+    membership.company.currency,
+  ].join(':');
+}
+
+/** Remove the company data in memory, and the stored data unless it was cached under `scope`. */
+export async function clearOtherScopes({queryClient, storage}, scope) {
+  queryClient.removeQueries({
+    predicate: query => query.queryKey[0] !== QUERY_ROOTS.account && !query.isActive(),
+  });
+  if ((await storage.readValue(SCOPE_KEY).catch(ignoreStorageError)) !== scope) {
+    await storage.removeCachedValues(WORKSPACE_CACHE_PREFIX).catch(ignoreStorageError);
+    await storage.writeValue(SCOPE_KEY, scope).catch(ignoreStorageError);
+  }
+}
+
+/** Open a workspace: the catalog, cart, sync queue and live updates of one user in one company. */
+export async function openWorkspace(services, {membership, userId, connection}) {
+  const {queryClient, storage} = services;
+  const {company} = membership;
+  const scope = getWorkspaceScope(membership);
+  const http = services.http.forCompany(company.id);
+  const refetchScheduler = createRefetchScheduler(queryClient);
+
+  const persistence = createCatalogPersistence({
+    storage,
+    keyPrefix: `${WORKSPACE_CACHE_PREFIX}catalog:`,
+    scope,
+  });
+  const storageKey = `${WORKSPACE_CACHE_PREFIX}queries`;
+  const [catalogSync, stopPersistingQueries] = await Promise.all([
+    startCatalogSync({http, queryClient, persistence}),
+    persistQueries({queryClient, storage, storageKey, scope, queryKeys: PERSISTED_QUERY_KEYS}),
+  ]);
+
+  const saleHandler = {
+    sendRequest: body => createSale(http, body),
+    async applyResponse({stockLevels, ...sale}) {
+      queryClient.setQueryData(SALE_QUERY_KEYS.forSale(sale.id), sale);
+      await checkout.settleCart(sale.id);
+      catalogSync.applyStockLevels(stockLevels);
+      refetchScheduler.scheduleRefetch([...SALE_QUERY_ROOTS, ...STOCK_QUERY_ROOTS]);
+    },
+  };
+  const queue = SyncQueueModel.create(
+    {},
+    {
+      storage,
+      connection,
+      userId,
+      keyPrefix: `queue:${company.id}:`,
+      handlers: {sale: saleHandler},
+      getLastServerTime: () => catalogSync.getCatalog()?.serverTime ?? null,
+    },
+  );
+  const cart = CartModel.create(
+    {},
+    {storage, storageKey: `cart:${membership.id}`, currencyDigits: company.currencyDigits},
+  );
+  const checkout = CheckoutModel.create({}, {cart, catalogSync, connection, http, queue});
+
+  await Promise.all([queue.restoreQueue(), cart.restoreCart()]);
+  await checkout.recoverInterruptedSale();
+  const liveUpdates = startLiveUpdates(services, {
+    companyId: company.id,
+    connection,
+    queue,
+    refetchScheduler,
+  });
+  queue.replayQueue();
+
+  function closeWorkspace() {
+    queue.stopQueue();
+    liveUpdates.stopUpdates();
+    catalogSync.stopSync();
+    refetchScheduler.cancelRefetch();
+    stopPersistingQueries();
+  }
+
+  return {scope, http, catalogSync, cart, checkout, queue, liveUpdates, close: closeWorkspace};
+}

@@ -1,0 +1,41 @@
+import {createContext, useContext} from 'react';
+
+/**
+ * `file` is what FormData uploads; `previewUri` is what an <Image> shows.
+ * @typedef {{file: Blob | object, previewUri: string}} PickedPhoto
+ *
+ * How the app reaches the device. Each entry point builds one; a member is null where the device lacks it.
+ * @typedef {object} Platform
+ * @property {{readTokens: Function, writeTokens: Function, clearTokens: Function}} tokenStorage
+ * @property {import('@react-native-async-storage/async-storage').AsyncStorage} keyValueStorage
+ * @property {(name: string, task: () => Promise) => Promise} runExclusive
+ *   A lock shared by everything that uses `keyValueStorage`. It is not reentrant.
+ * @property {(listener: (isOnline: boolean) => void) => () => void} subscribeToConnectivity
+ *   Reports the current state and every change.
+ * @property {{sources: ('camera' | 'gallery')[], pickPhoto: (source) => Promise<PickedPhoto | null>}} photoPicker
+ *   `pickPhoto` resolves to null if the user cancels, and rejects with a PermissionDeniedError.
+ * @property {() => Promise<void>} removeTemporaryFiles Deletes picked photos.
+ * @property {(content: {title: string, text: string}) => Promise<'shared' | 'copied' | 'canceled'>} shareText
+ * @property {((receipt: import('../utils/receipt').Receipt) => void) | null} printReceipt
+ * @property {{requestPermission: () => Promise<boolean>, CameraView: Function} | null} cameraScanner
+ *   `CameraView` takes `isTorchOn`, `onReady({hasTorch})`, `onCodesInView(codes)` and `onError`.
+ * @property {Function} KeyboardScanner A component that calls `onScan(code)` while no text field has focus.
+ * @property {(() => void) | null} openSystemSettings
+ * @property {() => void} hideSplashScreen
+ */
+
+export const PlatformContext = createContext(null);
+
+/** @returns {Platform} */
+export function usePlatform() {
+  return useContext(PlatformContext);
+}
+
+export class PermissionDeniedError extends Error {
+  /** @param {'camera' | 'gallery'} resource */
+  constructor(resource) {
+    super(`Permission denied for resource "${resource}"`);
+    this.name = 'PermissionDeniedError';
+    this.resource = resource;
+  }
+}

@@ -1,0 +1,18 @@
+const RETRYABLE_STATUSES = [408, 429];
+
+/** A failed request. `message` is written for the user. `status` is null if the API did not answer. */
+export class ApiError extends Error {
+  constructor({status = null, code, message, fields = {}, details = {}}) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+    this.details = details;
+  }
+
+  /** The server definitely did not apply the request, and would answer the same again. */
+  get isRefusal() {
+    return this.status >= 400 && this.status < 500 && !RETRYABLE_STATUSES.includes(this.status);
+  }
+}

@@ -1,0 +1,43 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {useHttpClient} from './httpClient';
+import {QUERY_ROOTS, STOCK_QUERY_ROOTS} from './queryKeys';
+import {useApiMutation} from './useApiMutation';
+import {usePagedQuery} from './usePagedQuery';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/**
+ * @param {Schemas['AdjustStockRequest']} body
+ * @returns {Promise<Schemas['AdjustmentResponse']>}
+ */
+export function adjustStock(http, body) {
+  return http.post('/stock-moves', body, {stampsSentAt: true});
+}
+
+/** @returns {Promise<Schemas['Page_MoveResponse_']>} */
+export function listStockMoves(http, params) {
+  return http.get('/stock-moves', params);
+}
+
+/** @returns {Promise<Schemas['StockValueResponse']>} */
+export function getStockValue(http, params) {
+  return http.get('/stock-value', params);
+}
+
+export function useAdjustStock() {
+  return useApiMutation(adjustStock, STOCK_QUERY_ROOTS);
+}
+
+export function useStockMoves(params) {
+  return usePagedQuery([QUERY_ROOTS.stock, 'moves'], listStockMoves, params);
+}
+
+export function useStockValue(params, options) {
+  const http = useHttpClient();
+  return useQuery({
+    queryKey: [QUERY_ROOTS.stock, 'value', params],
+    queryFn: () => getStockValue(http, params),
+    ...options,
+  });
+}

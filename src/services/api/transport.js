@@ -1,0 +1,48 @@
+import {create, TIMEOUT_ERROR} from 'apisauce';
+
+import {ApiError} from './ApiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A captive portal or a proxy can answer in the API's place, with any status. */
+function isApiResponse(response) {
+  if (response.ok) {
+    return (
+      response.status === 204 || !/^text\/(html|plain)/.test(response.headers['content-type'] ?? 'text/plain')
+    );
+  }
+  return typeof response.data?.code === 'string' && typeof response.data.message === 'string';
+}
+
+function isTimeout(response) {
+  return response.problem === TIMEOUT_ERROR || response.originalError?.code === 'ETIMEDOUT';
+}
+
+/**
+ * Return `sendRequest(config)`, which resolves to the response body or rejects with an ApiError.
+ * With `stampsSentAt`, the body gets the device's time as `sentAt` here, after any token refresh.
+ */
+export function createTransport({baseUrl, onReachabilityChange}) {
+  const client = create({baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, paramsSerializer: {indexes: null}});
+
+  return async function sendRequest({stampsSentAt = false, ...config}) {
+    const data = stampsSentAt ? {...config.data, sentAt: new Date().toISOString()} : config.data;
+    const response = await client.any({...config, data});
+    const hasAnswered = isApiResponse(response);
+    // The error body of a binary download is not parsed, so it says nothing about reachability.
+    if (config.responseType === undefined) {
+      onReachabilityChange(hasAnswered);
+    }
+    if (isTimeout(response)) {
+      throw new ApiError({code: 'timeout', message: 'The server is taking too long to answer'});
+    }
+    if (!hasAnswered) {
+      const status = config.responseType !== undefined && response.status === 401 ? 401 : null;
+      throw new ApiError({status, code: 'unreachable', message: "Can't reach server"});
+    }
+    if (!response.ok) {
+      throw new ApiError({...response.data, status: response.status});
+    }
+    return response.data;
+  };
+}

@@ -1,0 +1,74 @@
+import {filterBySearch, normalizeSearchText} from '../../utils/text';
+
+/**
+ * The device's immutable copy of the company's products. A product that has not changed keeps its
+ * identity from one catalog to the next, so its tile is not rendered again.
+ * @typedef {import('../api/schema').components['schemas']['ProductResponse'] & {searchText: string}} Product
+ * @typedef {{products: Product[], indexById: Map<string, number>, syncToken: string, serverTime: string}} Catalog
+ */
+
+/** Build a catalog from `products` that already have their `searchText`. */
+export function buildCatalog(products, {syncToken, serverTime}) {
+  // `searchText` starts with the name. Comparing it is many times faster than Intl.Collator on Hermes.
+  const sortedProducts = [...products].sort((first, second) =>
+    first.searchText < second.searchText ? -1 : 1,
+  );
+  const indexById = new Map(sortedProducts.map((product, index) => [product.id, index]));
+  return {products: sortedProducts, indexById, syncToken, serverTime};
+}
+
+export function addSearchText(product) {
+  const fields = [product.name, product.sku, product.barcode, product.category];
+  return {...product, searchText: normalizeSearchText(fields.filter(Boolean).join('\n'))};
+}
+
+export function findProduct(catalog, productId) {
+  return catalog.products[catalog.indexById.get(productId)];
+}
+
+export function findProductByCode(catalog, code) {
+  const scanCode = code.trim().normalize('NFC').toLowerCase();
+  return catalog.products.find(product => product.scanCodes.includes(scanCode));
+}
+
+export function searchProducts(products, search) {
+  return filterBySearch(products, search, product => product.searchText);
+}
+
+export function listCategories(products) {
+  const categories = new Set(products.map(product => product.category));
+  return [...categories].filter(Boolean).sort((first, second) => first.localeCompare(second));
+}
+
+/** Responses can arrive out of order, so for each warehouse the level with the higher version wins. */
+function mergeLevels(oldLevels, newLevels) {
+  const levels = [...oldLevels, ...newLevels].sort((first, second) => first.version - second.version);
+  return [...new Map(levels.map(level => [level.warehouseId, level])).values()];
+}
+
+/** Return `catalog` with `changedProducts` added or replaced. */
+export function mergeProducts(catalog, changedProducts) {
+  const products = [...catalog.products];
+  let needsSorting = false;
+  for (const product of changedProducts) {
+    const index = catalog.indexById.get(product.id) ?? products.length;
+    const oldProduct = products[index];
+    products[index] = {
+      ...product,
+      stockLevels: mergeLevels(oldProduct?.stockLevels ?? [], product.stockLevels),
+    };
+    needsSorting ||= oldProduct?.searchText !== product.searchText;
+  }
+  if (needsSorting) {
+    return buildCatalog(products, catalog);
+  }
+  return changedProducts.length > 0 ? {...catalog, products} : catalog;
+}
+
+/** Return `catalog` with the `stockLevels` of a sale's response applied. */
+export function mergeStockLevels(catalog, stockLevels) {
+  const changedProducts = stockLevels
+    .filter(level => catalog.indexById.has(level.productId))
+    .map(({productId, ...level}) => ({...findProduct(catalog, productId), stockLevels: [level]}));
+  return mergeProducts(catalog, changedProducts);
+}

@@ -1,0 +1,46 @@
+import {QueryClient} from '@tanstack/react-query';
+
+const STALE_TIME_MS = 5000;
+const REFETCH_BATCH_MS = 200;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      // Offline, a request fails at once instead of pausing, so that the screen can say so.
+      queries: {networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, refetchOnWindowFocus: false},
+      // With gcTime 0, the variables of a finished mutation, such as a password, are not retained.
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+  });
+}
+
+/** Mark the queries under `queryRoots` stale, and resolve when the active ones have been fetched again. */
+export async function refetchQueryRoots(queryClient, queryRoots) {
+  await Promise.all(
+    queryRoots.map(async root => {
+      // A request in flight may have read the older data. Canceling it instead could starve a slow link.
+      await queryClient.refetchQueries({queryKey: [root], fetchStatus: 'fetching'}, {cancelRefetch: false});
+      await queryClient.invalidateQueries({queryKey: [root]}, {cancelRefetch: false});
+    }),
+  );
+}
+
+/** Collects query roots for `REFETCH_BATCH_MS`, so that a burst of events causes one refetch. */
+export function createRefetchScheduler(queryClient) {
+  const pendingRoots = new Set();
+  let timer = null;
+
+  function refetchPendingRoots() {
+    refetchQueryRoots(queryClient, [...pendingRoots]);
+    pendingRoots.clear();
+    timer = null;
+  }
+
+  return {
+    scheduleRefetch(queryRoots) {
+      queryRoots.forEach(root => pendingRoots.add(root));
+      timer ??= setTimeout(refetchPendingRoots, REFETCH_BATCH_MS);
+    },
+    cancelRefetch: () => clearTimeout(timer),
+  };
+}

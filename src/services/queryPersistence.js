@@ -1,0 +1,36 @@
+import {matchQuery} from '@tanstack/react-query';
+
+import {CACHE_PREFIX, ignoreStorageError} from './deviceStorage';
+
+/** Of a paged list, only the first page is stored. */
+function selectStoredData(data) {
+  return data.pageParams ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)} : data;
+}
+
+/**
+ * Restore the queries under `queryKeys` from `storageKey`, and store them whenever one is fetched.
+ * Data stored under another `scope` is never restored. Resolves to a function that stops the storing.
+ */
+export async function persistQueries({queryClient, storage, storageKey, scope, queryKeys}) {
+  queryKeys.forEach(queryKey => queryClient.setQueryDefaults(queryKey, {gcTime: Infinity}));
+  const stored = await storage.readValue(storageKey).catch(ignoreStorageError);
+  if (stored?.scope === scope) {
+    // With `updatedAt` 0 the data is stale, so it is fetched again on first use.
+    stored.queries.forEach(({queryKey, data}) => queryClient.setQueryData(queryKey, data, {updatedAt: 0}));
+  }
+
+  const isPersisted = query => queryKeys.some(queryKey => matchQuery({queryKey}, query));
+
+  return queryClient.getQueryCache().subscribe(event => {
+    if (event.action?.type !== 'success' || !isPersisted(event.query)) {
+      return;
+    }
+    const queries = queryClient
+      .getQueriesData({predicate: isPersisted})
+      .filter(([, data]) => data !== undefined)
+      .map(([queryKey, data]) => ({queryKey, data: selectStoredData(data)}));
+    storage
+      .runExclusive(CACHE_PREFIX, () => storage.writeValue(storageKey, {scope, queries}))
+      .catch(ignoreStorageError);
+  });
+}
