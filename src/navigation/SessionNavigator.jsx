@@ -1,0 +1,75 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {observer} from 'mobx-react-lite';
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import {buildLinking} from './linking';
+import {NavigationRoot} from './NavigationRoot';
+import {ONBOARDING_ROUTES, SIGNED_OUT_ROUTES} from './routes';
+import {WorkspaceNavigator} from './WorkspaceNavigator';
+import {useAppStore} from '../hooks/useAppStore';
+import {MembershipContext, WorkspaceContext} from '../hooks/useWorkspace';
+import {getWorkspaceScope} from '../models/workspace';
+import {StartupScreen} from '../screens/auth/StartupScreen';
+import {useAccount} from '../services/api/account';
+import {HttpClientContext} from '../services/api/httpClient';
+
+const Stack = createNativeStackNavigator();
+
+function PlainNavigator({routes}) {
+  const [linking] = useState(() => buildLinking(routes));
+  return (
+    <NavigationRoot linking={linking}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {routes.map(({name, title, component}) => (
+          <Stack.Screen key={name} name={name} component={component} options={{title}} />
+        ))}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}
+
+const AccountNavigator = observer(function AccountNavigator({memberships}) {
+  const store = useAppStore();
+  const {preferences, workspace} = store;
+  const membership =
+    memberships.find(({company}) => company.id === preferences.companyId) ?? memberships[0] ?? null;
+  const scope = getWorkspaceScope(membership);
+
+  const switchWorkspace = useEffectEvent(() => store.switchWorkspace(membership));
+  useEffect(() => {
+    switchWorkspace();
+  }, [scope]);
+
+  if (membership === null) {
+    return <PlainNavigator routes={ONBOARDING_ROUTES} />;
+  }
+  if (workspace?.scope !== scope) {
+    return <StartupScreen />;
+  }
+  return (
+    <MembershipContext value={membership}>
+      <WorkspaceContext value={workspace}>
+        <HttpClientContext value={workspace.http}>
+          <WorkspaceNavigator />
+        </HttpClientContext>
+      </WorkspaceContext>
+    </MembershipContext>
+  );
+});
+
+function AccountLoader() {
+  const accountQuery = useAccount();
+  if (accountQuery.data === undefined) {
+    return <StartupScreen query={accountQuery} />;
+  }
+  return <AccountNavigator memberships={accountQuery.data.memberships} />;
+}
+
+/** Chooses the screens by sign-in state: signed out, without a company, or inside a company. */
+export const SessionNavigator = observer(function SessionNavigator() {
+  const {session} = useAppStore();
+  if (session.status === 'restoring') {
+    return <StartupScreen />;
+  }
+  return session.status === 'signedIn' ? <AccountLoader /> : <PlainNavigator routes={SIGNED_OUT_ROUTES} />;
+});

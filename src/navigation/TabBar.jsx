@@ -1,0 +1,48 @@
+import {View} from 'react-native';
+
+import {Icon, Text, Touchable} from '../components';
+import {createStyles, radii, spacing} from '../theme';
+import {TAB_ROUTES} from './routes';
+
+export function TabBar({state, navigation, insets}) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const {icon} = TAB_ROUTES.find(({name}) => name === route.name);
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'textMuted';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={route.name}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            style={styles.tab}>
+            <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+            </View>
+            <Text variant="badge" color={color} maxFontSizeMultiplier={1.1}>
+              {route.name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  bar: {flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
+  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm, outlineOffset: -2},
+  iconFrame: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+  },
+  selectedIconFrame: {backgroundColor: colors.primaryTint},
+}));

@@ -1,0 +1,73 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useNavigationState} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {HasTabBarContext, Row, Stack as Column} from '../components';
+import {useMembership} from '../hooks/useWorkspace';
+import {useLowStockToasts} from '../screens/stock/useLowStockToasts';
+import {useLayout} from '../theme';
+import {TABS_ROUTE_NAME, WORKSPACE_LINKING} from './linking';
+import {NavigationRoot} from './NavigationRoot';
+import {INNER_ROUTES, TAB_ROUTES} from './routes';
+import {Sidebar} from './Sidebar';
+import {TabBar} from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+/** In a browser, a tab that is merely covered would keep its controls in the keyboard's tab order. */
+function TabScene({routeKey, children}) {
+  const isSelected = useNavigationState(state => state.routes[state.index].key === routeKey);
+  return (
+    <Column flex={1} style={{visibility: isSelected ? 'visible' : 'hidden'}}>
+      {children}
+    </Column>
+  );
+}
+
+function TabNavigator() {
+  const {isDesktop} = useLayout();
+  return (
+    <HasTabBarContext value={!isDesktop}>
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{headerShown: false}}
+        screenLayout={({route, children}) => <TabScene routeKey={route.key}>{children}</TabScene>}
+        tabBar={props => !isDesktop && <TabBar {...props} />}>
+        {TAB_ROUTES.map(({name, component}) => (
+          <Tabs.Screen key={name} name={name} component={component} options={{title: name}} />
+        ))}
+      </Tabs.Navigator>
+    </HasTabBarContext>
+  );
+}
+
+/** The sidebar sits beside the whole stack, so it stays visible on inner screens. */
+function SidebarLayout({state, navigation, children}) {
+  const {isDesktop} = useLayout();
+  return (
+    <Row flex={1} align="stretch">
+      {isDesktop && <Sidebar state={state} navigation={navigation} />}
+      <Column flex={1} role="main">
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+export function WorkspaceNavigator() {
+  const {permissions} = useMembership();
+  const innerRoutes = INNER_ROUTES.filter(({permission}) => !permission || permissions.includes(permission));
+  useLowStockToasts();
+
+  return (
+    <NavigationRoot linking={WORKSPACE_LINKING}>
+      <Stack.Navigator screenOptions={{headerShown: false}} layout={props => <SidebarLayout {...props} />}>
+        <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+        {innerRoutes.map(({name, title, component}) => (
+          <Stack.Screen key={name} name={name} component={component} options={{title}} />
+        ))}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

@@ -1,0 +1,127 @@
+import {useIsFocused} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+
+import {BestSellers} from './BestSellers';
+import {DashboardSkeleton} from './DashboardSkeleton';
+import {LatestSales} from './LatestSales';
+import {NegativeStockAlerts} from './NegativeStockAlerts';
+import {OnboardingChecklist} from './OnboardingChecklist';
+import {RevenueCard} from './RevenueCard';
+import {SalesChart, SalesChartCard} from './SalesChart';
+import {StatCards} from './StatCards';
+import {
+  Button,
+  IconButton,
+  QueryFallback,
+  Row,
+  ScopePicker,
+  Screen,
+  Stack,
+  TabHeader,
+} from '../../components';
+import {useAppStore} from '../../hooks/useAppStore';
+import {useToday} from '../../hooks/useFormatters';
+import {useOpenTab} from '../../hooks/useOpenTab';
+import {useMembership} from '../../hooks/useWorkspace';
+import {useDashboard} from '../../services/api/dashboard';
+import {useLayout} from '../../theme';
+import {formatLocalDate} from '../../utils/dates';
+import {ConnectionBanner} from '../common/ConnectionBanner';
+import {buildEntityOptions} from '../common/labels';
+
+const PERIOD_OPTIONS = [
+  {value: 'today', label: 'Today'},
+  {value: 'week', label: 'Week'},
+  {value: 'month', label: 'Month'},
+];
+
+function PhoneFigures({dashboard, store, isCurrent}) {
+  return (
+    <>
+      <Stack gap="md">
+        <RevenueCard dashboard={dashboard} isCurrent={isCurrent}>
+          {dashboard.onboarding.hasSales && (
+            <SalesChart dashboard={dashboard} background="fill" height={64} />
+          )}
+        </RevenueCard>
+        <StatCards dashboard={dashboard} store={store} />
+      </Stack>
+      <OnboardingChecklist progress={dashboard.onboarding} />
+      <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
+      <LatestSales sales={dashboard.latestSales} />
+      <BestSellers products={dashboard.bestSellers} />
+    </>
+  );
+}
+
+function DesktopFigures({dashboard, store, isCurrent}) {
+  return (
+    <>
+      <StatCards dashboard={dashboard} store={store}>
+        <RevenueCard dashboard={dashboard} isCurrent={isCurrent} />
+      </StatCards>
+      <OnboardingChecklist progress={dashboard.onboarding} />
+      <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
+      <Row gap="lg" align="stretch">
+        <Stack flex={2}>
+          <SalesChartCard dashboard={dashboard} />
+        </Stack>
+        <Stack flex={1}>
+          <BestSellers products={dashboard.bestSellers} />
+        </Stack>
+      </Row>
+      <LatestSales sales={dashboard.latestSales} />
+    </>
+  );
+}
+
+export const DashboardScreen = observer(function DashboardScreen({navigation, route}) {
+  const {isDesktop} = useLayout();
+  const {isLive} = useAppStore().connection;
+  const {company, stores} = useMembership();
+  const today = useToday();
+  const openTab = useOpenTab();
+  const period = PERIOD_OPTIONS.find(({value}) => value === route.params?.period)?.value ?? 'today';
+  const store = stores.find(({id}) => id === route.params?.storeId);
+  const query = useDashboard({period, storeId: store?.id}, {isLive, isVisible: useIsFocused()});
+  const Figures = isDesktop ? DesktopFigures : PhoneFigures;
+
+  const header = (
+    <>
+      <TabHeader
+        title={isDesktop ? 'Dashboard' : company.name}
+        eyebrow={
+          <ScopePicker
+            label="Store"
+            prefix={isDesktop ? `${formatLocalDate(today, 'longDay')} · ` : ''}
+            options={buildEntityOptions(stores, 'All stores')}
+            value={store?.id ?? null}
+            onChange={storeId => navigation.setParams({storeId: storeId ?? undefined})}
+          />
+        }
+        segments={{
+          label: 'Period',
+          options: PERIOD_OPTIONS,
+          value: period,
+          onChange: value => navigation.setParams({period: value}),
+        }}>
+        {isDesktop ? (
+          <Button label="New sale" icon="plus" isSmall onPress={() => openTab('Sales', {view: 'pos'})} />
+        ) : (
+          <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        )}
+      </TabHeader>
+      <ConnectionBanner />
+    </>
+  );
+
+  return (
+    <Screen header={header} onRefresh={query.refetch}>
+      {query.data ? (
+        <Figures dashboard={query.data} store={store} isCurrent={isLive && !query.isError} />
+      ) : (
+        <QueryFallback query={query} skeleton={<DashboardSkeleton />} />
+      )}
+    </Screen>
+  );
+});

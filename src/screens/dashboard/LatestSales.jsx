@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import Animated, {FadeInUp} from 'react-native-reanimated';
+
+import {Panel} from './Panel';
+import {Divider, TableHeader, TableRow, TextButton} from '../../components';
+import {useToday} from '../../hooks/useFormatters';
+import {useOpenTab} from '../../hooks/useOpenTab';
+import {useMembership} from '../../hooks/useWorkspace';
+import {motionDurationMs, useLayout} from '../../theme';
+import {formatRecentInstant} from '../../utils/dates';
+import {SaleRow, useSaleColumns} from '../common/SaleRows';
+
+export function LatestSales({sales}) {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const {isDesktop} = useLayout();
+  const {company} = useMembership();
+  const today = useToday();
+  const formatTime = instant => formatRecentInstant(instant, today, company);
+  const columns = useSaleColumns(formatTime);
+  // Only a sale that arrives while the list is on screen slides in.
+  const [initialSaleIds] = useState(() => sales.map(sale => sale.id));
+
+  function renderSale(sale, index) {
+    const openReceipt = () => navigation.navigate('Receipt', {saleId: sale.id});
+    return (
+      <Animated.View
+        key={sale.id}
+        entering={initialSaleIds.includes(sale.id) ? undefined : FadeInUp.duration(motionDurationMs)}>
+        {(index > 0 || isDesktop) && <Divider />}
+        {isDesktop ? (
+          <TableRow columns={columns} item={sale} onPress={openReceipt} />
+        ) : (
+          <SaleRow
+            sale={sale}
+            subtitle={`${formatTime(sale.at)} · ${sale.storeName}`}
+            onPress={openReceipt}
+          />
+        )}
+      </Animated.View>
+    );
+  }
+
+  return (
+    <Panel
+      title="Latest sales"
+      action={
+        sales.length > 0 && <TextButton label="See all" onPress={() => openTab('Sales', {view: 'history'})} />
+      }
+      isEmpty={sales.length === 0}
+      emptyMessage="Sales show up here the moment they’re made.">
+      {isDesktop && <TableHeader columns={columns} />}
+      {sales.map(renderSale)}
+    </Panel>
+  );
+}

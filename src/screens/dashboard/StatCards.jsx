@@ -1,0 +1,90 @@
+import {StyleSheet} from 'react-native';
+
+import {Card, Figure, IconTile, Row, Stack, Text, Touchable} from '../../components';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useOpenTab} from '../../hooks/useOpenTab';
+import {radii, spacing, useLayout} from '../../theme';
+import {calculatePercent} from '../../utils/money';
+import {formatCount} from '../../utils/text';
+
+function StatCard({label, value, detail, icon, tone, onPress}) {
+  const {isDesktop} = useLayout();
+  const iconTile = <IconTile icon={icon} tone={tone} size={30} />;
+  const card = isDesktop ? (
+    <Card flex={1}>
+      <Row justify="space-between">
+        <Text variant="caption">{label}</Text>
+        {iconTile}
+      </Row>
+      <Figure>{value}</Figure>
+      <Text variant="caption">{detail}</Text>
+    </Card>
+  ) : (
+    <Card flex={1} style={styles.phoneCard}>
+      <Row gap="xs">
+        <Stack flex={1}>
+          <Figure variant="title">{value}</Figure>
+        </Stack>
+        {iconTile}
+      </Row>
+      <Text variant="caption">{label}</Text>
+    </Card>
+  );
+  const frameProps = {'aria-label': `${label}: ${value}`, style: styles.stat};
+  return onPress ? (
+    <Touchable onPress={onPress} {...frameProps}>
+      {card}
+    </Touchable>
+  ) : (
+    <Stack accessible role="group" {...frameProps}>
+      {card}
+    </Stack>
+  );
+}
+
+/** The row of key figures for `store`, or for all stores. On the desktop, `children` come first. */
+export function StatCards({dashboard, store, children}) {
+  const {isDesktop} = useLayout();
+  const {formatMoney} = useFormatters();
+  const openTab = useOpenTab();
+  const {averageSale, grossProfit, lowStockCount, orderCount, salesTotal} = dashboard;
+  const marginPercent = grossProfit && calculatePercent(grossProfit, salesTotal);
+
+  return (
+    <Row gap={isDesktop ? 'lg' : 'md'} align="stretch">
+      {children && <Stack flex={1.4}>{children}</Stack>}
+      <StatCard
+        label="Orders"
+        value={formatCount(orderCount)}
+        detail={`${formatMoney(averageSale)} on average`}
+        icon="receipt-text-outline"
+        tone="primary"
+        onPress={() => openTab('Sales', {view: 'history'})}
+      />
+      <StatCard
+        label="Low stock"
+        value={formatCount(lowStockCount)}
+        detail={lowStockCount > 0 ? 'See what to reorder' : 'Nothing to reorder'}
+        icon="alert-outline"
+        tone="warning"
+        onPress={() => openTab('Stock', {filter: 'low', warehouseId: store?.warehouseId})}
+      />
+      {isDesktop && grossProfit && (
+        <StatCard
+          label="Gross profit"
+          value={formatMoney(grossProfit)}
+          detail={
+            marginPercent === null ? 'Sales less cost of goods' : `${formatCount(marginPercent)}% of sales`
+          }
+          icon="chart-line"
+          tone="success"
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: {flex: 1, minWidth: 0, borderRadius: radii.card},
+  phoneCard: {padding: spacing.md},
+});

@@ -1,0 +1,44 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
+
+import {CartContents, ClearCartButton, CompleteSaleButton, EmptyCartView} from './Cart';
+import {CompletedSale, CompletedSaleActions} from './CompletedSale';
+import {Button, Screen, ScreenHeader} from '../../../components';
+import {useWorkspace} from '../../../hooks/useWorkspace';
+
+/** The phone's cart, which turns into the receipt once it is sold. */
+export const CheckoutScreen = observer(function CheckoutScreen({navigation}) {
+  const {cart, checkout} = useWorkspace();
+  const {receiptSaleId} = checkout;
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => checkout.dismissReceipt()),
+    [navigation, checkout],
+  );
+
+  if (receiptSaleId !== null) {
+    return (
+      <Screen
+        key="receipt"
+        isNarrow
+        footer={<CompletedSaleActions saleId={receiptSaleId} onNewSale={navigation.goBack} />}>
+        <CompletedSale saleId={receiptSaleId} />
+      </Screen>
+    );
+  }
+  const header = (
+    <ScreenHeader title="Check out">
+      <ClearCartButton />
+    </ScreenHeader>
+  );
+  return (
+    <Screen isNarrow header={header} footer={!cart.isEmpty && <CompleteSaleButton />}>
+      {cart.isEmpty ? (
+        <EmptyCartView>
+          <Button label="Add products" icon="plus" onPress={navigation.goBack} />
+        </EmptyCartView>
+      ) : (
+        <CartContents />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,132 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+
+import {FilterSheet} from './FilterSheet';
+import {countFilters, mergeQueuedSales, NO_FILTERS} from './saleFilters';
+import {
+  Button,
+  CardList,
+  EmptyView,
+  IconButton,
+  NoResultsView,
+  QueryFallback,
+  Row,
+  ScopePicker,
+  Screen,
+  SearchField,
+  Stack,
+  TabHeader,
+} from '../../../components';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
+import {useFormatters, useToday} from '../../../hooks/useFormatters';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {useSales} from '../../../services/api/sales';
+import {sizes} from '../../../theme';
+import {formatRelativeDay, getLocalDate} from '../../../utils/dates';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {buildEntityOptions} from '../../common/labels';
+import {SaleRow, useSaleColumns} from '../../common/SaleRows';
+import {useQueuedSales} from '../../common/useQueuedSales';
+
+export const SalesHistory = observer(function SalesHistory({segments}) {
+  const navigation = useNavigation();
+  const {company, stores} = useMembership();
+  const {formatInstant} = useFormatters();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const [storeId, setStoreId] = useState(null);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFiltering, setIsFiltering] = useState(false);
+
+  const params = {...filters, storeId, search: useDebouncedValue(search.trim()) || null};
+  const query = useSales(params, {enabled: useIsFocused()});
+  const sales = mergeQueuedSales(query.data ?? [], useQueuedSales(), params, company);
+  const formatTime = instant => formatInstant(instant, 'time');
+  const columns = useSaleColumns(formatTime);
+  const filterCount = countFilters(filters);
+
+  function clearFilters() {
+    setSearch('');
+    setFilters(NO_FILTERS);
+  }
+
+  function renderEmptyView() {
+    if (query.data === undefined) {
+      return <QueryFallback query={query} />;
+    }
+    if (params.search || filterCount > 0) {
+      return (
+        <NoResultsView
+          message="No sale matches this search and these filters."
+          clearLabel="Show all sales"
+          onClear={clearFilters}
+        />
+      );
+    }
+    return (
+      <EmptyView
+        icon="receipt-text-outline"
+        sideIcons={['cash', 'credit-card-outline']}
+        title="No sales yet"
+        message="Every receipt is kept here, newest first.">
+        <Button label="Make a sale" icon="plus" onPress={() => segments.onChange('pos')} />
+      </EmptyView>
+    );
+  }
+
+  const header = (
+    <>
+      <TabHeader
+        title="Sales"
+        eyebrow={
+          <ScopePicker
+            label="Store"
+            options={buildEntityOptions(stores, 'All stores')}
+            value={storeId}
+            onChange={setStoreId}
+          />
+        }
+        segments={segments}
+      />
+      <ConnectionBanner />
+      <Row gap="sm">
+        <Stack flex={1}>
+          <SearchField
+            label="Search sales"
+            placeholder="Receipt code or product"
+            value={search}
+            onChangeText={setSearch}
+          />
+        </Stack>
+        <IconButton
+          icon="tune-variant"
+          label={filterCount > 0 ? `Filters, ${filterCount} on` : 'Filters'}
+          size={sizes.field}
+          badgeCount={filterCount}
+          onPress={() => setIsFiltering(true)}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen header={header} hasOwnList>
+      <CardList
+        items={sales}
+        columns={columns}
+        renderRow={(sale, onPress) => (
+          <SaleRow sale={sale} subtitle={`${formatTime(sale.at)} · ${sale.receiptCode}`} onPress={onPress} />
+        )}
+        getSectionTitle={sale => formatRelativeDay(getLocalDate(sale.at, company), today)}
+        onPressItem={sale => navigation.navigate('Receipt', {saleId: sale.id})}
+        emptyView={renderEmptyView()}
+        onRefresh={query.refetch}
+        pagedQuery={query}
+      />
+      {isFiltering && (
+        <FilterSheet filters={filters} onApply={setFilters} onClose={() => setIsFiltering(false)} />
+      )}
+    </Screen>
+  );
+});

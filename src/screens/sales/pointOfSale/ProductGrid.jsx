@@ -1,0 +1,66 @@
+import {FlashList} from '@shopify/flash-list';
+import {memo, useEffect, useRef} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {CART_BAR_CLEARANCE} from './CartBar';
+import {ProductTile, TILE_MARGIN} from './ProductTile';
+import {LoadingView, Row, Skeleton, useRefreshControl} from '../../../components';
+import {sizes, useLayout} from '../../../theme';
+import {useCartPanelWidth} from '../checkout/CartPanel';
+
+const PREFERRED_TILE_WIDTH = 185;
+
+function useColumnCount() {
+  const {width, fontScale} = useWindowDimensions();
+  const {isDesktop} = useLayout();
+  const gridWidth = width - useCartPanelWidth() - (isDesktop ? sizes.sidebar : 0);
+  return Math.max(1, Math.round(gridWidth / (PREFERRED_TILE_WIDTH * Math.max(fontScale, 1))));
+}
+
+export function GridSkeleton() {
+  const columnCount = useColumnCount();
+  return (
+    <LoadingView>
+      {[0, 1, 2].map(rowIndex => (
+        <Row key={rowIndex} gap="md">
+          {Array.from({length: columnCount}, (_, index) => (
+            <Skeleton key={index} flex={1} height={156} />
+          ))}
+        </Row>
+      ))}
+    </LoadingView>
+  );
+}
+
+/** The tiles of `products`. It scrolls back to the top when `filterKey` changes. */
+export const ProductGrid = memo(function ProductGrid({products, filterKey, store, emptyView, onRefresh}) {
+  const {gutter, isPhone} = useLayout();
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filterKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={products}
+      numColumns={useColumnCount()}
+      renderItem={({item}) => <ProductTile product={item} store={store} />}
+      keyExtractor={product => product.id}
+      ListEmptyComponent={<View style={styles.emptyView}>{emptyView}</View>}
+      refreshControl={useRefreshControl(onRefresh)}
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={{
+        paddingHorizontal: gutter - TILE_MARGIN,
+        paddingBottom: isPhone ? CART_BAR_CLEARANCE : gutter,
+      }}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: {marginTop: -TILE_MARGIN},
+  emptyView: {padding: TILE_MARGIN},
+});

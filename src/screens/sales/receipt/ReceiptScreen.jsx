@@ -1,0 +1,94 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+
+import {ReceiptActions} from './ReceiptActions';
+import {ReceiptCard} from './ReceiptCard';
+import {SaleNotices} from './SaleNotices';
+import {useReceiptSale} from './useReceiptSale';
+import {VoidSheet} from './VoidSheet';
+import {
+  Button,
+  DetailRow,
+  LoadingView,
+  QueryFallback,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  StatusBadge,
+  Text,
+} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {usePermission} from '../../../hooks/useWorkspace';
+import {subtractAmounts} from '../../../utils/money';
+import {SaleStatusBadge} from '../../common/SaleRows';
+
+function SaleDetails({sale}) {
+  const {formatInstant, formatMoney} = useFormatters();
+  const isCompleted = sale.status === 'completed';
+  const isTooOldToVoid = usePermission('void_sales') && isCompleted && !sale.canVoid;
+  return (
+    <>
+      <RowGroup>
+        <DetailRow label="Sold" value={sale.channel === 'online' ? 'Online' : 'In store'} />
+        {sale.cashierName && <DetailRow label="Cashier" value={sale.cashierName} />}
+        {sale.isQueued && <DetailRow label="Synced" value={formatInstant(sale.receivedAt, 'dayAndTime')} />}
+        {isCompleted && sale.cost && (
+          <DetailRow label="Gross profit" value={formatMoney(subtractAmounts(sale.total, sale.cost))} />
+        )}
+      </RowGroup>
+      {isTooOldToVoid && (
+        <Text variant="caption" align="center">
+          A sale can only be voided on the day it was made.
+        </Text>
+      )}
+    </>
+  );
+}
+
+export const ReceiptScreen = observer(function ReceiptScreen({route}) {
+  const {sale, query} = useReceiptSale(route.params.saleId);
+  const [isVoiding, setIsVoiding] = useState(false);
+
+  const header = (
+    <ScreenHeader title="Receipt">
+      {sale && <SaleStatusBadge sale={sale} fallback={<StatusBadge label="Completed" tone="success" />} />}
+    </ScreenHeader>
+  );
+  const footer = sale && (
+    <Row gap="sm" canWrap>
+      {sale.canVoid && (
+        <Button
+          label="Void"
+          icon="cancel"
+          variant="destructive"
+          flex={1}
+          onPress={() => setIsVoiding(true)}
+        />
+      )}
+      <ReceiptActions sale={sale} flex={1} />
+    </Row>
+  );
+  const skeleton = (
+    <LoadingView>
+      <Skeleton height={300} />
+      <Skeleton height={100} />
+    </LoadingView>
+  );
+
+  return (
+    <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
+      {sale ? (
+        <>
+          <SaleNotices sale={sale} />
+          <ReceiptCard sale={sale} />
+          <SaleDetails sale={sale} />
+          {isVoiding && <VoidSheet sale={sale} onClose={() => setIsVoiding(false)} />}
+        </>
+      ) : (
+        <QueryFallback query={query} skeleton={skeleton} />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,156 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+
+import {
+  BottomSheet,
+  Button,
+  Card,
+  Columns,
+  DiscardGuard,
+  FormField,
+  QueryFallback,
+  requireText,
+  Screen,
+  ScreenHeader,
+  SelectField,
+  showToast,
+  SubmitButton,
+  Text,
+} from '../../../components';
+import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useCatalog, useMembership} from '../../../hooks/useWorkspace';
+import {useAdjustStock} from '../../../services/api/stock';
+import {findProduct} from '../../../services/catalog/catalog';
+import {OfflineNotice} from '../../common/ConnectionBanner';
+import {buildEntityOptions} from '../../common/labels';
+import {NoProductsView} from '../../common/NoProductsView';
+import {ReasonField} from '../../common/SuggestionField';
+import {ADJUSTMENT_KINDS} from '../moveKinds';
+import {useOwnWarehouses} from '../useWarehouses';
+import {AdjustmentLines} from './AdjustmentLines';
+import {CountReviewSheet} from './CountReviewSheet';
+import {isSameAdjustment, useAdjustmentForm} from './useAdjustmentForm';
+
+function WarehouseFields({form, isTransfer}) {
+  const ownWarehouses = useOwnWarehouses();
+  const {warehouses} = useMembership();
+  const sourceId = useWatch({control: form.control, name: 'warehouseId'});
+  if (!isTransfer && ownWarehouses.length === 1) {
+    return null;
+  }
+  return (
+    <Columns>
+      <FormField
+        form={form}
+        name="warehouseId"
+        component={SelectField}
+        label={isTransfer ? 'From' : 'Warehouse'}
+        options={buildEntityOptions(ownWarehouses)}
+      />
+      {isTransfer && (
+        <FormField
+          form={form}
+          name="toWarehouseId"
+          component={SelectField}
+          label="To"
+          options={buildEntityOptions(warehouses.filter(({id}) => id !== sourceId))}
+          validate={requireText('Choose where it goes.')}
+        />
+      )}
+    </Columns>
+  );
+}
+
+/** Attach a refusal that names a product, such as "Only 3 left", to the quantity field of its line. */
+function attachErrorToLine(error, lines) {
+  const index = lines.findIndex(line => line.productId === error.details?.productId);
+  return index === -1 ? error : Object.assign(error, {fields: {[`lines.${index}.qty`]: error.message}});
+}
+
+function AdjustmentForm({catalog, params: {kind, productId, warehouseId}, onDone}) {
+  const labels = ADJUSTMENT_KINDS[kind];
+  const adjustStock = useAdjustStock();
+  const adjustment = useAdjustmentForm({
+    kind,
+    initialProduct: findProduct(catalog, productId),
+    initialWarehouseId: warehouseId,
+  });
+  const {form} = adjustment;
+  const [openSheet, setOpenSheet] = useState(null);
+
+  const submission = useFormSubmit(form, async values => {
+    const request = adjustment.buildRequest(values);
+    const saved = await adjustStock
+      .mutateAsync(request)
+      .catch(error => Promise.reject(attachErrorToLine(error, values.lines)))
+      .finally(() => setOpenSheet(null));
+    if (isSameAdjustment(saved, request)) {
+      showToast(labels.successMessage);
+      onDone();
+    } else {
+      setOpenSheet('savedEarlier');
+    }
+  });
+  const reviewCount = form.handleSubmit(() => setOpenSheet('review'));
+
+  const footer = (
+    <SubmitButton
+      label={labels.submitLabel}
+      disabled={adjustment.lines.length === 0}
+      submission={submission}
+      onPress={kind === 'count' ? reviewCount : submission.submitForm}
+    />
+  );
+
+  return (
+    <Screen isNarrow header={<ScreenHeader title={labels.title} />} footer={footer}>
+      <OfflineNotice activity="Saving a stock change" />
+      <Card gap="lg">
+        <WarehouseFields form={form} isTransfer={kind === 'transfer'} />
+        <ReasonField form={form} suggestions={labels.reasons} />
+      </Card>
+      <AdjustmentLines kind={kind} catalog={catalog} adjustment={adjustment} />
+      {openSheet === 'review' && (
+        <CountReviewSheet
+          values={form.getValues()}
+          catalog={catalog}
+          submission={submission}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'savedEarlier' && (
+        <BottomSheet
+          title="Your first try was saved"
+          footer={<Button label="OK" onPress={onDone} />}
+          onClose={onDone}>
+          <Text>
+            It reached the server after all, so the edits you made since were not saved. Check the stock
+            history, then record the difference.
+          </Text>
+        </BottomSheet>
+      )}
+      <DiscardGuard
+        hasEdits={form.formState.isDirty && !submission.isSubmitting && openSheet !== 'savedEarlier'}
+      />
+    </Screen>
+  );
+}
+
+export function AdjustmentScreen({navigation, route}) {
+  const catalogQuery = useCatalog();
+  if (catalogQuery.data?.products.length > 0) {
+    return (
+      <AdjustmentForm
+        key={route.params.kind}
+        catalog={catalogQuery.data}
+        params={route.params}
+        onDone={() => navigation.goBack()}
+      />
+    );
+  }
+  return (
+    <Screen isNarrow header={<ScreenHeader title={ADJUSTMENT_KINDS[route.params.kind].title} />}>
+      {catalogQuery.data ? <NoProductsView /> : <QueryFallback query={catalogQuery} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {useFieldArray, useForm} from 'react-hook-form';
+import {v4 as createUuid} from 'uuid';
+
+import {useSellingStore} from '../../../hooks/useSellingStore';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {formatAmountInput, parseAmount, parseQty} from '../../../utils/numberInput';
+import {ADJUSTMENT_KINDS} from '../moveKinds';
+import {useOwnWarehouses, useStockQty} from '../useWarehouses';
+
+/** The values and lines of one stock adjustment. `kind` is a key of `ADJUSTMENT_KINDS`. */
+export function useAdjustmentForm({kind, initialProduct, initialWarehouseId}) {
+  const {currencyDigits} = useMembership().company;
+  const warehouses = useOwnWarehouses();
+  const sellingStore = useSellingStore();
+  const getQty = useStockQty();
+  // A retry sends the same id, so a lost response cannot move the stock twice.
+  const [adjustmentId] = useState(() => createUuid());
+
+  /** A count holds as of the moment it is entered, so that moment's time and levels go with the line. */
+  function buildEntry(product) {
+    const expectedQtys = Object.fromEntries(warehouses.map(({id}) => [id, getQty(product, id)]));
+    return {enteredAt: new Date().toISOString(), expectedQtys};
+  }
+
+  function buildLine(product, qty) {
+    const unitCost = formatAmountInput(product.cost, currencyDigits);
+    return {productId: product.id, qty, unitCost, entry: buildEntry(product)};
+  }
+
+  const [defaultValues] = useState(() => ({
+    warehouseId: warehouses.find(({id}) => id === initialWarehouseId)?.id ?? sellingStore.warehouseId,
+    toWarehouseId: '',
+    reason: ADJUSTMENT_KINDS[kind].reasons[0],
+    lines: initialProduct ? [buildLine(initialProduct, '')] : [],
+  }));
+  const form = useForm({defaultValues});
+  const {fields, prepend, remove} = useFieldArray({control: form.control, name: 'lines'});
+
+  const findLineIndex = product => form.getValues('lines').findIndex(line => line.productId === product.id);
+
+  function recordEntry(product) {
+    form.setValue(`lines.${findLineIndex(product)}.entry`, buildEntry(product));
+  }
+
+  return {
+    form,
+    lines: fields,
+    recordEntry,
+    removeLine: product => remove(findLineIndex(product)),
+
+    addLine: product => prepend(buildLine(product, ''), {shouldFocus: false}),
+
+    /** Add one unit of `product`, and return its line's new quantity. */
+    addUnit(product) {
+      const index = findLineIndex(product);
+      if (index === -1) {
+        prepend(buildLine(product, '1'), {shouldFocus: false});
+        return 1;
+      }
+      const qty = (parseQty(form.getValues(`lines.${index}.qty`)).value ?? 0) + 1;
+      form.setValue(`lines.${index}.qty`, String(qty), {shouldDirty: true, shouldValidate: true});
+      recordEntry(product);
+      return qty;
+    },
+
+    buildRequest: values => ({
+      id: adjustmentId,
+      kind,
+      warehouseId: values.warehouseId,
+      toWarehouseId: values.toWarehouseId || null,
+      reason: values.reason,
+      lines: values.lines.map(line => ({
+        productId: line.productId,
+        qty: parseQty(line.qty, {min: 0}).value,
+        unitCost: kind === 'receive' ? parseAmount(line.unitCost, currencyDigits).value : null,
+        countedAt: kind === 'count' ? line.entry.enteredAt : null,
+      })),
+    }),
+  };
+}
+
+/** Return whether the stored `adjustment` is `request`, and not an earlier attempt with other values. */
+export function isSameAdjustment(adjustment, request) {
+  const describeMoves = ({warehouseId, toWarehouseId, lines}) =>
+    JSON.stringify([
+      warehouseId,
+      toWarehouseId,
+      lines.map(line => [line.productId, line.qty, line.unitCost]),
+    ]);
+  return describeMoves(adjustment) === describeMoves(request);
+}

@@ -1,0 +1,137 @@
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {ProductFallback} from './ProductFallback';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Figure,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  Stack,
+  StatusBadge,
+  Text,
+} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useCatalog, usePermission} from '../../../hooks/useWorkspace';
+import {useStockMoves} from '../../../services/api/stock';
+import {findProduct} from '../../../services/catalog/catalog';
+import {spacing, useLayout} from '../../../theme';
+import {ProductImage} from '../../common/ProductImage';
+import {AdjustmentShortcuts} from '../AdjustmentShortcuts';
+import {MoveList} from '../MoveList';
+import {StockQty} from '../StockQty';
+import {useOwnWarehouses} from '../useWarehouses';
+import {describeMargin} from './productFormValues';
+
+function ProductSummary({product}) {
+  const {formatMoney} = useFormatters();
+  const warehouses = useOwnWarehouses();
+  return (
+    <Stack gap="lg">
+      <Card>
+        <Row gap="lg">
+          <ProductImage product={product} height={88} />
+          <Stack flex={1} gap="xs" align="flex-start">
+            <Text variant="heading">{product.name}</Text>
+            <Figure variant="title">{formatMoney(product.price)}</Figure>
+            {product.archived && <StatusBadge label="Archived" icon="archive-outline" />}
+          </Stack>
+        </Row>
+      </Card>
+      {product.trackStock && <AdjustmentShortcuts productId={product.id} />}
+      {product.trackStock && (
+        <Section title="In stock">
+          <RowGroup>
+            {warehouses.map(({id, name}) => (
+              <DetailRow key={id} label={name}>
+                <StockQty product={product} warehouseId={id} />
+              </DetailRow>
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Section title="Details">
+        <RowGroup>
+          {product.cost && (
+            <DetailRow
+              label={product.trackStock ? 'Average cost' : 'Cost'}
+              value={formatMoney(product.cost)}
+            />
+          )}
+          {product.cost && <DetailRow label="Margin" value={describeMargin(product, formatMoney)} />}
+          <DetailRow label="SKU" value={product.sku} />
+          {product.barcode && <DetailRow label="Barcode" value={product.barcode} />}
+          {product.category && <DetailRow label="Category" value={product.category} />}
+          {product.trackStock ? (
+            <DetailRow label="Low-stock alert" value={`At ${product.lowStockAt} or fewer`} />
+          ) : (
+            <DetailRow label="Stock" value="Not tracked" />
+          )}
+        </RowGroup>
+      </Section>
+    </Stack>
+  );
+}
+
+export function ProductOverviewScreen({navigation, route}) {
+  const {productId} = route.params;
+  const {isDesktop} = useLayout();
+  const canEdit = usePermission('manage_products');
+  const catalogQuery = useCatalog();
+  const movesQuery = useStockMoves({productId});
+  const product = catalogQuery.data && findProduct(catalogQuery.data, productId);
+  if (product === undefined) {
+    return <ProductFallback catalogQuery={catalogQuery} />;
+  }
+
+  const header = (
+    <ScreenHeader title="Product">
+      {canEdit && (
+        <Button
+          label="Edit"
+          icon="pencil-outline"
+          variant="secondary"
+          isSmall
+          onPress={() => navigation.navigate('ProductForm', {productId})}
+        />
+      )}
+    </ScreenHeader>
+  );
+  const summary = <ProductSummary product={product} />;
+  const listHeader = (
+    <Stack gap="lg">
+      {!isDesktop && summary}
+      <Section title="History" />
+    </Stack>
+  );
+  const emptyHistory = (
+    <Card>
+      <Text color="textMuted" align="center">
+        Deliveries, sales and counts of this product will be listed here.
+      </Text>
+    </Card>
+  );
+
+  return (
+    <Screen hasOwnList isNarrow={!isDesktop} header={header}>
+      <Row flex={1} align="stretch">
+        {isDesktop && (
+          <Stack flex={1}>
+            <ScrollView contentContainerStyle={styles.summaryColumn}>{summary}</ScrollView>
+          </Stack>
+        )}
+        <Stack flex={1}>
+          <MoveList query={movesQuery} header={listHeader} emptyView={emptyHistory} />
+        </Stack>
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summaryColumn: {paddingLeft: spacing.xl, paddingBottom: spacing.xl},
+});

@@ -1,0 +1,98 @@
+import {observer} from 'mobx-react-lite';
+
+import {NeedsAttention} from './NeedsAttention';
+import {
+  Button,
+  Card,
+  CardList,
+  EmptyView,
+  Notice,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  Stack,
+  Text,
+} from '../../components';
+import {useAppStore} from '../../hooks/useAppStore';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {formatPlural} from '../../utils/text';
+import {SaleRow} from '../common/SaleRows';
+import {useQueuedSales} from '../common/useQueuedSales';
+
+function describeProgress(queue, connection) {
+  if (!connection.isDeviceOnline) {
+    return 'You’re offline. They’re safe on this device, and will sync when you’re back online.';
+  }
+  return queue.retryError
+    ? `${queue.retryError.message.replace(/\.$/, '')}. Shoplark keeps trying.`
+    : 'Syncing…';
+}
+
+const SyncProgress = observer(function SyncProgress() {
+  const {connection} = useAppStore();
+  const {queue} = useWorkspace();
+  const totalCount = queue.sentCount + queue.pendingItems.length;
+  return (
+    <Card gap="md">
+      <Stack>
+        <Text variant="heading">{`${queue.sentCount} of ${formatPlural(totalCount, 'sale')} synced`}</Text>
+        <Text variant="caption">{describeProgress(queue, connection)}</Text>
+      </Stack>
+      <ProgressBar label="Sync progress" progress={queue.sentCount / totalCount} />
+      {connection.isDeviceOnline && (
+        <Button label="Sync now" icon="sync" isLoading={queue.isReplaying} onPress={queue.replayQueue} />
+      )}
+    </Card>
+  );
+});
+
+export const SyncScreen = observer(function SyncScreen({navigation}) {
+  const {queue} = useWorkspace();
+  const {formatInstant} = useFormatters();
+  const sales = useQueuedSales();
+  const hasProblems = queue.attentionCount > 0 || queue.isStorageUnreadable;
+
+  const listHeader = (
+    <>
+      {queue.isStorageUnreadable && (
+        <Notice
+          tone="danger"
+          message="This device’s storage can’t be read"
+          detail="Nothing has been deleted. Free up some space or restart the device, then try again."
+          action={{label: 'Retry', onPress: queue.restoreQueue}}
+        />
+      )}
+      {queue.attentionCount > 0 && <NeedsAttention sales={sales.filter(sale => sale.status === 'refused')} />}
+      {queue.pendingItems.length > 0 && <SyncProgress />}
+    </>
+  );
+
+  return (
+    <Screen isNarrow hasOwnList header={<ScreenHeader title="Sync" />}>
+      <CardList
+        header={listHeader}
+        items={sales.filter(sale => sale.status === 'pending')}
+        renderRow={(sale, onPress) => (
+          <SaleRow
+            sale={sale}
+            subtitle={`${formatInstant(sale.at, 'dayAndTime')} · ${sale.receiptCode}`}
+            onPress={onPress}
+          />
+        )}
+        onPressItem={sale => navigation.navigate('Receipt', {saleId: sale.id})}
+        onRefresh={queue.replayQueue}
+        emptyView={
+          hasProblems ? null : (
+            <EmptyView
+              icon="cloud-check-outline"
+              tone="success"
+              title="Everything is synced"
+              message="Sales you make without a connection wait here until they reach the server."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,56 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../src/assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../src/assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../src/assets/fonts/Inter-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+html {
+  color-scheme: light dark;
+  scrollbar-color: #8891a766 transparent;
+  -webkit-font-smoothing: antialiased;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+:focus-visible {
+  outline: 2px solid #007aff;
+  outline-offset: 1px;
+}
+
+/* A text field shows focus with the border of its frame. */
+input:not([type='checkbox']):focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
