@@ -49,6 +49,12 @@ body {
   outline-offset: 1px;
 }
 
+/* When an invalid field takes focus, its label and error scroll into view with it. */
+input,
+textarea {
+  scroll-margin: 56px;
+}
+
 /* A text field shows focus with the border of its frame. */
 input:not([type='checkbox']):focus-visible,
 textarea:focus-visible {

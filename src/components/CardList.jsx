@@ -31,6 +31,7 @@ export function CardList({
   renderRow,
   columns,
   onPressItem,
+  isItemPressable = () => true,
   getSectionTitle,
   header,
   emptyView,
@@ -46,7 +47,7 @@ export function CardList({
     const sectionTitle = getSectionTitle?.(item);
     const isInSection = other => other !== undefined && getSectionTitle?.(other) === sectionTitle;
     const isFirst = !isInSection(items[index - 1]);
-    const onPress = onPressItem && (() => onPressItem(item));
+    const onPress = onPressItem && isItemPressable(item) ? () => onPressItem(item) : undefined;
     return (
       <>
         {isFirst && sectionTitle !== undefined && (

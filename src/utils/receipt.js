@@ -16,10 +16,10 @@ export function calculateChange({payments}) {
   return sumAmounts(payments.map(({amount, tendered}) => subtractAmounts(tendered ?? amount, amount)));
 }
 
-/** Return "Matcha Latte", "2 × Matcha Latte" or "Matcha Latte and 2 more". */
+/** Return "Matcha Latte", "2 × Matcha Latte" or "Matcha Latte +2 more". */
 export function summarizeLines([firstLine, ...otherLines]) {
   if (otherLines.length > 0) {
-    return `${firstLine.name} and ${otherLines.length} more`;
+    return `${firstLine.name} +${otherLines.length}\u00A0more`;
   }
   return firstLine.qty > 1 ? `${formatCount(firstLine.qty)} × ${firstLine.name}` : firstLine.name;
 }

@@ -38,3 +38,8 @@ export function filterBySearch(items, search, getSearchText) {
     return words.every(word => searchText.includes(word));
   });
 }
+
+/** Join the truthy `parts` of a caption: "3:41 PM · Harbor". */
+export function joinParts(parts) {
+  return parts.filter(Boolean).join(' · ');
+}

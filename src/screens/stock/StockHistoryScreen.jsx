@@ -37,7 +37,7 @@ export function StockHistoryScreen({route}) {
     />
   );
   return (
-    <Screen isNarrow hasOwnList header={header}>
+    <Screen hasOwnList header={header}>
       <MoveList query={query} showsProduct emptyView={emptyView} />
     </Screen>
   );

@@ -1,13 +1,12 @@
 import {observer} from 'mobx-react-lite';
 
-import {useOwnWarehouses, useStockQty} from './useWarehouses';
+import {useStockQty} from './useWarehouses';
 import {Stack, StatusBadge, Text} from '../../components';
 import {isLowStock} from '../../utils/stock';
 import {formatCount} from '../../utils/text';
 
 /** The units of `product` in `warehouseId`, or in all warehouses, as a badge when they need attention. */
 export const StockQty = observer(function StockQty({product, warehouseId}) {
-  const warehouses = useOwnWarehouses();
   const qty = useStockQty()(product, warehouseId);
   if (!product.trackStock) {
     return <Text variant="caption">Not tracked</Text>;
@@ -18,14 +17,15 @@ export const StockQty = observer(function StockQty({product, warehouseId}) {
   if (qty <= product.lowStockAt) {
     return <StatusBadge tone="warning" label={`${formatCount(qty)} left`} />;
   }
-  const lowWarehouses = warehouseId ? [] : warehouses.filter(({id}) => isLowStock(product, id));
+  // The sum over all warehouses can hide that one of them is low.
+  const isLowSomewhere = isLowStock(product, warehouseId);
   return (
     <Stack align="flex-end">
       <Text variant="strong" isTabular>
         {formatCount(qty)}
       </Text>
-      <Text variant="caption" color={lowWarehouses.length > 0 ? 'warning' : undefined}>
-        {lowWarehouses.length > 0 ? `low in ${lowWarehouses.length} of ${warehouses.length}` : 'in stock'}
+      <Text variant="caption" color={isLowSomewhere ? 'warning' : undefined}>
+        {isLowSomewhere ? 'running low' : 'in stock'}
       </Text>
     </Stack>
   );

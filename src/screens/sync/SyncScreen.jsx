@@ -22,7 +22,7 @@ import {useQueuedSales} from '../common/useQueuedSales';
 
 function describeProgress(queue, connection) {
   if (!connection.isDeviceOnline) {
-    return 'You’re offline. They’re safe on this device, and will sync when you’re back online.';
+    return 'You’re offline. Sales are safe on this device, and will sync when you’re back online.';
   }
   return queue.retryError
     ? `${queue.retryError.message.replace(/\.$/, '')}. Shoplark keeps trying.`
@@ -74,11 +74,7 @@ export const SyncScreen = observer(function SyncScreen({navigation}) {
         header={listHeader}
         items={sales.filter(sale => sale.status === 'pending')}
         renderRow={(sale, onPress) => (
-          <SaleRow
-            sale={sale}
-            subtitle={`${formatInstant(sale.at, 'dayAndTime')} · ${sale.receiptCode}`}
-            onPress={onPress}
-          />
+          <SaleRow sale={sale} subtitle={formatInstant(sale.at, 'dayAndTime')} onPress={onPress} />
         )}
         onPressItem={sale => navigation.navigate('Receipt', {saleId: sale.id})}
         onRefresh={queue.replayQueue}
