@@ -29,12 +29,16 @@ const AppStoreModel = types
         yield self.session.restoreSession();
       }),
 
-      /** Close the open workspace and open the one of `membership`, unless that is null. */
+      /** Make the workspace of `membership` the open one. With null, none is open. */
       switchWorkspace: membership => runExclusive('workspace', () => self.replaceWorkspace(membership)),
 
       replaceWorkspace: flow(function* (membership) {
+        const scope = getWorkspaceScope(membership);
+        if (scope === self.workspace?.scope) {
+          return;
+        }
         self.closeWorkspace();
-        yield clearOtherScopes(self.services, getWorkspaceScope(membership));
+        yield clearOtherScopes(self.services, scope);
         if (membership !== null) {
           const {connection, session} = self;
           self.workspace = yield openWorkspace(self.services, {

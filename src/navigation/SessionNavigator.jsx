@@ -1,6 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import {buildLinking} from './linking';
 import {NavigationRoot} from './NavigationRoot';
@@ -33,17 +33,15 @@ const AccountNavigator = observer(function AccountNavigator({memberships}) {
   const {preferences, workspace} = store;
   const membership =
     memberships.find(({company}) => company.id === preferences.companyId) ?? memberships[0] ?? null;
-  const scope = getWorkspaceScope(membership);
 
-  const switchWorkspace = useEffectEvent(() => store.switchWorkspace(membership));
   useEffect(() => {
-    switchWorkspace();
-  }, [scope]);
+    store.switchWorkspace(membership);
+  }, [store, membership]);
 
   if (membership === null) {
     return <PlainNavigator routes={ONBOARDING_ROUTES} />;
   }
-  if (workspace?.scope !== scope) {
+  if (workspace?.scope !== getWorkspaceScope(membership)) {
     return <StartupScreen />;
   }
   return (
