@@ -16,5 +16,9 @@ module.exports = {
   transform: {'\\.(jsx|mjs)$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   setupFiles: ['@shopify/flash-list/jestSetup'],
-  testTimeout: 60_000,
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+  globalSetup: '<rootDir>/src/testing/globalSetup.js',
+  globalTeardown: '<rootDir>/src/testing/globalTeardown.js',
+  // The first test of a run also compiles the React Native modules that load lazily.
+  testTimeout: 180_000,
 };

@@ -1,4 +1,5 @@
 const path = require('node:path');
+
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
 // These directories hold no app source, and crawling the Python environment is slow.

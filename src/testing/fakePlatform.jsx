@@ -1,0 +1,58 @@
+import {useEffect} from 'react';
+import {View} from 'react-native';
+
+import {network} from './network';
+import {createPhotoFile} from './photo';
+import {KeyboardScanner} from '../platform/native/KeyboardScanner';
+import {createLockManager} from '../utils/async';
+
+/** The methods of AsyncStorage that the app uses, on the Map `entries`. */
+export function createMemoryStorage(entries = new Map()) {
+  return {
+    entries,
+    getItem: async key => entries.get(key) ?? null,
+    getAllKeys: async () => [...entries.keys()],
+    setMany: async values => Object.entries(values).forEach(([key, value]) => entries.set(key, value)),
+    removeItem: async key => void entries.delete(key),
+    removeMany: async keys => keys.forEach(key => entries.delete(key)),
+  };
+}
+
+export function createMemoryTokenStorage(initialTokens = null) {
+  let tokens = initialTokens;
+  return {
+    readTokens: async () => tokens,
+    writeTokens: async newTokens => void (tokens = newTokens),
+    clearTokens: async () => void (tokens = null),
+  };
+}
+
+/** A test reports codes with `fireEvent(screen.getByTestId('camera'), 'codesInView', codes)`. */
+function FakeCameraView({onReady, ...props}) {
+  useEffect(() => onReady({hasTorch: true}), [onReady]);
+  return <View testID="camera" {...props} />;
+}
+
+/**
+ * A phone whose storage outlives the app, so that a test can restart the app on it.
+ * @returns {import('../platform').Platform}
+ */
+export function createFakePlatform() {
+  return {
+    tokenStorage: createMemoryTokenStorage(),
+    keyValueStorage: createMemoryStorage(),
+    runExclusive: createLockManager(),
+    subscribeToConnectivity: network.subscribeToConnectivity,
+    photoPicker: {
+      sources: ['camera', 'gallery'],
+      pickPhoto: jest.fn(async () => ({file: createPhotoFile(), previewUri: 'file:///photo.png'})),
+    },
+    removeTemporaryFiles: jest.fn(async () => {}),
+    shareText: jest.fn(async () => 'shared'),
+    printReceipt: null,
+    cameraScanner: {requestPermission: jest.fn(async () => true), CameraView: FakeCameraView},
+    KeyboardScanner,
+    openSystemSettings: jest.fn(),
+    hideSplashScreen: jest.fn(),
+  };
+}

@@ -1,0 +1,51 @@
+import {render, screen, userEvent} from '@testing-library/react-native';
+import {Dimensions, Linking} from 'react-native';
+
+import {App} from '../App';
+import {createFakePlatform} from './fakePlatform';
+import {createSession} from './shop';
+import {createLockManager} from '../utils/async';
+
+export const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
+export const DESKTOP_WINDOW = {width: 1440, height: 900, scale: 1, fontScale: 1};
+
+/**
+ * Start the whole app against the test server, signed in as `account` if given, at the link `path`.
+ * Passing the `platform` of an earlier call restarts the app on the same device.
+ */
+export async function renderApp({
+  account,
+  path,
+  platform = createFakePlatform(),
+  window = PHONE_WINDOW,
+} = {}) {
+  if (account) {
+    await platform.tokenStorage.writeTokens(await createSession(account));
+  }
+  // Locks do not survive a restart.
+  platform.runExclusive = createLockManager();
+  Dimensions.set({window, screen: window});
+  Linking.getInitialURL.mockResolvedValue(path ? `shoplark://app/${path}` : null);
+  render(<App platform={platform} apiUrl={process.env.TEST_API_URL} />);
+  return platform;
+}
+
+/** Kill the app and start it again on the same device. */
+export function restartApp(platform, options) {
+  screen.unmount();
+  return renderApp({platform, ...options});
+}
+
+/** Wait for the control with `role` and the accessible `name`, and press it. */
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, {name}));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Replace the text of the input labeled `label`. */
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}

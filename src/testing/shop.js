@@ -1,0 +1,86 @@
+// Arranges data through the public API of the server at TEST_API_URL. Jest, Playwright and the benchmarks share it.
+import {randomUUID} from 'node:crypto';
+
+import {directFetch} from './network';
+import {calculateTotals} from '../utils/saleTotals';
+
+export const PASSWORD = 'correct horse battery';
+
+/** Resolve to the response body, and reject on a refusal. */
+export async function callApi(route, {body, accessToken} = {}) {
+  const [method, path] = route.split(' ');
+  const isJson = !(body instanceof FormData);
+  const response = await directFetch(process.env.TEST_API_URL + path, {
+    method,
+    headers: {
+      ...(isJson && {'Content-Type': 'application/json'}),
+      ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+    },
+    body: isJson ? JSON.stringify(body) : body,
+  });
+  const text = await response.text();
+  if (!response.ok) {
+    throw new Error(`${route} answered ${response.status}: ${text}`);
+  }
+  return text === '' ? null : JSON.parse(text);
+}
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Sign up a user without a company. `callApi(route, body)` on the result acts as that user. */
+export async function createUser(fullName = 'Sam Patel') {
+  const email = createEmail();
+  const tokens = await callApi('POST /auth/signup', {body: {email, password: PASSWORD, fullName}});
+  return {email, fullName, callApi: (route, body) => callApi(route, {body, accessToken: tokens.accessToken})};
+}
+
+/** Resolve to the tokens of a new session, as on another device. */
+export function createSession({email}) {
+  return callApi('POST /auth/login', {body: {email, password: PASSWORD}});
+}
+
+export async function createShop(companyFields) {
+  const owner = await createUser();
+  const company = await owner.callApi('POST /companies', {
+    name: 'Corner Tea',
+    currency: 'USD',
+    timezone: 'America/New_York',
+    payPeriod: 'monthly',
+    ...companyFields,
+  });
+  const [store] = (await owner.callApi('GET /stores')).items;
+
+  return {
+    owner,
+    company,
+    store,
+
+    addStore: (name = 'Harbor') => owner.callApi('POST /stores', {name}),
+
+    createProduct: ({stockQty = 10, ...fields} = {}) =>
+      owner.callApi('POST /products', {
+        name: 'Oolong Tin',
+        price: '14.00',
+        cost: '6.00',
+        openingStock: stockQty > 0 ? {warehouseId: store.warehouseId, qty: stockQty} : null,
+        ...fields,
+      }),
+
+    createSale(product, {qty = 1, seller = owner, ...fields} = {}) {
+      const lines = [{productId: product.id, qty, unitPrice: product.price, discount: '0.00'}];
+      const payments = [{method: 'cash', amount: calculateTotals(lines).total}];
+      return seller.callApi('POST /sales', {id: randomUUID(), storeId: store.id, lines, payments, ...fields});
+    },
+
+    listSales: async () => (await owner.callApi('GET /sales?limit=200')).items,
+
+    getProduct: product => owner.callApi(`GET /products/${product.id}`),
+
+    async getStockQty(product, {warehouseId} = store) {
+      const {stockLevels} = await this.getProduct(product);
+      return stockLevels.find(level => level.warehouseId === warehouseId)?.qty ?? 0;
+    },
+  };
+}
