@@ -1,9 +1,10 @@
 """Decodes an upload and encodes it again, which applies its orientation and drops its metadata."""
 
+import struct
 from io import BytesIO
 from typing import BinaryIO, NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from shoplark.core.errors import InvalidInputError, TooLargeError
 
@@ -25,7 +26,7 @@ def encode_photo(source: BinaryIO) -> EncodedPhoto:
         image = decode_image(source)
     except Image.DecompressionBombError as error:
         raise TooLargeError("image_too_large", "That photo is too large. Choose a smaller one.") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise InvalidInputError(
             "invalid_image", "That file isn’t a photo. Choose a JPEG, PNG or WebP image.", field="file"
         ) from error
@@ -41,11 +42,14 @@ def decode_image(source: BinaryIO) -> Image.Image:
             raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_SOURCE_PIXELS} pixels")
         scaled_image = convert_to_8_bits(image)
         scaled_image.thumbnail(CONTENT_SIZE)
-        upright_image = ImageOps.exif_transpose(scaled_image).convert("RGBA")
+        rgba_image = scaled_image.convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
     # A new image has no metadata, and its white background replaces transparency.
-    flattened_image = Image.new("RGB", upright_image.size, "white")
-    flattened_image.paste(upright_image, mask=upright_image)
-    return flattened_image
+    flattened_image = Image.new("RGB", rgba_image.size, "white")
+    flattened_image.paste(rgba_image, mask=rgba_image)
+    # On the source image, `exif_transpose` would rewrite every other tag and fail on a malformed one.
+    flattened_image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(flattened_image)
 
 
 def convert_to_8_bits(image: Image.Image) -> Image.Image:

@@ -44,6 +44,17 @@ async def test_orientation_is_applied(owner):
     assert (await download_image(owner, path)).size == (20, 40)
 
 
+async def test_orientation_is_applied_beside_a_malformed_exif_tag(owner):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Acme"})
+    # Renumbering the Make tag as XResolution leaves text where a number belongs.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    path = await upload_photo(owner, encode_image("PNG", size=(40, 20), exif=malformed_exif))
+
+    assert (await download_image(owner, path)).size == (20, 40)
+
+
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
 async def test_exif_is_dropped(owner, size):
     path = await upload_photo(owner, encode_rotated_photo_with_location())
@@ -70,6 +81,7 @@ async def test_16_bit_grayscale_keeps_its_brightness(owner):
         pytest.param(b"sku,name\n", id="text"),
         pytest.param(b"<svg></svg>", id="SVG"),
         pytest.param(encode_image("TIFF"), id="TIFF"),
+        pytest.param(encode_image("PNG", exif=b"MM\x00*\x00"), id="truncated EXIF header"),
         pytest.param(encode_image(size=(800, 800))[:2000], id="truncated JPEG"),
     ],
 )
