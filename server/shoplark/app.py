@@ -1,5 +1,6 @@
 """The application factory: `uvicorn --factory shoplark.app:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -43,6 +44,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Otherwise each full garbage collection traverses every imported module, stalling all requests.
+        gc.freeze()
         async with event_broker.run_listener():
             yield
         await engine.dispose()

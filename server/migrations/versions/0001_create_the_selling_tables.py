@@ -107,6 +107,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_products_company_id_id")),
     )
+    op.create_index(
+        op.f("ix_products_company_id_change_xid"), "products", ["company_id", "change_xid"], unique=False
+    )
+    op.create_index(
+        op.f("ix_products_company_id_low_stock_at"), "products", ["company_id", "low_stock_at"], unique=False
+    )
     op.create_index("uq_products_barcode", "products", ["company_id", "barcode_key"], unique=True)
     op.create_index(
         "uq_products_sku", "products", ["company_id", sa.literal_column("lower(sku)")], unique=True
@@ -217,6 +223,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_sales_company_id_id")),
     )
+    op.create_index(op.f("ix_sales_cashier_id_at"), "sales", ["cashier_id", "at"], unique=False)
     op.create_index(
         op.f("ix_sales_company_id_at_id"),
         "sales",
@@ -231,6 +238,21 @@ def upgrade() -> None:
         unique=False,
         postgresql_ops={"receipt_code": "text_pattern_ops"},
     )
+    op.create_index(
+        "ix_sales_flagged",
+        "sales",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("has_price_mismatch OR sender_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_sales_online",
+        "sales",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("channel = 'online'"),
+    )
+    op.create_index(op.f("ix_sales_store_id_at"), "sales", ["store_id", "at"], unique=False)
     op.create_index(
         "ix_sales_voided",
         "sales",
@@ -265,10 +287,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("product_id", "warehouse_id", name=op.f("pk_stock_levels")),
     )
     op.create_index(
-        op.f("ix_stock_levels_company_id_warehouse_id"),
+        op.f("ix_stock_levels_company_id_change_xid"),
         "stock_levels",
-        ["company_id", "warehouse_id"],
+        ["company_id", "change_xid"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_levels_company_id_qty"), "stock_levels", ["company_id", "qty"], unique=False
     )
     op.create_table(
         "stock_moves",
@@ -301,8 +326,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_moves")),
     )
     op.create_index(op.f("ix_stock_moves_company_id_at"), "stock_moves", ["company_id", "at"], unique=False)
+    op.create_index(
+        "ix_stock_moves_not_sale",
+        "stock_moves",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("kind <> 'sale'"),
+    )
     op.create_index(op.f("ix_stock_moves_product_id_at"), "stock_moves", ["product_id", "at"], unique=False)
     op.create_index(op.f("ix_stock_moves_ref_id"), "stock_moves", ["ref_id"], unique=False)
+    op.create_index(
+        op.f("ix_stock_moves_warehouse_id_at"), "stock_moves", ["warehouse_id", "at"], unique=False
+    )
     op.create_table(
         "employees",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -356,7 +391,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["store_id", "sale_id", "product_id", "qty", "total"],
     )
-    op.create_index(op.f("ix_sale_lines_product_id_at"), "sale_lines", ["product_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_sale_lines_product_id_at"),
+        "sale_lines",
+        ["product_id", "at"],
+        unique=False,
+        postgresql_include=["company_id", "sale_id"],
+    )
     op.create_table(
         "sale_payments",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -372,4 +413,7 @@ def upgrade() -> None:
             name=op.f("fk_sale_payments_company_id_sale_id"),
         ),
         sa.PrimaryKeyConstraint("sale_id", "position", name=op.f("pk_sale_payments")),
+    )
+    op.create_index(
+        op.f("ix_sale_payments_company_id_method"), "sale_payments", ["company_id", "method"], unique=False
     )

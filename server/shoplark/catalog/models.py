@@ -25,6 +25,8 @@ class Product(CompanyEntity):
         UniqueConstraint("company_id", "id"),
         Index("uq_products_sku", "company_id", text("lower(sku)"), unique=True),
         Index("uq_products_barcode", "company_id", "barcode_key", unique=True),
+        Index(None, "company_id", "change_xid"),
+        Index(None, "company_id", "low_stock_at"),
         CheckConstraint("price >= 0 AND cost >= 0 AND low_stock_at >= 0", "not_negative"),
     )
 

@@ -4,7 +4,18 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, or_, select, union
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    func,
+    literal,
+    or_,
+    select,
+    union,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.codes import list_code_variants, list_scan_codes, normalize_code
@@ -63,11 +74,16 @@ def select_products(member: Member) -> AnySelect:
 
 def match_product_search(search: str) -> ColumnElement[bool]:
     return or_(
-        Product.name.icontains(search, autoescape=True),
+        match_substring(Product.name, search),
         # The shortest variant of a code is contained in all the others.
-        Product.sku.icontains(list_code_variants(search)[0], autoescape=True),
+        match_substring(Product.sku, list_code_variants(search)[0]),
         Product.barcode_key == normalize_code(search),
     )
+
+
+def match_substring(column: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
+    """Match without case. ILIKE is slower, because it converts the pattern again for every row."""
+    return func.strpos(func.lower(column), func.lower(search)) > 0
 
 
 def match_visible_levels(member: Member) -> ColumnElement[bool]:
@@ -87,8 +103,10 @@ async def build_product_responses(
         .order_by(StockLevel.warehouse_id)
     )
     levels_by_product_id = defaultdict(list)
-    for level in levels:
-        levels_by_product_id[level.product_id].append(level)
+    for product_id, warehouse_id, qty, version in levels.all():
+        levels_by_product_id[product_id].append(
+            {"warehouse_id": warehouse_id, "qty": qty, "version": version}
+        )
 
     can_view_costs = member.has_permission(Permission.view_costs)
     return [

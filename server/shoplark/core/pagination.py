@@ -56,15 +56,10 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
         raise InvalidInputError("invalid_cursor", "Reload the list and try again.") from error
 
 
-async def fetch_page_rows(
-    session: AsyncSession,
-    statement: AnySelect,
-    query: PageQuery,
-    *,
-    sort_key: SortKey,
-    descending: bool = False,
-) -> tuple[Sequence[AnyRow], str | None]:
-    """Return one page of `statement` and the next page's cursor. `sort_key` must be unique."""
+def select_page(
+    statement: AnySelect, query: PageQuery, *, sort_key: SortKey, descending: bool = False
+) -> AnySelect:
+    """Limit `statement` to the page of `query` plus one row, with `sort_key` as its last columns."""
     key_columns: list[Label[Any]] = [
         column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
     ]
@@ -74,9 +69,19 @@ async def fetch_page_rows(
         statement = statement.where(key < last_key if descending else key > last_key)
 
     ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    result = await session.execute(
-        statement.add_columns(*key_columns).order_by(*ordering).limit(query.limit + 1)
-    )
+    return statement.add_columns(*key_columns).order_by(*ordering).limit(query.limit + 1)
+
+
+async def fetch_page_rows(
+    session: AsyncSession,
+    statement: AnySelect,
+    query: PageQuery,
+    *,
+    sort_key: SortKey,
+    descending: bool = False,
+) -> tuple[Sequence[AnyRow], str | None]:
+    """Return one page of `statement` and the next page's cursor. `sort_key` must be unique."""
+    result = await session.execute(select_page(statement, query, sort_key=sort_key, descending=descending))
     rows = result.all()
     if len(rows) <= query.limit:
         return rows, None
@@ -97,4 +102,4 @@ async def fetch_page(
     rows, next_cursor = await fetch_page_rows(
         session, statement, query, sort_key=sort_key, descending=descending
     )
-    return Page(items=[item_type.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[item_type.model_validate(row._asdict()) for row in rows], next_cursor=next_cursor)

@@ -47,11 +47,16 @@ async def build_dashboard(session: AsyncSession, member: Member, query: Dashboar
 
 async def count_low_stock_products(session: AsyncSession, company_id: UUID, warehouse_id: UUID | None) -> int:
     """Count products at or below their threshold in a warehouse that has ever stocked them."""
+    highest_threshold = await session.scalar(
+        select(func.max(Product.low_stock_at)).where(Product.company_id == company_id)
+    )
     result = await session.execute(
         select(func.count(Product.id.distinct())).where(
             match_tracked_levels(company_id, warehouse_id),
             ~Product.archived,
             StockLevel.qty <= Product.low_stock_at,
+            # Implied by the line above, but a constant bound can use the index on `qty`.
+            StockLevel.qty <= (highest_threshold or 0),
         )
     )
     return result.scalar_one()
@@ -78,7 +83,7 @@ async def list_negative_stock_alerts(
         .order_by(StockLevel.qty, Product.name)
         .limit(MAX_NEGATIVE_STOCK_ALERTS)
     )
-    return [NegativeStockAlert.model_validate(row) for row in rows]
+    return [NegativeStockAlert.model_validate(row._asdict()) for row in rows]
 
 
 async def get_onboarding_progress(session: AsyncSession, company_id: UUID) -> OnboardingProgress:

@@ -21,7 +21,7 @@ from shoplark.core.time import correct_device_time, get_current_time
 from shoplark.inventory.costing import calculate_average_cost
 from shoplark.inventory.models import AdjustmentKind, MoveKind, StockAdjustment, StockLevel, StockMove
 from shoplark.inventory.schemas import AdjustmentLine, AdjustStockRequest
-from shoplark.inventory.service import Move, apply_moves, lock_stock_levels, record_moves
+from shoplark.inventory.service import Move, apply_moves, lock_stock_levels
 from shoplark.live.service import Audience, EventType, publish_event
 
 
@@ -54,7 +54,7 @@ async def adjust_stock(
     match request.kind:
         case AdjustmentKind.receive:
             await update_average_costs(session, member, moves)
-            await apply_moves(session, member.company_id, moves)
+            await apply_moves(session, moves)
         case AdjustmentKind.count_:
             await record_counts(session, member, request.warehouse_id, moves)
         case AdjustmentKind.damage | AdjustmentKind.transfer:
@@ -182,7 +182,7 @@ async def remove_stock(
     moves = [replace(move, delta=-move.delta) for move in line_moves]
     if to_warehouse_id is not None:
         moves += [replace(move, warehouse_id=to_warehouse_id) for move in line_moves]
-    await apply_moves(session, member.company_id, moves)
+    await apply_moves(session, moves)
 
 
 async def record_counts(
@@ -208,7 +208,7 @@ async def record_counts(
                 details={"productId": count.product.id},
             )
         moves.append(replace(count, delta=new_qty - level.qty))
-    await record_moves(session, levels, moves)
+    await apply_moves(session, moves)
 
 
 async def sum_later_moves(

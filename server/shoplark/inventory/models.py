@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -37,7 +37,8 @@ class StockLevel(Base):
     __table_args__ = (
         build_company_foreign_key("product_id", "products"),
         build_company_foreign_key("warehouse_id", "warehouses"),
-        Index(None, "company_id", "warehouse_id"),
+        Index(None, "company_id", "qty"),
+        Index(None, "company_id", "change_xid"),
     )
 
     company_id: Mapped[UUID]
@@ -55,7 +56,9 @@ class StockMove(Entity):
         build_company_foreign_key("product_id", "products"),
         build_company_foreign_key("warehouse_id", "warehouses"),
         Index(None, "product_id", "at"),
+        Index(None, "warehouse_id", "at"),
         Index(None, "company_id", "at"),
+        Index("ix_stock_moves_not_sale", "company_id", "at", postgresql_where=text("kind <> 'sale'")),
     )
 
     company_id: Mapped[UUID]

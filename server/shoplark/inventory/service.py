@@ -10,14 +10,16 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, bindparam, func, select, update
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import ProductSnapshot
+from shoplark.core.batch_insert import build_batch_insert, encode_rows
 from shoplark.core.errors import ConflictError
+from shoplark.core.pagination import AnyRow
 from shoplark.inventory.models import MoveKind, StockLevel, StockMove
 from shoplark.live.service import Audience, EventType, publish_event
 
@@ -59,51 +61,45 @@ class Move:
 
 # The statements of the sale path are built once; building them costs more than running them.
 LEVEL_COLUMNS = [StockLevel.__table__.c[name] for name in Level._fields]
-REQUESTED_KEYS = (
-    func.unnest(bindparam("product_ids", type_=ARRAY(Uuid)), bindparam("warehouse_ids", type_=ARRAY(Uuid)))
-    .table_valued("product_id", "warehouse_id")
-    .render_derived()
-)
-# The upsert creates missing rows and locks existing ones in a single, ordered pass.
-LOCK_LEVELS = (
-    insert(StockLevel)
-    .from_select(
-        ["company_id", "product_id", "warehouse_id"],
-        select(bindparam("owner_company_id", type_=Uuid), *REQUESTED_KEYS.c).order_by(*REQUESTED_KEYS.c),
+NEW_MOVES = build_batch_insert(StockMove, "moves").returning(*StockMove.__table__.c).cte("new_moves")
+INSERT_LEVELS = insert(StockLevel).from_select(
+    ["company_id", "product_id", "warehouse_id", "qty", "version", "counted_at"],
+    select(
+        NEW_MOVES.c.company_id,
+        NEW_MOVES.c.product_id,
+        NEW_MOVES.c.warehouse_id,
+        func.sum(NEW_MOVES.c.delta),
+        1,
+        func.max(NEW_MOVES.c.at).filter(NEW_MOVES.c.kind == MoveKind.count_),
     )
-    .on_conflict_do_update(constraint="pk_stock_levels", set_={"version": StockLevel.version + 1})
-    .returning(*LEVEL_COLUMNS)
+    .group_by(NEW_MOVES.c.product_id, NEW_MOVES.c.warehouse_id, NEW_MOVES.c.company_id)
+    .order_by(NEW_MOVES.c.product_id, NEW_MOVES.c.warehouse_id),
 )
-INSERT_MOVE = insert(StockMove)
-ADD_TO_LEVEL = (
-    update(StockLevel)
-    .where(
-        StockLevel.product_id == bindparam("level_product_id"),
-        StockLevel.warehouse_id == bindparam("level_warehouse_id"),
-    )
-    .values(
-        qty=StockLevel.qty + bindparam("delta"),
+# One statement inserts the moves and adds them to their levels, which it locks or creates in order.
+RECORD_MOVES = INSERT_LEVELS.on_conflict_do_update(
+    constraint="pk_stock_levels",
+    set_={
+        "qty": StockLevel.qty + INSERT_LEVELS.excluded.qty,
+        "version": StockLevel.version + 1,
         # GREATEST ignores NULL.
-        counted_at=func.greatest(
-            StockLevel.counted_at, bindparam("count_time", type_=StockLevel.counted_at.type)
-        ),
-    )
-)
+        "counted_at": func.greatest(StockLevel.counted_at, INSERT_LEVELS.excluded.counted_at),
+        "change_xid": INSERT_LEVELS.excluded.change_xid,
+    },
+).returning(*LEVEL_COLUMNS)
 
 
 async def lock_stock_levels(session: AsyncSession, company_id: UUID, keys: Iterable[LevelKey]) -> Levels:
-    unique_keys = list(set(keys))
-    if not unique_keys:
-        return {}
-    connection = await session.connection()
-    rows = await connection.execute(
-        LOCK_LEVELS,
-        {
-            "owner_company_id": company_id,
-            "product_ids": [key.product_id for key in unique_keys],
-            "warehouse_ids": [key.warehouse_id for key in unique_keys],
-        },
+    """Lock the levels of the distinct `keys`. Unlike SELECT FOR UPDATE, an upsert also covers new ones."""
+    rows = await session.execute(
+        insert(StockLevel)
+        .values([{"company_id": company_id, **key._asdict()} for key in sorted(keys)])
+        .on_conflict_do_update(constraint="pk_stock_levels", set_={"version": StockLevel.version})
+        .returning(*LEVEL_COLUMNS)
     )
+    return index_levels(rows)
+
+
+def index_levels(rows: Iterable[AnyRow]) -> Levels:
     return {LevelKey(row.product_id, row.warehouse_id): Level(*row) for row in rows}
 
 
@@ -119,21 +115,34 @@ async def list_stock_levels(
 
 
 async def apply_moves(
-    session: AsyncSession, company_id: UUID, moves: Sequence[Move], *, allow_negative: bool = False
+    session: AsyncSession, moves: Sequence[Move], *, allow_negative: bool = False
 ) -> list[Level]:
-    """Record `moves` and return the new levels. Without `allow_negative`, a shortage is refused."""
-    levels = await lock_stock_levels(session, company_id, (move.level_key for move in moves))
+    """Record `moves` and return the new levels.
+
+    Without `allow_negative`, a shortage raises after the write, so the transaction must roll back.
+    """
+    if not moves:
+        return []
+    levels = await record_moves(session, moves)
+    old_qtys = {key: levels[key].qty - delta for key, delta in sum_deltas(moves).items()}
     if not allow_negative:
-        check_stock_suffices(levels, moves)
-    return await record_moves(session, levels, moves)
+        check_stock_suffices(moves, old_qtys, levels)
+    if offsets := build_count_offsets(levels, moves):
+        levels |= await record_moves(session, offsets)
+    publish_stock_events(session, moves, old_qtys, levels)
+    return list(levels.values())
 
 
-def check_stock_suffices(levels: Levels, moves: Sequence[Move]) -> None:
-    deltas = sum_deltas(moves)
+async def record_moves(session: AsyncSession, moves: Sequence[Move]) -> Levels:
+    connection = await session.connection()
+    move_rows = [build_move_row(move) for move in moves]
+    return index_levels(await connection.execute(RECORD_MOVES, {"moves": encode_rows(move_rows)}))
+
+
+def check_stock_suffices(moves: Sequence[Move], old_qtys: dict[LevelKey, int], new_levels: Levels) -> None:
     for move in moves:
-        level_qty = levels[move.level_key].qty
-        if move.delta < 0 and level_qty + deltas[move.level_key] < 0:
-            available_qty = max(level_qty, 0)
+        if move.delta < 0 and new_levels[move.level_key].qty < 0:
+            available_qty = max(old_qtys[move.level_key], 0)
             raise ConflictError(
                 "insufficient_stock",
                 f"Only {available_qty} left",
@@ -143,33 +152,6 @@ def check_stock_suffices(levels: Levels, moves: Sequence[Move]) -> None:
                     "availableQty": available_qty,
                 },
             )
-
-
-async def record_moves(session: AsyncSession, levels: Levels, moves: Sequence[Move]) -> list[Level]:
-    """Insert `moves` and add them to `levels`, which the caller has locked. Return the new levels."""
-    if not moves:
-        return []
-    all_moves = [*moves, *build_count_offsets(levels, moves)]
-    deltas = sum_deltas(all_moves)
-    count_times = {move.level_key: move.at for move in moves if move.kind is MoveKind.count_}
-
-    connection = await session.connection()
-    await connection.execute(INSERT_MOVE, [build_move_row(move) for move in all_moves])
-    await connection.execute(
-        ADD_TO_LEVEL,
-        [
-            {
-                "level_product_id": key.product_id,
-                "level_warehouse_id": key.warehouse_id,
-                "delta": delta,
-                "count_time": count_times.get(key),
-            }
-            for key, delta in deltas.items()
-        ],
-    )
-    new_levels = {key: level._replace(qty=level.qty + deltas[key]) for key, level in levels.items()}
-    publish_stock_events(session, moves, levels, new_levels)
-    return list(new_levels.values())
 
 
 def build_count_offsets(levels: Levels, moves: Sequence[Move]) -> list[Move]:
@@ -200,6 +182,7 @@ def sum_deltas(moves: Iterable[Move]) -> Counter[LevelKey]:
 
 def build_move_row(move: Move) -> dict[str, object]:
     return {
+        "id": uuid4(),
         "company_id": move.product.company_id,
         "product_id": move.product.id,
         "warehouse_id": move.warehouse_id,
@@ -214,7 +197,7 @@ def build_move_row(move: Move) -> dict[str, object]:
 
 
 def publish_stock_events(
-    session: AsyncSession, moves: Sequence[Move], old_levels: Levels, new_levels: Levels
+    session: AsyncSession, moves: Sequence[Move], old_qtys: dict[LevelKey, int], new_levels: Levels
 ) -> None:
     company_id = moves[0].product.company_id
     audiences = {
@@ -225,7 +208,7 @@ def publish_stock_events(
         publish_event(session, EventType.stock_changed, audience, {"warehouseId": warehouse_id})
 
     for key, product in {move.level_key: move.product for move in moves}.items():
-        if old_levels[key].qty > product.low_stock_at >= new_levels[key].qty:
+        if old_qtys[key] > product.low_stock_at >= new_levels[key].qty:
             data = {
                 "productId": product.id,
                 "productName": product.name,

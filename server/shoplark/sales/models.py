@@ -39,6 +39,15 @@ class Sale(CompanyEntity):
         Index(None, "company_id", "at", "id", postgresql_include=["store_id", "status", "total", "cost"]),
         Index(None, "company_id", "receipt_code", postgresql_ops={"receipt_code": "text_pattern_ops"}),
         Index("ix_sales_voided", "company_id", "at", postgresql_where=text("voided_at IS NOT NULL")),
+        Index("ix_sales_online", "company_id", "at", postgresql_where=text("channel = 'online'")),
+        Index(
+            "ix_sales_flagged",
+            "company_id",
+            "at",
+            postgresql_where=text("has_price_mismatch OR sender_id IS NOT NULL"),
+        ),
+        Index(None, "store_id", "at"),
+        Index(None, "cashier_id", "at"),
         CheckConstraint("total >= 0 AND cost >= 0", "not_negative"),
         CheckConstraint("(status = 'voided') = (voided_at IS NOT NULL)", "voided_at"),
     )
@@ -81,7 +90,7 @@ class SaleLine(SalePart):
         Index(
             None, "company_id", "at", postgresql_include=["store_id", "sale_id", "product_id", "qty", "total"]
         ),
-        Index(None, "product_id", "at"),
+        Index(None, "product_id", "at", postgresql_include=["company_id", "sale_id"]),
         CheckConstraint("qty > 0 AND discount >= 0 AND discount <= qty * unit_price", "amounts"),
     )
 
@@ -102,6 +111,7 @@ class SalePayment(SalePart):
     __tablename__ = "sale_payments"
     __table_args__ = (
         build_company_foreign_key("sale_id", "sales"),
+        Index(None, "company_id", "method"),
         CheckConstraint("amount >= 0 AND tendered >= amount", "amounts"),
     )
 

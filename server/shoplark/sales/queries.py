@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import FromClause, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.accounts.people import select_person_name
@@ -17,17 +17,23 @@ from shoplark.core.time import get_current_time, is_same_local_day
 from shoplark.sales.models import Sale, SaleLine, SalePart, SalePayment, SaleStatus
 from shoplark.sales.schemas import SaleResponse
 
-SELECT_SALES: AnySelect = select(
-    Sale.__table__,
-    Store.name.label("store_name"),
-    Store.warehouse_id,
-    select_person_name(Sale.company_id, Sale.cashier_id).label("cashier_name"),
-    select_person_name(Sale.company_id, Sale.sender_id).label("sender_name"),
-    select_person_name(Sale.company_id, Sale.voided_by_id).label("voided_by_name"),
-).join(Store, Store.id == Sale.store_id)
-SELECT_SALE_BY_ID = SELECT_SALES.where(Sale.id == bindparam("sale_id"))
-
 Fields = dict[str, Any]
+
+
+def select_sales(sales: FromClause) -> AnySelect:
+    """Select `sales`, which has the columns of `Sale`, with the names of its store and people."""
+    return select(
+        sales,
+        Store.name.label("store_name"),
+        Store.warehouse_id,
+        select_person_name(sales.c.company_id, sales.c.cashier_id).label("cashier_name"),
+        select_person_name(sales.c.company_id, sales.c.sender_id).label("sender_name"),
+        select_person_name(sales.c.company_id, sales.c.voided_by_id).label("voided_by_name"),
+    ).join_from(sales, Store, Store.id == sales.c.store_id)
+
+
+SELECT_SALES = select_sales(Sale.__table__)
+SELECT_SALE_BY_ID = SELECT_SALES.where(Sale.id == bindparam("sale_id"))
 
 
 async def find_sale_row(session: AsyncSession, sale_id: UUID) -> AnyRow | None:

@@ -2,16 +2,16 @@
 
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import ProductSnapshot, get_product_snapshots
 from shoplark.companies.memberships import get_member
 from shoplark.companies.stores import get_store
-from shoplark.core.errors import ConflictError, IdConflictError
+from shoplark.core.batch_insert import build_batch_insert, encode_rows
+from shoplark.core.errors import ApiError, ConflictError, IdConflictError
 from shoplark.core.pagination import AnyRow
 from shoplark.core.permissions import Member
 from shoplark.core.time import correct_device_time, get_current_time
@@ -20,13 +20,18 @@ from shoplark.inventory.service import Level, Move, apply_moves, list_stock_leve
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.sales import totals
 from shoplark.sales.models import PaidStatus, Sale, SaleChannel, SaleLine, SalePayment, SaleStatus
-from shoplark.sales.queries import build_sale_fields, find_sale_row, load_sale_fields
+from shoplark.sales.queries import Fields, build_sale_fields, find_sale_row, load_sale_fields, select_sales
 from shoplark.sales.receipt_code import derive_receipt_code
 from shoplark.sales.schemas import CreatedSaleResponse, CreateSaleRequest, SaleLineRequest, SaleLineResponse
 
-INSERT_SALE = insert(Sale).on_conflict_do_nothing().returning(Sale.id)
-INSERT_LINE = insert(SaleLine)
-INSERT_PAYMENT = insert(SalePayment)
+NEW_SALE = (
+    build_batch_insert(Sale, "sale").on_conflict_do_nothing().returning(*Sale.__table__.c).cte("new_sale")
+)
+# Returns no row, and writes nothing, if the id is known.
+INSERT_SALE = select_sales(NEW_SALE).add_cte(
+    build_batch_insert(SaleLine, "lines", exists(NEW_SALE.select())).cte("new_lines"),
+    build_batch_insert(SalePayment, "payments", exists(NEW_SALE.select())).cte("new_payments"),
+)
 
 Products = dict[UUID, ProductSnapshot]
 
@@ -50,34 +55,50 @@ async def create_sale(
 
     A queued sale has already happened, so it is booked whatever the price, stock or archive state.
     """
-    if existing_sale := await find_sale_row(session, request.id):
-        return await build_repeat_response(session, sender, request, existing_sale)
-
-    author = await resolve_author(session, sender, request)
-    store = await get_store(session, author, request.store_id)
-    products = await get_product_snapshots(
-        session, sender.company_id, (line.product_id for line in request.lines)
-    )
-    line_rows = build_line_rows(request, products, at)
-    payment_rows = build_payment_rows(request, sender.company_id)
+    try:
+        author = await resolve_author(session, sender, request)
+        if request.store_id != author.store_id:
+            await get_store(session, author, request.store_id)
+        products = await get_product_snapshots(
+            session, sender.company_id, (line.product_id for line in request.lines)
+        )
+        line_rows = build_line_rows(request, products, at)
+        payment_rows = build_payment_rows(request, sender.company_id)
+        sale_row = build_sale_row(request, line_rows, author, sender, at)
+    except ApiError:
+        # A known id outranks any refusal. Looking it up only here saves a query on every new sale.
+        if await find_sale_row(session, request.id) is None:
+            raise
+        return await build_repeat_response(session, sender, request)
 
     # The insert waits for a concurrent request with the same id, so it precedes the checks of stored state.
-    connection = await session.connection()
-    inserted_id = await connection.scalar(INSERT_SALE, build_sale_row(request, line_rows, author, sender, at))
-    sale = await find_sale_row(session, request.id)
-    assert sale is not None
-    if inserted_id is None:
-        return await build_repeat_response(session, sender, request, sale)
+    sale = await insert_sale(session, sale_row, line_rows, payment_rows)
+    if sale is None:
+        return await build_repeat_response(session, sender, request)
 
     if not request.is_queued:
         check_products_are_current(request, products)
-    await connection.execute(INSERT_LINE, line_rows)
-    await connection.execute(INSERT_PAYMENT, payment_rows)
-    moves = build_sale_moves(request, products, store.warehouse_id, author.user_id, at)
-    levels = await apply_moves(session, sender.company_id, moves, allow_negative=request.is_queued)
+    moves = build_sale_moves(request, products, sale.warehouse_id, author.user_id, at)
+    levels = await apply_moves(session, moves, allow_negative=request.is_queued)
 
     publish_sale_event(session, EventType.sale_created, sale)
     return build_created_response(sender, build_sale_fields(sender, sale, line_rows, payment_rows), levels)
+
+
+async def insert_sale(
+    session: AsyncSession, sale_row: Fields, line_rows: list[Fields], payment_rows: list[Fields]
+) -> AnyRow | None:
+    """Return the new sale as a `SELECT_SALES` row, or None if its id is taken."""
+    connection = await session.connection()
+    result = await connection.execute(
+        INSERT_SALE,
+        {
+            "sale": encode_rows([sale_row]),
+            "lines": encode_rows(line_rows),
+            "payments": encode_rows(payment_rows),
+        },
+    )
+    return result.one_or_none()
 
 
 def publish_sale_event(session: AsyncSession, event_type: EventType, sale: Sale | AnyRow) -> None:
@@ -113,8 +134,8 @@ def check_products_are_current(request: CreateSaleRequest, products: Products) -
 
 
 def build_sale_row(
-    request: CreateSaleRequest, line_rows: list[dict[str, Any]], author: Member, sender: Member, at: datetime
-) -> dict[str, Any]:
+    request: CreateSaleRequest, line_rows: list[Fields], author: Member, sender: Member, at: datetime
+) -> Fields:
     """Return the sale's columns, or refuse a request whose amounts do not add up."""
     total = totals.calculate_sale_total(request.lines)
     cost = sum((line["qty"] * line["unit_cost"] for line in line_rows), Decimal(0))
@@ -141,7 +162,7 @@ def build_sale_row(
     }
 
 
-def build_line_rows(request: CreateSaleRequest, products: Products, at: datetime) -> list[dict[str, Any]]:
+def build_line_rows(request: CreateSaleRequest, products: Products, at: datetime) -> list[Fields]:
     rows = []
     for position, line in enumerate(request.lines):
         product = products[line.product_id]
@@ -165,7 +186,7 @@ def build_line_rows(request: CreateSaleRequest, products: Products, at: datetime
     return rows
 
 
-def build_payment_rows(request: CreateSaleRequest, company_id: UUID) -> list[dict[str, Any]]:
+def build_payment_rows(request: CreateSaleRequest, company_id: UUID) -> list[Fields]:
     return [
         {"company_id": company_id, "sale_id": request.id, "position": position, **dict(payment)}
         for position, payment in enumerate(request.payments)
@@ -192,10 +213,11 @@ def build_sale_moves(
 
 
 async def build_repeat_response(
-    session: AsyncSession, sender: Member, request: CreateSaleRequest, sale: AnyRow
+    session: AsyncSession, sender: Member, request: CreateSaleRequest
 ) -> CreatedSaleResponse:
-    """Return the stored `sale` if `request` repeats it, and refuse any other use of its id."""
-    if (sale.company_id, sale.store_id) != (sender.company_id, request.store_id):
+    """Return the stored sale if `request` repeats it, and refuse any other use of its id."""
+    sale = await find_sale_row(session, request.id)
+    if sale is None or (sale.company_id, sale.store_id) != (sender.company_id, request.store_id):
         raise IdConflictError
     [fields] = await load_sale_fields(session, sender, [sale])
     levels = await list_stock_levels(session, sale.warehouse_id, [line.product_id for line in request.lines])
@@ -209,8 +231,6 @@ def get_line_identity(line: SaleLineRequest | SaleLineResponse) -> tuple[UUID, i
     return line.product_id, line.qty, line.unit_price, line.discount
 
 
-def build_created_response(
-    sender: Member, fields: dict[str, Any], levels: list[Level]
-) -> CreatedSaleResponse:
+def build_created_response(sender: Member, fields: Fields, levels: list[Level]) -> CreatedSaleResponse:
     visible_levels = [level for level in levels if sender.warehouse_id in (None, level.warehouse_id)]
     return CreatedSaleResponse.model_validate(fields | {"stock_levels": visible_levels})

@@ -60,5 +60,5 @@ async def void_sale(
         )
         for move in sale_moves
     ]
-    await apply_moves(session, sale.company_id, reversals)
+    await apply_moves(session, reversals)
     publish_sale_event(session, EventType.sale_voided, sale)

@@ -1,0 +1,40 @@
+from datetime import date
+
+import pytest
+
+from dev.server.demo.company import DEMO_LOGINS
+from dev.server.demo.seed import seed_demo_company
+from shoplark.core.time import get_current_time
+
+
+async def test_every_demo_login_has_its_documented_role(api, settings):
+    await seed_demo_company(settings, history_days=0)
+
+    clients = [await api.sign_in(user["email"], DEMO_LOGINS["password"]) for user in DEMO_LOGINS["users"]]
+
+    roles = [client.account["memberships"][0]["role"] for client in clients]
+    assert roles == [user["role"] for user in DEMO_LOGINS["users"]]
+
+
+@pytest.mark.parametrize("local_time", ["07:45", "13:00"])
+async def test_second_run_at_the_same_time_changes_nothing(api, settings, set_time, local_time):
+    set_time(f"2025-03-05T{local_time}-05:00")
+    await seed_demo_company(settings, history_days=1)
+    tables = await api.dump_tables()
+
+    await seed_demo_company(settings, history_days=1)
+
+    assert tables["sales"]
+    assert await api.dump_tables() == tables
+
+
+async def test_later_run_brings_sales_up_to_the_present(api, settings, set_time):
+    set_time("2025-03-05T13:00-05:00")
+    await seed_demo_company(settings, history_days=0)
+    set_time("2025-03-06T13:00-05:00")
+
+    await seed_demo_company(settings, history_days=1)
+
+    latest_sale_at = max(sale.at for sale in (await api.dump_tables())["sales"])
+    assert latest_sale_at.date() == date(2025, 3, 6)
+    assert latest_sale_at <= get_current_time()
