@@ -27,11 +27,14 @@ def parse_arguments() -> argparse.Namespace:
 
 
 def serve_demo_database(host: str, port: int) -> None:
+    os.environ.setdefault("DESKTOP_ORIGIN", "http://localhost:5173")
     settings = DevSettings()
     create_database_if_missing(settings.database_url)
     migrate_database(settings.database_url)
     print("Bringing the demo company up to date...", flush=True)
     asyncio.run(seed_demo_company(settings))
+    print(f"Desktop app: {settings.desktop_url}/")
+    print(f"Mail outbox: {settings.public_url}/dev/outbox", flush=True)
     uvicorn.run(
         APP_FACTORY,
         factory=True,
@@ -46,7 +49,7 @@ def serve_temporary_database(host: str, port: int) -> None:
     # uvicorn raises SIGTERM again after its shutdown; exiting through Python lets the database be dropped.
     signal.signal(signal.SIGTERM, lambda _signal_number, _frame: sys.exit())
     with create_temporary_database() as database_url:
-        os.environ["DATABASE_URL"] = database_url
+        os.environ.update(DATABASE_URL=database_url, PUBLIC_URL=f"http://{host}:{port}")
         uvicorn.run(APP_FACTORY, factory=True, host=host, port=port, log_level="warning")
 
 

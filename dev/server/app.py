@@ -1,26 +1,39 @@
 """The development entry point: the real API behind fault injection, plus the routes under `/dev`."""
 
+import base64
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from pydantic import SecretStr
+from httpx2 import ASGITransport, AsyncClient
+from pydantic import Field, SecretStr
 
 from dev.server.databases import DevDatabaseSettings
+from dev.server.fake_identity_provider import ISSUER, PROVIDER_SETTINGS, FakeIdentityProvider
+from dev.server.fake_mailer import FakeMailer, create_outbox_router
 from dev.server.fault_injection import FaultInjectionMiddleware, create_fault_router
 from shoplark.app import create_app
-from shoplark.settings import Settings
+from shoplark.settings import IdentityProviderSettings, Settings
 
 
 class DevSettings(DevDatabaseSettings, Settings):
     jwt_secret: SecretStr = SecretStr("development-only-secret-development-only-secret")
+    encryption_keys: SecretStr = SecretStr(
+        base64.urlsafe_b64encode(b"development-only-encryption-key!").decode()
+    )
+    public_url: str = "http://localhost:8000"
+    identity_providers: list[IdentityProviderSettings] = Field(default=[PROVIDER_SETTINGS])
     bcrypt_rounds: int = 4
     require_https: bool = False
 
 
 def create_dev_app(settings: Settings | None = None) -> FastAPI:
-    api = create_app(settings or DevSettings())
+    settings = settings or DevSettings()
+    mailer = FakeMailer()
+    identity_provider = FakeIdentityProvider(f"{settings.public_url}/dev/identity")
+    http_client = AsyncClient(mounts={ISSUER: ASGITransport(identity_provider.app)})
+    api = create_app(settings, mailer=mailer, http_client=http_client)
     fault_injection = FaultInjectionMiddleware(api)
 
     # A mounted application receives no lifespan events of its own.
@@ -31,6 +44,8 @@ def create_dev_app(settings: Settings | None = None) -> FastAPI:
 
     app = FastAPI(lifespan=lifespan, openapi_url=None)
     app.include_router(create_fault_router(fault_injection), prefix="/dev")
+    app.include_router(create_outbox_router(mailer), prefix="/dev")
+    app.mount("/dev/identity", identity_provider.app)
     app.mount("", fault_injection)
     # Vite serves the desktop app from another port. In production both share one origin.
     app.add_middleware(

@@ -32,6 +32,8 @@ def run_server_process(
         "PYTHONPATH": os.pathsep.join([str(REPOSITORY_ROOT), str(REPOSITORY_ROOT / "server")]),
         "DATABASE_URL": settings.database_url,
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
+        "ENCRYPTION_KEYS": settings.encryption_keys.get_secret_value(),
+        "PUBLIC_URL": settings.public_url,
         "BCRYPT_ROUNDS": str(settings.bcrypt_rounds),
         "REQUIRE_HTTPS": "false",
     }

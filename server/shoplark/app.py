@@ -6,20 +6,30 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from httpx2 import AsyncClient
 
+from shoplark.accounts.password_routes import router as password_router
 from shoplark.accounts.routes import router as accounts_router
+from shoplark.accounts.social_routes import router as social_router
+from shoplark.audit.routes import router as audit_router
 from shoplark.catalog.routes import router as catalog_router
 from shoplark.companies.routes import router as companies_router
 from shoplark.core.database import create_engine, create_session_factory
 from shoplark.core.error_handlers import add_error_handlers
 from shoplark.core.errors import ErrorResponse
 from shoplark.core.health import router as health_router
+from shoplark.core.mail import Mailer, SmtpMailer
 from shoplark.core.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware, RequireHttpsMiddleware
+from shoplark.core.rate_limits import RateLimiter
 from shoplark.dashboard.routes import router as dashboard_router
+from shoplark.employees.routes import router as employees_router
 from shoplark.files.routes import router as files_router
+from shoplark.hiring.application_routes import router as applications_router
+from shoplark.hiring.invite_routes import router as invites_router
 from shoplark.inventory.routes import router as inventory_router
 from shoplark.live.broker import EventBroker
 from shoplark.live.routes import router as live_router
+from shoplark.notifications.routes import router as notifications_router
 from shoplark.sales.routes import router as sales_router
 from shoplark.settings import Settings
 
@@ -29,16 +39,32 @@ ROUTERS = [
     dashboard_router,
     inventory_router,
     accounts_router,
+    password_router,
+    social_router,
     companies_router,
+    employees_router,
+    invites_router,
+    applications_router,
+    notifications_router,
+    audit_router,
     files_router,
     live_router,
     health_router,
 ]
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
-    """Build the API. Without `settings`, they are read from the environment."""
+OUTBOUND_TIMEOUT_SECONDS = 10
+
+
+def create_app(
+    settings: Settings | None = None, *, mailer: Mailer | None = None, http_client: AsyncClient | None = None
+) -> FastAPI:
+    """Build the API. `settings` default to the environment, and the outbound clients to real ones."""
     settings = settings or Settings()
+    if mailer is None and settings.smtp_url is not None:
+        mailer = SmtpMailer(settings.smtp_url, settings.mail_from)
+    http_client = http_client or AsyncClient(timeout=OUTBOUND_TIMEOUT_SECONDS)
+    rate_limiter = RateLimiter(settings)
     engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
     event_broker = EventBroker(settings.database_url)
 
@@ -46,8 +72,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
         # Otherwise each full garbage collection traverses every imported module, stalling all requests.
         gc.freeze()
-        async with event_broker.run_listener():
+        async with http_client, event_broker.run_listener():
             yield
+        await rate_limiter.engine.dispose()
         await engine.dispose()
 
     app = FastAPI(
@@ -63,6 +90,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.session_factory = create_session_factory(engine)
     app.state.event_broker = event_broker
+    app.state.rate_limiter = rate_limiter
+    app.state.mailer = mailer
+    app.state.http_client = http_client
 
     for router in ROUTERS:
         app.include_router(router)

@@ -4,13 +4,20 @@ import json
 import secrets
 from typing import Any
 
+from cryptography.fernet import Fernet
+
 from shoplark.app import create_app
 from shoplark.settings import Settings
 
 
 def build_openapi_document() -> dict[str, Any]:
     # Building the document opens no connection and signs no token.
-    settings = Settings(database_url="postgresql://", jwt_secret=secrets.token_hex())
+    settings = Settings(
+        database_url="postgresql://",
+        jwt_secret=secrets.token_hex(),
+        encryption_keys=Fernet.generate_key().decode(),
+        public_url="https://shoplark.example.com",
+    )
     return create_app(settings).openapi()
 
 

@@ -3,6 +3,7 @@
 from datetime import datetime
 
 import pytest
+from cryptography.fernet import Fernet
 
 from dev.server.databases import create_temporary_database
 from shoplark.core.models import Base
@@ -15,7 +16,12 @@ from tests.support.shop import create_shop
 def settings():
     with create_temporary_database() as database_url:
         yield Settings(
-            _env_file=None, database_url=database_url, jwt_secret="test-secret-" * 4, bcrypt_rounds=4
+            _env_file=None,
+            database_url=database_url,
+            jwt_secret="test-secret-" * 4,
+            encryption_keys=Fernet.generate_key().decode(),
+            public_url="https://shoplark.test",
+            bcrypt_rounds=4,
         )
 
 

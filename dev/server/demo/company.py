@@ -8,16 +8,17 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.server.demo.staff import apply_for_position, create_unused_invites
 from shoplark.accounts.schemas import SignUpRequest
 from shoplark.accounts.service import create_user
 from shoplark.catalog.schemas import CreateProductRequest
 from shoplark.catalog.service import create_product
-from shoplark.companies.memberships import add_member, get_member
+from shoplark.companies.memberships import get_member
 from shoplark.companies.models import Company, PayPeriod, Store, Warehouse
 from shoplark.companies.schemas import CreateCompanyRequest, CreateStoreRequest
 from shoplark.companies.service import create_company
 from shoplark.companies.stores import create_store
-from shoplark.core.permissions import Member, Role
+from shoplark.core.permissions import Member
 from shoplark.settings import Settings
 
 DEMO_COMPANY_ID = UUID("c0000000-0000-4000-8000-000000007ea0")
@@ -40,12 +41,12 @@ async def create_demo_company(session: AsyncSession, settings: Settings) -> Comp
     company = await create_company(session, owner_id, request)
 
     store_ids = await create_demo_stores(session, company)
+    owner = await get_member(session, company.id, owner_id)
     for login in staff_logins:
         user_id = await create_demo_user(session, login, settings)
-        await add_member(
-            session, company, user_id, role=Role(login["role"]), store_id=store_ids[login["store"]]
-        )
-    await create_demo_products(session, await get_member(session, company.id, owner_id))
+        await apply_for_position(session, owner, user_id, login, store_ids[login["store"]], settings)
+    await create_unused_invites(session, owner, store_ids["Harbor"])
+    await create_demo_products(session, owner)
     return company
 
 

@@ -1,18 +1,24 @@
 """Request dependencies that authenticate a user."""
 
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends, Security
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from shoplark.accounts.models import User
-from shoplark.accounts.service import check_auth_session
+from shoplark.accounts.limits import limit_password_attempts
+from shoplark.accounts.models import AuthSession, User
+from shoplark.accounts.service import check_auth_session, check_password
 from shoplark.accounts.tokens import InvalidTokenError, TokenClaims, decode_token
 from shoplark.core.database import DatabaseSession
-from shoplark.core.dependencies import AppSettings
+from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress
+from shoplark.core.errors import ForbiddenError
+from shoplark.core.time import get_current_time
 
 # The OpenAPI scope of a route that any signed-in user may call, with or without a company.
 SIGNED_IN_SCOPE = "signed_in"
+RECENT_SIGN_IN_AGE = timedelta(minutes=5)
 
 bearer_scheme = HTTPBearer(scheme_name="accessToken", auto_error=False)
 
@@ -35,3 +41,24 @@ async def get_current_user(claims: AccessClaims, session: DatabaseSession) -> Us
 
 
 CurrentUser = Annotated[User, Security(get_current_user, scopes=[SIGNED_IN_SCOPE])]
+ConfirmIdentity = Callable[[str | None], Awaitable[None]]
+
+
+async def get_identity_check(
+    claims: AccessClaims, session: DatabaseSession, rate_limiter: AppRateLimiter, address: ClientAddress
+) -> ConfirmIdentity:
+    async def confirm_identity(password: str | None) -> None:
+        user = await get_current_user(claims, session)
+        if user.password_hash is not None:
+            async with limit_password_attempts(rate_limiter, user.email, address):
+                await check_password(user, password)
+            return
+        auth_session = await session.get_one(AuthSession, claims.auth_session_id)
+        if auth_session.created_at < get_current_time() - RECENT_SIGN_IN_AGE:
+            raise ForbiddenError("recent_sign_in_required", "Sign in again to confirm that it’s you.")
+
+    return confirm_identity
+
+
+# For actions that an unattended, signed-in device must not allow.
+IdentityCheck = Annotated[ConfirmIdentity, Depends(get_identity_check)]

@@ -12,5 +12,7 @@ async def hash_password(password: str, settings: Settings) -> str:
     return (await asyncio.to_thread(bcrypt.hashpw, password.encode(), salt)).decode()
 
 
-async def verify_password(password: str, password_hash: str) -> bool:
+async def verify_password(password: str, password_hash: str | None) -> bool:
+    if password_hash is None:
+        return False
     return await asyncio.to_thread(bcrypt.checkpw, password.encode(), password_hash.encode())

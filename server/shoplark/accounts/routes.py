@@ -2,8 +2,10 @@ from fastapi import APIRouter, Response
 
 from shoplark.accounts import service
 from shoplark.accounts.access import CurrentUser
+from shoplark.accounts.limits import limit_password_attempts
 from shoplark.accounts.schemas import (
     AccountResponse,
+    AuthOptionsResponse,
     RefreshTokenRequest,
     SignInRequest,
     SignUpRequest,
@@ -11,10 +13,17 @@ from shoplark.accounts.schemas import (
 )
 from shoplark.accounts.tokens import InvalidTokenError, decode_token
 from shoplark.companies.memberships import list_memberships
+from shoplark.companies.queue_access import list_former_company_ids
 from shoplark.core.database import DatabaseSession
-from shoplark.core.dependencies import AppSettings
+from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress, OptionalMailer
 
 router = APIRouter(tags=["accounts"])
+
+
+@router.get("/auth/options")
+async def get_auth_options(settings: AppSettings, mailer: OptionalMailer) -> AuthOptionsResponse:
+    """Return what the operator has configured, so that the app offers only what works."""
+    return AuthOptionsResponse(can_send_mail=mailer is not None, providers=settings.identity_providers)
 
 
 @router.post("/auth/signup", status_code=201)
@@ -24,8 +33,15 @@ async def sign_up(request: SignUpRequest, session: DatabaseSession, settings: Ap
 
 
 @router.post("/auth/login")
-async def sign_in(request: SignInRequest, session: DatabaseSession, settings: AppSettings) -> TokenResponse:
-    user = await service.authenticate_user(session, request)
+async def sign_in(
+    request: SignInRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
+    address: ClientAddress,
+) -> TokenResponse:
+    async with limit_password_attempts(rate_limiter, request.email, address):
+        user = await service.authenticate_user(session, request)
     return await service.start_auth_session(session, user.id, settings)
 
 
@@ -51,5 +67,7 @@ async def get_account(user: CurrentUser, session: DatabaseSession) -> AccountRes
         id=user.id,
         email=user.email,
         full_name=user.full_name,
+        has_password=user.password_hash is not None,
         memberships=await list_memberships(session, user.id),
+        former_company_ids=await list_former_company_ids(session, user.id),
     )

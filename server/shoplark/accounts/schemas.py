@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, WithJsonSchema
 
 from shoplark.companies.schemas import MembershipResponse
 from shoplark.core.schemas import Name, NormalizeText, Schema, limit_text
+from shoplark.employees.identifiers import TypedNumber, strip_separators
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_BYTES = 72  # The input limit of bcrypt.
@@ -53,6 +54,46 @@ class SignInRequest(Schema):
     password: Password
 
 
+class EmailRequest(Schema):
+    email: Email
+
+
+class ResetPasswordRequest(EmailRequest):
+    code: Annotated[TypedNumber, AfterValidator(strip_separators)]
+    new_password: NewPassword
+
+
+class ConfirmedRequest(Schema):
+    password: Password | None = Field(
+        default=None, description="The caller's password. An account without one needs a recent sign-in."
+    )
+
+
+class ChangePasswordRequest(ConfirmedRequest):
+    new_password: NewPassword
+
+
+class SocialSignInRequest(Schema):
+    provider: str = Field(max_length=100)
+    code: str = Field(max_length=4000)
+    code_verifier: str = Field(max_length=128)
+
+
+class LinkIdentityRequest(Schema):
+    link_token: str = Field(max_length=2000)
+    password: Password
+
+
+class ProviderOption(Schema):
+    id: str
+    name: str
+
+
+class AuthOptionsResponse(Schema):
+    can_send_mail: bool
+    providers: list[ProviderOption]
+
+
 class RefreshTokenRequest(Schema):
     refresh_token: str = Field(max_length=2000)
 
@@ -66,4 +107,8 @@ class AccountResponse(Schema):
     id: UUID
     email: str
     full_name: str
+    has_password: bool
     memberships: list[MembershipResponse]
+    former_company_ids: list[UUID] = Field(
+        description="Companies that have deactivated the user, but still accept items queued before that."
+    )

@@ -3,12 +3,12 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.accounts.models import AuthSession, User
+from shoplark.accounts.models import AuthSession, PasswordReset, User
 from shoplark.accounts.passwords import hash_password, verify_password
 from shoplark.accounts.schemas import SignInRequest, SignUpRequest, TokenResponse
 from shoplark.accounts.tokens import InvalidTokenError, TokenClaims, issue_tokens
 from shoplark.core.database import translate_constraint_errors
-from shoplark.core.errors import ConflictError, UnauthorizedError
+from shoplark.core.errors import ConflictError, ForbiddenError, UnauthorizedError
 from shoplark.core.time import get_current_time
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.settings import Settings
@@ -20,6 +20,10 @@ async def create_user(session: AsyncSession, request: SignUpRequest, settings: S
         full_name=request.full_name,
         password_hash=await hash_password(request.password, settings),
     )
+    return await insert_user(session, user)
+
+
+async def insert_user(session: AsyncSession, user: User) -> User:
     session.add(user)
     email_error = ConflictError("email_taken", "That email already has an account. Sign in.", field="email")
     with translate_constraint_errors({"uq_users_email": email_error}):
@@ -27,8 +31,46 @@ async def create_user(session: AsyncSession, request: SignUpRequest, settings: S
     return user
 
 
+async def get_user(session: AsyncSession, user_id: UUID) -> User:
+    return await session.get_one(User, user_id)
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    return await session.get_one(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+
+
+async def find_user(session: AsyncSession, email: str, *, lock: bool = False) -> User | None:
+    statement = select(User).where(User.email == email)
+    return (
+        await session.scalars(statement.with_for_update(key_share=True) if lock else statement)
+    ).one_or_none()
+
+
+async def check_password(user: User, password: str | None) -> None:
+    if password is None or not await verify_password(password, user.password_hash):
+        raise ForbiddenError("wrong_password", "That password is incorrect.", field="password")
+
+
+async def set_password(
+    session: AsyncSession,
+    user: User,
+    password: str,
+    settings: Settings,
+    *,
+    kept_session_id: UUID | None = None,
+) -> None:
+    """Also cancel the user's reset code, and revoke every session except `kept_session_id`."""
+    user.password_hash = await hash_password(password, settings)
+    await session.execute(delete(PasswordReset).filter_by(user_id=user.id))
+    await session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id != kept_session_id)
+    )
+    publish_event(session, EventType.access_changed, Audience(user_id=user.id))
+
+
 async def authenticate_user(session: AsyncSession, request: SignInRequest) -> User:
-    user = await session.scalar(select(User).where(User.email == request.email))
+    # The lock keeps a sign-in with the old password from outlasting a concurrent reset.
+    user = await find_user(session, request.email, lock=True)
     if user is None or not await verify_password(request.password, user.password_hash):
         raise UnauthorizedError("invalid_credentials", "The email or password is incorrect.")
     return user

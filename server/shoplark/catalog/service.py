@@ -17,8 +17,8 @@ from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError, IdConflictError, NotFoundError, WrongCompanyError
 from shoplark.core.money import check_minor_unit
 from shoplark.core.permissions import Member
-from shoplark.files.schemas import parse_file_path
-from shoplark.files.service import get_company_file
+from shoplark.files.models import FilePurpose
+from shoplark.files.service import resolve_company_photo
 from shoplark.live.service import Audience, EventType, publish_event
 
 
@@ -96,7 +96,9 @@ async def save_product(
     if "category" in values:
         values["category"] = await resolve_category_name(session, member, values["category"])
     if "photo_path" in values:
-        values["photo_id"] = await resolve_photo_id(session, member, values.pop("photo_path"))
+        values["photo_id"] = await resolve_company_photo(
+            session, values.pop("photo_path"), member.company_id, FilePurpose.product
+        )
 
     for name, value in values.items():
         setattr(product, name, value)
@@ -119,9 +121,3 @@ async def check_code_is_unused(session: AsyncSession, product: Product, code: st
     )
     if other_name is not None:
         raise ConflictError(f"duplicate_{field}", f"{other_name} already uses {code}.", field=field)
-
-
-async def resolve_photo_id(session: AsyncSession, member: Member, photo_path: str | None) -> UUID | None:
-    if photo_path is None:
-        return None
-    return (await get_company_file(session, parse_file_path(photo_path), member.company_id)).id

@@ -14,6 +14,7 @@ from shoplark.accounts.service import check_auth_session
 from shoplark.accounts.tokens import TokenClaims
 from shoplark.companies.memberships import SELECT_MEMBERS, build_member
 from shoplark.companies.models import Membership
+from shoplark.companies.queue_access import match_grace_period
 from shoplark.core.database import DatabaseSession
 from shoplark.core.errors import ForbiddenError, InvalidInputError
 from shoplark.core.permissions import Member, Permission
@@ -42,20 +43,46 @@ async def find_member(session: AsyncSession, claims: TokenClaims, company_id: UU
     return None
 
 
+async def require_member(session: AsyncSession, claims: TokenClaims, company_id: UUID | None) -> Member:
+    if member := await find_member(session, claims, company_id):
+        return member
+    raise ForbiddenError("no_company", "Create or join a company first.")
+
+
 async def get_membership(
     required: SecurityScopes,
     claims: AccessClaims,
     session: DatabaseSession,
     company_id: CompanyIdHeader = None,
 ) -> Member:
-    member = await find_member(session, claims, company_id)
-    if member is None:
-        raise ForbiddenError("no_company", "Create or join a company first.")
+    member = await require_member(session, claims, company_id)
     for scope in required.scopes:
         member.check_permission(Permission(scope))
     return member
 
 
+async def get_queue_sender(
+    required: SecurityScopes,
+    claims: AccessClaims,
+    session: DatabaseSession,
+    company_id: CompanyIdHeader = None,
+) -> Member:
+    """Like `get_membership`, but admit a recently deactivated member, whose `is_active` is False."""
+    try:
+        return await get_membership(required, claims, session, company_id)
+    except ForbiddenError:
+        rows = await session.execute(
+            SELECT_MEMBERS.where(Membership.user_id == claims.user_id, match_grace_period())
+        )
+        former_members = [build_member(row) for row in rows if company_id in (None, row.company_id)]
+        if len(former_members) != 1:
+            raise
+        return former_members[0]
+
+
 def require_permission(permission: Permission) -> Any:
     """Return a `Member` dependency that enforces `permission` and declares it in the OpenAPI file."""
     return Security(get_membership, scopes=[permission])
+
+
+AnyMember = Annotated[Member, require_permission(Permission.view_company)]

@@ -4,20 +4,23 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.companies.models import Company, Membership, Store, Warehouse
+from shoplark.accounts.models import User
+from shoplark.companies.models import Company, EndedAccess, Membership, Store, Warehouse
 from shoplark.companies.schemas import MembershipResponse
 from shoplark.companies.stores import select_stores, select_warehouses
-from shoplark.core.errors import ForbiddenError
+from shoplark.core.errors import WrongCompanyError
 from shoplark.core.pagination import AnyRow
 from shoplark.core.permissions import ROLE_PERMISSIONS, Member, Role
 from shoplark.core.time import get_current_time, get_local_date
-from shoplark.employees.models import Employee
+from shoplark.employees.models import Employee, Profile
+from shoplark.live.service import Audience, EventType, publish_event
 
 SELECT_MEMBERS = (
     select(
         Membership.id,
         Membership.user_id,
         Membership.company_id,
+        Membership.active,
         Membership.role,
         Membership.store_id,
         Store.warehouse_id,
@@ -34,6 +37,7 @@ def build_member(row: AnyRow) -> Member:
     return Member(
         user_id=row.user_id,
         company_id=row.company_id,
+        is_active=row.active,
         role=row.role,
         store_id=row.store_id,
         warehouse_id=row.warehouse_id,
@@ -50,7 +54,7 @@ async def get_member(session: AsyncSession, company_id: UUID, user_id: UUID) -> 
     )
     row = result.one_or_none()
     if row is None:
-        raise ForbiddenError("wrong_company", "That person isn’t a member of this company.")
+        raise WrongCompanyError
     return build_member(row)
 
 
@@ -63,7 +67,9 @@ async def find_membership(session: AsyncSession, company_id: UUID, user_id: UUID
 async def add_member(
     session: AsyncSession, company: Company, user_id: UUID, *, role: Role, store_id: UUID | None
 ) -> Employee:
-    """Create the membership of `user_id` and its Employee row, which starts today without pay."""
+    """Create the membership of `user_id`, its profile, and its Employee row, which starts today."""
+    user = await session.get_one(User, user_id)
+    session.add(Profile(company_id=company.id, user_id=user_id, is_applicant=False, full_name=user.full_name))
     membership = Membership(company_id=company.id, user_id=user_id, role=role, store_id=store_id)
     session.add(membership)
     await session.flush()
@@ -75,6 +81,22 @@ async def add_member(
     session.add(employee)
     await session.flush()
     return employee
+
+
+def change_access(
+    session: AsyncSession, membership: Membership, *, role: Role, store_id: UUID | None, active: bool
+) -> None:
+    """The one place that changes a membership. It closes the member's sockets and records lost access."""
+    if (role, store_id, active) == (membership.role, membership.store_id, membership.active):
+        return
+    if membership.active and (not active or store_id != membership.store_id):
+        session.add(
+            EndedAccess(
+                company_id=membership.company_id, membership_id=membership.id, store_id=membership.store_id
+            )
+        )
+    membership.role, membership.store_id, membership.active = role, store_id, active
+    publish_event(session, EventType.access_changed, Audience(user_id=membership.user_id))
 
 
 async def list_memberships(session: AsyncSession, user_id: UUID) -> list[MembershipResponse]:

@@ -66,3 +66,17 @@ class Membership(CompanyEntity):
     role: Mapped[Role]
     store_id: Mapped[UUID | None]
     active: Mapped[bool] = mapped_column(default=True)
+
+
+class EndedAccess(CompanyEntity):
+    """When a member lost access to a store, or to all stores if `store_id` is None."""
+
+    __tablename__ = "ended_accesses"
+    __table_args__ = (
+        build_company_foreign_key("membership_id", "memberships"),
+        build_company_foreign_key("store_id", "stores"),
+    )
+
+    membership_id: Mapped[UUID] = mapped_column(index=True)
+    store_id: Mapped[UUID | None]
+    ended_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,11 +1,13 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from shoplark.accounts.access import CurrentUser
-from shoplark.companies import locales, service, stores
-from shoplark.companies.access import require_permission
+from shoplark.audit.models import AuditAction
+from shoplark.companies import company_settings, locales, service, stores
+from shoplark.companies.access import AnyMember, require_permission
 from shoplark.companies.locales import LocaleOptionsResponse
 from shoplark.companies.models import Company, Membership, Store, Warehouse
 from shoplark.companies.schemas import (
@@ -13,6 +15,8 @@ from shoplark.companies.schemas import (
     CreateCompanyRequest,
     CreateStoreRequest,
     StoreResponse,
+    UpdateCompanyRequest,
+    UpdateStoreRequest,
     WarehouseRequest,
     WarehouseResponse,
 )
@@ -22,7 +26,7 @@ from shoplark.core.permissions import Member, Permission
 
 router = APIRouter(tags=["companies"])
 
-CompanyViewer = Annotated[Member, require_permission(Permission.view_company)]
+
 CompanyManager = Annotated[Member, require_permission(Permission.manage_company)]
 
 
@@ -53,16 +57,34 @@ async def list_companies(
     )
 
 
+@router.patch("/company")
+async def update_company(
+    request: UpdateCompanyRequest, session: DatabaseSession, member: CompanyManager
+) -> CompanyResponse:
+    return CompanyResponse.model_validate(await company_settings.update_company(session, member, request))
+
+
 @router.post("/stores", status_code=201)
 async def create_store(
     request: CreateStoreRequest, session: DatabaseSession, member: CompanyManager
 ) -> StoreResponse:
-    return StoreResponse.model_validate(await stores.create_store(session, member.company_id, request))
+    store = await stores.create_store(session, member.company_id, request)
+    stores.report_company_change(session, member, AuditAction.store_changed, store.id)
+    return StoreResponse.model_validate(store)
+
+
+@router.patch("/stores/{store_id}")
+async def update_store(
+    store_id: UUID, request: UpdateStoreRequest, session: DatabaseSession, member: CompanyManager
+) -> StoreResponse:
+    store = await stores.update_store(session, member, store_id, request)
+    stores.report_company_change(session, member, AuditAction.store_changed, store.id)
+    return StoreResponse.model_validate(store)
 
 
 @router.get("/stores")
 async def list_stores(
-    query: Annotated[PageQuery, Query()], session: DatabaseSession, member: CompanyViewer
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, member: AnyMember
 ) -> Page[StoreResponse]:
     return await fetch_page(
         session, stores.select_stores(member), query, StoreResponse, sort_key=[Store.created_at, Store.id]
@@ -74,12 +96,22 @@ async def create_warehouse(
     request: WarehouseRequest, session: DatabaseSession, member: CompanyManager
 ) -> WarehouseResponse:
     warehouse = await stores.create_warehouse(session, member.company_id, request.name)
+    stores.report_company_change(session, member, AuditAction.warehouse_changed, warehouse.id)
+    return WarehouseResponse.model_validate(warehouse)
+
+
+@router.patch("/warehouses/{warehouse_id}")
+async def rename_warehouse(
+    warehouse_id: UUID, request: WarehouseRequest, session: DatabaseSession, member: CompanyManager
+) -> WarehouseResponse:
+    warehouse = await stores.rename_warehouse(session, member, warehouse_id, request.name)
+    stores.report_company_change(session, member, AuditAction.warehouse_changed, warehouse.id)
     return WarehouseResponse.model_validate(warehouse)
 
 
 @router.get("/warehouses")
 async def list_warehouses(
-    query: Annotated[PageQuery, Query()], session: DatabaseSession, member: CompanyViewer
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, member: AnyMember
 ) -> Page[WarehouseResponse]:
     statement = stores.select_warehouses(member)
     return await fetch_page(

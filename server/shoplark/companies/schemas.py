@@ -8,7 +8,7 @@ from shoplark.companies.locales import UtcOffset, get_currency_codes, get_timezo
 from shoplark.companies.models import PayPeriod
 from shoplark.core.money import get_currency_digits
 from shoplark.core.permissions import Permission, Role
-from shoplark.core.schemas import LocalDate, Name, Schema, limit_text
+from shoplark.core.schemas import OMITTED, LocalDate, Name, Schema, limit_text
 from shoplark.core.time import get_current_time
 
 
@@ -47,6 +47,16 @@ class CreateCompanyRequest(Schema):
     )
 
 
+class UpdateCompanyRequest(Schema):
+    """Only the fields that are present change."""
+
+    name: Name = OMITTED
+    currency: CurrencyCode = OMITTED
+    timezone: TimezoneName = OMITTED
+    pay_period: PayPeriod = OMITTED
+    pay_period_anchor_date: LocalDate | None = None
+
+
 class CompanyResponse(Schema):
     id: UUID
     name: str
@@ -80,6 +90,13 @@ class CreateStoreRequest(Schema):
     warehouse_id: UUID | None = Field(
         default=None, description="The warehouse that the store sells from. Defaults to a new one."
     )
+
+
+class UpdateStoreRequest(Schema):
+    """Only the fields that are present change."""
+
+    name: Name = OMITTED
+    warehouse_id: UUID = OMITTED
 
 
 class StoreResponse(Schema):

@@ -5,12 +5,15 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shoplark.audit.models import AuditAction
+from shoplark.audit.service import record_action
 from shoplark.companies.models import Store, Warehouse
-from shoplark.companies.schemas import CreateStoreRequest
+from shoplark.companies.schemas import CreateStoreRequest, UpdateStoreRequest
 from shoplark.core.database import get_company_entity, translate_constraint_errors
 from shoplark.core.errors import ConflictError
 from shoplark.core.pagination import AnySelect
 from shoplark.core.permissions import Member, Permission
+from shoplark.live.service import Audience, EventType, publish_event
 
 
 def select_stores(member: Member) -> AnySelect:
@@ -54,6 +57,36 @@ async def create_store(session: AsyncSession, company_id: UUID, request: CreateS
     session.add(store)
     await flush_unique_names(session)
     return store
+
+
+async def update_store(
+    session: AsyncSession, member: Member, store_id: UUID, request: UpdateStoreRequest
+) -> Store:
+    store = await get_store(session, member, store_id)
+    if request.warehouse_id not in (None, store.warehouse_id):
+        store.warehouse_id = (
+            await get_company_entity(session, Warehouse, request.warehouse_id, member.company_id)
+        ).id
+        publish_event(
+            session, EventType.access_changed, Audience(company_id=member.company_id, store_id=store.id)
+        )
+    store.name = request.name or store.name
+    await flush_unique_names(session)
+    return store
+
+
+async def rename_warehouse(session: AsyncSession, member: Member, warehouse_id: UUID, name: str) -> Warehouse:
+    warehouse = await get_company_entity(session, Warehouse, warehouse_id, member.company_id)
+    warehouse.name = name
+    await flush_unique_names(session)
+    return warehouse
+
+
+def report_company_change(
+    session: AsyncSession, member: Member, action: AuditAction, subject_id: UUID
+) -> None:
+    record_action(session, member, action, subject_id=subject_id)
+    publish_event(session, EventType.company_changed, Audience(company_id=member.company_id))
 
 
 async def flush_unique_names(session: AsyncSession) -> None:

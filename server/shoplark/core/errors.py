@@ -65,6 +65,10 @@ class InvalidInputError(ApiError):
     status_code = 422
 
 
+class RateLimitError(ApiError):
+    status_code = 429
+
+
 class UnavailableError(ApiError):
     status_code = 503
 
@@ -72,6 +76,11 @@ class UnavailableError(ApiError):
 class WrongCompanyError(ForbiddenError):
     def __init__(self) -> None:
         super().__init__("wrong_company", "That belongs to another company.")
+
+
+class WrongStoreError(ForbiddenError):
+    def __init__(self) -> None:
+        super().__init__("wrong_store", "That belongs to another store.")
 
 
 class IdConflictError(ConflictError):

@@ -1,11 +1,13 @@
 """The role table, and the caller's identity as services see it."""
 
 from dataclasses import dataclass
+from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from shoplark.core.errors import ForbiddenError
+from shoplark.core.errors import ForbiddenError, WrongStoreError
+from shoplark.core.time import get_current_time, get_local_date
 
 
 class Role(StrEnum):
@@ -24,7 +26,9 @@ class Permission(StrEnum):
     manage_products = auto()
     adjust_stock = auto()
     void_sales = auto()
+    view_team = auto()
 
+    manage_staff = auto()
     manage_company = auto()
 
 
@@ -36,6 +40,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.manage_products,
     Permission.adjust_stock,
     Permission.void_sales,
+    Permission.view_team,
 }
 ROLE_PERMISSIONS = {
     Role.owner: frozenset(Permission),
@@ -45,19 +50,30 @@ ROLE_PERMISSIONS = {
 
 
 @dataclass(frozen=True)
-class Member:
-    """An active membership. `store_id` and `warehouse_id` are None for an owner, who sees every store."""
+class Actor:
+    """A user who acts in a company, as a member or as an applicant."""
 
     user_id: UUID
     company_id: UUID
+
+
+@dataclass(frozen=True)
+class Member(Actor):
+    """A membership. `store_id` and `warehouse_id` are None for an owner, who sees every store."""
+
+    # False only for the sender of a queued item; every other route refuses a deactivated member.
+    is_active: bool
     role: Role
     store_id: UUID | None
     warehouse_id: UUID | None
     currency: str
     timezone: ZoneInfo
 
+    def get_today(self) -> date:
+        return get_local_date(get_current_time(), self.timezone)
+
     def has_permission(self, permission: Permission) -> bool:
-        return permission in ROLE_PERMISSIONS[self.role]
+        return self.is_active and permission in ROLE_PERMISSIONS[self.role]
 
     def check_permission(self, permission: Permission) -> None:
         if not self.has_permission(permission):
@@ -80,5 +96,5 @@ class Member:
 
 def resolve_scope(*, own_id: UUID | None, requested_id: UUID | None) -> UUID | None:
     if own_id is not None and requested_id not in (None, own_id):
-        raise ForbiddenError("wrong_store", "That belongs to another store.")
+        raise WrongStoreError
     return own_id or requested_id

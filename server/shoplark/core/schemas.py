@@ -42,7 +42,7 @@ def normalize_text(value: str) -> str:
     return unicodedata.normalize("NFC", value)
 
 
-def normalize_money(amount: Decimal) -> Decimal:
+def normalize_decimal(amount: Decimal) -> Decimal:
     """Return `amount` with exactly two decimal places. PostgreSQL refuses a scale such as 0E-99999."""
     normalized_amount = amount.quantize(Decimal("0.01"))
     if normalized_amount != amount:
@@ -52,6 +52,10 @@ def normalize_money(amount: Decimal) -> Decimal:
 
 def replace_empty_with_none(value: str | None) -> str | None:
     return value or None
+
+
+def describe_decimal(example: str) -> WithJsonSchema:
+    return WithJsonSchema({"type": "string", "format": "decimal", "examples": [example]})
 
 
 def limit_text(max_length: int, *, min_length: int = 1) -> StringConstraints:
@@ -72,11 +76,10 @@ QtyOrZero = Annotated[int, Field(strict=True, ge=0, le=MAX_QTY)]
 
 LocalDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(2199, 12, 31))]
 
-MONEY_JSON_SCHEMA = WithJsonSchema({"type": "string", "format": "decimal", "examples": ["12.50"]})
+TwoPlaces = AfterValidator(normalize_decimal)
+MONEY_JSON_SCHEMA = describe_decimal("12.50")
 # "z" turns a negative zero into "0.00".
 MONEY_SERIALIZER = PlainSerializer(lambda amount: f"{amount:z.2f}", return_type=str, when_used="json")
 
 Money = Annotated[Decimal, MONEY_SERIALIZER, MONEY_JSON_SCHEMA]
-MoneyInput = Annotated[
-    Decimal, Field(ge=0, le=MAX_MONEY), AfterValidator(normalize_money), MONEY_SERIALIZER, MONEY_JSON_SCHEMA
-]
+MoneyInput = Annotated[Decimal, Field(ge=0, le=MAX_MONEY), TwoPlaces, MONEY_SERIALIZER, MONEY_JSON_SCHEMA]

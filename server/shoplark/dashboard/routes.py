@@ -2,13 +2,19 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from shoplark.companies.access import require_permission
+from shoplark.companies.access import AnyMember, require_permission
 from shoplark.core.database import DatabaseSession
 from shoplark.core.permissions import Member, Permission
 from shoplark.dashboard import service
-from shoplark.dashboard.schemas import DashboardQuery, DashboardResponse
+from shoplark.dashboard.schemas import BadgesResponse, DashboardQuery, DashboardResponse
 
 router = APIRouter(tags=["dashboard"])
+
+
+@router.get("/badges")
+async def get_badges(session: DatabaseSession, member: AnyMember) -> BadgesResponse:
+    """Return the counts that the navigation shows."""
+    return await service.count_badges(session, member)
 
 
 @router.get("/dashboard")

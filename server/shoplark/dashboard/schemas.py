@@ -57,12 +57,17 @@ class OnboardingProgress(Schema):
     has_sales: bool
 
 
+class BadgesResponse(Schema):
+    pending_approval_count: int
+    unread_notification_count: int
+
+
 class DashboardResponse(SalesSummary):
     period: Period
     today: datetime.date
     generated_at: datetime.datetime
     low_stock_count: int
-    pending_approval_count: int = 0
+    pending_approval_count: int
     best_sellers: list[BestSeller]
     latest_sales: list[SaleResponse]
     negative_stock_alerts: Annotated[list[NegativeStockAlert] | None, AbsentIfNone] = None

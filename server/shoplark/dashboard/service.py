@@ -10,13 +10,16 @@ from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time, get_local_date
 from shoplark.dashboard.sales_figures import list_best_sellers, summarize_sales
 from shoplark.dashboard.schemas import (
+    BadgesResponse,
     DashboardQuery,
     DashboardResponse,
     NegativeStockAlert,
     OnboardingProgress,
 )
+from shoplark.hiring.queries import count_pending_applications
 from shoplark.inventory.models import StockLevel
 from shoplark.inventory.queries import match_tracked_levels
+from shoplark.notifications.service import count_unread_notifications
 from shoplark.sales.history import list_sales
 from shoplark.sales.models import Sale
 from shoplark.sales.schemas import SaleQuery
@@ -38,10 +41,18 @@ async def build_dashboard(session: AsyncSession, member: Member, query: Dashboar
         today=get_local_date(now, member.timezone),
         generated_at=now,
         low_stock_count=await count_low_stock_products(session, member.company_id, warehouse_id),
+        pending_approval_count=await count_pending_applications(session, member),
         best_sellers=await list_best_sellers(session, member, store_id, query.period, now),
         latest_sales=latest_sales.items,
         negative_stock_alerts=await list_negative_stock_alerts(session, member, warehouse_id),
         onboarding=await get_onboarding_progress(session, member.company_id),
+    )
+
+
+async def count_badges(session: AsyncSession, member: Member) -> BadgesResponse:
+    return BadgesResponse(
+        pending_approval_count=await count_pending_applications(session, member),
+        unread_notification_count=await count_unread_notifications(session, member),
     )
 
 

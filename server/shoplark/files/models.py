@@ -10,6 +10,7 @@ from shoplark.core.time import get_current_time
 
 
 class FilePurpose(StrEnum):
+    id_photo = auto()  # Stored encrypted.
     product = auto()
 
 

@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.accounts.people import select_person_name
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Warehouse
 from shoplark.core.database import get_company_entity
 from shoplark.core.pagination import AnySelect, Page, fetch_page
 from shoplark.core.permissions import Member, Permission
+from shoplark.employees.people import select_person_name
 from shoplark.inventory.models import StockLevel, StockMove
 from shoplark.inventory.schemas import MoveQuery, MoveResponse, StockValueResponse
 

@@ -22,7 +22,12 @@ class EventType(StrEnum):
     stock_low = "stock.low"
     stock_changed = "stock.changed"
     product_changed = "product.changed"
+    approval_pending = "approval.pending"
+    approval_resolved = "approval.resolved"
+    team_changed = "team.changed"
     company_changed = "company.changed"
+    account_changed = "account.changed"
+    notification_changed = "notification.changed"
     # Closes the audience's sockets; a client that reconnects is authenticated again.
     access_changed = "access.changed"
 

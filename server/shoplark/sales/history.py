@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.accounts.people import PEOPLE
 from shoplark.catalog.models import Product
 from shoplark.catalog.queries import match_product_search
 from shoplark.companies.memberships import find_membership
@@ -16,6 +15,7 @@ from shoplark.core.errors import InvalidInputError, WrongCompanyError
 from shoplark.core.pagination import Page, PageQuery, fetch_page, fetch_page_rows, select_page
 from shoplark.core.permissions import Member
 from shoplark.core.time import get_day_start
+from shoplark.employees.people import MEMBER_IS_PERSON, PEOPLE
 from shoplark.sales.models import Sale, SaleLine, SalePayment, SaleStatus
 from shoplark.sales.queries import SELECT_SALES, load_sale_fields
 from shoplark.sales.receipt_code import parse_receipt_prefix
@@ -124,10 +124,7 @@ async def list_cashiers(session: AsyncSession, member: Member, query: PageQuery)
     """List current and former members who can have sold in the stores that `member` sees."""
     statement = (
         select(PEOPLE.c.user_id.label("id"), PEOPLE.c.full_name)
-        .join(
-            Membership,
-            (Membership.company_id == PEOPLE.c.company_id) & (Membership.user_id == PEOPLE.c.user_id),
-        )
+        .join(Membership, MEMBER_IS_PERSON)
         .where(Membership.company_id == member.company_id)
     )
     if member.store_id is not None:

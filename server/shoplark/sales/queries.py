@@ -8,12 +8,12 @@ from uuid import UUID
 from sqlalchemy import FromClause, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.accounts.people import select_person_name
 from shoplark.companies.models import Store
 from shoplark.core.errors import NotFoundError, WrongCompanyError
 from shoplark.core.pagination import AnyRow, AnySelect
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time, is_same_local_day
+from shoplark.employees.people import select_person_name
 from shoplark.sales.models import Sale, SaleLine, SalePart, SalePayment, SaleStatus
 from shoplark.sales.schemas import SaleResponse
 

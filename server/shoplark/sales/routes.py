@@ -1,9 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Security
 
-from shoplark.companies.access import require_permission
+from shoplark.companies.access import get_queue_sender, require_permission
 from shoplark.core.database import DatabaseSession
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.core.permissions import Member, Permission
@@ -27,7 +27,7 @@ SalesViewer = Annotated[Member, require_permission(Permission.view_sales)]
 async def create_sale(
     request: CreateSaleRequest,
     session: DatabaseSession,
-    member: Annotated[Member, require_permission(Permission.create_sales)],
+    member: Annotated[Member, Security(get_queue_sender, scopes=[Permission.create_sales])],
 ) -> CreatedSaleResponse:
     """Book a sale and take its products out of stock. A repeat of `id` returns the first sale."""
     return await service.create_sale(session, member, request, at=service.resolve_sale_time(request))

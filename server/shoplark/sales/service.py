@@ -8,12 +8,12 @@ from sqlalchemy import exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import ProductSnapshot, get_product_snapshots
-from shoplark.companies.memberships import get_member
+from shoplark.companies.queue_access import check_queued_item_access
 from shoplark.companies.stores import get_store
 from shoplark.core.batch_insert import build_batch_insert, encode_rows
 from shoplark.core.errors import ApiError, ConflictError, IdConflictError
 from shoplark.core.pagination import AnyRow
-from shoplark.core.permissions import Member
+from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import correct_device_time, get_current_time
 from shoplark.inventory.models import MoveKind
 from shoplark.inventory.service import Level, Move, apply_moves, list_stock_levels
@@ -56,15 +56,13 @@ async def create_sale(
     A queued sale has already happened, so it is booked whatever the price, stock or archive state.
     """
     try:
-        author = await resolve_author(session, sender, request)
-        if request.store_id != author.store_id:
-            await get_store(session, author, request.store_id)
+        author_id = await authorize_sale(session, sender, request, at)
         products = await get_product_snapshots(
             session, sender.company_id, (line.product_id for line in request.lines)
         )
         line_rows = build_line_rows(request, products, at)
         payment_rows = build_payment_rows(request, sender.company_id)
-        sale_row = build_sale_row(request, line_rows, author, sender, at)
+        sale_row = build_sale_row(request, line_rows, author_id, sender, at)
     except ApiError:
         # A known id outranks any refusal. Looking it up only here saves a query on every new sale.
         if await find_sale_row(session, request.id) is None:
@@ -78,7 +76,7 @@ async def create_sale(
 
     if not request.is_queued:
         check_products_are_current(request, products)
-    moves = build_sale_moves(request, products, sale.warehouse_id, author.user_id, at)
+    moves = build_sale_moves(request, products, sale.warehouse_id, author_id, at)
     levels = await apply_moves(session, moves, allow_negative=request.is_queued)
 
     publish_sale_event(session, EventType.sale_created, sale)
@@ -107,11 +105,18 @@ def publish_sale_event(session: AsyncSession, event_type: EventType, sale: Sale 
     publish_event(session, event_type, audience, data)
 
 
-async def resolve_author(session: AsyncSession, sender: Member, request: CreateSaleRequest) -> Member:
+async def authorize_sale(
+    session: AsyncSession, sender: Member, request: CreateSaleRequest, at: datetime
+) -> UUID:
     """Return who made the sale. On a shared device, the next user to sign in sends the queue."""
-    if not request.is_queued or request.author_id is None or request.author_id == sender.user_id:
-        return sender
-    return await get_member(session, sender.company_id, request.author_id)
+    if request.is_queued:
+        author_id = request.author_id or sender.user_id
+        await check_queued_item_access(session, sender, author_id=author_id, store_id=request.store_id, at=at)
+        return author_id
+    sender.check_permission(Permission.create_sales)
+    if request.store_id != sender.store_id:
+        await get_store(session, sender, request.store_id)
+    return sender.user_id
 
 
 def check_products_are_current(request: CreateSaleRequest, products: Products) -> None:
@@ -134,7 +139,7 @@ def check_products_are_current(request: CreateSaleRequest, products: Products) -
 
 
 def build_sale_row(
-    request: CreateSaleRequest, line_rows: list[Fields], author: Member, sender: Member, at: datetime
+    request: CreateSaleRequest, line_rows: list[Fields], author_id: UUID, sender: Member, at: datetime
 ) -> Fields:
     """Return the sale's columns, or refuse a request whose amounts do not add up."""
     total = totals.calculate_sale_total(request.lines)
@@ -157,8 +162,8 @@ def build_sale_row(
         "received_at": get_current_time() if request.is_queued else at,
         "is_queued": request.is_queued,
         "has_price_mismatch": any(line["unit_price"] != line["list_price"] for line in line_rows),
-        "cashier_id": author.user_id,
-        "sender_id": None if sender is author else sender.user_id,
+        "cashier_id": author_id,
+        "sender_id": None if sender.user_id == author_id else sender.user_id,
     }
 
 
@@ -232,5 +237,7 @@ def get_line_identity(line: SaleLineRequest | SaleLineResponse) -> tuple[UUID, i
 
 
 def build_created_response(sender: Member, fields: Fields, levels: list[Level]) -> CreatedSaleResponse:
-    visible_levels = [level for level in levels if sender.warehouse_id in (None, level.warehouse_id)]
+    visible_levels = [
+        level for level in levels if sender.is_active and sender.warehouse_id in (None, level.warehouse_id)
+    ]
     return CreatedSaleResponse.model_validate(fields | {"stock_levels": visible_levels})

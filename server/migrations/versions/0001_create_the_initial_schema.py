@@ -1,4 +1,4 @@
-"""Create the selling tables."""
+"""Create the initial schema."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -25,20 +25,75 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )
     op.create_table(
+        "rate_limit_windows",
+        sa.Column("key", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_windows_expires_at"), "rate_limit_windows", ["expires_at"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("full_name", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "invite_created",
+                "invite_revoked",
+                "application_submitted",
+                "application_approved",
+                "application_rejected",
+                "application_withdrawn",
+                "id_number_revealed",
+                "id_photo_revealed",
+                "bank_account_revealed",
+                "name_changed",
+                "phone_changed",
+                "bank_account_changed",
+                "job_changed",
+                "pay_changed",
+                "member_deactivated",
+                "member_reactivated",
+                "ownership_transferred",
+                "company_changed",
+                "store_changed",
+                "warehouse_changed",
+                name="auditaction",
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("person_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_audit_entries_company_id")),
+        sa.ForeignKeyConstraint(["person_id"], ["users.id"], name=op.f("fk_audit_entries_person_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_company_id_at"), "audit_entries", ["company_id", "at"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False)
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("used_generation", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
@@ -49,7 +104,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=True),
-        sa.Column("purpose", sa.Enum("product", name="filepurpose"), nullable=False),
+        sa.Column("purpose", sa.Enum("id_photo", "product", name="filepurpose"), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
         sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -59,6 +114,60 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_files_company_id"), "files", ["company_id"], unique=False)
     op.create_index(op.f("ix_files_uploader_id"), "files", ["uploader_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "application_submitted",
+                "application_approved",
+                "name_changed",
+                "phone_changed",
+                "bank_account_changed",
+                "job_changed",
+                "pay_changed",
+                "ownership_received",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_notifications_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_subject_id"), "notifications", ["subject_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_company_id_created_at"),
+        "notifications",
+        ["user_id", "company_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_resets")),
+    )
+    op.create_table(
+        "social_identities",
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_social_identities_user_id")),
+        sa.PrimaryKeyConstraint("issuer", "subject", name=op.f("pk_social_identities")),
+    )
+    op.create_index(op.f("ix_social_identities_user_id"), "social_identities", ["user_id"], unique=False)
     op.create_table(
         "warehouses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -118,6 +227,27 @@ def upgrade() -> None:
         "uq_products_sku", "products", ["company_id", sa.literal_column("lower(sku)")], unique=True
     )
     op.create_table(
+        "profiles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_applicant", sa.Boolean(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("encrypted_id_number", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_bank_account", sa.LargeBinary(), nullable=True),
+        sa.Column("id_photo_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_profiles_company_id")),
+        sa.ForeignKeyConstraint(["id_photo_id"], ["files.id"], name=op.f("fk_profiles_id_photo_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_profiles_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profiles")),
+        sa.UniqueConstraint(
+            "company_id", "user_id", "is_applicant", name=op.f("uq_profiles_company_id_user_id_is_applicant")
+        ),
+        sa.UniqueConstraint("id_photo_id", name=op.f("uq_profiles_id_photo_id")),
+    )
+    op.create_index(op.f("ix_profiles_user_id"), "profiles", ["user_id"], unique=False)
+    op.create_table(
         "stock_adjustments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -164,6 +294,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_stores_company_id_id")),
     )
     op.create_index("uq_stores_name", "stores", ["company_id", sa.literal_column("lower(name)")], unique=True)
+    op.create_table(
+        "invite_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.CHAR(length=8), nullable=False),
+        sa.Column("role", sa.Enum("owner", "manager", "cashier", name="role"), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("role <> 'owner'", name=op.f("ck_invite_codes_not_owner")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_invite_codes_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invite_codes_company_id")),
+        sa.ForeignKeyConstraint(["used_by"], ["users.id"], name=op.f("fk_invite_codes_used_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_codes")),
+        sa.UniqueConstraint("code", name=op.f("uq_invite_codes_code")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_invite_codes_company_id_id")),
+    )
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -344,6 +498,10 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("annual_leave_days", sa.Integer(), nullable=False),
+        sa.Column("work_weekdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_employees_dates")),
         sa.ForeignKeyConstraint(
             ["company_id", "membership_id"],
             ["memberships.company_id", "memberships.id"],
@@ -353,6 +511,66 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_employees")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_employees_company_id_id")),
         sa.UniqueConstraint("membership_id", name=op.f("uq_employees_membership_id")),
+    )
+    op.create_table(
+        "ended_accesses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "membership_id"],
+            ["memberships.company_id", "memberships.id"],
+            name=op.f("fk_ended_accesses_company_id_membership_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_ended_accesses_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_ended_accesses_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ended_accesses")),
+    )
+    op.create_index(
+        op.f("ix_ended_accesses_membership_id"), "ended_accesses", ["membership_id"], unique=False
+    )
+    op.create_table(
+        "entry_applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invite_code_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("submitted", "approved", "rejected", name="applicationstatus"), nullable=False
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invite_code_id"],
+            ["invite_codes.company_id", "invite_codes.id"],
+            name=op.f("fk_entry_applications_company_id_invite_code_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_entry_applications_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_entry_applications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_applications")),
+        sa.UniqueConstraint("invite_code_id", name=op.f("uq_entry_applications_invite_code_id")),
+    )
+    op.create_index(
+        op.f("ix_entry_applications_company_id_status_changed_at"),
+        "entry_applications",
+        ["company_id", "status", "changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_entry_applications_open",
+        "entry_applications",
+        ["user_id", "company_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'approved'"),
     )
     op.create_table(
         "sale_lines",
@@ -416,4 +634,45 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sale_payments_company_id_method"), "sale_payments", ["company_id", "method"], unique=False
+    )
+    op.create_table(
+        "past_employments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_past_employments_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_past_employments_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_past_employments")),
+    )
+    op.create_index(
+        op.f("ix_past_employments_employee_id"), "past_employments", ["employee_id"], unique=False
+    )
+    op.create_table(
+        "pay_rates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_from", sa.Date(), nullable=False),
+        sa.Column("hourly_rate", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("monthly_salary", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("overtime_multiplier", sa.Numeric(precision=4, scale=2), nullable=False),
+        sa.Column("paid_leave_hours_per_day", sa.Numeric(precision=4, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_pay_rates_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_pay_rates_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pay_rates")),
+        sa.UniqueConstraint(
+            "employee_id", "effective_from", name=op.f("uq_pay_rates_employee_id_effective_from")
+        ),
     )

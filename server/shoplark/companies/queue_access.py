@@ -1,0 +1,57 @@
+"""Who may send an item from a device's queue, after the access of its author may have changed."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.companies.memberships import find_membership
+from shoplark.companies.models import EndedAccess, Membership, Store
+from shoplark.core.database import get_company_entity
+from shoplark.core.errors import ForbiddenError, WrongCompanyError, WrongStoreError
+from shoplark.core.permissions import Member
+from shoplark.core.time import get_current_time
+
+GRACE_PERIOD = timedelta(days=7)
+
+
+def match_grace_period() -> ColumnElement[bool]:
+    """Match a Membership that was deactivated less than `GRACE_PERIOD` ago."""
+    return ~Membership.active & exists().where(
+        EndedAccess.membership_id == Membership.id, EndedAccess.ended_at > get_current_time() - GRACE_PERIOD
+    )
+
+
+async def list_former_company_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
+    statement = select(Membership.company_id).where(Membership.user_id == user_id, match_grace_period())
+    return list(await session.scalars(statement))
+
+
+async def check_queued_item_access(
+    session: AsyncSession, sender: Member, *, author_id: UUID, store_id: UUID, at: datetime
+) -> None:
+    """Refuse unless `sender` may send what `author_id` did in `store_id` at the time `at`."""
+    await get_company_entity(session, Store, store_id, sender.company_id)
+    author = await find_membership(session, sender.company_id, author_id)
+    if author is None:
+        raise WrongCompanyError
+
+    author_has_access = author.active and author.store_id in (None, store_id)
+    if sender.is_active and (sender.store_id in (None, store_id) or author_has_access):
+        return
+    # Otherwise the item must predate the end of its author's access to that store.
+    access_ended_at = await session.scalar(
+        select(func.max(EndedAccess.ended_at)).where(
+            EndedAccess.membership_id == author.id,
+            or_(EndedAccess.store_id == store_id, EndedAccess.store_id.is_(None)),
+            EndedAccess.ended_at > get_current_time() - GRACE_PERIOD,
+        )
+    )
+    if access_ended_at is None or not (sender.is_active or author_id == sender.user_id):
+        raise WrongStoreError
+    if at >= access_ended_at:
+        raise ForbiddenError(
+            "access_ended",
+            "This was made after access to that store ended. Someone who works there can send it.",
+        )

@@ -1,0 +1,178 @@
+"""Changes a member's job, pay and access. Every change holds the company's lock."""
+
+from datetime import date, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.audit.models import AuditAction
+from shoplark.audit.service import record_action
+from shoplark.companies.memberships import change_access, get_member
+from shoplark.companies.models import Membership
+from shoplark.companies.service import lock_company
+from shoplark.companies.stores import get_store
+from shoplark.core.database import get_company_entity
+from shoplark.core.errors import ConflictError, InvalidInputError
+from shoplark.core.money import check_minor_unit
+from shoplark.core.permissions import Member, Permission, Role
+from shoplark.employees.models import Employee, PastEmployment, PayRate
+from shoplark.employees.schemas import PayRateRequest, UpdateEmployeeRequest
+from shoplark.live.service import Audience, EventType, publish_event
+from shoplark.notifications.models import NotificationKind
+from shoplark.notifications.service import notify_members
+
+NOTIFICATION_KINDS = {
+    AuditAction.job_changed: NotificationKind.job_changed,
+    AuditAction.pay_changed: NotificationKind.pay_changed,
+    AuditAction.ownership_transferred: NotificationKind.ownership_received,
+}
+
+
+class Employment(NamedTuple):
+    employee: Employee
+    membership: Membership
+
+
+async def lock_team(session: AsyncSession, member: Member) -> None:
+    """Take the company's lock, then check that a concurrent change has not taken the caller's role away."""
+    await lock_company(session, member.company_id)
+    (await get_member(session, member.company_id, member.user_id)).check_permission(Permission.manage_staff)
+
+
+async def lock_employment(session: AsyncSession, member: Member, employee_id: UUID) -> Employment:
+    await lock_team(session, member)
+    employee = await get_company_entity(session, Employee, employee_id, member.company_id)
+    return Employment(employee, await session.get_one(Membership, employee.membership_id))
+
+
+async def report_change(
+    session: AsyncSession, member: Member, employment: Employment, action: AuditAction
+) -> None:
+    """Audit the change, tell the employee where that applies, and update open screens."""
+    employee, membership = employment
+    record_action(session, member, action, subject_id=employee.id, person_id=membership.user_id)
+    if kind := NOTIFICATION_KINDS.get(action):
+        recipient = Membership.id == membership.id
+        await notify_members(
+            session, member.company_id, recipient, kind, subject_id=employee.id, actor_id=member.user_id
+        )
+    publish_event(session, EventType.team_changed, Audience(company_id=member.company_id))
+    await session.flush()
+
+
+async def update_employee(
+    session: AsyncSession, member: Member, employee_id: UUID, request: UpdateEmployeeRequest
+) -> None:
+    employee, membership = employment = await lock_employment(session, member, employee_id)
+    if request.role or request.store_id:
+        await change_position(session, member, membership, request)
+
+    end_date = request.end_date or employee.end_date
+    if end_date is not None and membership.active:
+        raise InvalidInputError(
+            "invalid_input", "Deactivate the member to end their employment.", field="endDate"
+        )
+    if end_date is not None and end_date < (request.start_date or employee.start_date):
+        raise InvalidInputError("invalid_range", "The last day is before the start date.", field="endDate")
+    for name in request.model_fields_set - {"role", "store_id"}:
+        setattr(employee, name, getattr(request, name))
+    await report_change(session, member, employment, AuditAction.job_changed)
+
+
+async def change_position(
+    session: AsyncSession, member: Member, membership: Membership, request: UpdateEmployeeRequest
+) -> None:
+    await check_owner_remains(session, membership)
+    role = Role(request.role or membership.role)
+    store_id = request.store_id or membership.store_id
+    if role is Role.owner or store_id is None:
+        raise InvalidInputError("invalid_input", "Choose a role and a store together.", field="storeId")
+    await get_store(session, member, store_id)
+    change_access(session, membership, role=role, store_id=store_id, active=membership.active)
+
+
+async def check_owner_remains(session: AsyncSession, membership: Membership) -> None:
+    """Refuse to take the role or access of `membership` away if no other active owner exists."""
+    other_owner_exists = exists().where(
+        Membership.company_id == membership.company_id,
+        Membership.id != membership.id,
+        Membership.role == Role.owner,
+        Membership.active,
+    )
+    if not await session.scalar(select(other_owner_exists)):
+        raise ConflictError("last_owner", "A company needs an owner. Hand over ownership first.")
+
+
+async def deactivate_employee(session: AsyncSession, member: Member, employee_id: UUID) -> None:
+    employee, membership = employment = await lock_employment(session, member, employee_id)
+    if membership.active:
+        await check_owner_remains(session, membership)
+        change_access(session, membership, role=membership.role, store_id=membership.store_id, active=False)
+        employee.end_date = max(member.get_today(), employee.start_date)
+        await report_change(session, member, employment, AuditAction.member_deactivated)
+
+
+async def reactivate_employee(session: AsyncSession, member: Member, employee_id: UUID) -> None:
+    employee, membership = employment = await lock_employment(session, member, employee_id)
+    if not membership.active:
+        change_access(session, membership, role=membership.role, store_id=membership.store_id, active=True)
+        resume_employment(session, employee, member.get_today())
+        await report_change(session, member, employment, AuditAction.member_reactivated)
+
+
+def resume_employment(session: AsyncSession, employee: Employee, start_date: date) -> None:
+    """Employ a former member from `start_date`. Without a day's gap, the earlier employment continues."""
+    if employee.end_date is not None and start_date > employee.end_date + timedelta(days=1):
+        session.add(
+            PastEmployment(
+                company_id=employee.company_id,
+                employee_id=employee.id,
+                start_date=employee.start_date,
+                end_date=employee.end_date,
+            )
+        )
+        employee.start_date = start_date
+    employee.end_date = None
+
+
+async def transfer_ownership(session: AsyncSession, owner: Member, employee_id: UUID, store_id: UUID) -> None:
+    """Make the employee an owner, and the caller the manager of `store_id`."""
+    employment = await lock_employment(session, owner, employee_id)
+    await get_store(session, owner, store_id)
+    if not employment.membership.active or employment.membership.user_id == owner.user_id:
+        raise ConflictError("invalid_new_owner", "Choose another active member as the new owner.")
+    own_memberships = await session.scalars(
+        select(Membership).filter_by(company_id=owner.company_id, user_id=owner.user_id)
+    )
+    change_access(session, own_memberships.one(), role=Role.manager, store_id=store_id, active=True)
+    change_access(session, employment.membership, role=Role.owner, store_id=None, active=True)
+    await report_change(session, owner, employment, AuditAction.ownership_transferred)
+
+
+async def set_pay_rate(
+    session: AsyncSession, member: Member, employee_id: UUID, request: PayRateRequest
+) -> None:
+    employment = await lock_employment(session, member, employee_id)
+    await store_pay_rate(session, member, employee_id, request)
+    await report_change(session, member, employment, AuditAction.pay_changed)
+
+
+async def store_pay_rate(
+    session: AsyncSession, member: Member, employee_id: UUID, request: PayRateRequest
+) -> None:
+    """Add the rate, or replace the one that starts on the same date."""
+    check_minor_unit(request.hourly_rate, member.currency, field="hourlyRate")
+    check_minor_unit(request.monthly_salary, member.currency, field="monthlySalary")
+    await session.execute(
+        delete(PayRate).filter_by(employee_id=employee_id, effective_from=request.effective_from)
+    )
+    session.add(PayRate(company_id=member.company_id, employee_id=employee_id, **dict(request)))
+
+
+async def delete_pay_rate(session: AsyncSession, member: Member, pay_rate_id: UUID) -> None:
+    pay_rate = await get_company_entity(session, PayRate, pay_rate_id, member.company_id)
+    employment = await lock_employment(session, member, pay_rate.employee_id)
+    await session.execute(delete(PayRate).filter_by(id=pay_rate_id))
+    await report_change(session, member, employment, AuditAction.pay_changed)
