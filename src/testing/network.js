@@ -5,10 +5,28 @@ export const directFetch = globalThis.fetch;
 
 const openSockets = new Set();
 const connectivityListeners = new Set();
+const stalledRequestRejectors = new Map();
 let interceptors = new Map();
 
 export function failConnection() {
   return Promise.reject(new TypeError('fetch failed'));
+}
+
+/** Deliver `request` to the server, and lose its response. */
+export function loseResponse(request) {
+  return directFetch(request).then(failConnection);
+}
+
+/** Never answer `request`. It fails when the client aborts it, or when the test ends. */
+export function stallRequest(request) {
+  return new Promise((_resolve, reject) => {
+    request.signal.addEventListener('abort', () => reject(request.signal.reason));
+    stalledRequestRejectors.set(request, reject);
+  });
+}
+
+export function createRefusal(status, code = 'refused') {
+  return Response.json({code, message: `Refused with ${status}`}, {status});
 }
 
 /** The network between the app under test and the server. A route is written as "POST /sales". */
@@ -24,6 +42,13 @@ export const network = {
     globalThis.fetch = fetchThroughNetwork;
     globalThis.WebSocket = NetworkWebSocket;
   },
+
+  failStalledRequests() {
+    stalledRequestRejectors.forEach(reject => reject(new TypeError('fetch failed')));
+    stalledRequestRejectors.clear();
+  },
+
+  countRequests: route => network.requestLog.filter(loggedRoute => loggedRoute === route).length,
 
   setOnline(isOnline) {
     network.isOnline = isOnline;

@@ -1,6 +1,6 @@
 // A device's sync queue on the real HTTP client, against a small in-memory model of the API.
 import {createMemoryStorage, createMemoryTokenStorage} from './fakePlatform';
-import {failConnection, network} from './network';
+import {createRefusal, failConnection, network} from './network';
 import {ConnectionModel} from '../models/ConnectionModel';
 import {SyncQueueModel} from '../models/SyncQueueModel';
 import {createHttpClient} from '../services/api/httpClient';
@@ -15,10 +15,6 @@ export function createTokens(generation, {userId = 'user-1', lifetimeSeconds = 9
   const claims = {sub: userId, generation, exp: Date.now() / 1000 + lifetimeSeconds};
   const token = `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`;
   return {accessToken: token, refreshToken: token};
-}
-
-export function createRefusal(status, code = 'refused') {
-  return Response.json({code, message: `Refused with ${status}`}, {status});
 }
 
 function delayResponse(createResponse) {

@@ -1,9 +1,9 @@
-import {render, screen, userEvent} from '@testing-library/react-native';
+import {render, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Dimensions, Linking} from 'react-native';
 
 import {App} from '../App';
-import {createFakePlatform} from './fakePlatform';
-import {createSession} from './shop';
+import {createFakePlatform, createMemoryStorage} from './fakePlatform';
+import {createSession, PASSWORD} from './shop';
 import {createLockManager} from '../utils/async';
 
 export const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
@@ -32,6 +32,10 @@ export async function renderApp({
 
 /** Kill the app and start it again on the same device. */
 export function restartApp(platform, options) {
+  // Work that the killed app had begun must not reach the storage.
+  const {entries, ...methods} = platform.keyValueStorage;
+  Object.keys(methods).forEach(name => (platform.keyValueStorage[name] = () => new Promise(() => {})));
+  platform.keyValueStorage = createMemoryStorage(entries);
   screen.unmount();
   return renderApp({platform, ...options});
 }
@@ -48,4 +52,23 @@ export function pressButton(name) {
 /** Replace the text of the input labeled `label`. */
 export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export function waitUntilTextIsGone(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export async function signIn({email, password = PASSWORD}) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+/** Sign out from any tab of the phone layout. */
+export async function signOut() {
+  await pressControl('tab', 'Dashboard');
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await userEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
+  await screen.findByLabelText('Password');
 }

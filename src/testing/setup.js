@@ -1,3 +1,5 @@
+import {format} from 'node:util';
+
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
@@ -11,8 +13,21 @@ jest.mock(
 setUpTests();
 configure({asyncUtilTimeout: 20_000});
 
+const consoleMessages = [];
+
 beforeEach(() => {
   // Responses from the real server update the screen at any moment, not only inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   network.resetNetwork();
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  network.failStalledRequests();
+  // A test that expects a warning replaces the implementation of `console.warn`.
+  if (consoleMessages.length > 0) {
+    throw new Error(`Unexpected console output:\n${consoleMessages.splice(0).join('\n')}`);
+  }
 });

@@ -5,6 +5,7 @@ import {directFetch} from './network';
 import {calculateTotals} from '../utils/saleTotals';
 
 export const PASSWORD = 'correct horse battery';
+const DAY_MS = 86_400_000;
 
 /** Resolve to the response body, and reject on a refusal. */
 export async function callApi(route, {body, accessToken} = {}) {
@@ -74,7 +75,28 @@ export async function createShop(companyFields) {
       return seller.callApi('POST /sales', {id: randomUUID(), storeId: store.id, lines, payments, ...fields});
     },
 
+    /** Book a sale that waited in a device's queue for `dayCount` days. */
+    createPastSale(product, {dayCount, ...fields}) {
+      const occurredAt = new Date(Date.now() - dayCount * DAY_MS).toISOString();
+      return this.createSale(product, {isQueued: true, occurredAt, ...fields});
+    },
+
     listSales: async () => (await owner.callApi('GET /sales?limit=200')).items,
+
+    updateProduct: (product, changes) => owner.callApi(`PATCH /products/${product.id}`, changes),
+
+    receiveStock: (product, qty) =>
+      owner.callApi('POST /stock-moves', {
+        id: randomUUID(),
+        kind: 'receive',
+        warehouseId: store.warehouseId,
+        reason: 'Delivery',
+        lines: [{productId: product.id, qty}],
+      }),
+
+    voidSale: sale => owner.callApi(`POST /sales/${sale.id}/void`, {reason: 'Payment failed'}),
+
+    listProducts: async () => (await owner.callApi('GET /products')).items,
 
     getProduct: product => owner.callApi(`GET /products/${product.id}`),
 
