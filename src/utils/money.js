@@ -36,7 +36,8 @@ export function takePercent(amount, percent, currencyDigits) {
 
 /** Return `part` as a whole percentage of `whole`, or null if `whole` is not positive. */
 export function calculatePercent(part, whole) {
-  return isPositive(whole) ? new Big(part).times(100).div(whole).round().toNumber() : null;
+  // `toNumber` would keep the sign of a negative zero.
+  return isPositive(whole) ? Number(new Big(part).times(100).div(whole).round().toFixed()) : null;
 }
 
 function getFormatter(currency, fractionDigits) {

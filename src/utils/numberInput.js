@@ -7,15 +7,18 @@ export const MAX_QTY = 1_000_000;
 const MAX_AMOUNT = '999999999999.99';
 
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
-const DECIMAL_NUMBER = /^(.*?)(?:([.,])(\d*))?$/;
+const DECIMAL_NUMBER = /^([\s\S]*?)(?:([.,])(\d*))?$/;
+// Anywhere else these may stand for the decimal mark: "12€50" and "12 50" must not become 1250.
+const OUTER_CURRENCY_SYMBOL = /^[$£¥\u20A0-\u20BF]\s*|\s*[$£¥\u20A0-\u20BF]$/;
+const GROUPING_SPACE = /[\s'’\u066C](?=\d{3}(?!\d))/g;
 
-/** Convert the digits and separators of Arabic and full-width keypads, and drop spaces and symbols. */
+/** Convert the digits and separators of Arabic and full-width keypads, and drop outer spaces. */
 function normalizeDigits(text) {
   return text
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, digit => String(digit.charCodeAt(0) % 16))
     .replace(/\u066B/g, '.')
-    .replace(/[\s'’\u066C$¢£¥\u20A0-\u20BF]/g, '');
+    .trim();
 }
 
 /** Return `text` as "1234.5", or null if it is not a number. Either "." or "," may be the decimal mark. */
@@ -33,7 +36,7 @@ function readDecimal(text) {
  * @returns {{value: string} | {error: string}}
  */
 export function parseAmount(input, currencyDigits) {
-  let text = normalizeDigits(input);
+  let text = normalizeDigits(input).replace(OUTER_CURRENCY_SYMBOL, '').replace(GROUPING_SPACE, '');
   if (GROUPED_INTEGER.test(text)) {
     const digits = text.replace(/\D/g, '');
     // In "1,234" the one mark may separate thousands or three decimals.
@@ -57,7 +60,7 @@ export function parseAmount(input, currencyDigits) {
 
 /** @returns {{value: string} | {error: string}} */
 export function parsePercent(input) {
-  const decimal = readDecimal(normalizeDigits(input).replace(/%$/, ''));
+  const decimal = readDecimal(normalizeDigits(input).replace(/\s*%$/, ''));
   if (decimal === null || new Big(decimal).gt(100)) {
     return {error: 'Enter a percentage from 0 to 100.'};
   }

@@ -1,0 +1,31 @@
+import {calculateDiscount, calculateTotals, suggestCashAmounts} from './saleTotals';
+import saleCases from '../../fixtures/sale-cases.json';
+
+test.each(saleCases.totals)('$name', ({currencyDigits, lines, total}) => {
+  const calculatedLines = lines.map(line => {
+    const rule = line.discountPercent
+      ? {kind: 'percent', value: line.discountPercent}
+      : {kind: 'amount', value: line.discount};
+    const discountedLine = {...line, discount: calculateDiscount(line, rule, currencyDigits)};
+    return {...discountedLine, total: calculateTotals([discountedLine]).total};
+  });
+
+  expect(calculatedLines).toEqual(lines);
+  expect(calculateTotals(calculatedLines).total).toBe(total);
+});
+
+test('a discount never exceeds its line', () => {
+  expect(calculateDiscount({qty: 1, unitPrice: '4.00'}, {kind: 'amount', value: '6.00'}, 2)).toBe('4.00');
+});
+
+test.each([
+  ['0.00', []],
+  ['0.40', ['1.00', '5.00']],
+  ['4.50', ['5.00', '10.00']],
+  ['19.00', ['20.00', '50.00']],
+  ['20.00', ['50.00', '100.00']],
+  ['99.99', ['100.00', '200.00']],
+  ['1280.00', ['2000.00', '5000.00']],
+])('the quick cash amounts for %s are %j', (total, expected) => {
+  expect(suggestCashAmounts(total)).toEqual(expected);
+});
