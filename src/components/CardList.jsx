@@ -42,6 +42,8 @@ export function CardList({
   const {isDesktop, gutter} = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
   const isTable = isDesktop && columns !== undefined;
+  // React Query keeps a property current only if it is read while rendering.
+  const isRefetching = pagedQuery?.isRefetching;
 
   function renderItem({item, index}) {
     const sectionTitle = getSectionTitle?.(item);
@@ -74,9 +76,13 @@ export function CardList({
     );
   }
 
-  function loadNextPage() {
-    if (pagedQuery?.hasNextPage && !pagedQuery.isFetchingNextPage) {
-      pagedQuery.fetchNextPage();
+  async function loadNextPage() {
+    // `fetchNextPage` would cancel a refetch, and the rows above would stay out of date.
+    if (isRefetching) {
+      await pagedQuery.refetch({cancelRefetch: false});
+    }
+    if (pagedQuery?.hasNextPage) {
+      pagedQuery.fetchNextPage({cancelRefetch: false});
     }
   }
 

@@ -2,12 +2,24 @@ import {QueryClient} from '@tanstack/react-query';
 
 const STALE_TIME_MS = 5000;
 const REFETCH_BATCH_MS = 200;
+const FAILURE_RETRY_INTERVAL_MS = 15_000;
+
+/** The event that asked for a refetch is not repeated, so a failed query on screen retries by itself. */
+function getRetryInterval({state: {error}}) {
+  return error !== null && !error.isRefusal ? FAILURE_RETRY_INTERVAL_MS : false;
+}
 
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       // Offline, a request fails at once instead of pausing, so that the screen can say so.
-      queries: {networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, refetchOnWindowFocus: false},
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        refetchOnWindowFocus: false,
+        refetchInterval: getRetryInterval,
+      },
       // With gcTime 0, the variables of a finished mutation, such as a password, are not retained.
       mutations: {networkMode: 'always', gcTime: 0},
     },
