@@ -35,6 +35,10 @@ export function searchProducts(products, search) {
   return filterBySearch(products, search, product => product.searchText);
 }
 
+export function matchesName(product, search) {
+  return filterBySearch([product.name], search, normalizeSearchText).length > 0;
+}
+
 export function listCategories(products) {
   const categories = new Set(products.map(product => product.category));
   return [...categories].filter(Boolean).sort((first, second) => first.localeCompare(second));

@@ -1,25 +1,28 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {IconButton, Notice, Row, SearchField, Stack} from '../../../components';
 import {useScanInput} from '../../../hooks/useScanInput';
 import {usePermission} from '../../../hooks/useWorkspace';
 import {usePlatform} from '../../../platform';
-import {findProductByCode, searchProducts} from '../../../services/catalog/catalog';
+import {findProductByCode, matchesName, searchProducts} from '../../../services/catalog/catalog';
 import {sizes, useLayout} from '../../../theme';
 import {PermissionNotice} from '../PermissionNotice';
 import {CameraScanModal} from './CameraScanModal';
 import {useCameraScanner} from './useCameraScanner';
 
+const BARCODE_PATTERN = /^\d{8,}$/;
+
 /**
- * The search field with both scanners. A scan, or Enter on a search with one match among `products`,
+ * The search field with both scanners. A scan, or Enter on a name with one match among `products`,
  * calls `onFindProduct(product)`. That returns the props of a Notice about what it did, and the camera
  * keeps scanning; or it returns nothing, and the camera closes.
  */
 export function ProductFinder({catalog, products, search, onSearchChange, onFindProduct}) {
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
-  const {isDesktop} = useLayout();
+  const {isDesktop, isPhone} = useLayout();
   const {KeyboardScanner} = usePlatform();
   const canCreateProducts = usePermission('manage_products');
   const camera = useCameraScanner();
@@ -44,16 +47,21 @@ export function ProductFinder({catalog, products, search, onSearchChange, onFind
   }
 
   function handleSubmit(text) {
-    const matches = searchProducts(products, text);
-    if (matches.length === 0 || findProductByCode(catalog, text)) {
+    const isCode = BARCODE_PATTERN.test(text) || findProductByCode(catalog, text) !== undefined;
+    const matches = isCode ? [] : searchProducts(products, text);
+    if (matches.length === 0) {
       handleScan(text);
       return true;
     }
     setScannedCode(null);
-    if (matches.length === 1) {
+    // Part of a code is not enough: the unknown code "TIN-1" must not sell "TIN-10".
+    const isAccepted = matches.length === 1 && matchesName(matches[0], text);
+    if (isAccepted) {
       acceptProduct(matches[0]);
+    } else if (isPhone) {
+      Keyboard.dismiss();
     }
-    return matches.length === 1;
+    return isAccepted;
   }
 
   function createScannedProduct() {
