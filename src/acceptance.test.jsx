@@ -2,7 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {network} from './testing/network';
 import {fillField, pressButton, pressControl, renderApp} from './testing/renderApp';
+import {completeSale, createStockedShop, renderPointOfSale, startCheckout} from './testing/selling';
 import {createEmail, createShop, PASSWORD} from './testing/shop';
+import {hireMember} from './testing/staff';
 
 test('a new company starts with no sales and a default store', async () => {
   await renderApp({path: 'sign-up'});
@@ -18,25 +20,34 @@ test('a new company starts with no sales and a default store', async () => {
   expect(screen.getByText('Main store')).toBeOnTheScreen();
 });
 
-test('a sale on another device raises the dashboard total', async () => {
-  const shop = await createShop();
-  const product = await shop.createProduct({stockQty: 3});
+test('a cashier sells 2 of 3, and the stock shows 1', async () => {
+  const {shop} = await createStockedShop({stockQty: 3});
+  await renderPointOfSale(await hireMember(shop));
+
+  await startCheckout(2);
+  await completeSale();
+  await pressButton('New Sale');
+
+  expect(await screen.findByLabelText('Add Oolong Tin, $14.00, 1 left')).toBeOnTheScreen();
+});
+
+test('a cashier’s sale raises the dashboard total on another device', async () => {
+  const {shop, product} = await createStockedShop({stockQty: 3});
+  const cashier = await hireMember(shop);
   await renderApp({account: shop.owner});
   await screen.findByText('Live');
 
-  await shop.createSale(product, {qty: 2});
+  await shop.createSale(product, {qty: 2, seller: cashier});
 
   expect(await screen.findByLabelText('Sales today: $28.00')).toBeOnTheScreen();
 });
 
-test('selling more than the stock level is blocked', async () => {
-  const shop = await createShop();
-  await shop.createProduct({stockQty: 1});
-  await renderApp({account: shop.owner, path: 'sales'});
+test('a cashier cannot sell 2 when the stock is 1', async () => {
+  const {shop} = await createStockedShop({stockQty: 1});
+  await renderPointOfSale(await hireMember(shop));
+  expect(screen.getByText('1 left')).toBeOnTheScreen();
 
-  await pressButton(/^Add Oolong Tin/);
-  await pressButton(/^Add Oolong Tin/);
-  await pressButton(/^Check out/);
+  await startCheckout(2);
   await pressButton(/^Complete Sale/);
 
   expect(await screen.findByText('Only 1 left')).toBeOnTheScreen();

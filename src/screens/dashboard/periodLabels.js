@@ -1,5 +1,6 @@
 import {formatDateRange, formatLocalDate} from '../../utils/dates';
 import {calculatePercent, subtractAmounts} from '../../utils/money';
+import {formatCount} from '../../utils/text';
 
 /** Return the words for the period of `dashboard`. Figures cached on an earlier day are named by date. */
 export function getPeriodLabels(dashboard, today) {
@@ -50,6 +51,6 @@ export function describeTrend({salesTotal, previousSalesTotal, orderCount}, {com
     return {icon: 'trending-neutral', text: `Level with ${comparison} at this time`};
   }
   return percent > 0
-    ? {icon: 'trending-up', text: `${percent}% more than ${comparison} at this time`}
+    ? {icon: 'trending-up', text: `${formatCount(percent)}% more than ${comparison} at this time`}
     : {icon: 'trending-down', text: `${-percent}% less than ${comparison} at this time`};
 }
