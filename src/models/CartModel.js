@@ -110,7 +110,7 @@ export const CartModel = types
 
       restoreCart: flow(function* () {
         const snapshot = yield storage.readValue(storageKey).catch(ignoreStorageError);
-        applySnapshot(self, snapshot ?? {});
+        applySnapshot(self, CartModel.is(snapshot) ? snapshot : {});
         onSnapshot(self, () => self.saveCart().catch(ignoreStorageError));
       }),
     };

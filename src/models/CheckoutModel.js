@@ -59,7 +59,8 @@ export const CheckoutModel = types
         const catalog = catalogSync.getCatalog();
         for (const line of cart.lines) {
           const product = catalog && findProduct(catalog, line.productId);
-          const availableQty = product ? self.getAvailableQty(product, store) : 0;
+          // Until the catalog has loaded, only the server can check a restored cart.
+          const availableQty = product ? self.getAvailableQty(product, store) : Infinity;
           if (line.qty > availableQty) {
             return {message: describeShortage(availableQty), detail: `Lower the quantity of ${line.name}.`};
           }
@@ -73,6 +74,8 @@ export const CheckoutModel = types
 
     /** A shortage in the cached level may be out of date, so online it is checked once more. */
     async function findCurrentShortage(store) {
+      // Another browser tab may have queued sales.
+      await queue.restoreQueue();
       if (self.findShortage(store) !== null && connection.isDeviceOnline) {
         await raceTimeout(catalogSync.refreshCatalog(), STOCK_REFRESH_TIMEOUT_MS);
       }
@@ -143,13 +146,19 @@ export const CheckoutModel = types
         }
       }),
 
-      /** Add one unit. During the submission of a sale this waits, and then starts the next sale. */
+      /**
+       * Add one unit. During the submission of a sale this waits, and then starts the next sale. If that
+       * submission fails, the unit is not added, because an edit of the cart would withdraw the failure.
+       */
       addToCart(product) {
+        const isForNextSale = cart.isLocked;
         when(
           () => !cart.isLocked,
           () => {
-            self.dismissReceipt();
-            cart.addProduct(product);
+            if (!isForNextSale || self.failure === null) {
+              self.dismissReceipt();
+              cart.addProduct(product);
+            }
           },
         );
       },

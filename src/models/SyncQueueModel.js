@@ -213,6 +213,9 @@ export const SyncQueueModel = types
         yield self.replayQueue();
       }),
 
+      /** Read the storage again after a failure, and send what has become readable. */
+      reloadQueue: () => self.restoreQueue().then(self.replayQueue),
+
       stopQueue() {
         isStopped = true;
         clearTimeout(retryTimer);

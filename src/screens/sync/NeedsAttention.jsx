@@ -67,7 +67,7 @@ export const NeedsAttention = observer(function NeedsAttention({sales}) {
           <Resolution
             message="A sale saved on this device can’t be read"
             detail="It hasn’t been deleted, and your other sales aren’t affected."
-            onRetry={() => queue.restoreQueue().then(queue.replayQueue)}
+            onRetry={queue.reloadQueue}
             onDiscard={() => queue.discardUnreadableKey(key)}
           />
         </RowGroup>

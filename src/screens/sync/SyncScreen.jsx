@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   CardList,
+  describeError,
   EmptyView,
   Notice,
   ProgressBar,
@@ -25,7 +26,7 @@ function describeProgress(queue, connection) {
     return 'You’re offline. Sales are safe on this device, and will sync when you’re back online.';
   }
   return queue.retryError
-    ? `${queue.retryError.message.replace(/\.$/, '')}. Shoplark keeps trying.`
+    ? `${describeError(queue.retryError).replace(/\.$/, '')}. Shoplark keeps trying.`
     : 'Syncing…';
 }
 
@@ -60,7 +61,7 @@ export const SyncScreen = observer(function SyncScreen({navigation}) {
           tone="danger"
           message="This device’s storage can’t be read"
           detail="Nothing has been deleted. Free up some space or restart the device, then try again."
-          action={{label: 'Retry', onPress: queue.restoreQueue}}
+          action={{label: 'Retry', onPress: queue.reloadQueue}}
         />
       )}
       {queue.attentionCount > 0 && <NeedsAttention sales={sales.filter(sale => sale.status === 'refused')} />}
