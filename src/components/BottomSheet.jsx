@@ -65,10 +65,8 @@ export function BottomSheet({title, footer, hasOwnList = false, onClose, childre
   );
 }
 
-/** Asks before an action. `message` names its consequence; `children` may add fields. */
-export function ConfirmSheet({
-  title,
-  message,
+/** The footer of a sheet that asks before an action. */
+export function ConfirmActions({
   confirmLabel,
   cancelLabel = 'Cancel',
   variant = 'danger',
@@ -76,9 +74,8 @@ export function ConfirmSheet({
   error,
   onConfirm,
   onClose,
-  children,
 }) {
-  const footer = (
+  return (
     <>
       <ErrorNotice error={error} onRetry={onConfirm} />
       <Columns>
@@ -87,8 +84,12 @@ export function ConfirmSheet({
       </Columns>
     </>
   );
+}
+
+/** Takes the props of ConfirmActions. `message` names the action's consequence; `children` may add fields. */
+export function ConfirmSheet({title, message, children, ...actionProps}) {
   return (
-    <BottomSheet title={title} footer={footer} onClose={onClose}>
+    <BottomSheet title={title} footer={<ConfirmActions {...actionProps} />} onClose={actionProps.onClose}>
       {Boolean(message) && <Text>{message}</Text>}
       {children}
     </BottomSheet>

@@ -1,5 +1,5 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
+import {useIsFocused, useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
 
 import {ConfirmSheet} from './BottomSheet';
@@ -65,11 +65,17 @@ export function SubmitButton({submission, ...buttonProps}) {
   );
 }
 
-/** While `hasEdits`, asks before the screen is left. */
-export function DiscardGuard({hasEdits}) {
+/** While `hasEdits`, asks before the screen is left. Once `isSaved`, leaves the screen without asking. */
+export function DiscardGuard({hasEdits, isSaved = false}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(hasEdits, ({data}) => setBlockedAction(data.action));
+  usePreventRemove(hasEdits && !isSaved, ({data}) => setBlockedAction(data.action));
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isSaved && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, isSaved, navigation]);
 
   return (
     blockedAction && (

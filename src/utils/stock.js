@@ -20,10 +20,14 @@ export function getStockQty(product, warehouseId) {
   return listLevels(product, warehouseId).reduce((sum, level) => sum + level.qty, 0);
 }
 
-/** A product is low only in a warehouse that has stocked it, which matches the dashboard's count. */
-export function isLowStock(product, warehouseId) {
+/**
+ * A product is low only in a warehouse that has stocked it, which matches the dashboard's count.
+ * `getQty(product, warehouseId)` returns the units in one warehouse.
+ */
+export function isLowStock(product, warehouseId, getQty) {
   return (
-    product.trackStock && listLevels(product, warehouseId).some(level => level.qty <= product.lowStockAt)
+    product.trackStock &&
+    listLevels(product, warehouseId).some(level => getQty(product, level.warehouseId) <= product.lowStockAt)
   );
 }
 

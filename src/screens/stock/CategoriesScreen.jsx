@@ -5,7 +5,7 @@ import {
   BottomSheet,
   Button,
   CardList,
-  ConfirmSheet,
+  ConfirmActions,
   EmptyView,
   FormTextField,
   IconTile,
@@ -17,6 +17,7 @@ import {
   selectTone,
   showToast,
   SubmitButton,
+  Text,
 } from '../../components';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useCatalog} from '../../hooks/useWorkspace';
@@ -41,22 +42,28 @@ function CategorySheet({category, onClose}) {
     finishEditing('Category renamed');
   });
 
+  function submitRemoval() {
+    removeCategory.mutate(
+      {name: category.name, newName: null},
+      {onSuccess: () => finishEditing('Category removed')},
+    );
+  }
+
+  // Both steps share one BottomSheet, because iOS cannot present a modal while it dismisses another.
   if (isRemoving) {
-    return (
-      <ConfirmSheet
-        title={`Remove ${category.name}?`}
-        message={`${formatPlural(category.productCount, 'product')} will be left without a category. No product is deleted.`}
+    const removalFooter = (
+      <ConfirmActions
         confirmLabel="Remove"
         isLoading={removeCategory.isPending}
         error={removeCategory.error}
-        onConfirm={() =>
-          removeCategory.mutate(
-            {name: category.name, newName: null},
-            {onSuccess: () => finishEditing('Category removed')},
-          )
-        }
+        onConfirm={submitRemoval}
         onClose={onClose}
       />
+    );
+    return (
+      <BottomSheet title={`Remove ${category.name}?`} footer={removalFooter} onClose={onClose}>
+        <Text>{`${formatPlural(category.productCount, 'product')} will be left without a category. No product is deleted.`}</Text>
+      </BottomSheet>
     );
   }
   const footer = (

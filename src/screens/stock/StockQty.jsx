@@ -7,7 +7,8 @@ import {formatCount} from '../../utils/text';
 
 /** The units of `product` in `warehouseId`, or in all warehouses, as a badge when they need attention. */
 export const StockQty = observer(function StockQty({product, warehouseId}) {
-  const qty = useStockQty()(product, warehouseId);
+  const getQty = useStockQty();
+  const qty = getQty(product, warehouseId);
   if (!product.trackStock) {
     return <Text variant="caption">Not tracked</Text>;
   }
@@ -18,7 +19,7 @@ export const StockQty = observer(function StockQty({product, warehouseId}) {
     return <StatusBadge tone="warning" label={`${formatCount(qty)} left`} />;
   }
   // The sum over all warehouses can hide that one of them is low.
-  const isLowSomewhere = isLowStock(product, warehouseId);
+  const isLowSomewhere = isLowStock(product, warehouseId, getQty);
   return (
     <Stack align="flex-end">
       <Text variant="strong" isTabular>

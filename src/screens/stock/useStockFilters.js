@@ -1,8 +1,8 @@
 import {computed} from 'mobx';
 import {useMemo} from 'react';
 
-import {useMembership, useWorkspace} from '../../hooks/useWorkspace';
-import {buildStockScope, isLowStock} from '../../utils/stock';
+import {useStockQty} from './useWarehouses';
+import {isLowStock} from '../../utils/stock';
 
 const NO_PRODUCTS = [];
 
@@ -14,13 +14,13 @@ function buildFilters(products, warehouseId, getQty) {
     {
       value: 'low',
       label: 'Low stock',
-      products: activeProducts.filter(product => isLowStock(product, warehouseId)),
+      products: activeProducts.filter(product => isLowStock(product, warehouseId, getQty)),
       emptyMessage: 'Nothing is running low.',
     },
     {
       value: 'out',
       label: 'Out of stock',
-      products: activeProducts.filter(product => getQty(product) <= 0),
+      products: activeProducts.filter(product => getQty(product, warehouseId) <= 0),
       emptyMessage: 'Nothing is out of stock.',
     },
     archivedProducts.length > 0 && {value: 'archived', label: 'Archived', products: archivedProducts},
@@ -29,13 +29,10 @@ function buildFilters(products, warehouseId, getQty) {
 
 /** Return the filters of the product list, each with its products. Call it from an `observer` component. */
 export function useStockFilters(products = NO_PRODUCTS, warehouseId) {
-  const {stores} = useMembership();
-  const {checkout} = useWorkspace();
+  const getQty = useStockQty();
   // A computed value, so that the filters also follow the sales in the sync queue.
-  return useMemo(() => {
-    const scope = buildStockScope(stores, warehouseId);
-    return computed(() =>
-      buildFilters(products, warehouseId, product => checkout.getAvailableQty(product, scope)),
-    );
-  }, [products, warehouseId, stores, checkout]).get();
+  return useMemo(
+    () => computed(() => buildFilters(products, warehouseId, getQty)),
+    [products, warehouseId, getQty],
+  ).get();
 }

@@ -1,3 +1,5 @@
+import {useCallback} from 'react';
+
 import {useMembership, useWorkspace} from '../../hooks/useWorkspace';
 import {buildStockScope} from '../../utils/stock';
 
@@ -14,5 +16,8 @@ export function useOwnWarehouses() {
 export function useStockQty() {
   const {stores} = useMembership();
   const {checkout} = useWorkspace();
-  return (product, warehouseId) => checkout.getAvailableQty(product, buildStockScope(stores, warehouseId));
+  return useCallback(
+    (product, warehouseId) => checkout.getAvailableQty(product, buildStockScope(stores, warehouseId)),
+    [checkout, stores],
+  );
 }

@@ -1,12 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 
 import {
-  BottomSheet,
   Button,
   Card,
   Columns,
   DiscardGuard,
+  EmptyView,
   FormField,
   QueryFallback,
   requireText,
@@ -15,7 +16,6 @@ import {
   SelectField,
   showToast,
   SubmitButton,
-  Text,
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useCatalog, useMembership} from '../../../hooks/useWorkspace';
@@ -67,31 +67,52 @@ function attachErrorToLine(error, lines) {
   return index === -1 ? error : Object.assign(error, {fields: {[`lines.${index}.qty`]: error.message}});
 }
 
-function AdjustmentForm({catalog, params: {kind, productId, warehouseId}, onDone}) {
+/** This is not a sheet, because iOS cannot present one while the review sheet is being dismissed. */
+function EarlierAttemptScreen({title}) {
+  const navigation = useNavigation();
+  return (
+    <Screen isNarrow header={<ScreenHeader title={title} />}>
+      <EmptyView
+        icon="history"
+        tone="warning"
+        title="Your first try was saved"
+        message="It reached the server after all, so the edits you made since were not saved. Check the stock history, then record the difference.">
+        <Button label="OK" onPress={navigation.goBack} />
+      </EmptyView>
+    </Screen>
+  );
+}
+
+function AdjustmentForm({catalog, params: {kind, productId, warehouseId}}) {
   const labels = ADJUSTMENT_KINDS[kind];
   const adjustStock = useAdjustStock();
+  const linkedProduct = findProduct(catalog, productId);
   const adjustment = useAdjustmentForm({
     kind,
-    initialProduct: findProduct(catalog, productId),
+    initialProduct: linkedProduct?.trackStock ? linkedProduct : undefined,
     initialWarehouseId: warehouseId,
   });
   const {form} = adjustment;
-  const [openSheet, setOpenSheet] = useState(null);
+  const [step, setStep] = useState('editing');
 
   const submission = useFormSubmit(form, async values => {
     const request = adjustment.buildRequest(values);
     const saved = await adjustStock
       .mutateAsync(request)
       .catch(error => Promise.reject(attachErrorToLine(error, values.lines)))
-      .finally(() => setOpenSheet(null));
+      .finally(() => setStep('editing'));
     if (isSameAdjustment(saved, request)) {
       showToast(labels.successMessage);
-      onDone();
+      setStep('saved');
     } else {
-      setOpenSheet('savedEarlier');
+      setStep('savedEarlier');
     }
   });
-  const reviewCount = form.handleSubmit(() => setOpenSheet('review'));
+  const reviewCount = form.handleSubmit(() => setStep('review'));
+
+  if (step === 'savedEarlier') {
+    return <EarlierAttemptScreen title={labels.title} />;
+  }
 
   const footer = (
     <SubmitButton
@@ -110,43 +131,23 @@ function AdjustmentForm({catalog, params: {kind, productId, warehouseId}, onDone
         <ReasonField form={form} suggestions={labels.reasons} />
       </Card>
       <AdjustmentLines kind={kind} catalog={catalog} adjustment={adjustment} />
-      {openSheet === 'review' && (
+      {step === 'review' && (
         <CountReviewSheet
           values={form.getValues()}
           catalog={catalog}
           submission={submission}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setStep('editing')}
         />
       )}
-      {openSheet === 'savedEarlier' && (
-        <BottomSheet
-          title="Your first try was saved"
-          footer={<Button label="OK" onPress={onDone} />}
-          onClose={onDone}>
-          <Text>
-            It reached the server after all, so the edits you made since were not saved. Check the stock
-            history, then record the difference.
-          </Text>
-        </BottomSheet>
-      )}
-      <DiscardGuard
-        hasEdits={form.formState.isDirty && !submission.isSubmitting && openSheet !== 'savedEarlier'}
-      />
+      <DiscardGuard hasEdits={form.formState.isDirty} isSaved={step === 'saved'} />
     </Screen>
   );
 }
 
-export function AdjustmentScreen({navigation, route}) {
+export function AdjustmentScreen({route}) {
   const catalogQuery = useCatalog();
   if (catalogQuery.data?.products.length > 0) {
-    return (
-      <AdjustmentForm
-        key={route.params.kind}
-        catalog={catalogQuery.data}
-        params={route.params}
-        onDone={() => navigation.goBack()}
-      />
-    );
+    return <AdjustmentForm key={route.params.kind} catalog={catalogQuery.data} params={route.params} />;
   }
   return (
     <Screen isNarrow header={<ScreenHeader title={ADJUSTMENT_KINDS[route.params.kind].title} />}>

@@ -13,6 +13,8 @@ import {useSellingStore} from '../../../hooks/useSellingStore';
 import {useCatalog, useMembership} from '../../../hooks/useWorkspace';
 import {useCreateProduct, useUpdateProduct} from '../../../services/api/products';
 import {findProduct, listCategories} from '../../../services/catalog/catalog';
+import {getStockQty} from '../../../utils/stock';
+import {formatCount} from '../../../utils/text';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {usePhotoUpload} from '../../common/PhotoUpload';
 
@@ -28,9 +30,10 @@ function useSaveProduct(product) {
       // Sending only the edits keeps what changed meanwhile, such as the average cost.
       const changes = Object.fromEntries(changedNames.map(name => [name, fields[name]]));
       await updateProduct.mutateAsync({productId: product.id, ...changes});
+      showToast('Product saved');
       return;
     }
-    await createProduct.mutateAsync({id: newProductId, ...fields}).catch(error => {
+    const createdProduct = await createProduct.mutateAsync({id: newProductId, ...fields}).catch(error => {
       hasUnansweredAttempt.current ||= !error.isRefusal;
       throw error;
     });
@@ -42,10 +45,17 @@ function useSaveProduct(product) {
         sku: fields.sku.trim() || undefined,
       });
     }
+    // An update cannot change the opening stock that such an attempt stored.
+    const stockQty = getStockQty(createdProduct, null);
+    if (stockQty === (fields.openingStock?.qty ?? 0)) {
+      showToast('Product added');
+    } else {
+      showToast(`Product added with ${formatCount(stockQty)} in stock. Count it to change that.`, 'warning');
+    }
   };
 }
 
-function ProductForm({product, scannedBarcode, categories, onSaved}) {
+function ProductForm({product, scannedBarcode, categories}) {
   const {currencyDigits} = useMembership().company;
   const {warehouseId} = useSellingStore();
   const saveProduct = useSaveProduct(product);
@@ -53,6 +63,7 @@ function ProductForm({product, scannedBarcode, categories, onSaved}) {
     ...buildFormValues(product, currencyDigits),
     ...(!product && {barcode: scannedBarcode ?? '', openingQty: '', warehouseId}),
   }));
+  const [isSaved, setIsSaved] = useState(false);
   const form = useForm({defaultValues: initialValues});
   const photoUpload = usePhotoUpload({
     purpose: 'product',
@@ -62,8 +73,7 @@ function ProductForm({product, scannedBarcode, categories, onSaved}) {
   const submission = useFormSubmit(form, async values => {
     const changedNames = Object.keys(values).filter(name => values[name] !== initialValues[name]);
     await saveProduct(buildProductFields(values, currencyDigits), changedNames);
-    showToast(product ? 'Product saved' : 'Product added');
-    onSaved();
+    setIsSaved(true);
   });
 
   return (
@@ -79,12 +89,12 @@ function ProductForm({product, scannedBarcode, categories, onSaved}) {
       <CodeFields form={form} isNewProduct={!product} />
       <AppearanceFields form={form} photoUpload={photoUpload} />
       {product && <ArchiveButton product={product} />}
-      <DiscardGuard hasEdits={form.formState.isDirty && !submission.isSubmitting} />
+      <DiscardGuard hasEdits={form.formState.isDirty} isSaved={isSaved} />
     </Screen>
   );
 }
 
-export function ProductFormScreen({navigation, route}) {
+export function ProductFormScreen({route}) {
   const {productId, barcode} = route.params ?? {};
   const catalogQuery = useCatalog();
   const catalog = catalogQuery.data;
@@ -98,7 +108,6 @@ export function ProductFormScreen({navigation, route}) {
       product={product}
       scannedBarcode={barcode}
       categories={listCategories(catalog.products)}
-      onSaved={navigation.goBack}
     />
   );
 }
