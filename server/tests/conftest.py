@@ -6,9 +6,10 @@ import pytest
 from cryptography.fernet import Fernet
 
 from dev.server.databases import create_temporary_database
+from dev.server.fake_identity_provider import PROVIDER_SETTINGS
 from shoplark.core.models import Base
 from shoplark.settings import Settings
-from tests.support.api import Api, run_app
+from tests.support.api import Api, build_stand_ins, run_app
 from tests.support.shop import create_shop
 
 
@@ -21,6 +22,7 @@ def settings():
             jwt_secret="test-secret-" * 4,
             encryption_keys=Fernet.generate_key().decode(),
             public_url="https://shoplark.test",
+            identity_providers=[PROVIDER_SETTINGS],
             bcrypt_rounds=4,
         )
 
@@ -34,7 +36,7 @@ def isolated_settings(settings):
 
 @pytest.fixture(scope="session")
 async def app(settings):
-    async with run_app(settings) as app:
+    async with run_app(settings, **build_stand_ins()) as app:
         yield app
 
 

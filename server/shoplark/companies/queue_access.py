@@ -37,18 +37,21 @@ async def check_queued_item_access(
     if author is None:
         raise WrongCompanyError
 
-    author_has_access = author.active and author.store_id in (None, store_id)
-    if sender.is_active and (sender.store_id in (None, store_id) or author_has_access):
+    if sender.is_active and author.active and author.store_id in (None, store_id):
         return
-    # Otherwise the item must predate the end of its author's access to that store.
     access_ended_at = await session.scalar(
         select(func.max(EndedAccess.ended_at)).where(
             EndedAccess.membership_id == author.id,
             or_(EndedAccess.store_id == store_id, EndedAccess.store_id.is_(None)),
-            EndedAccess.ended_at > get_current_time() - GRACE_PERIOD,
         )
     )
-    if access_ended_at is None or not (sender.is_active or author_id == sender.user_id):
+    if access_ended_at is None:
+        raise WrongStoreError
+    # The store's own staff can send any item of a former colleague, so that none is ever stranded.
+    if sender.is_active and sender.store_id in (None, store_id):
+        return
+    is_in_grace_period = access_ended_at > get_current_time() - GRACE_PERIOD
+    if not is_in_grace_period or not (sender.is_active or author_id == sender.user_id):
         raise WrongStoreError
     if at >= access_ended_at:
         raise ForbiddenError(

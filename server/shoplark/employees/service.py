@@ -84,12 +84,13 @@ async def update_employee(
 async def change_position(
     session: AsyncSession, member: Member, membership: Membership, request: UpdateEmployeeRequest
 ) -> None:
+    if request.store_id:
+        await get_store(session, member, request.store_id)
     await check_owner_remains(session, membership)
     role = Role(request.role or membership.role)
     store_id = request.store_id or membership.store_id
     if role is Role.owner or store_id is None:
         raise InvalidInputError("invalid_input", "Choose a role and a store together.", field="storeId")
-    await get_store(session, member, store_id)
     change_access(session, membership, role=role, store_id=store_id, active=membership.active)
 
 

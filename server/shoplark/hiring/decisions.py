@@ -51,12 +51,12 @@ async def reject_application(
 async def approve_application(
     session: AsyncSession, member: Member, application_id: UUID, request: ApproveApplicationRequest
 ) -> None:
+    await get_store(session, member, request.store_id)
     application = await lock_undecided_application(
         session, member, application_id, ApplicationStatus.approved
     )
     if application is None:
         return
-    await get_store(session, member, request.store_id)
     employee = await employ_user(
         session, member.company_id, application.user_id, request, application.start_date
     )

@@ -4,8 +4,14 @@ from tests.support.api import get_json, list_items, read_json, read_refusal
 from tests.support.requests import build_company_request
 
 CASHIER_PERMISSIONS = {"view_company", "view_products", "view_sales", "create_sales"}
-MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {"void_sales", "manage_products", "view_costs", "adjust_stock"}
-OWNER_PERMISSIONS = MANAGER_PERMISSIONS | {"manage_company"}
+MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
+    "void_sales",
+    "manage_products",
+    "view_costs",
+    "adjust_stock",
+    "view_team",
+}
+OWNER_PERMISSIONS = MANAGER_PERMISSIONS | {"manage_staff", "manage_company"}
 
 
 @pytest.fixture

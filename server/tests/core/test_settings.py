@@ -10,17 +10,23 @@ def set_valid_environment(monkeypatch, tmp_path):
     monkeypatch.chdir(tmp_path)  # A directory without a `.env` file.
     monkeypatch.setenv("DATABASE_URL", "postgresql://shoplark:hidden@localhost/shoplark")
     monkeypatch.setenv("JWT_SECRET", "hidden" * 6)
+    monkeypatch.setenv("ENCRYPTION_KEYS", "hidden" * 7 + "A=")
+    monkeypatch.setenv("PUBLIC_URL", "https://shoplark.test")
+    monkeypatch.setenv("SMTP_URL", "smtps://shoplark:hidden@mail.invalid")
+    monkeypatch.setenv("MAIL_FROM", "shoplark@example.com")
 
 
-@pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET"])
+@pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET", "ENCRYPTION_KEYS", "PUBLIC_URL", "MAIL_FROM"])
 def test_server_does_not_start_without_required_setting(monkeypatch, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(ValidationError, match=name.lower()):
+    with pytest.raises(ValidationError, match=f"(?i){name}"):
         create_app()
 
 
-@pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET", "WEB_DIRECTORY"])
+@pytest.mark.parametrize(
+    "name", ["DATABASE_URL", "JWT_SECRET", "ENCRYPTION_KEYS", "SMTP_URL", "WEB_DIRECTORY"]
+)
 def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
     monkeypatch.setenv(name, "hidden")
 

@@ -5,15 +5,21 @@ import pytest
 from dev.server.demo.company import DEMO_LOGINS
 from dev.server.demo.seed import seed_demo_company
 from shoplark.core.time import get_current_time
+from tests.support.api import list_items
 
 
-async def test_every_demo_login_has_its_documented_role(api, settings):
+async def get_role_and_status(client):
+    [position] = client.account["memberships"] + await list_items(client, "/me/entry-applications")
+    return position["role"], position.get("status", "approved")
+
+
+async def test_every_demo_login_has_its_documented_role_and_status(api, settings):
     await seed_demo_company(settings, history_days=0)
 
     clients = [await api.sign_in(user["email"], DEMO_LOGINS["password"]) for user in DEMO_LOGINS["users"]]
 
-    roles = [client.account["memberships"][0]["role"] for client in clients]
-    assert roles == [user["role"] for user in DEMO_LOGINS["users"]]
+    positions = [await get_role_and_status(client) for client in clients]
+    assert positions == [(user["role"], user.get("application", "approved")) for user in DEMO_LOGINS["users"]]
 
 
 @pytest.mark.parametrize("local_time", ["07:45", "13:00"])

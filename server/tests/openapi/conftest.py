@@ -1,75 +1,130 @@
 """Two companies with the same data: the demo company, which calls the API, and a copy with other ids."""
 
 from dataclasses import dataclass
+from hashlib import md5
 from uuid import UUID
 
 import pytest
 from httpx2 import AsyncClient
-from sqlalchemy import Text, Uuid, cast, func, select
+from sqlalchemy import Text, Uuid, cast, delete, func, select, update
 
 from dev.server.demo.company import DEMO_LOGINS
 from dev.server.demo.seed import seed_demo_company
 from shoplark.core.database import get_session
 from shoplark.core.models import Base
-from tests.support.api import Api, run_app
+from shoplark.core.rate_limits import RateLimitWindow
+from shoplark.files.schemas import parse_file_path
+from shoplark.hiring.models import InviteCode
+from tests.openapi.operations import OPEN_INVITE_CODE
+from tests.support.api import Api, build_stand_ins, list_values, run_app
 from tests.support.images import upload_photo
+
+# The user who may call an operation, where that is not the owner.
+CALLER_NAMES = {
+    "look_up_invite": "new_user",
+    "submit_application": "new_user",
+    "resubmit_application": "applicant",
+    "withdraw_application": "applicant",
+}
+
+
+@dataclass
+class Caller:
+    """A client, and by table name the ids of rows that it may refer to."""
+
+    client: AsyncClient
+    own_ids: dict[str, list[UUID]]
+
+    @property
+    def foreign_ids(self):
+        return {name: list(map(get_copied_id, ids)) for name, ids in self.own_ids.items()}
 
 
 @dataclass
 class Tenants:
     anonymous_client: AsyncClient
     clients_by_role: dict[str, AsyncClient]
-    own_ids: dict[str, list[UUID]]
-    foreign_ids: dict[str, list[UUID]]
+    callers_by_name: dict[str, Caller]
+    copied_ids: set[str]
+
+
+def get_copied_id(row_id):
+    return UUID(md5(str(row_id).encode()).hexdigest())
 
 
 def build_copied_value(column):
-    """Map ids by one function, which keeps references intact, and alter globally unique text."""
+    """Map ids as `get_copied_id` does, which keeps references intact, and alter globally unique text."""
     if isinstance(column.type, Uuid):
         return cast(func.md5(cast(column, Text)), Uuid)
     return func.reverse(column) if column.unique else column
 
 
 async def copy_all_rows(api):
-    """Return the original and the copied ids, each by table name."""
-    own_ids, foreign_ids = {}, {}
+    """Return the original ids by table name."""
+    own_ids = {}
+    await api.execute_statement(delete(RateLimitWindow))
     for table in Base.metadata.sorted_tables:
         if "id" in table.c:
-            statement = select(table.c.id, build_copied_value(table.c.id)).order_by(table.c.id)
-            id_pairs = (await api.execute_statement(statement)).all()
-            own_ids[table.name] = [own_id for own_id, _ in id_pairs]
-            foreign_ids[table.name] = [foreign_id for _, foreign_id in id_pairs]
+            result = await api.execute_statement(select(table.c.id).order_by(table.c.id))
+            own_ids[table.name] = result.scalars().all()
         columns = [column for column in table.c if column.computed is None]
         await api.execute_statement(
             table.insert().from_select(columns, select(*map(build_copied_value, columns)))
         )
-    return own_ids, foreign_ids
+    return own_ids
+
+
+async def sign_in_demo_user(api, **fields):
+    login = next(user for user in DEMO_LOGINS["users"] if fields.items() <= user.items())
+    return await api.sign_in(login["email"], DEMO_LOGINS["password"])
+
+
+async def create_caller(client, photo_purpose):
+    """Return a caller with the rows that only its user may refer to."""
+    own_ids = {
+        "users": [UUID(client.account["id"])],
+        "files": [parse_file_path(await upload_photo(client, purpose=photo_purpose))],
+    }
+    if application_ids := await list_values(client, "/me/entry-applications", "id"):
+        own_ids["entry_applications"] = list(map(UUID, application_ids))
+    return Caller(client, own_ids)
 
 
 @pytest.fixture(scope="module")
 async def tenants(isolated_settings):
     """Every request is rolled back, so no operation changes what the next one sees."""
     await seed_demo_company(isolated_settings, history_days=1)
-    async with run_app(isolated_settings) as app:
+    async with run_app(isolated_settings, **build_stand_ins()) as app:
         api = Api(app, raise_app_exceptions=False)
+        await api.execute_statement(
+            update(InviteCode).filter_by(used_at=None, revoked_at=None).values(code=OPEN_INVITE_CODE)
+        )
         clients_by_role = {
-            user["role"]: await api.sign_in(user["email"], DEMO_LOGINS["password"])
-            for user in DEMO_LOGINS["users"]
+            role: await sign_in_demo_user(api, role=role) for role in ("owner", "manager", "cashier")
         }
-        await upload_photo(clients_by_role["owner"])
-        own_ids, foreign_ids = await copy_all_rows(api)
-        # A request that names a user names the owner, who may act in any store.
-        own_ids["users"] = [UUID(clients_by_role["owner"].account["id"])]
+        callers_by_name = {
+            "owner": await create_caller(clients_by_role["owner"], "product"),
+            "applicant": await create_caller(
+                await sign_in_demo_user(api, application="rejected"), "id_photo"
+            ),
+            "new_user": await create_caller(await api.sign_up(), "id_photo"),
+        }
+        own_ids = await copy_all_rows(api)
+        for caller in callers_by_name.values():
+            caller.own_ids = own_ids | caller.own_ids
+        copied_ids = {str(get_copied_id(row_id)) for ids in own_ids.values() for row_id in ids}
 
         async def get_uncommitted_session():
+            # The rate limiter commits on its own, and its 429 would hide the response under test.
+            await api.execute_statement(delete(RateLimitWindow))
             async with api.session_factory() as session:
                 yield session
                 await session.flush()
 
         app.dependency_overrides[get_session] = get_uncommitted_session
-        yield Tenants(api.create_client(), clients_by_role, own_ids, foreign_ids)
+        yield Tenants(api.create_client(), clients_by_role, callers_by_name, copied_ids)
 
 
 @pytest.fixture
-def owner(tenants):
-    return tenants.clients_by_role["owner"]
+def caller(tenants, operation):
+    return tenants.callers_by_name[CALLER_NAMES.get(operation.id, "owner")]

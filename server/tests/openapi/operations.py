@@ -9,6 +9,9 @@ from dataclasses import dataclass
 import pytest
 from pydantic.alias_generators import to_snake
 
+from dev.server.demo.company import DEMO_LOGINS
+from dev.server.fake_identity_provider import PROVIDER_SETTINGS
+from shoplark.accounts.social_routes import PHONE_REDIRECT_URI
 from shoplark.core.models import Base
 from shoplark.core.time import get_current_time
 from shoplark.files.schemas import PATH_PREFIX
@@ -16,9 +19,23 @@ from shoplark.openapi import build_openapi_document
 from tests.support.images import encode_image
 
 DOCUMENT = build_openapi_document()
+OPEN_INVITE_CODE = "ACDE3467"
 
 # Values that a valid request needs and its schema does not imply, by operation id and field name.
-FIELD_VALUES = {"adjust_stock": {"kind": "transfer"}, "create_sale": {"isQueued": True}}
+FIELD_VALUES = {
+    "adjust_stock": {"kind": "transfer"},
+    "change_password": {"password": DEMO_LOGINS["password"]},
+    "create_sale": {"isQueued": True},
+    "look_up_invite": {"inviteCode": OPEN_INVITE_CODE},
+    "sign_in_with_provider": {"provider": PROVIDER_SETTINGS.id},
+    "start_authorization": {
+        "client_id": PROVIDER_SETTINGS.id,
+        "redirect_uri": PHONE_REDIRECT_URI,
+        "code_challenge": "a" * 43,
+    },
+    "submit_application": {"inviteCode": OPEN_INVITE_CODE},
+    "transfer_ownership": {"password": DEMO_LOGINS["password"]},
+}
 # The table of an id field, where neither its name nor the operation's path implies it.
 FIELD_TABLES = {("adjust_stock", "id"): "stock_adjustments"}
 

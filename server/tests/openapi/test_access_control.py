@@ -12,7 +12,20 @@ from tests.openapi.operations import OPERATIONS
 from tests.openapi.requests import build_request, find_references, replace_value, send_request
 from tests.support.api import read_refusal
 
-PUBLIC_OPERATION_IDS = {"sign_up", "sign_in", "refresh_tokens", "sign_out", "get_health"}
+PUBLIC_OPERATION_IDS = {
+    "sign_up",
+    "sign_in",
+    "refresh_tokens",
+    "sign_out",
+    "get_auth_options",
+    "request_password_reset",
+    "reset_password",
+    "start_authorization",
+    "finish_authorization",
+    "sign_in_with_provider",
+    "link_provider",
+    "get_health",
+}
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
 
@@ -43,8 +56,8 @@ def test_operation_declares_a_permission(operation):
 
 
 @pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
-async def test_anonymous_caller_is_refused(tenants, operation):
-    request = build_request(operation, tenants.own_ids)
+async def test_anonymous_caller_is_refused(tenants, caller, operation):
+    request = build_request(operation, caller.own_ids)
 
     response = await send_request(tenants.anonymous_client, operation, request)
 
@@ -52,8 +65,8 @@ async def test_anonymous_caller_is_refused(tenants, operation):
 
 
 @pytest.mark.parametrize(("operation", "role"), FORBIDDEN_CALLS, ids=str)
-async def test_role_without_the_permission_is_refused(tenants, operation, role):
-    request = build_request(operation, tenants.own_ids)
+async def test_role_without_the_permission_is_refused(tenants, caller, operation, role):
+    request = build_request(operation, caller.own_ids)
 
     response = await send_request(tenants.clients_by_role[role], operation, request)
 
@@ -61,30 +74,39 @@ async def test_role_without_the_permission_is_refused(tenants, operation, role):
 
 
 @pytest.mark.parametrize("operation", COMPANY_OPERATIONS, ids=str)
-async def test_foreign_company_header_is_refused(tenants, owner, operation):
-    request = build_request(operation, tenants.foreign_ids)
-    headers = {"X-Company-Id": str(tenants.foreign_ids["companies"][0])}
+async def test_applicant_is_refused(tenants, caller, operation):
+    request = build_request(operation, caller.own_ids)
 
-    response = await send_request(owner, operation, request, headers)
+    response = await send_request(tenants.callers_by_name["applicant"].client, operation, request)
+
+    assert read_refusal(response) == (403, "no_company")
+
+
+@pytest.mark.parametrize("operation", COMPANY_OPERATIONS, ids=str)
+async def test_foreign_company_header_is_refused(caller, operation):
+    request = build_request(operation, caller.foreign_ids)
+    headers = {"X-Company-Id": str(caller.foreign_ids["companies"][0])}
+
+    response = await send_request(caller.client, operation, request, headers)
 
     assert read_refusal(response) == (403, "wrong_company")
 
 
 @pytest.mark.parametrize("operation", REFERRING_OPERATIONS, ids=str)
-async def test_generated_request_passes_validation_and_access_checks(tenants, owner, operation):
+async def test_generated_request_passes_validation_and_access_checks(caller, operation):
     """Without this, a refusal in the next two tests could have a cause other than the replaced id."""
-    response = await send_request(owner, operation, build_request(operation, tenants.own_ids))
+    response = await send_request(caller.client, operation, build_request(operation, caller.own_ids))
 
     assert response.is_success or response.status_code == 409, f"Extend FIELD_VALUES: {response.text}"
 
 
 @pytest.mark.parametrize("operation", REFERRING_OPERATIONS, ids=str)
-async def test_each_foreign_id_is_refused(tenants, owner, operation):
-    request = build_request(operation, tenants.own_ids)
+async def test_each_foreign_id_is_refused(caller, operation):
+    request = build_request(operation, caller.own_ids)
 
     for location, reference in find_references(operation.build_template()):
-        foreign_id = f"{reference.prefix}{tenants.foreign_ids[reference.table_name][0]}"
-        response = await send_request(owner, operation, replace_value(request, location, foreign_id))
+        foreign_id = f"{reference.prefix}{caller.foreign_ids[reference.table_name][0]}"
+        response = await send_request(caller.client, operation, replace_value(request, location, foreign_id))
 
         if reference.is_new:
             assert read_refusal(response) == (409, "id_conflict"), location
@@ -93,25 +115,24 @@ async def test_each_foreign_id_is_refused(tenants, owner, operation):
 
 
 @pytest.mark.parametrize("operation", REFERRING_OPERATIONS, ids=str)
-async def test_each_unknown_id_is_refused(tenants, owner, operation):
-    request = build_request(operation, tenants.own_ids)
+async def test_each_unknown_id_is_refused(caller, operation):
+    request = build_request(operation, caller.own_ids)
 
     for location, reference in find_references(operation.build_template()):
         unknown_id = f"{reference.prefix}{uuid4()}"
-        response = await send_request(owner, operation, replace_value(request, location, unknown_id))
+        response = await send_request(caller.client, operation, replace_value(request, location, unknown_id))
 
         assert reference.is_new or response.status_code in (403, 404), location
 
 
 @pytest.mark.parametrize(("operation", "role"), ALLOWED_READS, ids=str)
-async def test_response_holds_no_foreign_id(tenants, operation, role):
-    request = build_request(operation, tenants.own_ids)
+async def test_response_holds_no_foreign_id(tenants, caller, operation, role):
+    request = build_request(operation, caller.own_ids)
     # An optional filter by an own id would hide a missing company condition.
     request["query"] = {name: request["query"][name] for name in operation.schemas["query"]["required"]}
-    foreign_ids = {str(row_id) for ids in tenants.foreign_ids.values() for row_id in ids}
 
     response = await send_request(tenants.clients_by_role[role], operation, request)
 
     # The generated id may belong to another store or person, which only the owner may read.
     assert response.is_success or (role is not Role.owner and response.status_code == 403), response.text
-    assert foreign_ids.isdisjoint(UUID_PATTERN.findall(response.text))
+    assert tenants.copied_ids.isdisjoint(UUID_PATTERN.findall(response.text))

@@ -3,6 +3,8 @@ from uuid import uuid4
 
 from httpx2 import ASGITransport, AsyncClient
 
+from dev.server.fake_identity_provider import ISSUER, FakeIdentityProvider
+from dev.server.fake_mailer import FakeMailer
 from shoplark.app import create_app
 from shoplark.core.models import Base
 
@@ -13,6 +15,10 @@ def read_json(response):
     """Return the body of a response that a test needs to have succeeded."""
     assert response.is_success, response.text
     return response.json()
+
+
+def check_no_content(response):
+    assert response.status_code == 204, response.text
 
 
 def read_refusal(response):
@@ -40,13 +46,17 @@ def use_tokens(client, tokens):
 
 
 async def sign_out(client):
-    response = await client.post("/auth/logout", json={"refreshToken": client.tokens["refreshToken"]})
-    assert response.status_code == 204
+    check_no_content(await client.post("/auth/logout", json={"refreshToken": client.tokens["refreshToken"]}))
+
+
+def build_stand_ins():
+    transport = ASGITransport(FakeIdentityProvider(ISSUER).app)
+    return {"mailer": FakeMailer(), "http_client": AsyncClient(transport=transport)}
 
 
 @asynccontextmanager
-async def run_app(settings):
-    app = create_app(settings)
+async def run_app(settings, **stand_ins):
+    app = create_app(settings, **stand_ins)
     async with app.router.lifespan_context(app):
         yield app
 

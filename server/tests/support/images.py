@@ -11,10 +11,10 @@ def encode_image(image_format="JPEG", *, mode="RGB", size=(40, 20), color=0, **o
     return output.getvalue()
 
 
-async def request_upload(client, content):
-    return await client.post("/files", data={"purpose": "product"}, files={"file": ("photo.jpg", content)})
+async def request_upload(client, content, *, purpose="product"):
+    return await client.post("/files", data={"purpose": purpose}, files={"file": ("photo.jpg", content)})
 
 
-async def upload_photo(client, content=None):
+async def upload_photo(client, content=None, *, purpose="product"):
     """Return the path of the stored photo."""
-    return read_json(await request_upload(client, content or encode_image()))["path"]
+    return read_json(await request_upload(client, content or encode_image(), purpose=purpose))["path"]
