@@ -52,6 +52,7 @@ export default defineConfig(({mode}) => ({
         globPatterns: ['**/*.{js,css,html,svg,ttf}'],
         maximumFileSizeToCacheInBytes: 4 * 1024 * 1024,
         clientsClaim: true,
+        navigateFallbackDenylist: [/sign-in-complete/],
       },
       manifest: {
         name: 'Shoplark',

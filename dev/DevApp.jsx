@@ -17,6 +17,7 @@ import {
 import {signIn} from '../src/services/api/auth';
 import {createTransport} from '../src/services/api/transport';
 import {darkTheme, lightTheme, ThemeContext} from '../src/theme';
+import {joinParts} from '../src/utils/text';
 
 const FAULT_OPTIONS = [
   {value: 'none', label: 'Normal'},
@@ -79,7 +80,7 @@ export function DevApp({platform, apiUrl}) {
                   <ListRow
                     key={user.email}
                     title={user.fullName}
-                    subtitle={[user.role, user.store].filter(Boolean).join(' · ')}
+                    subtitle={joinParts([user.role, user.store, user.application])}
                     onPress={() => signInAs(user).catch(setError)}
                   />
                 ))}

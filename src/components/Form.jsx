@@ -65,6 +65,18 @@ export function SubmitButton({submission, ...buttonProps}) {
   );
 }
 
+export function DiscardSheet(props) {
+  return (
+    <ConfirmSheet
+      title="Discard changes?"
+      message="What you entered here hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      {...props}
+    />
+  );
+}
+
 /** While `hasEdits`, asks before the screen is left. Once `isSaved`, leaves the screen without asking. */
 export function DiscardGuard({hasEdits, isSaved = false}) {
   const navigation = useNavigation();
@@ -79,11 +91,7 @@ export function DiscardGuard({hasEdits, isSaved = false}) {
 
   return (
     blockedAction && (
-      <ConfirmSheet
-        title="Discard changes?"
-        message="What you entered here hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
+      <DiscardSheet
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);

@@ -39,7 +39,7 @@ const useStyles = createStyles(({colors, shadows, isDark}) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radii.button,
-    backgroundColor: isDark ? colors.surface : colors.border,
+    backgroundColor: isDark ? colors.surfaceMuted : colors.border,
   },
   target: {flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.button},
   segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: 10},

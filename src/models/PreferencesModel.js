@@ -10,6 +10,8 @@ export const PreferencesModel = types
     appearance: types.optional(types.enumeration(['system', 'light', 'dark']), 'system'),
     companyId: types.maybeNull(types.string),
     sellingStoreId: types.maybeNull(types.string),
+    // The code of an invite link that was opened while signed out.
+    pendingInviteCode: types.maybeNull(types.string),
   })
   .actions(self => ({
     restorePreferences: flow(function* () {
@@ -22,6 +24,9 @@ export const PreferencesModel = types
     },
     selectCompany(companyId) {
       self.companyId = companyId;
+    },
+    setPendingInviteCode(code) {
+      self.pendingInviteCode = code;
     },
     selectSellingStore(storeId) {
       self.sellingStoreId = storeId;

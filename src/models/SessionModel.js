@@ -1,3 +1,4 @@
+import {jwtDecode} from 'jwt-decode';
 import {flow, getEnv, getParent, types} from 'mobx-state-tree';
 
 import * as authApi from '../services/api/auth';
@@ -56,6 +57,15 @@ export const SessionModel = types
       startSession: flow(function* (tokens) {
         yield openSession(yield http.tokenManager.saveTokens(tokens));
       }),
+
+      /** Continue with the `tokens` of a fresh sign-in. Resolves to false if they are another user's. */
+      async renewSession(tokens) {
+        const isSameUser = jwtDecode(tokens.accessToken).sub === self.userId;
+        if (isSameUser) {
+          await http.tokenManager.saveTokens(tokens);
+        }
+        return isSameUser;
+      },
 
       signOut: flow(function* () {
         const tokens = yield http.tokenManager.clearTokens();

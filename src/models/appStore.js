@@ -15,7 +15,7 @@ const AppStoreModel = types
     preferences: types.optional(PreferencesModel, {}),
     session: types.optional(SessionModel, {}),
   })
-  .volatile(() => ({workspace: null}))
+  .volatile(() => ({workspace: null, hasOpenedLaunchLink: false}))
   .views(self => ({
     get services() {
       return getEnv(self);
@@ -55,6 +55,10 @@ const AppStoreModel = types
           self.closeWorkspace();
           self.services.queryClient.clear();
         }),
+
+      markLaunchLinkOpened() {
+        self.hasOpenedLaunchLink = true;
+      },
 
       closeWorkspace() {
         self.workspace?.close();

@@ -19,7 +19,7 @@ export function startLiveUpdates({apiUrl, http}, {companyId, connection, queue, 
       scheduleRefetch(QUERY_ROOTS_BY_EVENT[event.type] ?? []);
       listeners.forEach(listener => listener(event));
       if (event.type === 'ready') {
-        queue.replayQueue();
+        queue?.replayQueue();
       }
     },
   });
@@ -29,7 +29,7 @@ export function startLiveUpdates({apiUrl, http}, {companyId, connection, queue, 
     liveConnection.reconnectNow();
     if (connection.isDeviceOnline) {
       scheduleRefetch(Object.values(QUERY_ROOTS));
-      queue.replayQueue();
+      queue?.replayQueue();
     }
   }
 

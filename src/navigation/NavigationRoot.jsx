@@ -1,5 +1,7 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {useState} from 'react';
 
+import {useAppStore} from '../hooks/useAppStore';
 import {fonts, useTheme} from '../theme';
 
 const NAVIGATION_FONTS = {
@@ -10,15 +12,39 @@ const NAVIGATION_FONTS = {
 };
 const DOCUMENT_TITLE = {formatter: options => [options?.title, 'Shoplark'].filter(Boolean).join(' · ')};
 
-export function NavigationRoot({linking, children}) {
+/**
+ * The container of one sign-in state's screens. Only the first one after launch opens the link or address
+ * that the app was started with; later ones, as after an approval or a switch of company, open `homeRouteName`.
+ */
+export function NavigationRoot({linking, homeRouteName, children}) {
+  const store = useAppStore();
+  const navigationRef = useNavigationContainerRef();
   const {colors, isDark} = useTheme();
-  const theme = {
-    dark: isDark,
-    fonts: NAVIGATION_FONTS,
-    colors: {...colors, card: colors.surface, notification: colors.danger},
-  };
+  const [initialState] = useState(() =>
+    store.hasOpenedLaunchLink ? {routes: [{name: homeRouteName}]} : undefined,
+  );
+
+  function handleReady() {
+    const {preferences, session} = store;
+    store.markLaunchLinkOpened();
+    if (session.status === 'signedIn' && preferences.pendingInviteCode !== null) {
+      navigationRef.navigate('Join', {code: preferences.pendingInviteCode});
+      preferences.setPendingInviteCode(null);
+    }
+  }
+
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{
+        dark: isDark,
+        fonts: NAVIGATION_FONTS,
+        colors: {...colors, card: colors.surface, notification: colors.danger},
+      }}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={handleReady}>
       {children}
     </NavigationContainer>
   );

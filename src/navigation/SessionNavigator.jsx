@@ -1,10 +1,11 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 
 import {buildLinking} from './linking';
 import {NavigationRoot} from './NavigationRoot';
 import {ONBOARDING_ROUTES, SIGNED_OUT_ROUTES} from './routes';
+import {useAccountServices} from './useAccountServices';
 import {WorkspaceNavigator} from './WorkspaceNavigator';
 import {useAppStore} from '../hooks/useAppStore';
 import {MembershipContext, WorkspaceContext} from '../hooks/useWorkspace';
@@ -18,7 +19,7 @@ const Stack = createNativeStackNavigator();
 function PlainNavigator({routes}) {
   const [linking] = useState(() => buildLinking(routes));
   return (
-    <NavigationRoot linking={linking}>
+    <NavigationRoot linking={linking} homeRouteName={routes[0].name}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {routes.map(({name, title, component}) => (
           <Stack.Screen key={name} name={name} component={component} options={{title}} />
@@ -28,15 +29,12 @@ function PlainNavigator({routes}) {
   );
 }
 
-const AccountNavigator = observer(function AccountNavigator({memberships}) {
-  const store = useAppStore();
-  const {preferences, workspace} = store;
+const AccountNavigator = observer(function AccountNavigator({account}) {
+  const {preferences, workspace} = useAppStore();
+  const {memberships} = account;
   const membership =
     memberships.find(({company}) => company.id === preferences.companyId) ?? memberships[0] ?? null;
-
-  useEffect(() => {
-    store.switchWorkspace(membership);
-  }, [store, membership]);
+  useAccountServices(account, membership);
 
   if (membership === null) {
     return <PlainNavigator routes={ONBOARDING_ROUTES} />;
@@ -60,7 +58,7 @@ function AccountLoader() {
   if (accountQuery.data === undefined) {
     return <StartupScreen query={accountQuery} />;
   }
-  return <AccountNavigator memberships={accountQuery.data.memberships} />;
+  return <AccountNavigator account={accountQuery.data} />;
 }
 
 /** Chooses the screens by sign-in state: signed out, without a company, or inside a company. */

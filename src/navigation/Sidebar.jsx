@@ -3,13 +3,14 @@ import {Pressable} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Logo} from '../assets/Logo';
-import {Avatar, Icon, Row, Stack, Text} from '../components';
+import {Avatar, CountBadge, Icon, Row, Stack, Text} from '../components';
+import {TABS_ROUTE_NAME} from './linking';
+import {INNER_ROUTES, TAB_ROUTES} from './routes';
 import {useMembership} from '../hooks/useWorkspace';
 import {ROLE_LABELS} from '../screens/common/labels';
 import {useAccount} from '../services/api/account';
+import {useBadgeCounts} from '../services/api/notifications';
 import {createStyles, radii, sizes, spacing} from '../theme';
-import {TABS_ROUTE_NAME} from './linking';
-import {INNER_ROUTES, TAB_ROUTES} from './routes';
 
 function getSelectedSection({routes, index}) {
   const innerRoute = INNER_ROUTES.find(({name}) => name === routes[index].name);
@@ -21,15 +22,17 @@ export function Sidebar({state, navigation}) {
   const insets = useSafeAreaInsets();
   const {company, role} = useMembership();
   const {fullName} = useAccount().data;
+  const badgeCounts = useBadgeCounts();
 
-  function renderEntry({name, icon}, onPress) {
+  function renderEntry({name, icon, badge}, onPress) {
+    const badgeCount = badgeCounts[badge] ?? 0;
     const isSelected = name === getSelectedSection(state);
     const color = isSelected ? 'primary' : 'textMuted';
     return (
       <Pressable
         key={name}
         role="tab"
-        aria-label={name}
+        aria-label={badgeCount > 0 ? `${name}, ${badgeCount} waiting` : name}
         aria-selected={isSelected}
         onPress={onPress}
         style={({hovered, pressed}) => [
@@ -41,6 +44,7 @@ export function Sidebar({state, navigation}) {
         <Text variant="strong" color={color}>
           {name}
         </Text>
+        <CountBadge count={badgeCount} style={styles.badge} />
       </Pressable>
     );
   }
@@ -95,6 +99,7 @@ const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
   },
+  badge: {marginLeft: 'auto'},
   hoveredEntry: {backgroundColor: colors.surfaceMuted},
   selectedEntry: {backgroundColor: colors.primaryTint},
 }));

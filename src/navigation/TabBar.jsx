@@ -1,27 +1,31 @@
 import {View} from 'react-native';
 
-import {Icon, Text, Touchable} from '../components';
+import {CountBadge, Icon, Text, Touchable} from '../components';
+import {useBadgeCounts} from '../services/api/notifications';
 import {createStyles, radii, spacing} from '../theme';
 import {TAB_ROUTES} from './routes';
 
 export function TabBar({state, navigation, insets}) {
   const styles = useStyles();
+  const badgeCounts = useBadgeCounts();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
-        const {icon} = TAB_ROUTES.find(({name}) => name === route.name);
+        const {icon, badge} = TAB_ROUTES.find(({name}) => name === route.name);
+        const badgeCount = badgeCounts[badge] ?? 0;
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
           <Touchable
             key={route.key}
             role="tab"
-            aria-label={route.name}
+            aria-label={badgeCount > 0 ? `${route.name}, ${badgeCount} waiting` : route.name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
             style={styles.tab}>
             <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
               <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+              <CountBadge count={badgeCount} size={18} style={styles.badge} />
             </View>
             <Text variant="badge" color={color} maxFontSizeMultiplier={1.1}>
               {route.name}
@@ -41,8 +45,10 @@ const useStyles = createStyles(({colors}) => ({
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
     borderRadius: radii.pill,
+    // Android loses the radius of a view that gets its first background later.
+    backgroundColor: colors.surface,
   },
+  badge: {position: 'absolute', top: -4, left: 34},
   selectedIconFrame: {backgroundColor: colors.primaryTint},
 }));

@@ -61,7 +61,7 @@ export function WorkspaceNavigator() {
   useLowStockToasts();
 
   return (
-    <NavigationRoot linking={WORKSPACE_LINKING}>
+    <NavigationRoot linking={WORKSPACE_LINKING} homeRouteName={TABS_ROUTE_NAME}>
       <Stack.Navigator screenOptions={{headerShown: false}} layout={props => <SidebarLayout {...props} />}>
         <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
         {innerRoutes.map(({name, title, component}) => (

@@ -3,6 +3,7 @@ import {createContext, useContext} from 'react';
 /**
  * `file` is what FormData uploads; `previewUri` is what an <Image> shows.
  * @typedef {{file: Blob | object, previewUri: string}} PickedPhoto
+ * @typedef {{code: string, codeVerifier: string}} Grant
  *
  * How the app reaches the device. Each entry point builds one; a member is null where the device lacks it.
  * @typedef {object} Platform
@@ -20,6 +21,9 @@ import {createContext, useContext} from 'react';
  * @property {{requestPermission: () => Promise<boolean>, CameraView: Function} | null} cameraScanner
  *   `CameraView` takes `isTorchOn`, `onReady({hasTorch})`, `onCodesInView(codes)` and `onError`.
  * @property {Function} KeyboardScanner A component that calls `onScan(code)` while no text field has focus.
+ * @property {(request: {apiUrl: string, providerId: string}) => Promise<Grant | null>} authorizeWithProvider
+ *   Shows the provider's sign-in page. Resolves to null if the user declines.
+ * @property {((path: string) => void) | null} openPhoneApp In a phone's browser, opens `path` in the app.
  * @property {(() => void) | null} openSystemSettings
  * @property {() => void} hideSplashScreen
  */

@@ -20,6 +20,7 @@ AnyRow = Row[*tuple[Any, ...]]
 SortKey = Sequence[SQLColumnExpression[Any]]
 
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
+    bool: TypeAdapter(bool),
     UUID: TypeAdapter(UUID),
     str: TypeAdapter(Annotated[str, NormalizeText]),
     date: TypeAdapter(date),

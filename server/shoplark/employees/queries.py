@@ -43,7 +43,9 @@ async def list_employees(
     if query.active is not None:
         statement = statement.where(Membership.active == query.active)
     sort_name = func.lower(PEOPLE.c.full_name, type_=PEOPLE.c.full_name.type)
-    return await fetch_page(session, statement, query, EmployeeSummary, sort_key=[sort_name, Employee.id])
+    return await fetch_page(
+        session, statement, query, EmployeeSummary, sort_key=[~Membership.active, sort_name, Employee.id]
+    )
 
 
 async def get_own_employee_id(session: AsyncSession, member: Member) -> UUID:

@@ -3,6 +3,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {KeyboardScanner} from './KeyboardScanner';
 import {createPhotoPicker} from './photoPicker';
 import {printReceipt} from './printReceipt';
+import {authorizeWithProvider} from './socialSignIn';
 
 const TOKENS_KEY = 'shoplark.tokens';
 
@@ -44,6 +45,10 @@ export function createBrowserPlatform() {
     printReceipt,
     cameraScanner: null,
     KeyboardScanner,
+    authorizeWithProvider,
+    openPhoneApp: matchMedia('(pointer: coarse)').matches
+      ? path => window.location.assign(`shoplark://app/${path}`)
+      : null,
     openSystemSettings: null,
     hideSplashScreen: () => {},
   };

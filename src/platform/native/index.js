@@ -7,6 +7,7 @@ import {subscribeToConnectivity} from './connectivity';
 import {KeyboardScanner} from './KeyboardScanner';
 import {photoPicker, removePickedPhotos} from './photoPicker';
 import {shareText} from './sharing';
+import {authorizeWithProvider} from './socialSignIn';
 import {tokenStorage} from './tokenStorage';
 import {createLockManager} from '../../utils/async';
 
@@ -23,6 +24,8 @@ export function createNativePlatform() {
     printReceipt: null,
     cameraScanner,
     KeyboardScanner,
+    authorizeWithProvider,
+    openPhoneApp: null,
     openSystemSettings: () => Linking.openSettings(),
     hideSplashScreen: () => BootSplash.hide({fade: true}),
   };

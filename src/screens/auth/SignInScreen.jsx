@@ -1,15 +1,19 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
 
-import {EmailField} from './EmailField';
-import {FormTextField, Notice, PasswordField, SubmitButton, TextButton} from '../../components';
+import {SocialSignIn} from './SocialSignIn';
+import {Notice, Row, SubmitButton, TextButton} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {useAuthOptions} from '../../services/api/account';
 import {signIn} from '../../services/api/auth';
+import {EmailField} from '../common/EmailField';
+import {CurrentPasswordField} from '../common/IdentityField';
 import {FormFootnote, WelcomeFrame} from '../common/WelcomeFrame';
 
 export const SignInScreen = observer(function SignInScreen({navigation}) {
   const {session, services} = useAppStore();
+  const {canSendMail} = useAuthOptions();
   const form = useForm({defaultValues: {email: '', password: ''}});
   const submission = useFormSubmit(form, async values =>
     session.startSession(await signIn(services.http.anonymous, values)),
@@ -24,17 +28,14 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
         />
       )}
       <EmailField form={form} nextName="password" />
-      <FormTextField
-        form={form}
-        name="password"
-        component={PasswordField}
-        label="Password"
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submitForm}
-        validate={password => (password ? undefined : 'Enter your password.')}
-      />
+      <CurrentPasswordField form={form} enterKeyHint="go" onSubmitEditing={submission.submitForm} />
+      {canSendMail && (
+        <Row justify="flex-end">
+          <TextButton label="Forgot password?" onPress={() => navigation.navigate('ResetPassword')} />
+        </Row>
+      )}
       <SubmitButton label="Sign in" submission={submission} />
+      <SocialSignIn />
       <FormFootnote question="New here?">
         <TextButton
           label="Create an account"

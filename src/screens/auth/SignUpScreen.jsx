@@ -1,10 +1,13 @@
 import {useForm} from 'react-hook-form';
 
-import {EmailField} from './EmailField';
-import {FormTextField, PasswordField, requireText, SubmitButton, TextButton} from '../../components';
+import {SocialSignIn} from './SocialSignIn';
+import {SubmitButton, TextButton} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {signUp} from '../../services/api/auth';
+import {EmailField} from '../common/EmailField';
+import {NewPasswordField} from '../common/IdentityField';
+import {FullNameField} from '../common/PersonalFields';
 import {FormFootnote, WelcomeFrame} from '../common/WelcomeFrame';
 
 export function SignUpScreen({navigation}) {
@@ -16,28 +19,16 @@ export function SignUpScreen({navigation}) {
 
   return (
     <WelcomeFrame title="Get started" subtitle="Create your Shoplark account.">
-      <FormTextField
-        form={form}
-        name="fullName"
-        nextName="email"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        validate={requireText('Enter your name.')}
-      />
+      <FullNameField form={form} nextName="email" label="Your name" />
       <EmailField form={form} nextName="password" />
-      <FormTextField
+      <NewPasswordField
         form={form}
         name="password"
-        component={PasswordField}
         label="Password"
-        hint="At least 8 characters."
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={submission.submitForm}
-        validate={requireText('Choose a password.')}
       />
       <SubmitButton label="Create account" submission={submission} />
+      <SocialSignIn />
       <FormFootnote question="Already have an account?">
         <TextButton label="Sign in" variant="strong" onPress={() => navigation.popTo('SignIn')} />
       </FormFootnote>

@@ -6,8 +6,18 @@ import {PermissionDeniedError, usePlatform} from '../../platform';
 import {useUploadFile} from '../../services/api/files';
 
 const SOURCES = {
-  camera: {label: 'Take photo', icon: 'camera-outline', alternative: 'choose a photo from the gallery'},
-  gallery: {label: 'Choose photo', icon: 'image-outline', alternative: 'take a photo with the camera'},
+  camera: {
+    label: 'Take photo',
+    replaceLabel: 'Retake',
+    icon: 'camera-outline',
+    alternative: 'choose a photo from the gallery',
+  },
+  gallery: {
+    label: 'Choose photo',
+    replaceLabel: 'Replace',
+    icon: 'image-outline',
+    alternative: 'take a photo with the camera',
+  },
 };
 
 /** Picks a photo, uploads it for `purpose`, and calls `onUploaded(path)`. Show it with PhotoUploadControls. */
@@ -43,7 +53,7 @@ export function usePhotoUpload({purpose, onUploaded}) {
   };
 }
 
-export function PhotoUploadControls({upload}) {
+export function PhotoUploadControls({upload, hasPhoto = false}) {
   const {sources} = usePlatform().photoPicker;
   const {pickError} = upload;
   if (upload.isUploading) {
@@ -61,7 +71,7 @@ export function PhotoUploadControls({upload}) {
           <Button
             key={source}
             variant="secondary"
-            label={SOURCES[source].label}
+            label={hasPhoto ? SOURCES[source].replaceLabel : SOURCES[source].label}
             icon={SOURCES[source].icon}
             onPress={() => upload.pickPhoto(source)}
           />

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import {Logo} from '../../assets/Logo';
-import {GradientCard, Icon, Row, Screen, Stack, Text} from '../../components';
+import {GradientCard, Icon, IconButton, Row, Screen, Stack, Text} from '../../components';
 import {radii, spacing, useLayout, useTheme} from '../../theme';
 
 const HIGHLIGHTS = [
@@ -41,14 +41,14 @@ function BrandPanel() {
 }
 
 /** The frame of the screens before a company is open: the mark, a title and a short form. */
-export function WelcomeFrame({title, subtitle, children}) {
+export function WelcomeFrame({title, subtitle, onBack, children}) {
   const {isDesktop, isPhone} = useLayout();
   return (
     <Row flex={1} align="stretch" role="main">
       {isDesktop && <BrandPanel />}
       <Screen>
         <Stack gap="lg" justify={isPhone ? 'flex-start' : 'center'} style={styles.form}>
-          <Logo size={60} />
+          {onBack ? <IconButton icon="arrow-left" label="Back" onPress={onBack} /> : <Logo size={60} />}
           <Stack gap="xs" style={styles.titles}>
             <Text variant="display" role="heading">
               {title}

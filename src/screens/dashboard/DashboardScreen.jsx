@@ -24,6 +24,7 @@ import {useToday} from '../../hooks/useFormatters';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {useMembership} from '../../hooks/useWorkspace';
 import {useDashboard} from '../../services/api/dashboard';
+import {useBadgeCounts} from '../../services/api/notifications';
 import {useLayout} from '../../theme';
 import {formatLocalDate} from '../../utils/dates';
 import {ConnectionBanner} from '../common/ConnectionBanner';
@@ -81,6 +82,7 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
   const {company, stores} = useMembership();
   const today = useToday();
   const openTab = useOpenTab();
+  const {unreadNotificationCount} = useBadgeCounts();
   const period = PERIOD_OPTIONS.find(({value}) => value === route.params?.period)?.value ?? 'today';
   const store = stores.find(({id}) => id === route.params?.storeId);
   const query = useDashboard({period, storeId: store?.id}, {isLive, isVisible: useIsFocused()});
@@ -105,6 +107,14 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
           value: period,
           onChange: value => navigation.setParams({period: value}),
         }}>
+        <IconButton
+          icon="bell-outline"
+          label={
+            unreadNotificationCount > 0 ? `Notifications, ${unreadNotificationCount} unread` : 'Notifications'
+          }
+          badgeCount={unreadNotificationCount}
+          onPress={() => navigation.navigate('Notifications')}
+        />
         {isDesktop ? (
           <Button label="New sale" icon="plus" isSmall onPress={() => openTab('Sales', {view: 'pos'})} />
         ) : (

@@ -1,11 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {Card, Figure, IconTile, Row, Stack, Text, Touchable} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useOpenTab} from '../../hooks/useOpenTab';
+import {usePermission} from '../../hooks/useWorkspace';
 import {radii, spacing, useLayout} from '../../theme';
 import {calculatePercent} from '../../utils/money';
-import {formatCount} from '../../utils/text';
+import {formatCount, formatPlural} from '../../utils/text';
 
 function StatCard({label, value, detail, icon, tone, onPress}) {
   const {isDesktop} = useLayout();
@@ -47,12 +49,14 @@ export function StatCards({dashboard, store, children}) {
   const {isDesktop} = useLayout();
   const {formatMoney} = useFormatters();
   const openTab = useOpenTab();
-  const {averageSale, grossProfit, lowStockCount, orderCount, salesTotal} = dashboard;
+  const navigation = useNavigation();
+  const canApprove = usePermission('manage_staff');
+  const {averageSale, grossProfit, lowStockCount, orderCount, pendingApprovalCount, salesTotal} = dashboard;
   const marginPercent = grossProfit && calculatePercent(grossProfit, salesTotal);
 
   return (
     <Row gap={isDesktop ? 'lg' : 'md'} align="stretch">
-      {children && <Stack flex={1.4}>{children}</Stack>}
+      {children && <Stack flex={1.8}>{children}</Stack>}
       <StatCard
         label="Orders"
         value={formatCount(orderCount)}
@@ -69,6 +73,18 @@ export function StatCards({dashboard, store, children}) {
         tone="warning"
         onPress={() => openTab('Stock', {filter: 'low', warehouseId: store?.warehouseId})}
       />
+      {canApprove && (
+        <StatCard
+          label="To approve"
+          value={formatCount(pendingApprovalCount)}
+          detail={
+            pendingApprovalCount > 0 ? formatPlural(pendingApprovalCount, 'new hire') : 'Nothing waiting'
+          }
+          icon="account-check-outline"
+          tone="indigo"
+          onPress={() => navigation.navigate('Approvals')}
+        />
+      )}
       {isDesktop && grossProfit && (
         <StatCard
           label="Gross profit"

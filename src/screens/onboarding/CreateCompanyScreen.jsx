@@ -7,7 +7,6 @@ import {useAppStore} from '../../hooks/useAppStore';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useCreateCompany, useLocaleOptions} from '../../services/api/companies';
 import {CompanyFields} from '../common/CompanyFields';
-import {SignOutFootnote} from '../common/SignOutFootnote';
 import {WelcomeFrame} from '../common/WelcomeFrame';
 
 function findDeviceTimezone(timezones) {
@@ -44,7 +43,7 @@ function CompanyForm({localeOptions}) {
   );
 }
 
-export function CreateCompanyScreen() {
+export function CreateCompanyScreen({navigation}) {
   const localeQuery = useLocaleOptions();
   const skeleton = (
     <LoadingView>
@@ -54,13 +53,15 @@ export function CreateCompanyScreen() {
     </LoadingView>
   );
   return (
-    <WelcomeFrame title="Set up your shop" subtitle="We’ll add your first store for you.">
+    <WelcomeFrame
+      title="Set up your shop"
+      subtitle="We’ll add your first store for you."
+      onBack={() => navigation.goBack()}>
       {localeQuery.data ? (
         <CompanyForm localeOptions={localeQuery.data} />
       ) : (
         <QueryFallback query={localeQuery} skeleton={skeleton} />
       )}
-      <SignOutFootnote />
     </WelcomeFrame>
   );
 }

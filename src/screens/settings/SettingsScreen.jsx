@@ -1,11 +1,10 @@
-import {useMutation} from '@tanstack/react-query';
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
 
+import {PasswordSheet} from './PasswordSheet';
 import {
+  ActionSheet,
   Avatar,
-  Button,
-  ConfirmSheet,
   IconTile,
   ListRow,
   RowGroup,
@@ -13,11 +12,15 @@ import {
   ScreenHeader,
   Section,
   SegmentedControl,
+  SheetButton,
+  SplitView,
+  StatusBadge,
 } from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
-import {useMembership, useWorkspace} from '../../hooks/useWorkspace';
+import {useMembership, usePermission, useWorkspace} from '../../hooks/useWorkspace';
 import {useAccount} from '../../services/api/account';
 import {formatPlural} from '../../utils/text';
+import {CompanyChoices} from '../common/CompanyChoices';
 import {ROLE_LABELS} from '../common/labels';
 
 const APPEARANCE_OPTIONS = [
@@ -25,71 +28,149 @@ const APPEARANCE_OPTIONS = [
   {value: 'light', label: 'Light'},
   {value: 'dark', label: 'Dark'},
 ];
+const OWNER_LINKS = [
+  {
+    title: 'Company',
+    subtitle: 'Name, currency, time zone and pay period',
+    icon: 'domain',
+    tone: 'indigo',
+    routeName: 'CompanySettings',
+  },
+  {title: 'Stores and warehouses', icon: 'storefront-outline', tone: 'primary', routeName: 'Locations'},
+  {title: 'Members and roles', icon: 'account-group-outline', tone: 'success', routeName: 'Team'},
+  {title: 'Invite codes', icon: 'ticket-confirmation-outline', tone: 'teal', routeName: 'Invites'},
+  {
+    title: 'Audit log',
+    subtitle: 'Who viewed or changed what',
+    icon: 'shield-search',
+    tone: 'warning',
+    routeName: 'AuditLog',
+  },
+];
+
+function LinkRow({icon, tone, routeName, ...rowProps}) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      onPress={() => navigation.navigate(routeName)}
+      {...rowProps}
+    />
+  );
+}
 
 function SignOutSheet({unsyncedCount, onClose}) {
   const {session} = useAppStore();
-  const signOut = useMutation({mutationFn: () => session.signOut()});
   const message =
     unsyncedCount > 0
       ? `${formatPlural(unsyncedCount, 'sale')} will stay on this device, and sync when someone from your company signs in.`
       : 'You’ll need a connection to sign in again.';
   return (
-    <ConfirmSheet
+    <ActionSheet
       title="Sign out?"
       message={message}
       confirmLabel="Sign out"
-      isLoading={signOut.isPending}
-      error={signOut.error}
-      onConfirm={signOut.mutate}
+      onConfirm={() => session.signOut()}
       onClose={onClose}
     />
   );
 }
 
-export const SettingsScreen = observer(function SettingsScreen({navigation}) {
+function CompanySwitcher() {
   const {preferences} = useAppStore();
-  const {company, role} = useMembership();
-  const {fullName, email} = useAccount().data;
-  const unsyncedCount = useWorkspace().queue.items.length;
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
-
+  const currentId = useMembership().id;
   return (
-    <Screen isNarrow header={<ScreenHeader title="Settings" />}>
-      <RowGroup>
-        <ListRow leading={<Avatar name={fullName} />} title={fullName} subtitle={email} />
-        <ListRow
-          leading={<IconTile icon="storefront-outline" tone="indigo" />}
-          title={company.name}
-          subtitle={ROLE_LABELS[role]}
-        />
-        <ListRow
-          leading={<IconTile icon="cloud-sync-outline" tone="teal" />}
-          title="Sync"
-          subtitle={
-            unsyncedCount > 0
-              ? `${formatPlural(unsyncedCount, 'sale')} not synced yet`
-              : 'Everything is synced'
-          }
-          onPress={() => navigation.navigate('Sync')}
-        />
-      </RowGroup>
-      <Section title="Appearance">
+    <Section title="Your companies">
+      <CompanyChoices>
+        {useAccount().data.memberships.map(({id, company, role}) => (
+          <ListRow
+            key={id}
+            leading={<IconTile icon="store-outline" tone="indigo" />}
+            title={company.name}
+            subtitle={ROLE_LABELS[role]}
+            trailing={id === currentId ? <StatusBadge label="Open" tone="success" icon="check" /> : undefined}
+            onPress={id === currentId ? undefined : () => preferences.selectCompany(company.id)}
+          />
+        ))}
+      </CompanyChoices>
+    </Section>
+  );
+}
+
+export const SettingsScreen = observer(function SettingsScreen() {
+  const {preferences} = useAppStore();
+  const {company} = useMembership();
+  const {fullName, email, hasPassword} = useAccount().data;
+  const isOwner = usePermission('manage_company');
+  const unsyncedCount = useWorkspace().queue.items.length;
+
+  const accountSections = (
+    <>
+      <Section title="Account">
+        <RowGroup>
+          <LinkRow
+            leading={<Avatar name={fullName} />}
+            title={fullName}
+            subtitle={email}
+            routeName="OwnProfile"
+          />
+          {hasPassword && (
+            <SheetButton
+              component={ListRow}
+              leading={<IconTile icon="lock-outline" tone="neutral" />}
+              title="Change password"
+              renderSheet={closeSheet => <PasswordSheet onClose={closeSheet} />}
+            />
+          )}
+        </RowGroup>
+      </Section>
+      {isOwner && (
+        <Section title={company.name}>
+          <RowGroup>
+            {OWNER_LINKS.map(link => (
+              <LinkRow key={link.title} {...link} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+  const deviceSections = (
+    <>
+      <CompanySwitcher />
+      <Section title="This device">
         <SegmentedControl
           label="Appearance"
           options={APPEARANCE_OPTIONS}
           value={preferences.appearance}
           onChange={preferences.setAppearance}
         />
+        <RowGroup>
+          <LinkRow
+            title="Sync"
+            subtitle={
+              unsyncedCount > 0
+                ? `${formatPlural(unsyncedCount, 'sale')} not synced yet`
+                : 'Everything is synced'
+            }
+            icon="cloud-sync-outline"
+            tone="teal"
+            routeName="Sync"
+          />
+        </RowGroup>
+        <SheetButton
+          label="Sign out"
+          icon="logout"
+          variant="destructive"
+          renderSheet={closeSheet => <SignOutSheet unsyncedCount={unsyncedCount} onClose={closeSheet} />}
+        />
       </Section>
-      <Button
-        label="Sign out"
-        icon="logout"
-        variant="destructive"
-        onPress={() => setIsConfirmingSignOut(true)}
-      />
-      {isConfirmingSignOut && (
-        <SignOutSheet unsyncedCount={unsyncedCount} onClose={() => setIsConfirmingSignOut(false)} />
-      )}
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <SplitView start={accountSections} end={deviceSections} />
     </Screen>
   );
 });

@@ -28,3 +28,37 @@ export function refreshTokens(http, body) {
 export function signOut(http, body) {
   return http.post('/auth/logout', body);
 }
+
+/** @returns {Promise<Schemas['AuthOptionsResponse']>} */
+export function getAuthOptions(http) {
+  return http.get('/auth/options');
+}
+
+/**
+ * @param {Schemas['SocialSignInRequest']} body
+ * @returns {Promise<Schemas['TokenResponse']>}
+ */
+export function signInWithProvider(http, body) {
+  return http.post('/auth/social', body);
+}
+
+/**
+ * @param {Schemas['LinkIdentityRequest']} body
+ * @returns {Promise<Schemas['TokenResponse']>}
+ */
+export function linkProvider(http, body) {
+  return http.post('/auth/social/link', body);
+}
+
+/** @param {Schemas['EmailRequest']} body */
+export function requestPasswordReset(http, body) {
+  return http.post('/auth/password-reset', body);
+}
+
+/**
+ * @param {Schemas['ResetPasswordRequest']} body
+ * @returns {Promise<Schemas['TokenResponse']>}
+ */
+export function resetPassword(http, body) {
+  return http.post('/auth/password-reset/confirm', body);
+}

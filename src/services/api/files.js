@@ -30,7 +30,7 @@ export function downloadFile(http, {fileId, size}) {
 }
 
 /** Query the photo at `path` as a data URI. An <Image> cannot send the access token in a browser. */
-export function usePhotoUri(path, size) {
+export function usePhotoUri(path, size, options) {
   const http = useHttpClient();
   async function fetchDataUri() {
     const content = await downloadFile(http, {fileId: path.split('/').at(-1), size});
@@ -41,6 +41,7 @@ export function usePhotoUri(path, size) {
     queryFn: path ? fetchDataUri : skipToken,
     // A file never changes, but a failed download is retried with the next refetch.
     staleTime: query => (query.state.data ? 'static' : 0),
+    ...options,
   });
 }
 

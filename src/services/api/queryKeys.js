@@ -1,17 +1,45 @@
 /** The first element of every query key. A mutation or live event invalidates by these. */
 export const QUERY_ROOTS = {
   account: 'account',
-  catalog: 'catalog',
+  applications: 'applications',
+  audit: 'audit',
+  authOptions: 'authOptions',
+  badges: 'badges',
   cashiers: 'cashiers',
+  catalog: 'catalog',
   dashboard: 'dashboard',
+  employees: 'employees',
   files: 'files',
+  invites: 'invites',
   localeOptions: 'localeOptions',
+  notifications: 'notifications',
+  ownApplications: 'ownApplications',
   sales: 'sales',
   stock: 'stock',
 };
 
-export const SALE_QUERY_ROOTS = [QUERY_ROOTS.sales, QUERY_ROOTS.dashboard];
-export const STOCK_QUERY_ROOTS = [QUERY_ROOTS.catalog, QUERY_ROOTS.stock, QUERY_ROOTS.dashboard];
+const {
+  account,
+  applications,
+  audit,
+  badges,
+  cashiers,
+  catalog,
+  dashboard,
+  employees,
+  invites,
+  notifications,
+  ownApplications,
+  sales,
+  stock,
+} = QUERY_ROOTS;
+
+export const SALE_QUERY_ROOTS = [sales, dashboard];
+export const STOCK_QUERY_ROOTS = [catalog, stock, dashboard];
+export const COMPANY_QUERY_ROOTS = [account, audit, dashboard, sales, stock];
+export const HIRING_QUERY_ROOTS = [applications, audit, badges, dashboard, employees, invites];
+export const TEAM_QUERY_ROOTS = [account, audit, cashiers, employees];
+export const NOTIFICATION_QUERY_ROOTS = [notifications, badges];
 
 export const QUERY_ROOTS_BY_EVENT = {
   // Sent on every connection, because events may have been missed before it.
@@ -21,5 +49,10 @@ export const QUERY_ROOTS_BY_EVENT = {
   'stock.changed': STOCK_QUERY_ROOTS,
   'stock.low': STOCK_QUERY_ROOTS,
   'product.changed': STOCK_QUERY_ROOTS,
-  'company.changed': [QUERY_ROOTS.account],
+  'approval.pending': HIRING_QUERY_ROOTS,
+  'approval.resolved': HIRING_QUERY_ROOTS,
+  'team.changed': TEAM_QUERY_ROOTS,
+  'company.changed': COMPANY_QUERY_ROOTS,
+  'account.changed': [account, ownApplications],
+  'notification.changed': NOTIFICATION_QUERY_ROOTS,
 };

@@ -1,26 +1,17 @@
-import {Button, showToast} from '../../../components';
+import {Button} from '../../../components';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {usePlatform} from '../../../platform';
 import {buildReceipt, formatReceiptText} from '../../../utils/receipt';
+import {useShareText} from '../../common/useShareText';
 
 /** Share and, where the device can, Print. */
 export function ReceiptActions({sale, flex}) {
-  const {shareText, printReceipt} = usePlatform();
+  const {printReceipt} = usePlatform();
+  const shareText = useShareText('Receipt');
   const receipt = buildReceipt(sale, useMembership().company);
 
-  async function shareReceipt() {
-    try {
-      const outcome = await shareText({
-        title: `Receipt ${sale.receiptCode}`,
-        text: formatReceiptText(receipt),
-      });
-      if (outcome === 'copied') {
-        showToast('Receipt copied. Paste it into a message.');
-      }
-    } catch {
-      showToast('The receipt couldn’t be shared.', 'danger');
-    }
-  }
+  const shareReceipt = () =>
+    shareText({title: `Receipt ${sale.receiptCode}`, text: formatReceiptText(receipt)});
 
   return (
     <>

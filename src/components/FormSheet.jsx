@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
+
+import {BottomSheet, ConfirmSheet} from './BottomSheet';
+import {Button} from './Button';
+import {DiscardSheet, SubmitButton} from './Form';
+
+/** A short form in a sheet. Closing it with edits asks first. `submission` comes from `useFormSubmit`. */
+export function FormSheet({title, form, submission, submitLabel = 'Save', variant, onClose, children}) {
+  const {isDirty} = useFormState({control: form.control});
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  return (
+    <BottomSheet
+      title={title}
+      footer={<SubmitButton label={submitLabel} variant={variant} submission={submission} />}
+      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}>
+      {children}
+      {isConfirmingClose && <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingClose(false)} />}
+    </BottomSheet>
+  );
+}
+
+/** A `component`, by default a Button, that opens the sheet which `renderSheet(closeSheet)` returns. */
+export function SheetButton({component: Component = Button, renderSheet, ...props}) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Component onPress={() => setIsOpen(true)} {...props} />
+      {isOpen && renderSheet(() => setIsOpen(false))}
+    </>
+  );
+}
+
+/** A ConfirmSheet that runs the async `onConfirm`, shows its failure, and closes when it succeeds. */
+export function ActionSheet({onConfirm, ...sheetProps}) {
+  const [state, setState] = useState({isLoading: false, error: null});
+
+  function runAction() {
+    setState({isLoading: true, error: null});
+    onConfirm().then(sheetProps.onClose, error => setState({isLoading: false, error}));
+  }
+
+  return <ConfirmSheet {...state} onConfirm={runAction} {...sheetProps} />;
+}

@@ -1,0 +1,30 @@
+import {reaction} from 'mobx';
+
+import {SyncQueueModel} from './SyncQueueModel';
+import {createSale} from '../services/api/sales';
+
+/**
+ * Send what this device has queued for `companyIds`, which are not open: the user has switched away from
+ * them, or has just been deactivated. Returns a function that stops the sending.
+ */
+export function startBackgroundQueues({http, storage}, {companyIds, userId, connection}) {
+  const queues = companyIds.map(companyId => {
+    const sale = {
+      sendRequest: body => createSale(http.forCompany(companyId), body),
+      applyResponse: async () => {},
+    };
+    return SyncQueueModel.create(
+      {},
+      {storage, connection, userId, keyPrefix: `queue:${companyId}:`, handlers: {sale}},
+    );
+  });
+  const stopReaction = reaction(
+    () => connection.isDeviceOnline,
+    () => queues.forEach(queue => queue.replayQueue()),
+    {fireImmediately: true},
+  );
+  return () => {
+    stopReaction();
+    queues.forEach(queue => queue.stopQueue());
+  };
+}

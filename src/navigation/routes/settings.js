@@ -1,0 +1,29 @@
+import {AuditLogScreen} from '../../screens/settings/AuditLogScreen';
+import {CompanySettingsScreen} from '../../screens/settings/CompanySettingsScreen';
+import {LocationsScreen} from '../../screens/settings/LocationsScreen';
+import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+
+export const SETTINGS_ROUTES = [
+  {name: 'Settings', path: 'settings', title: 'Settings', component: SettingsScreen},
+  {
+    name: 'CompanySettings',
+    path: 'settings/company',
+    title: 'Company',
+    permission: 'manage_company',
+    component: CompanySettingsScreen,
+  },
+  {
+    name: 'Locations',
+    path: 'settings/locations',
+    title: 'Stores and warehouses',
+    permission: 'manage_company',
+    component: LocationsScreen,
+  },
+  {
+    name: 'AuditLog',
+    path: 'settings/audit-log',
+    title: 'Audit log',
+    permission: 'manage_company',
+    component: AuditLogScreen,
+  },
+];

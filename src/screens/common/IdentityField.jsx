@@ -1,0 +1,54 @@
+import {useState} from 'react';
+
+import {ProviderButtons} from './ProviderButtons';
+import {Field, FormTextField, Notice, PasswordField, requireText} from '../../components';
+import {useAppStore} from '../../hooks/useAppStore';
+import {useAccount} from '../../services/api/account';
+
+export function CurrentPasswordField(props) {
+  return (
+    <FormTextField
+      name="password"
+      component={PasswordField}
+      label="Password"
+      autoComplete="current-password"
+      validate={password => (password ? undefined : 'Enter your password.')}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField(props) {
+  return (
+    <FormTextField
+      name="newPassword"
+      component={PasswordField}
+      label="New password"
+      hint="At least 8 characters."
+      autoComplete="new-password"
+      enterKeyHint="go"
+      validate={requireText('Choose a password.')}
+      {...props}
+    />
+  );
+}
+
+/** Asks the user to prove who they are: with the field `password` of `form`, or by signing in again. */
+export function IdentityField({form}) {
+  const {session} = useAppStore();
+  const {hasPassword} = useAccount().data;
+  const [isConfirmed, setIsConfirmed] = useState(null);
+  if (hasPassword) {
+    return <CurrentPasswordField form={form} label="Your password" enterKeyHint="done" />;
+  }
+  if (isConfirmed) {
+    return <Notice tone="success" message="You’ve confirmed that it’s you." />;
+  }
+  return (
+    <Field
+      label="Confirm that it’s you"
+      error={isConfirmed === false && 'That’s a different account. Use the one you’re signed in with.'}>
+      <ProviderButtons onTokens={async tokens => setIsConfirmed(await session.renewSession(tokens))} />
+    </Field>
+  );
+}

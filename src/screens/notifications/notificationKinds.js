@@ -1,0 +1,50 @@
+const openApplication = id => ['ApplicationReview', {applicationId: id}];
+const openEmployee = id => ['Employee', {employeeId: id}];
+const openOwnProfile = () => ['OwnProfile'];
+
+/** "{actor}" stands for who caused it. `getTarget(subjectId)` returns the route name and params to open. */
+export const NOTIFICATION_KINDS = {
+  application_submitted: {
+    text: '{actor} applied to join',
+    icon: 'file-account-outline',
+    tone: 'indigo',
+    getTarget: openApplication,
+  },
+  application_approved: {
+    text: '{actor} approved your application. Welcome!',
+    icon: 'party-popper',
+    tone: 'success',
+    getTarget: openOwnProfile,
+  },
+  name_changed: {
+    text: '{actor} changed their name',
+    icon: 'account-edit-outline',
+    tone: 'primary',
+    getTarget: openEmployee,
+  },
+  phone_changed: {
+    text: '{actor} changed their phone number',
+    icon: 'phone-outline',
+    tone: 'primary',
+    getTarget: openEmployee,
+  },
+  bank_account_changed: {
+    text: '{actor} changed their bank account',
+    icon: 'bank-outline',
+    tone: 'warning',
+    getTarget: openEmployee,
+  },
+  job_changed: {
+    text: '{actor} changed your job details',
+    icon: 'briefcase-outline',
+    tone: 'teal',
+    getTarget: openOwnProfile,
+  },
+  pay_changed: {text: '{actor} changed your pay', icon: 'cash', tone: 'success', getTarget: openOwnProfile},
+  ownership_received: {
+    text: '{actor} made you the owner',
+    icon: 'key-outline',
+    tone: 'rose',
+    getTarget: openOwnProfile,
+  },
+};

@@ -1,0 +1,32 @@
+import {ApplicationForm} from './ApplicationForm';
+import {EmptyView, QueryFallback, Screen, ScreenHeader} from '../../../components';
+import {useOwnApplications, useResubmitApplication} from '../../../services/api/applications';
+
+export function ApplicationCorrectionScreen({navigation, route}) {
+  const {companyId} = route.params;
+  const query = useOwnApplications();
+  const resubmitApplication = useResubmitApplication();
+  const application = query.data?.find(other => other.companyId === companyId);
+  if (!application) {
+    return (
+      <Screen isNarrow header={<ScreenHeader title="Your application" />}>
+        {query.data ? (
+          <EmptyView
+            icon="file-outline"
+            title="Nothing to correct"
+            message="This application is no longer open."
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </Screen>
+    );
+  }
+
+  async function sendCorrection(values) {
+    await resubmitApplication.mutateAsync({applicationId: application.id, ...values});
+    navigation.popTo('ApplicationStatus', {companyId});
+  }
+
+  return <ApplicationForm position={application} rejected={application} onSubmit={sendCorrection} />;
+}

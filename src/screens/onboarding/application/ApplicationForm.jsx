@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+
+import {ContactStep, NumbersStep, PhotoStep, ReviewStep} from './ApplicationSteps';
+import {
+  Button,
+  DiscardGuard,
+  Notice,
+  Screen,
+  Stack,
+  StepHeader,
+  SubmitButton,
+  Text,
+} from '../../../components';
+import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useAccount} from '../../../services/api/account';
+import {OfflineNotice} from '../../common/ConnectionBanner';
+import {ROLE_LABELS} from '../../common/labels';
+import {usePhotoUpload} from '../../common/PhotoUpload';
+
+const STEPS = [
+  {title: 'About you', fieldNames: ['fullName', 'phone', 'startDate'], Component: ContactStep},
+  {title: 'ID and bank account', fieldNames: ['idNumber', 'bankAccount'], Component: NumbersStep},
+  {title: 'Add a photo of your ID', fieldNames: ['photoPath'], Component: PhotoStep},
+  {title: 'Check and send', fieldNames: [], Component: ReviewStep},
+];
+
+/** The entry application for `position`. With `rejected`, it corrects that application. */
+export function ApplicationForm({position, rejected, onSubmit}) {
+  const account = useAccount().data;
+  const [stepIndex, setStepIndex] = useState(0);
+  const form = useForm({
+    // A step is checked with `trigger`, after which only this mode withdraws an error as the user types.
+    mode: 'onChange',
+    defaultValues: {
+      fullName: rejected?.fullName ?? account.fullName,
+      phone: rejected?.phone ?? '',
+      startDate: rejected?.startDate ?? '',
+      idNumber: '',
+      bankAccount: '',
+      photoPath: rejected?.photoPath ?? '',
+    },
+  });
+  const photoUpload = usePhotoUpload({
+    purpose: 'id_photo',
+    onUploaded: path => form.setValue('photoPath', path, {shouldDirty: true, shouldValidate: true}),
+  });
+
+  const submission = useFormSubmit(form, async values => {
+    try {
+      await onSubmit({
+        ...values,
+        idNumber: values.idNumber.trim() || null,
+        bankAccount: values.bankAccount.trim() || null,
+      });
+    } catch (error) {
+      const invalidIndex = STEPS.findIndex(({fieldNames}) => fieldNames.some(name => error.fields?.[name]));
+      setStepIndex(invalidIndex === -1 ? stepIndex : invalidIndex);
+      throw error;
+    }
+  });
+
+  const {title, fieldNames, Component} = STEPS[stepIndex];
+
+  async function goToNextStep() {
+    if (await form.trigger(fieldNames, {shouldFocus: true})) {
+      setStepIndex(stepIndex + 1);
+    }
+  }
+
+  const header = (
+    <StepHeader
+      title={`Join ${position.companyName}`}
+      stepIndex={stepIndex}
+      stepCount={STEPS.length}
+      onStepChange={setStepIndex}
+    />
+  );
+  const footer =
+    Component === ReviewStep ? (
+      <SubmitButton label="Send application" submission={submission} />
+    ) : (
+      <Button
+        label={Component === PhotoStep ? 'Review application' : 'Continue'}
+        disabled={photoUpload.isUploading}
+        onPress={goToNextStep}
+      />
+    );
+
+  return (
+    <Screen isNarrow header={header} footer={footer}>
+      <Stack gap="xs">
+        <Text variant="title" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text color="textMuted">{`You’re applying as a ${ROLE_LABELS[position.role].toLowerCase()} at ${position.storeName}.`}</Text>
+      </Stack>
+      <OfflineNotice activity="Sending your application" />
+      {rejected?.rejectReason && (
+        <Notice tone="warning" message="What the owner said" detail={rejected.rejectReason} />
+      )}
+      <Component
+        form={form}
+        position={position}
+        rejected={rejected}
+        photoUpload={photoUpload}
+        onDone={goToNextStep}
+        onEditStep={setStepIndex}
+      />
+      <DiscardGuard hasEdits={form.formState.isDirty && !submission.isSubmitting} />
+    </Screen>
+  );
+}

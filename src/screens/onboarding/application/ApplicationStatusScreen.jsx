@@ -1,0 +1,143 @@
+import {
+  ActionSheet,
+  Button,
+  DetailRow,
+  EmptyView,
+  IconTile,
+  Notice,
+  QueryFallback,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  SheetButton,
+  showToast,
+  Stack,
+  StatusBadge,
+  Text,
+} from '../../../components';
+import {useAppStore} from '../../../hooks/useAppStore';
+import {useAccount} from '../../../services/api/account';
+import {useOwnApplications, useWithdrawApplication} from '../../../services/api/applications';
+import {spacing} from '../../../theme';
+import {formatLocalDate} from '../../../utils/dates';
+import {APPLICATION_BADGES, describePosition} from '../../common/hiringLabels';
+
+const STATUS_SUMMARIES = {
+  submitted: {
+    icon: 'timer-sand',
+    tone: 'indigo',
+    title: 'Application sent',
+    message: 'This page updates as soon as the owner decides.',
+  },
+  rejected: {
+    icon: 'file-alert-outline',
+    tone: 'warning',
+    title: 'Not approved',
+    message: 'You can correct your application and send it again.',
+  },
+};
+
+function WithdrawSheet({application, onWithdrawn, onClose}) {
+  const withdrawApplication = useWithdrawApplication();
+  return (
+    <ActionSheet
+      title="Withdraw your application?"
+      message={`Your details and ID photo are erased from ${application.companyName}. To apply again you’ll need a new invite.`}
+      confirmLabel="Withdraw"
+      onConfirm={() => withdrawApplication.mutateAsync({applicationId: application.id}).then(onWithdrawn)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Shown when the user has no open application to `companyId`: it was approved, or it no longer exists. */
+function ClosedApplicationView({companyId}) {
+  const {preferences} = useAppStore();
+  const membership = useAccount().data.memberships.find(({company}) => company.id === companyId);
+  if (!membership) {
+    return (
+      <EmptyView
+        icon="file-outline"
+        title="No open application"
+        message="To apply, ask the owner for an invite code."
+      />
+    );
+  }
+  return (
+    <EmptyView
+      icon="check-bold"
+      tone="success"
+      title="You’re hired"
+      message={`Welcome to ${membership.company.name}.`}>
+      <Button label="Open company" onPress={() => preferences.selectCompany(companyId)} />
+    </EmptyView>
+  );
+}
+
+export function ApplicationStatusScreen({navigation, route}) {
+  const {companyId} = route.params;
+  const query = useOwnApplications();
+  const application = query.data?.find(other => other.companyId === companyId);
+  const header = (
+    <ScreenHeader title="Your application">
+      {application && <StatusBadge {...APPLICATION_BADGES[application.status]} />}
+    </ScreenHeader>
+  );
+  if (!application) {
+    return (
+      <Screen isNarrow header={header}>
+        {query.data ? <ClosedApplicationView companyId={companyId} /> : <QueryFallback query={query} />}
+      </Screen>
+    );
+  }
+
+  function finishWithdrawal() {
+    showToast('Application withdrawn');
+    navigation.goBack();
+  }
+
+  const {icon, tone, title, message} = STATUS_SUMMARIES[application.status];
+  const footer = (
+    <>
+      {application.status === 'rejected' && (
+        <Button
+          label="Correct and resend"
+          onPress={() => navigation.navigate('ApplicationCorrection', {companyId})}
+        />
+      )}
+      <SheetButton
+        label="Withdraw application"
+        variant="destructive"
+        renderSheet={closeSheet => (
+          <WithdrawSheet application={application} onWithdrawn={finishWithdrawal} onClose={closeSheet} />
+        )}
+      />
+    </>
+  );
+
+  return (
+    <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
+      <Stack gap="sm" align="center" role="status" aria-live="polite" style={{paddingVertical: spacing.md}}>
+        <IconTile icon={icon} tone={tone} size={72} />
+        <Text variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </Stack>
+      {application.rejectReason && (
+        <Notice tone="warning" message="What the owner said" detail={application.rejectReason} />
+      )}
+      <RowGroup>
+        <DetailRow label="Company" value={application.companyName} />
+        <DetailRow label="Job" value={describePosition(application)} />
+        <DetailRow label="Start date" value={formatLocalDate(application.startDate)} />
+        <DetailRow label="Name" value={application.fullName} />
+        <DetailRow label="Phone" value={application.phone} />
+        <DetailRow label="ID number" value={application.idNumber} />
+        <DetailRow label="Bank account" value={application.bankAccount} />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import {useForm, useWatch} from 'react-hook-form';
+
+import {
+  Card,
+  DateField,
+  DiscardGuard,
+  FormField,
+  QueryFallback,
+  Screen,
+  ScreenHeader,
+  showToast,
+  SubmitButton,
+} from '../../components';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {useMembership} from '../../hooks/useWorkspace';
+import {useLocaleOptions, useUpdateCompany} from '../../services/api/companies';
+import {CompanyFields} from '../common/CompanyFields';
+import {OfflineNotice} from '../common/ConnectionBanner';
+
+export function CompanySettingsScreen() {
+  const {name, currency, timezone, payPeriod, payPeriodAnchorDate} = useMembership().company;
+  const localeQuery = useLocaleOptions();
+  const updateCompany = useUpdateCompany();
+  const form = useForm({defaultValues: {name, currency, timezone, payPeriod, payPeriodAnchorDate}});
+  const isBiweekly = useWatch({control: form.control, name: 'payPeriod'}) === 'biweekly';
+  const submission = useFormSubmit(form, async values => {
+    await updateCompany.mutateAsync({
+      ...values,
+      payPeriodAnchorDate: isBiweekly ? values.payPeriodAnchorDate : null,
+    });
+    showToast('Company saved');
+  });
+
+  return (
+    <Screen
+      isNarrow
+      header={<ScreenHeader title="Company" />}
+      footer={localeQuery.data && <SubmitButton label="Save" submission={submission} />}>
+      <OfflineNotice activity="Changing the company" />
+      {localeQuery.data ? (
+        <Card gap="lg">
+          <CompanyFields form={form} localeOptions={localeQuery.data} />
+          {isBiweekly && (
+            <FormField
+              form={form}
+              name="payPeriodAnchorDate"
+              component={DateField}
+              label="A pay period starts on"
+              placeholder="This week’s Monday"
+            />
+          )}
+        </Card>
+      ) : (
+        <QueryFallback query={localeQuery} />
+      )}
+      <DiscardGuard hasEdits={form.formState.isDirty} isSaved={updateCompany.isSuccess} />
+    </Screen>
+  );
+}

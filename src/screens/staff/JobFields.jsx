@@ -1,0 +1,151 @@
+import {useWatch} from 'react-hook-form';
+
+import {formatWeekday, ISO_WEEKDAYS, validateFactor} from './jobTerms';
+import {
+  Columns,
+  Field,
+  FormField,
+  FormTextField,
+  Row,
+  SegmentedControl,
+  SelectField,
+  Text,
+  Touchable,
+} from '../../components';
+import {useMembership} from '../../hooks/useWorkspace';
+import {createStyles, radii, sizes} from '../../theme';
+import {parseAmount, parseQty} from '../../utils/numberInput';
+import {STAFF_ROLE_OPTIONS} from '../common/hiringLabels';
+import {buildEntityOptions} from '../common/labels';
+import {AmountField, QtyField} from '../common/NumberFields';
+
+const PAY_KIND_OPTIONS = [
+  {value: 'hourly', label: 'By the hour'},
+  {value: 'monthly', label: 'Monthly salary'},
+];
+
+function WeekdayField({value, onChange, error}) {
+  const styles = useStyles();
+  const toggleWeekday = toggled =>
+    onChange(ISO_WEEKDAYS.filter(weekday => value.includes(weekday) !== (weekday === toggled)));
+  return (
+    <Field label="Work days" error={error}>
+      <Row gap="xs" canWrap>
+        {ISO_WEEKDAYS.map(weekday => {
+          const isSelected = value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-label={formatWeekday(weekday, 'weekday')}
+              aria-checked={isSelected}
+              onPress={() => toggleWeekday(weekday)}
+              style={[styles.weekday, isSelected && styles.selectedWeekday]}>
+              <Text variant="badge" color={isSelected ? 'onFill' : 'text'}>
+                {formatWeekday(weekday)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+/** The fields `role` and `storeId` of `form`. */
+export function PositionFields({form}) {
+  const {stores} = useMembership();
+  return (
+    <Columns>
+      <FormField form={form} name="role" component={SelectField} label="Role" options={STAFF_ROLE_OPTIONS} />
+      <FormField
+        form={form}
+        name="storeId"
+        component={SelectField}
+        label="Store"
+        options={buildEntityOptions(stores)}
+      />
+    </Columns>
+  );
+}
+
+/** The fields `workWeekdays` and `annualLeaveDays` of `form`. */
+export function WorkingTimeFields({form}) {
+  return (
+    <>
+      <FormField
+        form={form}
+        name="workWeekdays"
+        component={WeekdayField}
+        validate={weekdays => (weekdays.length > 0 ? undefined : 'Choose at least one day.')}
+      />
+      <FormTextField
+        form={form}
+        name="annualLeaveDays"
+        component={QtyField}
+        label="Annual leave, in days"
+        placeholder="0"
+        enterKeyHint="done"
+        validate={text => parseQty(text || '0', {min: 0}).error}
+      />
+    </>
+  );
+}
+
+/** The fields of `buildPayValues` in `form`. */
+export function PayFields({form}) {
+  const {currencyDigits} = useMembership().company;
+  const isSalaried = useWatch({control: form.control, name: 'payKind'}) === 'monthly';
+  const amountProps = {
+    form,
+    component: AmountField,
+    validate: text => parseAmount(text || '0', currencyDigits).error,
+  };
+  const factorProps = {
+    form,
+    inputMode: 'decimal',
+    maxLength: 5,
+    selectTextOnFocus: true,
+    validate: validateFactor,
+  };
+  return (
+    <>
+      <FormField
+        form={form}
+        name="payKind"
+        component={SegmentedControl}
+        label="Kind of pay"
+        options={PAY_KIND_OPTIONS}
+      />
+      {isSalaried && (
+        <FormTextField
+          name="monthlySalary"
+          nextName="hourlyRate"
+          label="Salary a month"
+          hint="Overtime is paid only if you also set an hourly rate."
+          {...amountProps}
+        />
+      )}
+      <Columns>
+        <FormTextField name="hourlyRate" nextName="overtimeMultiplier" label="Hourly rate" {...amountProps} />
+        <FormTextField name="overtimeMultiplier" label="Overtime multiplier" prefix="×" {...factorProps} />
+      </Columns>
+      {!isSalaried && (
+        <FormTextField name="paidLeaveHoursPerDay" label="Hours paid for a day of leave" {...factorProps} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  weekday: {
+    flexGrow: 1,
+    flexBasis: 42,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedWeekday: {backgroundColor: colors.primaryFill},
+}));

@@ -1,0 +1,177 @@
+import {useNavigation} from '@react-navigation/native';
+import {useForm} from 'react-hook-form';
+
+import {
+  Button,
+  Card,
+  DiscardGuard,
+  ErrorNotice,
+  Notice,
+  QueryFallback,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  SheetButton,
+  showToast,
+  SplitView,
+  StatusBadge,
+  Text,
+} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {useApplication, useApproveApplication} from '../../../services/api/applications';
+import {useLayout} from '../../../theme';
+import {formatLocalDate} from '../../../utils/dates';
+import {AuditRow} from '../../common/AuditRow';
+import {OfflineNotice} from '../../common/ConnectionBanner';
+import {APPLICATION_BADGES} from '../../common/hiringLabels';
+import {PayFields, PositionFields, WorkingTimeFields} from '../JobFields';
+import {buildPayTerms, buildPayValues, buildWorkingTime} from '../jobTerms';
+import {MaskedIdPhoto, PersonalDetails} from '../PersonalDetails';
+import {PersonHeader} from '../PersonHeader';
+import {RejectSheet} from './RejectSheet';
+
+const TITLE = 'Entry application';
+
+function ApplicantSummary({application}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <PersonHeader
+        fullName={application.fullName}
+        subtitle={`Can start on ${formatLocalDate(application.startDate)}`}
+      />
+      {application.employeesWithSameIdNumber.map(({id, fullName}) => (
+        <Notice
+          key={id}
+          tone="warning"
+          message={`${fullName} has the same ID number`}
+          detail="Check the photo before you approve."
+          action={{label: 'View', onPress: () => navigation.navigate('Employee', {employeeId: id})}}
+        />
+      ))}
+      {application.status === 'submitted' && application.employeeId && (
+        <Notice message="This person has worked here before." />
+      )}
+      {application.rejectReason && (
+        <Notice
+          tone="danger"
+          icon="close-circle-outline"
+          message="Rejected"
+          detail={application.rejectReason}
+        />
+      )}
+      {application.photoPath && <MaskedIdPhoto path={application.photoPath} />}
+      {application.email && <PersonalDetails person={application} />}
+    </>
+  );
+}
+
+function ApplicationHistory({history}) {
+  const {formatInstant} = useFormatters();
+  return (
+    <Section title="History">
+      <RowGroup>
+        {history.map(entry => (
+          <AuditRow key={entry.id} entry={entry} time={formatInstant(entry.at, 'dateAndTime')} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ApplicationReview({application, onRefresh}) {
+  const navigation = useNavigation();
+  const {isDesktop} = useLayout();
+  const {currencyDigits} = useMembership().company;
+  const approveApplication = useApproveApplication();
+  const {id, role, storeId, status, fullName, employeeId} = application;
+  const isPending = status === 'submitted';
+  const form = useForm({
+    defaultValues: {
+      role,
+      storeId,
+      workWeekdays: [1, 2, 3, 4, 5],
+      annualLeaveDays: '',
+      ...buildPayValues(undefined, currencyDigits),
+    },
+  });
+  const {submitForm, submitError, isSubmitting} = useFormSubmit(form, async values => {
+    const terms = {...buildWorkingTime(values), ...buildPayTerms(values, currencyDigits)};
+    await approveApplication.mutateAsync({
+      applicationId: id,
+      role: values.role,
+      storeId: values.storeId,
+      ...terms,
+    });
+    showToast(`${fullName} is on the team`);
+    navigation.goBack();
+  });
+
+  const header = (
+    <ScreenHeader title={TITLE}>
+      <StatusBadge {...APPLICATION_BADGES[status]} />
+    </ScreenHeader>
+  );
+  const decisionButtons = isPending && (
+    <>
+      <ErrorNotice error={submitError} onRetry={submitForm} />
+      <Row gap="md">
+        <SheetButton
+          label="Reject"
+          variant="destructive"
+          flex={1}
+          renderSheet={closeSheet => <RejectSheet application={application} onClose={closeSheet} />}
+        />
+        <Button label="Approve" flex={3} isLoading={isSubmitting} onPress={submitForm} />
+      </Row>
+    </>
+  );
+  const decision = (
+    <>
+      {isPending && (
+        <Card gap="lg">
+          <Text variant="heading" role="heading" aria-level={2}>
+            Job details
+          </Text>
+          <PositionFields form={form} />
+          <PayFields form={form} />
+          <WorkingTimeFields form={form} />
+          {isDesktop && decisionButtons}
+        </Card>
+      )}
+      {status === 'approved' && (
+        <Button
+          label="Open profile"
+          variant="secondary"
+          onPress={() => navigation.navigate('Employee', {employeeId})}
+        />
+      )}
+      <ApplicationHistory history={application.history} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={!isDesktop && decisionButtons} onRefresh={onRefresh}>
+      <OfflineNotice activity="Deciding on an application" />
+      <SplitView start={<ApplicantSummary application={application} />} end={decision} />
+      <DiscardGuard hasEdits={form.formState.isDirty && isPending && !isSubmitting} />
+    </Screen>
+  );
+}
+
+export function ApplicationReviewScreen({route}) {
+  const query = useApplication(route.params.applicationId);
+  // After a withdrawal the server refuses the refetch, and the cached details must not stay on screen.
+  if (query.data && !query.error?.isRefusal) {
+    return <ApplicationReview key={query.data.id} application={query.data} onRefresh={query.refetch} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title={TITLE} />}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}

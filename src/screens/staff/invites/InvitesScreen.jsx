@@ -1,0 +1,69 @@
+import {describeInviteState, INVITE_BADGES} from './inviteLabels';
+import {InviteRow} from './InviteRow';
+import {NewInviteSheet} from './NewInviteSheet';
+import {
+  CardList,
+  EmptyView,
+  QueryFallback,
+  Screen,
+  ScreenHeader,
+  SheetButton,
+  StatusBadge,
+  Text,
+} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useInvites} from '../../../services/api/invites';
+import {describePosition, formatInviteCode} from '../../common/hiringLabels';
+
+function NewInviteButton(props) {
+  return (
+    <SheetButton icon="plus" renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />} {...props} />
+  );
+}
+
+function renderStatus(invite) {
+  return <StatusBadge {...INVITE_BADGES[invite.status]} />;
+}
+
+export function InvitesScreen({navigation}) {
+  const {formatInstant} = useFormatters();
+  const query = useInvites();
+  const describeState = invite => describeInviteState(invite, formatInstant);
+
+  const header = (
+    <ScreenHeader title="Invite codes">
+      <NewInviteButton label="New invite" isSmall />
+    </ScreenHeader>
+  );
+  const emptyView = (
+    <EmptyView
+      icon="ticket-confirmation-outline"
+      sideIcons={['qrcode', 'email-outline']}
+      title="No invites yet"
+      message="Send a code or a link to the person you want to hire.">
+      <NewInviteButton label="Invite someone" />
+    </EmptyView>
+  );
+
+  return (
+    <Screen hasOwnList header={header}>
+      <CardList
+        items={query.data ?? []}
+        columns={[
+          {
+            title: 'Code',
+            renderCell: invite => <Text variant="strong">{formatInviteCode(invite.code)}</Text>,
+          },
+          {title: 'Job', flex: 2, renderCell: describePosition},
+          {title: 'Details', flex: 2.5, renderCell: describeState},
+          {title: 'Status', renderCell: renderStatus},
+        ]}
+        renderRow={invite => <InviteRow invite={invite} />}
+        onPressItem={invite => navigation.navigate('Invite', {inviteId: invite.id})}
+        emptyView={query.data ? emptyView : <QueryFallback query={query} />}
+        onRefresh={query.refetch}
+        pagedQuery={query}
+      />
+    </Screen>
+  );
+}
