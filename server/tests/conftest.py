@@ -1,6 +1,6 @@
 """Every test runs against migrated PostgreSQL with real tokens and real commits."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 from cryptography.fernet import Fernet
@@ -8,8 +8,10 @@ from cryptography.fernet import Fernet
 from dev.server.databases import create_temporary_database
 from dev.server.fake_identity_provider import PROVIDER_SETTINGS
 from shoplark.core.models import Base
+from shoplark.core.time import get_current_time
 from shoplark.settings import Settings
 from tests.support.api import Api, build_stand_ins, run_app
+from tests.support.hiring import create_applicant
 from tests.support.shop import create_shop
 
 
@@ -83,6 +85,27 @@ def set_time(time_machine):
 
 
 @pytest.fixture
+def advance_time(time_machine):
+    """Move the server's clock forward by the arguments of a `timedelta`."""
+    return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))
+
+
+@pytest.fixture
+def mails(app):
+    """The mails sent during the test."""
+    app.state.mailer.mails.clear()
+    return app.state.mailer.mails
+
+
+@pytest.fixture
+def mail_outage(app, monkeypatch):
+    def refuse_mail(mail):
+        raise OSError(f"Recipient {mail.recipient} refused")
+
+    monkeypatch.setattr(app.state.mailer, "send_mail", refuse_mail)
+
+
+@pytest.fixture
 def owner(shop):
     return shop.owner
 
@@ -95,3 +118,8 @@ async def manager(shop):
 @pytest.fixture
 async def cashier(shop):
     return await shop.add_member("cashier")
+
+
+@pytest.fixture
+async def applicant(shop):
+    return await create_applicant(shop)

@@ -33,19 +33,19 @@ async def test_role_has_exactly_its_permissions(shop, role, expected_permissions
 
 
 async def test_role_change_applies_to_an_existing_token(shop, manager):
-    await shop.update_membership(manager, role="cashier")
+    await shop.update_employee(manager, role="cashier")
 
     assert read_refusal(await manager.get("/stock-value")) == (403, "permission_denied")
 
 
 async def test_store_change_applies_to_an_existing_token(shop, cashier, other_store):
-    await shop.update_membership(cashier, store_id=other_store["id"])
+    await shop.update_employee(cashier, storeId=other_store["id"])
 
     assert await list_items(cashier, "/stores") == [other_store]
 
 
 async def test_deactivation_applies_to_an_existing_token(shop, cashier):
-    await shop.update_membership(cashier, active=False)
+    await shop.deactivate_member(cashier)
 
     assert read_refusal(await cashier.get("/products")) == (403, "no_company")
 

@@ -33,3 +33,35 @@ async def test_cashier_lists_only_own_store_and_warehouse(shop, cashier):
 
 async def test_manager_lists_other_warehouses_as_transfer_destinations(manager, other_store):
     assert other_store["warehouseId"] in await list_values(manager, "/warehouses", "id")
+
+
+@pytest.mark.parametrize(("path", "id_field"), [("/stores", "id"), ("/warehouses", "warehouseId")])
+async def test_rename_shows_in_the_list(shop, owner, path, id_field):
+    read_json(await owner.patch(f"{path}/{shop.store[id_field]}", json={"name": "Market Street"}))
+
+    assert await list_values(owner, path, "name") == ["Market Street"]
+
+
+@pytest.mark.parametrize(("path", "id_field"), [("/stores", "id"), ("/warehouses", "warehouseId")])
+async def test_rename_rejects_a_taken_name(shop, owner, other_store, path, id_field):
+    response = await owner.patch(f"{path}/{shop.store[id_field]}", json={"name": other_store["name"].upper()})
+
+    assert read_refusal(response) == (409, "duplicate_name")
+
+
+async def test_store_sells_from_its_new_warehouse(shop, product, other_store):
+    await shop.adjust_stock("receive", product, 5, store=other_store)
+    await shop.update_store(warehouseId=other_store["warehouseId"])
+
+    await shop.create_sale(product)
+
+    assert await shop.get_stock_qty(product, store=other_store) == 4
+
+
+async def test_void_restocks_the_warehouse_that_the_store_had_at_the_sale(shop, product, other_store):
+    sale = await shop.create_sale(product)
+    await shop.update_store(warehouseId=other_store["warehouseId"])
+
+    await shop.void_sale(sale)
+
+    assert await shop.get_stock_qty(product) == 10

@@ -38,8 +38,9 @@ async def test_cashier_downloads_thumbnail(owner, cashier):
     assert image.size == (480, 240)
 
 
-async def test_orientation_is_applied(owner):
-    path = await upload_photo(owner, encode_rotated_photo_with_location())
+@pytest.mark.parametrize("purpose", ["product", "id_photo"])
+async def test_orientation_is_applied(owner, purpose):
+    path = await upload_photo(owner, encode_rotated_photo_with_location(), purpose=purpose)
 
     assert (await download_image(owner, path)).size == (20, 40)
 
@@ -55,9 +56,10 @@ async def test_orientation_is_applied_beside_a_malformed_exif_tag(owner):
     assert (await download_image(owner, path)).size == (20, 40)
 
 
+@pytest.mark.parametrize("purpose", ["product", "id_photo"])
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
-async def test_exif_is_dropped(owner, size):
-    path = await upload_photo(owner, encode_rotated_photo_with_location())
+async def test_exif_is_dropped(owner, size, purpose):
+    path = await upload_photo(owner, encode_rotated_photo_with_location(), purpose=purpose)
 
     assert dict((await download_image(owner, path, size=size)).getexif()) == {}
 

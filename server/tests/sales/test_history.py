@@ -47,7 +47,7 @@ async def test_sales_are_filtered_by_store(shop, owner, untracked_product, other
 
 async def test_sales_are_filtered_by_a_former_cashier(shop, owner, cashier, product):
     sale = await shop.create_sale(product, client=cashier)
-    await shop.update_membership(cashier, active=False)
+    await shop.deactivate_member(cashier)
 
     assert await list_sale_ids(owner, cashierId=cashier.account["id"]) == [sale["id"]]
 

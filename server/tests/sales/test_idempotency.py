@@ -59,7 +59,7 @@ async def test_two_clients_replaying_one_queue_book_each_sale_once(shop, cashier
 
 async def test_repeat_is_answered_after_its_author_was_deactivated(shop, cashier, product):
     sale = await shop.create_sale(product, client=cashier)
-    await shop.update_membership(cashier, active=False)
+    await shop.deactivate_member(cashier)
 
     repeat = await shop.create_sale(product, id=sale["id"], isQueued=True, authorId=cashier.account["id"])
 

@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import asynccontextmanager
 from uuid import uuid4
 
@@ -26,6 +27,11 @@ def read_refusal(response):
     assert response.is_error, response.text
     assert response.json()["message"]
     return response.status_code, response.json()["code"]
+
+
+async def gather_statuses(*requests):
+    """Send `requests` concurrently and return their status codes in ascending order."""
+    return sorted(response.status_code for response in await asyncio.gather(*requests))
 
 
 async def get_json(client, path, **params):
@@ -64,8 +70,10 @@ async def run_app(settings, **stand_ins):
 class Api:
     """An application, called in process, and its database."""
 
-    def __init__(self, app, *, raise_app_exceptions=True):
-        self.transport = ASGITransport(app, raise_app_exceptions=raise_app_exceptions)
+    def __init__(self, app, *, raise_app_exceptions=True, client_address="192.0.2.1"):
+        self.transport = ASGITransport(
+            app, raise_app_exceptions=raise_app_exceptions, client=(client_address, 0)
+        )
         self.session_factory = app.state.session_factory
 
     def create_client(self):
@@ -82,6 +90,14 @@ class Api:
                 name: (await session.execute(table.select().order_by(*table.primary_key))).all()
                 for name, table in Base.metadata.tables.items()
             }
+
+    async def dump_text(self):
+        """Return all stored values as one string, with the printable bytes of binary columns as text."""
+        tables = await self.dump_tables()
+        return repr([tuple(row) for rows in tables.values() for row in rows])
+
+    async def request_sign_in(self, email, password=PASSWORD):
+        return await self.create_client().post("/auth/login", json={"email": email, "password": password})
 
     async def sign_in(self, email, password=PASSWORD):
         return await self.start_session("/auth/login", {"email": email, "password": password})

@@ -2,12 +2,11 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from httpx2 import AsyncClient
-from sqlalchemy import update
 
 from shoplark.companies.memberships import add_member
-from shoplark.companies.models import Company, Membership
+from shoplark.companies.models import Company
 from shoplark.core.permissions import Role
-from tests.support.api import Api, get_json, list_items, read_json
+from tests.support.api import Api, check_no_content, get_json, list_items, list_values, read_json
 from tests.support.requests import (
     build_adjustment_line,
     build_adjustment_request,
@@ -30,17 +29,41 @@ class Shop:
     async def add_store(self, name="Harbor"):
         return read_json(await self.owner.post("/stores", json={"name": name}))
 
+    async def update_store(self, **fields):
+        return read_json(await self.owner.patch(f"/stores/{self.store['id']}", json=fields))
+
+    async def update_company(self, **fields):
+        return read_json(await self.owner.patch("/company", json=fields))
+
     async def add_member(self, role, *, store=None, full_name="Ana Ruiz"):
+        """Return a signed-in client, with the path of its employee record in `employee_path`."""
         client = await self.api.sign_up(full_name=full_name)
         store_id = None if role == "owner" else UUID((store or self.store)["id"])
         async with self.api.session_factory.begin() as session:
             company = await session.get_one(Company, UUID(self.company["id"]))
             await add_member(session, company, UUID(client.account["id"]), role=Role(role), store_id=store_id)
+        client.employee_path = await get_employee_path(client)
         return client
 
-    async def update_membership(self, client, **values):
-        statement = update(Membership).where(Membership.user_id == UUID(client.account["id"]))
-        await self.api.execute_statement(statement.values(values))
+    async def get_employee(self, client):
+        return await get_json(self.owner, client.employee_path)
+
+    async def update_employee(self, client, **fields):
+        check_no_content(await self.owner.patch(client.employee_path, json=fields))
+
+    async def deactivate_member(self, client):
+        check_no_content(await self.owner.post(f"{client.employee_path}/deactivate"))
+
+    async def reactivate_member(self, client):
+        check_no_content(await self.owner.post(f"{client.employee_path}/reactivate"))
+
+    async def set_pay_rate(self, client, effective_from, **terms):
+        request = {"effectiveFrom": effective_from} | terms
+        check_no_content(await self.owner.post(f"{client.employee_path}/pay-rates", json=request))
+
+    async def list_audit_actions(self):
+        """Return the actions of the audit log, newest first."""
+        return await list_values(self.owner, "/audit-entries", "action")
 
     async def create_product(self, *, stock_qty=0, **fields):
         product = read_json(await self.owner.post("/products", json=build_product_request(**fields)))
@@ -88,6 +111,10 @@ class Shop:
         return await get_json(self.owner, "/dashboard", **params)
 
 
+async def get_employee_path(client):
+    return f"/employees/{(await get_json(client, '/me/employee'))['id']}"
+
+
 async def request_void(client, sale, *, reason="Rung up twice"):
     return await client.post(f"/sales/{sale['id']}/void", json={"reason": reason})
 
@@ -96,4 +123,5 @@ async def create_shop(api, **company_fields):
     owner = await api.sign_up()
     company = read_json(await owner.post("/companies", json=build_company_request(**company_fields)))
     [store] = await list_items(owner, "/stores")
+    owner.employee_path = await get_employee_path(owner)
     return Shop(api, owner, company, store)
