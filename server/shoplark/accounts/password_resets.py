@@ -10,6 +10,7 @@ from shoplark.accounts.models import PasswordReset, User
 from shoplark.accounts.schemas import ResetPasswordRequest
 from shoplark.accounts.service import find_user, set_password
 from shoplark.core.encryption import hash_with_secret
+from shoplark.core.errors import InvalidInputError
 from shoplark.core.mail import Mail
 from shoplark.core.time import get_current_time
 from shoplark.settings import Settings
@@ -17,6 +18,12 @@ from shoplark.settings import Settings
 CODE_DIGITS = 8
 CODE_LIFETIME_MINUTES = 15
 MAX_CODE_ATTEMPTS = 5
+
+
+class InvalidResetCodeError(InvalidInputError):
+    def __init__(self) -> None:
+        message = "That code is wrong or has expired. Check it, or ask for a new one."
+        super().__init__("invalid_reset_code", message, field="code")
 
 
 async def create_reset_mail(session: AsyncSession, email: str, settings: Settings) -> Mail | None:
@@ -41,17 +48,15 @@ async def create_reset_mail(session: AsyncSession, email: str, settings: Setting
     return Mail(email, "Your Shoplark password reset code", text)
 
 
-async def reset_password(
-    session: AsyncSession, request: ResetPasswordRequest, settings: Settings
-) -> User | None:
-    """Set the new password and return its user, or count a failed attempt and return None."""
+async def reset_password(session: AsyncSession, request: ResetPasswordRequest, settings: Settings) -> User:
+    """Set the new password and return its user, or count a failed attempt and refuse."""
     user = await find_user(session, request.email, lock=True)
     reset = await session.get(PasswordReset, user.id) if user else None
     if user is None or reset is None:
-        return None
+        raise InvalidResetCodeError
     reset.attempt_count += 1
     is_usable = reset.attempt_count <= MAX_CODE_ATTEMPTS and reset.expires_at > get_current_time()
     if not is_usable or not hmac.compare_digest(reset.code_hash, hash_with_secret(request.code, settings)):
-        return None
+        raise InvalidResetCodeError
     await set_password(session, user, request.new_password, settings)
     return user

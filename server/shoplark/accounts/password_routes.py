@@ -5,7 +5,6 @@ from shoplark.accounts.access import AccessClaims, CurrentUser, IdentityCheck
 from shoplark.accounts.schemas import ChangePasswordRequest, EmailRequest, ResetPasswordRequest, TokenResponse
 from shoplark.core.database import DatabaseSession
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress, RequiredMailer
-from shoplark.core.errors import InvalidInputError
 from shoplark.core.mail import try_send_mail
 
 router = APIRouter(tags=["accounts"])
@@ -37,12 +36,12 @@ async def reset_password(
     address: ClientAddress,
 ) -> TokenResponse | Response:
     """Set a new password, revoke every session and start a new one."""
-    await rate_limiter.count_attempt(limits.FAILURES_PER_ADDRESS, address)
-    user = await password_resets.reset_password(session, request, settings)
-    if user is None:
+    try:
+        async with rate_limiter.count_failures(limits.FAILURES_PER_ADDRESS, address):
+            user = await password_resets.reset_password(session, request, settings)
+    except password_resets.InvalidResetCodeError as error:
         # The error is returned, not raised, so that the failed attempt is committed.
-        message = "That code is wrong or has expired. Check it, or ask for a new one."
-        return InvalidInputError("invalid_reset_code", message, field="code").build_response()
+        return error.build_response()
     await rate_limiter.clear_attempts(limits.PASSWORD_FAILURES_PER_EMAIL, user.email)
     return await service.start_auth_session(session, user.id, settings)
 

@@ -6,13 +6,13 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from math import ceil
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shoplark.core.database import begin_transaction, create_engine, create_session_factory
 from shoplark.core.encryption import hash_with_secret
-from shoplark.core.errors import RateLimitError
+from shoplark.core.errors import ApiError, RateLimitError, UnavailableError
 from shoplark.core.models import Base
 from shoplark.core.time import get_current_time
 from shoplark.settings import Settings
@@ -31,6 +31,14 @@ class RateLimit:
     name: str
     max_attempts: int
     window: timedelta
+
+
+def build_limit_error(remaining_time: timedelta) -> RateLimitError:
+    seconds = ceil(remaining_time.total_seconds())
+    wait = "a minute" if seconds <= 60 else f"{ceil(seconds / 60)} minutes"
+    return RateLimitError(
+        "rate_limited", f"Too many attempts. Try again in {wait}.", details={"retryAfterSeconds": seconds}
+    )
 
 
 class RateLimiter:
@@ -63,25 +71,31 @@ class RateLimiter:
             )
             window = windows.one()
         if window.attempt_count > limit.max_attempts:
-            seconds = ceil((window.expires_at - now).total_seconds())
-            wait = "a minute" if seconds <= 60 else f"{ceil(seconds / 60)} minutes"
-            raise RateLimitError(
-                "rate_limited",
-                f"Too many attempts. Try again in {wait}.",
-                details={"retryAfterSeconds": seconds},
-            )
+            raise build_limit_error(window.expires_at - now)
+
+    async def check_limit(self, limit: RateLimit, subject: object) -> None:
+        """Refuse if `subject` has used up `limit`, without counting an attempt."""
+        now = get_current_time()
+        async with begin_transaction(self.session_factory) as session:
+            window = await session.get(RateLimitWindow, self.build_key(limit, subject))
+        if window is not None and window.expires_at > now and window.attempt_count >= limit.max_attempts:
+            raise build_limit_error(window.expires_at - now)
 
     @asynccontextmanager
     async def count_failures(self, limit: RateLimit, subject: object) -> AsyncIterator[None]:
-        """Count the block as an attempt unless it succeeds. Counting first also limits concurrent guesses."""
-        await self.count_attempt(limit, subject)
-        yield
-        async with begin_transaction(self.session_factory) as session:
-            await session.execute(
-                update(RateLimitWindow)
-                .where(RateLimitWindow.key == self.build_key(limit, subject))
-                .values(attempt_count=RateLimitWindow.attempt_count - 1)
-            )
+        """Count a refusal that the block raises as an attempt. An outage or another limit's is not one.
+
+        Concurrent guesses all pass the first check. Each that ends after the limit is reached gets the
+        same refusal, right or wrong, so its outcome is not disclosed.
+        """
+        await self.check_limit(limit, subject)
+        try:
+            yield
+        except ApiError as error:
+            if not isinstance(error, RateLimitError | UnavailableError):
+                await self.count_attempt(limit, subject)
+            raise
+        await self.check_limit(limit, subject)
 
     async def clear_attempts(self, limit: RateLimit, subject: object) -> None:
         async with begin_transaction(self.session_factory) as session:
