@@ -94,4 +94,6 @@ class FakeIdentityProvider:
         grant = self.grants_by_code.pop(code, None)
         if grant is None or grant.code_challenge != hash_base64url(code_verifier):
             return JSONResponse({"error": "invalid_grant"}, 400)
-        return JSONResponse({"id_token": grant.id_token})
+        return JSONResponse(
+            {"id_token": grant.id_token, "access_token": secrets.token_urlsafe(), "token_type": "Bearer"}
+        )

@@ -51,7 +51,7 @@ async def get_identity_check(
         user = await get_current_user(claims, session)
         if user.password_hash is not None:
             async with limit_password_attempts(rate_limiter, user.email, address):
-                await check_password(user, password)
+                await check_password(session, user, password)
             return
         auth_session = await session.get_one(AuthSession, claims.auth_session_id)
         if auth_session.created_at < get_current_time() - RECENT_SIGN_IN_AGE:

@@ -46,8 +46,17 @@ async def find_user(session: AsyncSession, email: str, *, lock: bool = False) ->
     ).one_or_none()
 
 
-async def check_password(user: User, password: str | None) -> None:
-    if password is None or not await verify_password(password, user.password_hash):
+async def verify_current_password(session: AsyncSession, user: User, password: str) -> bool:
+    """Return whether `password` matches. If so, `user` stays locked, so a concurrent reset comes after."""
+    verified_hash = user.password_hash
+    if not await verify_password(password, verified_hash):
+        return False
+    # Locking before bcrypt would queue a burst of guesses, each holding a database connection.
+    return (await lock_user(session, user.id)).password_hash == verified_hash
+
+
+async def check_password(session: AsyncSession, user: User, password: str | None) -> None:
+    if password is None or not await verify_current_password(session, user, password):
         raise ForbiddenError("wrong_password", "That password is incorrect.", field="password")
 
 
@@ -69,9 +78,8 @@ async def set_password(
 
 
 async def authenticate_user(session: AsyncSession, request: SignInRequest) -> User:
-    # The lock keeps a sign-in with the old password from outlasting a concurrent reset.
-    user = await find_user(session, request.email, lock=True)
-    if user is None or not await verify_password(request.password, user.password_hash):
+    user = await find_user(session, request.email)
+    if user is None or not await verify_current_password(session, user, request.password):
         raise UnauthorizedError("invalid_credentials", "The email or password is incorrect.")
     return user
 

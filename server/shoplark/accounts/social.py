@@ -4,12 +4,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.accounts.models import SocialIdentity, User
-from shoplark.accounts.oidc import IdentityClaims, SocialSignInError
+from shoplark.accounts.oidc import SocialSignInError, UserInfo
 from shoplark.accounts.service import find_user, insert_user
 from shoplark.core.encryption import decrypt_token, encrypt_token
 from shoplark.core.errors import ConflictError, ForbiddenError
@@ -24,29 +24,31 @@ class IdentityLink(BaseModel):
     user_id: UUID
 
 
-async def resolve_social_user(session: AsyncSession, claims: IdentityClaims, settings: Settings) -> UUID:
+async def resolve_social_user(
+    session: AsyncSession, issuer: str, claims: UserInfo, settings: Settings
+) -> UUID:
     """Return the identity's user, created if needed. An existing account is joined only with its password."""
+    # An identity has no row to lock before its first sign-in.
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(claims.subject))))
     linked_user_id = await session.scalar(
-        select(SocialIdentity.user_id).filter_by(issuer=claims.issuer, subject=claims.subject)
+        select(SocialIdentity.user_id).filter_by(issuer=issuer, subject=claims.subject)
     )
     if linked_user_id is not None:
         return linked_user_id
-    if not claims.email_verified:
+    if claims.email is None or not claims.email_verified:
         raise ForbiddenError("email_not_verified", "Verify your email address with that provider first.")
 
     user = await find_user(session, claims.email)
     if user is None:
         full_name = claims.name or claims.email.partition("@")[0]
         user = await insert_user(session, User(email=claims.email, full_name=full_name))
-        await link_identity(
-            session, IdentityLink(issuer=claims.issuer, subject=claims.subject, user_id=user.id)
-        )
+        await link_identity(session, IdentityLink(issuer=issuer, subject=claims.subject, user_id=user.id))
         return user.id
     if user.password_hash is None:
         raise ConflictError(
             "other_sign_in_method", "That email signs in with another provider. Use that one."
         )
-    link = IdentityLink(issuer=claims.issuer, subject=claims.subject, user_id=user.id)
+    link = IdentityLink(issuer=issuer, subject=claims.subject, user_id=user.id)
     raise ConflictError(
         "password_required",
         "That email already has an account. Enter its password to connect the two.",

@@ -85,7 +85,7 @@ async def sign_in_with_provider(
     client = build_oidc_client(request.provider, settings, http_client)
     async with rate_limiter.count_failures(FAILURES_PER_ADDRESS, address):
         claims = await client.exchange_code(request.code, request.code_verifier)
-    user_id = await social.resolve_social_user(session, claims, settings)
+    user_id = await social.resolve_social_user(session, client.provider.issuer, claims, settings)
     return await service.start_auth_session(session, user_id, settings)
 
 
@@ -101,6 +101,6 @@ async def link_provider(
     link = social.read_link_token(request.link_token, settings)
     user = await service.get_user(session, link.user_id)
     async with limit_password_attempts(rate_limiter, user.email, address):
-        await service.check_password(user, request.password)
+        await service.check_password(session, user, request.password)
     await social.link_identity(session, link)
     return await service.start_auth_session(session, user.id, settings)
