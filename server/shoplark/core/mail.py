@@ -9,6 +9,7 @@ from email.utils import formatdate, make_msgid
 from typing import Protocol
 from urllib.parse import unquote
 
+from email_validator import EmailNotValidError, validate_email
 from pydantic import AnyUrl
 
 logger = logging.getLogger(__name__)
@@ -28,6 +29,20 @@ class Mailer(Protocol):
         """Deliver `mail` or raise OSError. This blocks: call it in a worker thread."""
 
 
+def sanitize_header(text: str) -> str:
+    """Return `text` on one line, without the `=?` of an encoded word, which can decode to a line break."""
+    return " ".join(text.replace("=?", "= ?").split())
+
+
+def format_recipient(recipient: str) -> str:
+    """Return the one mailbox in `recipient`, in ASCII if possible, since many servers lack SMTPUTF8."""
+    try:
+        address = validate_email(sanitize_header(recipient), check_deliverability=False)
+    except EmailNotValidError as error:
+        raise smtplib.SMTPException("recipient is not a single mailbox") from error
+    return address.ascii_email or address.normalized
+
+
 @dataclass(frozen=True)
 class SmtpMailer:
     """`smtps://` connects with TLS, and `smtp://` upgrades with STARTTLS. Cleartext is never used."""
@@ -38,25 +53,25 @@ class SmtpMailer:
     def send_mail(self, mail: Mail) -> None:
         message = EmailMessage()
         message["From"] = self.sender
-        message["To"] = mail.recipient
-        # A subject can contain a company's name, which must not break out of the header.
-        message["Subject"] = " ".join(mail.subject.split())
+        message["To"] = format_recipient(mail.recipient)
+        message["Subject"] = sanitize_header(mail.subject)
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(mail.text, cte="quoted-printable")
 
-        with self.open_connection() as connection:
+        context = ssl.create_default_context()
+        with self.open_connection(context) as connection:
+            if self.url.scheme == "smtp":
+                connection.starttls(context=context)
             if self.url.username:
                 connection.login(unquote(self.url.username), unquote(self.url.password or ""))
             connection.send_message(message)
 
-    def open_connection(self) -> smtplib.SMTP:
-        host, context = str(self.url.host), ssl.create_default_context()
-        if self.url.scheme == "smtps":
-            return smtplib.SMTP_SSL(host, self.url.port or 465, timeout=SMTP_TIMEOUT_SECONDS, context=context)
-        connection = smtplib.SMTP(host, self.url.port or 587, timeout=SMTP_TIMEOUT_SECONDS)
-        connection.starttls(context=context)
-        return connection
+    def open_connection(self, context: ssl.SSLContext) -> smtplib.SMTP:
+        host = str(self.url.host)
+        if self.url.scheme == "smtp":
+            return smtplib.SMTP(host, self.url.port or 587, timeout=SMTP_TIMEOUT_SECONDS)
+        return smtplib.SMTP_SSL(host, self.url.port or 465, timeout=SMTP_TIMEOUT_SECONDS, context=context)
 
 
 def try_send_mail(mailer: Mailer, mail: Mail) -> bool:
