@@ -9,8 +9,10 @@ from pydantic import AfterValidator, Field
 
 from shoplark.core.schemas import NormalizeText, limit_text
 
-PHONE_PATTERN = re.compile(r"\(?\+?[0-9 ()./-]+( ?(x|ext\.?) ?[0-9]+)?", re.IGNORECASE)
+PHONE_PATTERN = re.compile(r"\(?\+?[0-9 ()./-]+(,? ?(x|#|ext\.?) ?[0-9]+)?", re.IGNORECASE)
 PHONE_DIGIT_COUNTS = range(5, 21)
+# Japanese keyboards type these for the hyphen key, but Unicode does not class them as dashes.
+DASH_LOOK_ALIKES = str.maketrans("\N{MINUS SIGN}\N{KATAKANA-HIRAGANA PROLONGED SOUND MARK}", "--")
 MIN_IDENTIFIER_LENGTH = 4
 MAX_VISIBLE_CHARACTERS = 4
 
@@ -24,7 +26,7 @@ def normalize_typed_number(text: str) -> str:
     }
     characters = (
         converters.get(unicodedata.category(character), str)(character)
-        for character in unicodedata.normalize("NFKC", text)
+        for character in unicodedata.normalize("NFKC", text).translate(DASH_LOOK_ALIKES)
     )
     return " ".join("".join(characters).split())
 

@@ -101,7 +101,8 @@ async def update_own_profile(
     if request.phone not in (None, profile.phone):
         profile.phone = request.phone
         actions.append(AuditAction.phone_changed)
-    if request.bank_account is not None:
+    bank_account = profile.encrypted_bank_account and decrypt_text(profile.encrypted_bank_account, settings)
+    if request.bank_account not in (None, bank_account):
         profile.encrypted_bank_account = encrypt_text(request.bank_account, settings)
         actions.append(AuditAction.bank_account_changed)
 

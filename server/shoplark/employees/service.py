@@ -66,19 +66,33 @@ async def update_employee(
     session: AsyncSession, member: Member, employee_id: UUID, request: UpdateEmployeeRequest
 ) -> None:
     employee, membership = employment = await lock_employment(session, member, employee_id)
+    await check_employment_dates(session, employment, request)
     if request.role or request.store_id:
         await change_position(session, member, membership, request)
+    for name in request.model_fields_set - {"role", "store_id"}:
+        setattr(employee, name, getattr(request, name))
+    if session.is_modified(employee) or session.is_modified(membership):
+        await report_change(session, member, employment, AuditAction.job_changed)
 
+
+async def check_employment_dates(
+    session: AsyncSession, employment: Employment, request: UpdateEmployeeRequest
+) -> None:
+    employee, membership = employment
+    start_date = request.start_date or employee.start_date
     end_date = request.end_date or employee.end_date
     if end_date is not None and membership.active:
         raise InvalidInputError(
             "invalid_input", "Deactivate the member to end their employment.", field="endDate"
         )
-    if end_date is not None and end_date < (request.start_date or employee.start_date):
+    if end_date is not None and end_date < start_date:
         raise InvalidInputError("invalid_range", "The last day is before the start date.", field="endDate")
-    for name in request.model_fields_set - {"role", "store_id"}:
-        setattr(employee, name, getattr(request, name))
-    await report_change(session, member, employment, AuditAction.job_changed)
+    overlap_exists = exists().where(
+        PastEmployment.employee_id == employee.id, PastEmployment.end_date >= start_date
+    )
+    if await session.scalar(select(overlap_exists)):
+        message = "Choose a date after their previous employment ended."
+        raise InvalidInputError("invalid_range", message, field="startDate")
 
 
 async def change_position(

@@ -18,6 +18,11 @@ class FileForbiddenError(ForbiddenError):
         super().__init__("file_forbidden", "You don’t have access to that photo.")
 
 
+class FileMissingError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("file_not_found", "That photo is no longer available. Add it again.")
+
+
 async def create_file(
     session: AsyncSession,
     source: BinaryIO,
@@ -41,7 +46,7 @@ async def create_file(
 async def get_file(session: AsyncSession, file_id: UUID, *, lock: bool = False) -> File:
     file = await session.get(File, file_id, with_for_update={"key_share": True} if lock else None)
     if file is None:
-        raise NotFoundError("file_not_found", "That photo is no longer available. Add it again.")
+        raise FileMissingError
     return file
 
 
@@ -70,10 +75,22 @@ async def read_file_content(
     session: AsyncSession, file: File, settings: Settings, *, is_thumbnail: bool = False
 ) -> bytes:
     column = File.thumbnail if is_thumbnail else File.content
-    content = (await session.scalars(select(column).where(File.id == file.id))).one()
+    content = await session.scalar(select(column).where(File.id == file.id))
+    if content is None:
+        raise FileMissingError
     return build_cipher(settings).decrypt(content) if file.purpose is FilePurpose.id_photo else content
 
 
 async def delete_file(session: AsyncSession, file_id: UUID | None) -> None:
     if file_id is not None:
         await session.execute(delete(File).where(File.id == file_id))
+
+
+async def delete_unattached_id_photos(session: AsyncSession, uploader_id: UUID) -> None:
+    """Delete the ID photos that `uploader_id` has retaken. A locked one is being attached."""
+    unattached_ids = (
+        select(File.id)
+        .filter_by(uploader_id=uploader_id, purpose=FilePurpose.id_photo, company_id=None)
+        .with_for_update(skip_locked=True)
+    )
+    await session.execute(delete(File).where(File.id.in_(unattached_ids)))

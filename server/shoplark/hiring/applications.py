@@ -14,14 +14,19 @@ from shoplark.core.time import get_current_time
 from shoplark.employees.models import Profile
 from shoplark.employees.profiles import delete_profile, get_profile
 from shoplark.files.schemas import build_file_path
-from shoplark.files.service import attach_id_photo, delete_file
-from shoplark.hiring.invites import check_user_can_apply
+from shoplark.files.service import attach_id_photo, delete_file, delete_unattached_id_photos
+from shoplark.hiring.invites import check_user_can_apply, check_user_is_not_member
 from shoplark.hiring.models import ApplicationStatus, EntryApplication, InviteCode
 from shoplark.hiring.schemas import CorrectApplicationRequest, SubmitApplicationRequest
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
 from shoplark.notifications.service import OWNERS, delete_notifications, notify_members
 from shoplark.settings import Settings
+
+
+class ApplicationMissingError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("not_found", "That application no longer exists.")
 
 
 class ApplicationDecidedError(ConflictError):
@@ -61,6 +66,7 @@ async def resubmit_application(
     application = await lock_own_application(session, user_id, application_id)
     if application.status is ApplicationStatus.submitted:
         raise ConflictError("application_submitted", "That application is already waiting for a decision.")
+    await check_user_is_not_member(session, application.company_id, user_id)
     profile = await get_profile(session, application.company_id, user_id, is_applicant=True)
     await store_submission(session, application, profile, request, settings)
 
@@ -90,6 +96,7 @@ async def store_submission(
     session.add_all([profile, application])
     await session.flush()
     await delete_file(session, replaced_photo_id)
+    await delete_unattached_id_photos(session, application.user_id)
     await notify_members(
         session,
         application.company_id,
@@ -103,6 +110,7 @@ async def store_submission(
 async def withdraw_application(session: AsyncSession, user_id: UUID, application_id: UUID) -> None:
     application = await lock_own_application(session, user_id, application_id)
     await erase_application(session, application)
+    await delete_unattached_id_photos(session, user_id)
     applicant = Actor(user_id, application.company_id)
     record_action(session, applicant, AuditAction.application_withdrawn, subject_id=application.id)
 
@@ -122,7 +130,7 @@ async def lock_own_application(
 ) -> EntryApplication:
     application = await session.get(EntryApplication, application_id, with_for_update=True)
     if application is None:
-        raise NotFoundError("not_found", "That application no longer exists.")
+        raise ApplicationMissingError
     if application.user_id != user_id:
         raise ForbiddenError("permission_denied", "That application is someone else’s.")
     if application.status is ApplicationStatus.approved:

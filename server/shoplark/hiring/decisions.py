@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.memberships import add_member, change_access, find_membership
@@ -12,7 +12,7 @@ from shoplark.companies.stores import get_store
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError
 from shoplark.core.permissions import Member, Role
-from shoplark.employees.models import Employee
+from shoplark.employees.models import Employee, PayRate
 from shoplark.employees.profiles import delete_profile, get_profile
 from shoplark.employees.schemas import PayRateRequest
 from shoplark.employees.service import lock_team, resume_employment, store_pay_rate
@@ -57,11 +57,15 @@ async def approve_application(
     )
     if application is None:
         return
-    employee = await employ_user(
-        session, member.company_id, application.user_id, request, application.start_date
-    )
+    membership = await find_membership(session, member.company_id, application.user_id)
+    if membership is None:
+        employee, start_date = await hire_applicant(session, application, request), application.start_date
+    else:
+        employee, start_date = await rehire_member(
+            session, member, membership, request, application.start_date
+        )
     employee.annual_leave_days, employee.work_weekdays = request.annual_leave_days, request.work_weekdays
-    pay_rate = PayRateRequest.model_validate(dict(request, effective_from=application.start_date))
+    pay_rate = PayRateRequest.model_validate(dict(request, effective_from=start_date))
     await store_pay_rate(session, member, employee.id, pay_rate)
     await replace_member_profile(session, application)
 
@@ -77,27 +81,39 @@ async def approve_application(
     publish_event(session, EventType.team_changed, Audience(company_id=member.company_id))
 
 
-async def employ_user(
+async def hire_applicant(
+    session: AsyncSession, application: EntryApplication, request: ApproveApplicationRequest
+) -> Employee:
+    company = await session.get_one(Company, application.company_id)
+    employee = await add_member(
+        session, company, application.user_id, role=Role(request.role), store_id=request.store_id
+    )
+    employee.start_date = application.start_date
+    return employee
+
+
+async def rehire_member(
     session: AsyncSession,
-    company_id: UUID,
-    user_id: UUID,
+    approver: Member,
+    membership: Membership,
     request: ApproveApplicationRequest,
     start_date: date,
-) -> Employee:
-    """Create the membership and employee, or give a former member theirs back."""
-    role = Role(request.role)
-    membership = await find_membership(session, company_id, user_id)
-    if membership is None:
-        company = await session.get_one(Company, company_id)
-        employee = await add_member(session, company, user_id, role=role, store_id=request.store_id)
-        employee.start_date = start_date
-        return employee
+) -> tuple[Employee, date]:
+    """Give a former member their membership back. Return their Employee and the date of the new terms."""
     if membership.active:
         raise ConflictError("already_member", "That person is already an active member.")
     employee = (await session.scalars(select(Employee).filter_by(membership_id=membership.id))).one()
-    change_access(session, membership, role=role, store_id=request.store_id, active=True)
+    # The applicant chooses `start_date`, which must not change the pay for days already worked.
+    if employee.end_date is not None and start_date <= employee.end_date:
+        start_date = max(start_date, approver.get_today())
+    change_access(session, membership, role=Role(request.role), store_id=request.store_id, active=True)
     resume_employment(session, employee, start_date)
-    return employee
+    # A later start date or pay rate was planned under the earlier employment.
+    employee.start_date = min(employee.start_date, start_date)
+    await session.execute(
+        delete(PayRate).where(PayRate.employee_id == employee.id, PayRate.effective_from > start_date)
+    )
+    return employee, start_date
 
 
 async def replace_member_profile(session: AsyncSession, application: EntryApplication) -> None:

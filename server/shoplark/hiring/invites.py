@@ -112,11 +112,15 @@ async def lock_invite_by_code(session: AsyncSession, code: str) -> InviteCode:
     return invite
 
 
-async def check_user_can_apply(session: AsyncSession, invite: InviteCode, user_id: UUID) -> None:
-    check_invite_is_open(invite)
-    membership = await find_membership(session, invite.company_id, user_id)
+async def check_user_is_not_member(session: AsyncSession, company_id: UUID, user_id: UUID) -> None:
+    membership = await find_membership(session, company_id, user_id)
     if membership is not None and membership.active:
         raise ConflictError("already_member", "You’re already a member of that company.", field="inviteCode")
+
+
+async def check_user_can_apply(session: AsyncSession, invite: InviteCode, user_id: UUID) -> None:
+    check_invite_is_open(invite)
+    await check_user_is_not_member(session, invite.company_id, user_id)
     open_application_id = await session.scalar(
         select(EntryApplication.id)
         .filter_by(company_id=invite.company_id, user_id=user_id)

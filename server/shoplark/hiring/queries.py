@@ -17,6 +17,7 @@ from shoplark.employees.models import Employee
 from shoplark.employees.people import PEOPLE, PERSONAL_COLUMNS
 from shoplark.employees.profiles import build_personal_fields
 from shoplark.employees.queries import SELECT_EMPLOYEES
+from shoplark.hiring.applications import ApplicationMissingError
 from shoplark.hiring.models import ApplicationStatus, EntryApplication, InviteCode
 from shoplark.hiring.schemas import (
     ApplicationQuery,
@@ -66,7 +67,11 @@ SELECT_APPLICATIONS = (
 
 
 async def get_application_row(session: AsyncSession, application_id: UUID) -> AnyRow:
-    return (await session.execute(SELECT_APPLICATIONS.where(EntryApplication.id == application_id))).one()
+    result = await session.execute(SELECT_APPLICATIONS.where(EntryApplication.id == application_id))
+    row = result.one_or_none()
+    if row is None:
+        raise ApplicationMissingError
+    return row
 
 
 def build_application_response(row: AnyRow, settings: Settings) -> ApplicationResponse:
