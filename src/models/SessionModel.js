@@ -14,7 +14,7 @@ export const SessionModel = types
     hasExpired: false,
   })
   .actions(self => {
-    const {http, platform, queryClient, storage} = getEnv(self);
+    const {http, queryClient, storage} = getEnv(self);
     let stopPersistingAccount = null;
 
     const openSession = flow(function* openSession(userId) {
@@ -38,9 +38,7 @@ export const SessionModel = types
       stopPersistingAccount?.();
       yield getParent(self).switchWorkspace(null);
       queryClient.clear();
-      yield Promise.all([storage.removeCachedValues(), platform.removeTemporaryFiles()]).catch(
-        ignoreStorageError,
-      );
+      yield storage.removeCachedValues().catch(ignoreStorageError);
     });
 
     return {

@@ -5,7 +5,7 @@ import {PreferencesModel} from './PreferencesModel';
 import {SessionModel} from './SessionModel';
 import {clearOtherScopes, getWorkspaceScope, openWorkspace} from './workspace';
 import {createHttpClient} from '../services/api/httpClient';
-import {createDeviceStorage} from '../services/deviceStorage';
+import {createDeviceStorage, ignoreStorageError} from '../services/deviceStorage';
 import {createQueryClient} from '../services/queryClient';
 import {createLockManager} from '../utils/async';
 
@@ -38,7 +38,10 @@ const AppStoreModel = types
           return;
         }
         self.closeWorkspace();
-        yield clearOtherScopes(self.services, scope);
+        yield Promise.all([
+          clearOtherScopes(self.services, scope),
+          self.services.platform.removeTemporaryFiles().catch(ignoreStorageError),
+        ]);
         if (membership !== null) {
           const {connection, session} = self;
           self.workspace = yield openWorkspace(self.services, {

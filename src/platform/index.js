@@ -4,6 +4,7 @@ import {createContext, useContext} from 'react';
  * `file` is what FormData uploads; `previewUri` is what an <Image> shows.
  * @typedef {{file: Blob | object, previewUri: string}} PickedPhoto
  * @typedef {{code: string, codeVerifier: string}} Grant
+ * @typedef {{fileName: string, mimeType: string, content: ArrayBuffer}} ExportedFile
  *
  * How the app reaches the device. Each entry point builds one; a member is null where the device lacks it.
  * @typedef {object} Platform
@@ -15,8 +16,10 @@ import {createContext, useContext} from 'react';
  *   Reports the current state and every change.
  * @property {{sources: ('camera' | 'gallery')[], pickPhoto: (source) => Promise<PickedPhoto | null>}} photoPicker
  *   `pickPhoto` resolves to null if the user cancels, and rejects with a PermissionDeniedError.
- * @property {() => Promise<void>} removeTemporaryFiles Deletes picked photos.
+ * @property {() => Promise<void>} removeTemporaryFiles Deletes picked photos and shared files.
  * @property {(content: {title: string, text: string}) => Promise<'shared' | 'copied' | 'canceled'>} shareText
+ * @property {(file: ExportedFile) => Promise<'shared' | 'downloaded' | 'canceled'>} shareFile
+ *   iOS presents the share sheet over the top Modal, so a BottomSheet must stay open until this settles.
  * @property {((receipt: import('../utils/receipt').Receipt) => void) | null} printReceipt
  * @property {{requestPermission: () => Promise<boolean>, CameraView: Function} | null} cameraScanner
  *   `CameraView` takes `isTorchOn`, `onReady({hasTorch})`, `onCodesInView(codes)` and `onError`.

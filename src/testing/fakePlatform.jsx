@@ -49,9 +49,12 @@ export function createFakePlatform() {
     },
     removeTemporaryFiles: jest.fn(async () => {}),
     shareText: jest.fn(async () => 'shared'),
+    shareFile: jest.fn(async () => 'shared'),
     printReceipt: null,
     cameraScanner: {requestPermission: jest.fn(async () => true), CameraView: FakeCameraView},
     KeyboardScanner,
+    authorizeWithProvider: jest.fn(async () => null),
+    openPhoneApp: null,
     openSystemSettings: jest.fn(),
     hideSplashScreen: jest.fn(),
   };

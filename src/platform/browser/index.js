@@ -3,6 +3,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {KeyboardScanner} from './KeyboardScanner';
 import {createPhotoPicker} from './photoPicker';
 import {printReceipt} from './printReceipt';
+import {shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
 
 const TOKENS_KEY = 'shoplark.tokens';
@@ -26,11 +27,6 @@ function subscribeToConnectivity(listener) {
   return () => controller.abort();
 }
 
-async function shareText({text}) {
-  await navigator.clipboard.writeText(text);
-  return 'copied';
-}
-
 /** @returns {import('..').Platform} */
 export function createBrowserPlatform() {
   const {photoPicker, revokePreviews} = createPhotoPicker();
@@ -42,6 +38,7 @@ export function createBrowserPlatform() {
     photoPicker,
     removeTemporaryFiles: revokePreviews,
     shareText,
+    shareFile,
     printReceipt,
     cameraScanner: null,
     KeyboardScanner,

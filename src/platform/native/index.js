@@ -6,10 +6,14 @@ import {cameraScanner} from './cameraScanner';
 import {subscribeToConnectivity} from './connectivity';
 import {KeyboardScanner} from './KeyboardScanner';
 import {photoPicker, removePickedPhotos} from './photoPicker';
-import {shareText} from './sharing';
+import {removeSharedFiles, shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
 import {tokenStorage} from './tokenStorage';
 import {createLockManager} from '../../utils/async';
+
+async function removeTemporaryFiles() {
+  await Promise.all([removePickedPhotos(), removeSharedFiles()]);
+}
 
 /** @returns {import('..').Platform} */
 export function createNativePlatform() {
@@ -19,8 +23,9 @@ export function createNativePlatform() {
     runExclusive: createLockManager(),
     subscribeToConnectivity,
     photoPicker,
-    removeTemporaryFiles: removePickedPhotos,
+    removeTemporaryFiles,
     shareText,
+    shareFile,
     printReceipt: null,
     cameraScanner,
     KeyboardScanner,

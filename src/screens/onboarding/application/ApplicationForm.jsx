@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {ContactStep, NumbersStep, PhotoStep, ReviewStep} from './ApplicationSteps';
@@ -13,7 +13,9 @@ import {
   Text,
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {usePlatform} from '../../../platform';
 import {useAccount} from '../../../services/api/account';
+import {ignoreStorageError} from '../../../services/deviceStorage';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {ROLE_LABELS} from '../../common/labels';
 import {usePhotoUpload} from '../../common/PhotoUpload';
@@ -28,6 +30,7 @@ const STEPS = [
 /** The entry application for `position`. With `rejected`, it corrects that application. */
 export function ApplicationForm({position, rejected, onSubmit}) {
   const account = useAccount().data;
+  const platform = usePlatform();
   const [stepIndex, setStepIndex] = useState(0);
   const form = useForm({
     // A step is checked with `trigger`, after which only this mode withdraws an error as the user types.
@@ -45,6 +48,11 @@ export function ApplicationForm({position, rejected, onSubmit}) {
     purpose: 'id_photo',
     onUploaded: path => form.setValue('photoPath', path, {shouldDirty: true, shouldValidate: true}),
   });
+
+  // The picker's copy of the ID photo must not outlive the form.
+  useEffect(() => {
+    return () => void platform.removeTemporaryFiles().catch(ignoreStorageError);
+  }, [platform]);
 
   const submission = useFormSubmit(form, async values => {
     try {

@@ -1,0 +1,15 @@
+// Safari reads the object URL only after the user has allowed the download.
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+export async function shareText({text}) {
+  await navigator.clipboard.writeText(text);
+  return 'copied';
+}
+
+/** A browser does not report a canceled download, so the result is always 'downloaded'. */
+export async function shareFile({fileName, mimeType, content}) {
+  const url = URL.createObjectURL(new Blob([content], {type: mimeType}));
+  setTimeout(() => URL.revokeObjectURL(url), OBJECT_URL_LIFETIME_MS);
+  Object.assign(document.createElement('a'), {href: url, download: fileName}).click();
+  return 'downloaded';
+}

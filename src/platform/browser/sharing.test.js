@@ -1,0 +1,42 @@
+import {resolveObjectURL} from 'node:buffer';
+
+import {shareFile} from './sharing';
+
+const BYTES = [0, 128, 255];
+const FILE = {fileName: 'export.zip', mimeType: 'application/zip', content: Uint8Array.from(BYTES).buffer};
+
+let link;
+
+beforeEach(() => {
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
+  link = {click: jest.fn()};
+  globalThis.document = {createElement: () => link};
+});
+
+afterEach(() => {
+  delete globalThis.document;
+  jest.useRealTimers();
+});
+
+test('starts a download under the file name', async () => {
+  expect(await shareFile(FILE)).toBe('downloaded');
+
+  expect(link.download).toBe('export.zip');
+  expect(link.click).toHaveBeenCalledTimes(1);
+});
+
+test('downloads the exact bytes with their type', async () => {
+  await shareFile(FILE);
+
+  const blob = resolveObjectURL(link.href);
+  expect(blob.type).toBe('application/zip');
+  expect([...new Uint8Array(await blob.arrayBuffer())]).toEqual(BYTES);
+});
+
+test('releases the content after the download', async () => {
+  await shareFile(FILE);
+
+  jest.runOnlyPendingTimers();
+
+  expect(resolveObjectURL(link.href)).toBeUndefined();
+});
