@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {ActivityIndicator, View} from 'react-native';
 
 import {createStyles, radii, spacing, useLayout} from '../theme';
@@ -7,9 +6,7 @@ import {ErrorNotice} from './Notice';
 import {TableHeader, TableRow} from './Table';
 import {Text} from './Text';
 import {useRefreshControl} from './useRefreshControl';
-
-// New rows appear at the top of live lists and must come into view, not be scrolled past.
-const SCROLL_ANCHORING = {disabled: true};
+import {VirtualList} from './VirtualList';
 
 function NextPageStatus({query}) {
   const styles = useStyles();
@@ -87,7 +84,7 @@ export function CardList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.id}
@@ -96,8 +93,6 @@ export function CardList({
       ListFooterComponent={pagedQuery && <NextPageStatus query={pagedQuery} />}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingHorizontal: gutter, paddingBottom: gutter}}
     />
   );

@@ -1,17 +1,18 @@
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {createStyles, radii, sizes, spacing, useLayout} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-function Chip({label, isSelected, isStretched, onPress}) {
+const Chip = memo(function Chip({label, value, isSelected, isStretched, onSelect}) {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(value)}
       style={[styles.target, isStretched && styles.stretched]}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         <Text variant="label" color={isSelected ? 'surface' : 'text'} numberOfLines={1}>
@@ -20,7 +21,7 @@ function Chip({label, isSelected, isStretched, onPress}) {
       </View>
     </Touchable>
   );
-}
+});
 
 /**
  * A single choice among `options` (`{value, label}`). `layout` is 'wrap', 'stretch' to fill the width,
@@ -38,9 +39,10 @@ export function ChipGroup({label, options, value, onChange, layout = 'wrap'}) {
         <Chip
           key={String(option.value)}
           label={option.label}
+          value={option.value}
           isSelected={option.value === value}
           isStretched={layout === 'stretch'}
-          onPress={() => onChange(option.value)}
+          onSelect={onChange}
         />
       ))}
     </View>

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -6,6 +5,7 @@ import {spacing} from '../theme';
 import {BottomSheet} from './BottomSheet';
 import {NoResultsView} from './EmptyView';
 import {SearchField} from './TextField';
+import {VirtualList} from './VirtualList';
 
 /** A sheet with a search field over the virtualized list that `findItems(search)` returns. */
 export function SearchableSheet({findItems, getKey, renderItem, ...sheetProps}) {
@@ -15,13 +15,11 @@ export function SearchableSheet({findItems, getKey, renderItem, ...sheetProps}) 
       <View style={styles.search}>
         <SearchField label="Search" value={search} onChangeText={setSearch} />
       </View>
-      <FlashList
+      <VirtualList
         data={findItems(search)}
         renderItem={({item}) => renderItem(item)}
         keyExtractor={getKey}
         ListEmptyComponent={<NoResultsView onClear={() => setSearch('')} />}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
       />
     </BottomSheet>
   );

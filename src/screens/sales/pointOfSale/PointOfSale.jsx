@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 
 import {CartBar} from './CartBar';
 import {GridSkeleton, ProductGrid} from './ProductGrid';
@@ -14,6 +14,7 @@ import {
   TabHeader,
 } from '../../../components';
 import {useAppStore} from '../../../hooks/useAppStore';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {useSellingStore} from '../../../hooks/useSellingStore';
 import {useCatalog, useMembership, useWorkspace} from '../../../hooks/useWorkspace';
 import {listCategories, searchProducts} from '../../../services/catalog/catalog';
@@ -23,6 +24,9 @@ import {buildEntityOptions} from '../../common/labels';
 import {NoProductsView} from '../../common/NoProductsView';
 import {ProductFinder} from '../../common/scanning/ProductFinder';
 import {CartPanel} from '../checkout/CartPanel';
+
+// Longer than a scanner's pause between keys, so that a scan into the search field leaves the grid as it is.
+const GRID_SEARCH_DELAY_MS = 40;
 
 /** On the phone, opens the receipt of a sale that was completed while the app was closing. */
 const ReceiptRedirect = observer(function ReceiptRedirect() {
@@ -50,8 +54,8 @@ export const PointOfSale = observer(function PointOfSale({segments}) {
   const allProducts = catalogQuery.data?.products;
   const products = useMemo(() => allProducts?.filter(product => !product.archived) ?? [], [allProducts]);
   const categories = useMemo(() => listCategories(products), [products]);
-  // The grid follows the keystroke instead of delaying it. A search covers every category.
-  const gridSearch = useDeferredValue(search);
+  const gridSearch = useDebouncedValue(search, GRID_SEARCH_DELAY_MS);
+  // A search covers every category.
   const category = gridSearch === '' && categories.includes(chosenCategory) ? chosenCategory : null;
   const visibleProducts = useMemo(
     () =>
@@ -60,6 +64,12 @@ export const PointOfSale = observer(function PointOfSale({segments}) {
         : searchProducts(products, gridSearch),
     [products, category, gridSearch],
   );
+
+  // With a stable handler, a keystroke or a sale does not render the category chips again.
+  const selectCategory = useCallback(value => {
+    setChosenCategory(value);
+    setSearch('');
+  }, []);
 
   function addFoundProduct(product) {
     if (product.archived) {
@@ -110,10 +120,7 @@ export const PointOfSale = observer(function PointOfSale({segments}) {
           layout="scroll"
           options={[{value: null, label: 'All'}, ...categories.map(name => ({value: name, label: name}))]}
           value={category}
-          onChange={value => {
-            setChosenCategory(value);
-            setSearch('');
-          }}
+          onChange={selectCategory}
         />
       )}
     </>

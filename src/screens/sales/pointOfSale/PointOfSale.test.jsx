@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createRefusal, network, stallRequest} from '../../../testing/network';
 import {DESKTOP_WINDOW, fillField, pressButton, pressControl, renderApp} from '../../../testing/renderApp';
@@ -69,7 +69,7 @@ test('a search covers every category', async () => {
 
   await fillField('Search products', 'ool');
 
-  expect(listTileLabels()).toEqual(['Add Oolong Tin, $14.00, 10 left']);
+  await waitFor(() => expect(listTileLabels()).toEqual(['Add Oolong Tin, $14.00, 10 left']));
 });
 
 test('a search without results can be cleared', async () => {
@@ -78,7 +78,7 @@ test('a search without results can be cleared', async () => {
 
   await pressButton('Clear search');
 
-  expect(listTileLabels()).toHaveLength(2);
+  await waitFor(() => expect(listTileLabels()).toHaveLength(2));
 });
 
 test('a tile follows a sale on another device', async () => {

@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {CART_BAR_CLEARANCE} from './CartBar';
 import {ProductTile, TILE_MARGIN} from './ProductTile';
 import {LoadingView, Row, Skeleton, useRefreshControl} from '../../../components';
+import {VirtualList} from '../../../components/VirtualList';
 import {sizes, useLayout} from '../../../theme';
 import {useCartPanelWidth} from '../checkout/CartPanel';
 
@@ -39,18 +39,17 @@ export const ProductGrid = memo(function ProductGrid({products, filterKey, store
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [filterKey]);
+  const renderTile = useCallback(({item}) => <ProductTile product={item} store={store} />, [store]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={products}
       numColumns={useColumnCount()}
-      renderItem={({item}) => <ProductTile product={item} store={store} />}
+      renderItem={renderTile}
       keyExtractor={product => product.id}
       ListEmptyComponent={<View style={styles.emptyView}>{emptyView}</View>}
       refreshControl={useRefreshControl(onRefresh)}
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={{
         paddingHorizontal: gutter - TILE_MARGIN,

@@ -1,3 +1,4 @@
+import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
 
 import {CountBadge, Row, Stack, StatusBadge, Text, Touchable} from '../../../components';
@@ -28,7 +29,8 @@ export const ProductTile = observer(function ProductTile({product, store}) {
   const {cart, checkout} = useWorkspace();
   const price = useFormatters().formatMoney(product.price);
   const cartQty = cart.getQty(product.id);
-  const stock = describeStock(product, checkout.getAvailableQty(product, store));
+  // A computed value, so that a queued sale renders only the tiles of its own products again.
+  const stock = describeStock(product, computed(() => checkout.getAvailableQty(product, store)).get());
   const labelParts = [`Add ${product.name}`, price, stock?.label, cartQty > 0 && `${cartQty} in the cart`];
 
   return (

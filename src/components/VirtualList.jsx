@@ -1,0 +1,37 @@
+import {FlashList} from '@shopify/flash-list';
+import {useLayoutEffect, useRef} from 'react';
+import {View} from 'react-native';
+
+// New rows appear at the top of live lists and must come into view, not be scrolled past.
+const SCROLL_ANCHORING = {disabled: true};
+
+/**
+ * react-native-web calls `onLayout` from a timer. If the list has shrunk by then, the handler from before
+ * the timer names an index that no longer exists, and FlashList throws.
+ */
+function Cell({onLayout, ref, style, children}) {
+  const latestHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    latestHandler.current = onLayout;
+  }, [onLayout]);
+  return (
+    <View ref={ref} style={style} onLayout={event => latestHandler.current(event)}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * Takes the props of FlashList. Do not derive `data` from `useDeferredValue` or a transition: FlashList
+ * changes its layouts while rendering, and throws if React then interrupts that render.
+ */
+export function VirtualList(props) {
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
