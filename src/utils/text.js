@@ -30,13 +30,7 @@ export function normalizeSearchText(text) {
 /** Return the `items` whose normalized text contains every word of `search`. */
 export function filterBySearch(items, search, getSearchText) {
   const words = normalizeSearchText(search).split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
-    return items;
-  }
-  return items.filter(item => {
-    const searchText = getSearchText(item);
-    return words.every(word => searchText.includes(word));
-  });
+  return words.reduce((matches, word) => matches.filter(item => getSearchText(item).includes(word)), items);
 }
 
 /** Join the truthy `parts` of a caption: "3:41 PM · Harbor". */

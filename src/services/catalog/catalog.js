@@ -4,7 +4,13 @@ import {filterBySearch, normalizeSearchText} from '../../utils/text';
  * The device's immutable copy of the company's products. A product that has not changed keeps its
  * identity from one catalog to the next, so its tile is not rendered again.
  * @typedef {import('../api/schema').components['schemas']['ProductResponse'] & {searchText: string}} Product
- * @typedef {{products: Product[], indexById: Map<string, number>, syncToken: string, serverTime: string}} Catalog
+ *
+ * @typedef {object} Catalog
+ * @property {Product[]} products
+ * @property {Map<string, number>} indexById
+ * @property {Map<string, number>} indexByScanCode
+ * @property {string} syncToken
+ * @property {string} serverTime
  */
 
 /** Build a catalog from `products` that already have their `searchText`. */
@@ -14,12 +20,16 @@ export function buildCatalog(products, {syncToken, serverTime}) {
     first.searchText < second.searchText ? -1 : 1,
   );
   const indexById = new Map(sortedProducts.map((product, index) => [product.id, index]));
-  return {products: sortedProducts, indexById, syncToken, serverTime};
+  const indexByScanCode = new Map();
+  sortedProducts.forEach((product, index) =>
+    product.scanCodes.forEach(code => indexByScanCode.set(code, index)),
+  );
+  return {products: sortedProducts, indexById, indexByScanCode, syncToken, serverTime};
 }
 
 export function addSearchText(product) {
   const fields = [product.name, product.sku, product.barcode, product.category];
-  return {...product, searchText: normalizeSearchText(fields.filter(Boolean).join('\n'))};
+  return {searchText: normalizeSearchText(fields.filter(Boolean).join('\n')), ...product};
 }
 
 export function findProduct(catalog, productId) {
@@ -28,7 +38,7 @@ export function findProduct(catalog, productId) {
 
 export function findProductByCode(catalog, code) {
   const scanCode = code.trim().normalize('NFC').toLowerCase();
-  return catalog.products.find(product => product.scanCodes.includes(scanCode));
+  return catalog.products[catalog.indexByScanCode.get(scanCode)];
 }
 
 export function searchProducts(products, search) {
@@ -53,7 +63,7 @@ function mergeLevels(oldLevels, newLevels) {
 /** Return `catalog` with `changedProducts` added or replaced. */
 export function mergeProducts(catalog, changedProducts) {
   const products = [...catalog.products];
-  let needsSorting = false;
+  let needsIndexing = false;
   for (const product of changedProducts) {
     const index = catalog.indexById.get(product.id) ?? products.length;
     const oldProduct = products[index];
@@ -61,9 +71,11 @@ export function mergeProducts(catalog, changedProducts) {
       ...product,
       stockLevels: mergeLevels(oldProduct?.stockLevels ?? [], product.stockLevels),
     };
-    needsSorting ||= oldProduct?.searchText !== product.searchText;
+    needsIndexing ||=
+      oldProduct?.searchText !== product.searchText ||
+      oldProduct.scanCodes.join() !== product.scanCodes.join();
   }
-  if (needsSorting) {
+  if (needsIndexing) {
     return buildCatalog(products, catalog);
   }
   return changedProducts.length > 0 ? {...catalog, products} : catalog;

@@ -28,6 +28,12 @@ test('a scan does not match part of a code', () => {
   expect(findProductByCode(CATALOG, 'SKU')).toBeUndefined();
 });
 
+test('a scan finds a product by its new code', () => {
+  const catalog = mergeProducts(CATALOG, [{...OOLONG, scanCodes: ['skú-1']}]);
+
+  expect(findProductByCode(catalog, 'SKÚ-1')?.id).toBe(OOLONG.id);
+});
+
 test('new and renamed products are sorted by name', () => {
   const changes = [
     buildProduct(3, {name: 'Matcha'}),

@@ -57,7 +57,7 @@ export const CartContents = observer(function CartContents() {
       <Stack gap="md">
         <RowGroup>
           {lines.map(line => (
-            <CartLineRow key={line.productId} line={line} onEdit={() => setEditedProductId(line.productId)} />
+            <CartLineRow key={line.productId} {...line} onEdit={setEditedProductId} />
           ))}
         </RowGroup>
         <Card gap="xs">

@@ -11,7 +11,8 @@ import {isPositive} from '../../../utils/money';
 import {calculateTotals} from '../../../utils/saleTotals';
 import {formatCount} from '../../../utils/text';
 
-export const CartLineRow = observer(function CartLineRow({line, onEdit}) {
+/** Takes the line's fields as separate props, so that a change to another line does not render it again. */
+export const CartLineRow = observer(function CartLineRow({onEdit, ...line}) {
   const {formatMoney} = useFormatters();
   const {cart, checkout} = useWorkspace();
   const store = useSellingStore();
@@ -24,7 +25,7 @@ export const CartLineRow = observer(function CartLineRow({line, onEdit}) {
     <RowFrame style={styles.row}>
       <Touchable
         aria-label={`Change quantity or discount of ${line.name}`}
-        onPress={onEdit}
+        onPress={() => onEdit(line.productId)}
         style={styles.description}>
         <Text variant="strong" numberOfLines={2}>
           {line.name}
