@@ -4,6 +4,7 @@ import {ignoreStorageError} from '../services/deviceStorage';
 import {calculateRetryDelayMs, raceTimeout} from '../utils/async';
 
 export const FIRST_ATTEMPT_TIMEOUT_MS = 2000;
+const ACKNOWLEDGEMENT_INTERVAL_MS = 200;
 const LOCK_NAME = 'queue';
 
 const QueueItemModel = types.model('QueueItem', {
@@ -104,14 +105,16 @@ export const SyncQueueModel = types
     let isStopped = false;
     let retryCount = 0;
     let retryTimer = null;
+    const replayResults = [];
 
-    /** Apply the response before the item leaves the storage, so that a crash in between loses nothing. */
-    const acknowledgeItem = flow(function* acknowledgeItem(item, response) {
+    /** Apply each `{item, response}` before its item leaves the storage, so that a crash loses nothing. */
+    const acknowledgeItems = flow(function* acknowledgeItems(results) {
       if (!isStopped) {
-        yield handlers[item.kind].applyResponse(response);
-        self.itemsById.delete(item.id);
-        // If the removal fails, a later replay sends the item again.
-        yield storage.removeValue(keyPrefix + item.id).catch(ignoreStorageError);
+        yield Promise.all(results.map(({item, response}) => handlers[item.kind].applyResponse(response)));
+        const itemIds = results.map(({item}) => item.id);
+        itemIds.forEach(id => self.itemsById.delete(id));
+        // If a removal fails, a later replay sends that item again.
+        yield Promise.all(itemIds.map(id => storage.removeValue(keyPrefix + id).catch(ignoreStorageError)));
       }
     });
 
@@ -128,22 +131,48 @@ export const SyncQueueModel = types
       }
     }
 
+    /** Resolve to the response, or to null if the server refused the item. */
     const replayItem = flow(function* replayItem(item) {
       const {payload, authorId, occurredAt, lastServerTime} = item;
       try {
         const body = {...payload, isQueued: true, authorId, occurredAt, lastServerTime};
-        yield acknowledgeItem(item, yield handlers[item.kind].sendRequest(body));
-        self.sentCount += 1;
+        return yield handlers[item.kind].sendRequest(body);
       } catch (error) {
         // A 401 refuses the session, not the item.
         if (!error.isRefusal || error.status === 401) {
           throw error;
         }
         yield self.setRefusal(item.id, {code: error.code, message: error.message, senderId: userId});
+        return null;
+      }
+    });
+
+    /** Responses are acknowledged in batches, because rendering each one takes longer than its request. */
+    const replayItems = flow(function* replayItems(items) {
+      const timer = setInterval(self.acknowledgeReplayedItems, ACKNOWLEDGEMENT_INTERVAL_MS);
+      try {
+        while (!isStopped && items.length > 0) {
+          const item = items.shift();
+          const response = yield replayItem(item);
+          if (response !== null) {
+            replayResults.push({item, response});
+          }
+          retryCount = 0;
+          self.retryError = null;
+        }
+      } finally {
+        clearInterval(timer);
+        yield self.acknowledgeReplayedItems();
       }
     });
 
     return {
+      /** Apply the responses that the running replay has received so far. */
+      acknowledgeReplayedItems: flow(function* () {
+        self.sentCount += replayResults.length;
+        yield acknowledgeItems(replayResults.splice(0));
+      }),
+
       restoreQueue: () => storage.runExclusive(LOCK_NAME, () => self.loadItems()).catch(ignoreStorageError),
 
       /**
@@ -180,7 +209,7 @@ export const SyncQueueModel = types
         if (response === null) {
           self.itemsById.put(item);
         } else {
-          yield acknowledgeItem(item, response);
+          yield acknowledgeItems([{item, response}]);
         }
       }),
 
@@ -194,9 +223,7 @@ export const SyncQueueModel = types
         try {
           yield self.restoreQueue();
           while (!isStopped && self.pendingItems.length > 0) {
-            yield replayItem(getSnapshot(self.pendingItems[0]));
-            retryCount = 0;
-            self.retryError = null;
+            yield replayItems(self.pendingItems.map(item => getSnapshot(item)));
           }
           self.sentCount = 0;
         } catch (error) {

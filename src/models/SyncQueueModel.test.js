@@ -141,6 +141,26 @@ describe('replay', () => {
     expect(sendTimes.map(time => time - sendTimes[0])).toEqual([0, 1000, 3000, 7000]);
   });
 
+  test('acknowledges a booked item while the next request is still unanswered', async () => {
+    await enqueueSales('a', 'b');
+    server.outcomes = ['success', 'slowSuccess'];
+
+    queue.replayQueue();
+    await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS / 2);
+
+    expect(listIds(queue.pendingItems)).toEqual(['b']);
+    expect(queue.sentCount).toBe(1);
+  });
+
+  test('sends an item that is submitted while it runs', async () => {
+    await enqueueSales('a');
+    server.outcomes = ['slowSuccess'];
+
+    await waitUntilSettled(Promise.all([queue.replayQueue(), queue.submitItem('sale', {id: 'b'})]));
+
+    expect(server.bookedIds).toEqual(['a', 'b']);
+  });
+
   test('sets a refused item aside and sends the rest', async () => {
     await enqueueSales('a', 'b');
     server.outcomes = ['refusal'];

@@ -49,17 +49,6 @@ export async function openWorkspace(services, {membership, userId, connection}) 
   const http = services.http.forCompany(company.id);
   const refetchScheduler = createRefetchScheduler(queryClient);
 
-  const persistence = createCatalogPersistence({
-    storage,
-    keyPrefix: `${WORKSPACE_CACHE_PREFIX}catalog:`,
-    scope,
-  });
-  const storageKey = `${WORKSPACE_CACHE_PREFIX}queries`;
-  const [catalogSync, stopPersistingQueries] = await Promise.all([
-    startCatalogSync({http, queryClient, persistence}),
-    persistQueries({queryClient, storage, storageKey, scope, queryKeys: PERSISTED_QUERY_KEYS}),
-  ]);
-
   const saleHandler = {
     sendRequest: body => createSale(http, body),
     async applyResponse({stockLevels, ...sale}) {
@@ -80,6 +69,19 @@ export async function openWorkspace(services, {membership, userId, connection}) 
       getLastServerTime: () => catalogSync.getCatalog()?.serverTime ?? null,
     },
   );
+
+  const persistence = createCatalogPersistence({
+    storage,
+    keyPrefix: `${WORKSPACE_CACHE_PREFIX}catalog:`,
+    scope,
+  });
+  const storageKey = `${WORKSPACE_CACHE_PREFIX}queries`;
+  const [catalogSync, stopPersistingQueries] = await Promise.all([
+    // Fetched levels already include the replayed sales, which must stop counting as queued first.
+    startCatalogSync({http, queryClient, persistence, prepareForChanges: queue.acknowledgeReplayedItems}),
+    persistQueries({queryClient, storage, storageKey, scope, queryKeys: PERSISTED_QUERY_KEYS}),
+  ]);
+
   const cart = CartModel.create(
     {},
     {storage, storageKey: `cart:${membership.id}`, currencyDigits: company.currencyDigits},

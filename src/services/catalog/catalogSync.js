@@ -20,12 +20,16 @@ async function fetchChanges(http, syncToken) {
   return {...pages[0], items: pages.flatMap(page => page.items).map(addSearchText)};
 }
 
-/** Hydrate the catalog query from `persistence`, then keep it current by delta until `stopSync`. */
-export async function startCatalogSync({http, queryClient, persistence}) {
+/**
+ * Hydrate the catalog query from `persistence`, then keep it current by delta until `stopSync`.
+ * Fetched changes are merged only after `prepareForChanges()` has resolved.
+ */
+export async function startCatalogSync({http, queryClient, persistence, prepareForChanges}) {
   const getCatalog = () => queryClient.getQueryData(QUERY_KEY);
 
   async function fetchCatalog() {
     const {items, isDelta, syncToken, serverTime} = await fetchChanges(http, getCatalog()?.syncToken);
+    await prepareForChanges();
     const catalog = isDelta
       ? {...mergeProducts(getCatalog(), items), syncToken, serverTime}
       : buildCatalog(items, {syncToken, serverTime});

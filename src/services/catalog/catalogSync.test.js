@@ -17,10 +17,15 @@ function buildPages({isDelta}) {
 }
 
 /** Synchronize `storedCatalog` with a server that answers with `pages`, and fails after them. */
-async function syncCatalog(storedCatalog, pages) {
+async function syncCatalog(storedCatalog, pages, prepareForChanges = () => {}) {
   const http = {get: jest.fn(async () => pages.shift() ?? Promise.reject(new Error('unreachable')))};
   const persistence = {readCatalog: async () => storedCatalog, writeCatalog: () => {}};
-  const {getCatalog} = await startCatalogSync({http, queryClient: createQueryClient(), persistence});
+  const {getCatalog} = await startCatalogSync({
+    http,
+    queryClient: createQueryClient(),
+    persistence,
+    prepareForChanges,
+  });
   await jest.advanceTimersByTimeAsync(0);
   return {
     catalog: getCatalog(),
@@ -58,6 +63,16 @@ test('an obsolete token leads to a full load that replaces the stored catalog', 
 
 test('a failure between two pages leaves the stored catalog as it is', async () => {
   const {catalog} = await syncCatalog(STORED_CATALOG, buildPages({isDelta: true}).slice(0, 1));
+
+  expect(catalog).toBe(STORED_CATALOG);
+});
+
+test('changes are not merged until `prepareForChanges` has resolved', async () => {
+  const {catalog} = await syncCatalog(
+    STORED_CATALOG,
+    buildPages({isDelta: true}),
+    () => new Promise(() => {}),
+  );
 
   expect(catalog).toBe(STORED_CATALOG);
 });
