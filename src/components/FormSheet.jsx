@@ -1,21 +1,35 @@
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
 
-import {BottomSheet, ConfirmSheet} from './BottomSheet';
+import {BottomSheet, ConfirmActions, ConfirmSheet} from './BottomSheet';
 import {Button} from './Button';
-import {DiscardSheet, SubmitButton} from './Form';
+import {SubmitButton} from './Form';
+import {ErrorNotice, Notice} from './Notice';
 
 /** A short form in a sheet. Closing it with edits asks first. `submission` comes from `useFormSubmit`. */
 export function FormSheet({title, form, submission, submitLabel = 'Save', variant, onClose, children}) {
   const {isDirty} = useFormState({control: form.control});
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  // The question is not a second sheet: when two stacked Modals close at once, iOS can leave one presented.
+  const footer = isConfirmingClose ? (
+    <>
+      <ErrorNotice error={submission.submitError} />
+      <Notice tone="warning" message="Discard changes?" />
+      <ConfirmActions
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingClose(false)}
+      />
+    </>
+  ) : (
+    <SubmitButton label={submitLabel} variant={variant} submission={submission} />
+  );
+
   return (
-    <BottomSheet
-      title={title}
-      footer={<SubmitButton label={submitLabel} variant={variant} submission={submission} />}
-      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}>
+    <BottomSheet title={title} footer={footer} onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}>
       {children}
-      {isConfirmingClose && <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingClose(false)} />}
     </BottomSheet>
   );
 }

@@ -1,5 +1,5 @@
 import {lazy, Suspense} from 'react';
-import {Modal, View} from 'react-native';
+import {Modal, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles, spacing} from '../theme';
@@ -19,6 +19,7 @@ export function PhotoViewer({uri, label, onClose}) {
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onClose}>
+      <StatusBar barStyle="light-content" />
       <View style={[styles.screen, {paddingBottom: insets.bottom}]}>
         <Suspense>
           <ZoomableImage uri={uri} label={label} />

@@ -27,7 +27,7 @@ export function StepHeader({title, stepIndex, stepCount, onStepChange, children}
       <ScreenHeader title={title} onBack={stepIndex > 0 ? () => onStepChange(stepIndex - 1) : undefined}>
         {children ?? <Text variant="caption">{progressText}</Text>}
       </ScreenHeader>
-      <Row gap="xs" role="progressbar" aria-label={progressText}>
+      <Row accessible gap="xs" role="progressbar" aria-label={progressText}>
         {Array.from({length: stepCount}, (_, index) => (
           <View key={index} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
         ))}
