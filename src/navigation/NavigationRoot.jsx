@@ -18,6 +18,7 @@ const DOCUMENT_TITLE = {formatter: options => [options?.title, 'Shoplark'].filte
  */
 export function NavigationRoot({linking, homeRouteName, children}) {
   const store = useAppStore();
+  const {preferences, session} = store;
   const navigationRef = useNavigationContainerRef();
   const {colors, isDark} = useTheme();
   const [initialState] = useState(() =>
@@ -25,10 +26,15 @@ export function NavigationRoot({linking, homeRouteName, children}) {
   );
 
   function handleReady() {
-    const {preferences, session} = store;
     store.markLaunchLinkOpened();
     if (session.status === 'signedIn' && preferences.pendingInviteCode !== null) {
       navigationRef.navigate('Join', {code: preferences.pendingInviteCode});
+    }
+  }
+
+  /** The code is kept while Join is open, because Android can kill the app while the camera is in front. */
+  function handleStateChange({routes}) {
+    if (session.status === 'signedIn' && !routes.some(({name}) => name === 'Join')) {
       preferences.setPendingInviteCode(null);
     }
   }
@@ -44,7 +50,8 @@ export function NavigationRoot({linking, homeRouteName, children}) {
       linking={linking}
       initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
-      onReady={handleReady}>
+      onReady={handleReady}
+      onStateChange={handleStateChange}>
       {children}
     </NavigationContainer>
   );

@@ -2,7 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
-import {buildLinking} from './linking';
+import {buildStackLinking} from './linking';
 import {NavigationRoot} from './NavigationRoot';
 import {ONBOARDING_ROUTES, SIGNED_OUT_ROUTES} from './routes';
 import {useAccountServices} from './useAccountServices';
@@ -17,7 +17,7 @@ import {HttpClientContext} from '../services/api/httpClient';
 const Stack = createNativeStackNavigator();
 
 function PlainNavigator({routes}) {
-  const [linking] = useState(() => buildLinking(routes));
+  const [linking] = useState(() => buildStackLinking(routes));
   return (
     <NavigationRoot linking={linking} homeRouteName={routes[0].name}>
       <Stack.Navigator screenOptions={{headerShown: false}}>

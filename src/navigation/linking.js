@@ -9,12 +9,17 @@ function mapPaths(routes) {
 }
 
 /** Every screen has an address: `/app/<path>` on the desktop, `shoplark://app/<path>` on the phone. */
-export function buildLinking(routes, nestedScreens) {
-  return {prefixes: ['shoplark://'], config: {path: 'app', screens: {...mapPaths(routes), ...nestedScreens}}};
+function buildLinking(config) {
+  return {prefixes: ['shoplark://'], config: {path: 'app', ...config}};
+}
+
+/** The first of `routes` stays under a linked screen, so that Back works after a reload or from a link. */
+export function buildStackLinking(routes) {
+  return buildLinking({initialRouteName: routes[0].name, screens: mapPaths(routes)});
 }
 
 export const WORKSPACE_LINKING = {
-  ...buildLinking(INNER_ROUTES, {[TABS_ROUTE_NAME]: {screens: mapPaths(TAB_ROUTES)}}),
+  ...buildLinking({screens: {...mapPaths(INNER_ROUTES), [TABS_ROUTE_NAME]: {screens: mapPaths(TAB_ROUTES)}}}),
 
   /** Put an inner screen's tab under it, so that Back works after a reload or from a link. */
   getStateFromPath(path, config) {

@@ -8,12 +8,19 @@ import {createRefetchScheduler} from '../services/queryClient';
 /** Run what the signed-in `account` needs while `membership`, or none if it is null, is selected. */
 export function useAccountServices(account, membership) {
   const store = useAppStore();
-  const {services, connection} = store;
+  const {services, connection, preferences} = store;
   const openCompanyId = membership?.company.id;
 
   useEffect(() => {
     store.switchWorkspace(membership);
   }, [store, membership]);
+
+  // Without a stored choice, joining a second company could replace the open one in the middle of a sale.
+  useEffect(() => {
+    if (openCompanyId !== undefined) {
+      preferences.selectCompany(openCompanyId);
+    }
+  }, [preferences, openCompanyId]);
 
   useEffect(() => {
     const companyIds = [...account.memberships.map(({company}) => company.id), ...account.formerCompanyIds];

@@ -8,16 +8,7 @@ import {useLookUpInvite} from '../../services/api/invites';
 import {WelcomeFrame} from '../common/WelcomeFrame';
 import {ApplicationForm} from './application/ApplicationForm';
 
-function InviteCodeForm({linkedCode, onFound, onBack}) {
-  const lookUpInvite = useLookUpInvite();
-  const form = useForm({defaultValues: {inviteCode: linkedCode ?? ''}});
-  const submission = useFormSubmit(form, async values => onFound(await lookUpInvite.mutateAsync(values)));
-
-  const submitLinkedCode = useEffectEvent(() => linkedCode && submission.submitForm());
-  useEffect(() => {
-    submitLinkedCode();
-  }, []);
-
+function InviteCodeForm({form, submission, onBack}) {
   return (
     <WelcomeFrame title="Join a shop" subtitle="Enter the code that the owner gave you." onBack={onBack}>
       <FormTextField
@@ -40,16 +31,24 @@ function InviteCodeForm({linkedCode, onFound, onBack}) {
 export function JoinScreen({navigation, route}) {
   const submitApplication = useSubmitApplication();
   const [position, setPosition] = useState(null);
+  const lookUpInvite = useLookUpInvite();
+  const form = useForm({defaultValues: {inviteCode: ''}});
+  const submission = useFormSubmit(form, async values => setPosition(await lookUpInvite.mutateAsync(values)));
+
+  // A link that is opened over the application replaces its invite, and keeps what has been entered.
   const linkedCode = route.params?.code;
+  const submitCode = useEffectEvent(code => {
+    form.setValue('inviteCode', code);
+    submission.submitForm();
+  });
+  useEffect(() => {
+    if (linkedCode) {
+      submitCode(linkedCode);
+    }
+  }, [linkedCode]);
+
   if (position === null) {
-    return (
-      <InviteCodeForm
-        key={linkedCode}
-        linkedCode={linkedCode}
-        onFound={setPosition}
-        onBack={() => navigation.goBack()}
-      />
-    );
+    return <InviteCodeForm form={form} submission={submission} onBack={() => navigation.goBack()} />;
   }
 
   async function sendApplication(values) {

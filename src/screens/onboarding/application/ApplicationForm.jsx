@@ -90,13 +90,14 @@ export function ApplicationForm({position, rejected, onSubmit}) {
     ) : (
       <Button
         label={Component === PhotoStep ? 'Review application' : 'Continue'}
-        disabled={photoUpload.isUploading}
+        disabled={Component === PhotoStep && photoUpload.isUploading}
         onPress={goToNextStep}
       />
     );
 
   return (
-    <Screen isNarrow header={header} footer={footer}>
+    // The key makes each step start scrolled to the top.
+    <Screen key={stepIndex} isNarrow header={header} footer={footer}>
       <Stack gap="xs">
         <Text variant="title" role="heading" aria-level={2}>
           {title}

@@ -1,9 +1,12 @@
+import {useNavigation} from '@react-navigation/native';
+
 import {
   ActionSheet,
   Button,
   DetailRow,
   EmptyView,
   IconTile,
+  ListSkeleton,
   Notice,
   QueryFallback,
   RowGroup,
@@ -20,6 +23,7 @@ import {useAccount} from '../../../services/api/account';
 import {useOwnApplications, useWithdrawApplication} from '../../../services/api/applications';
 import {spacing} from '../../../theme';
 import {formatLocalDate} from '../../../utils/dates';
+import {OfflineNotice} from '../../common/ConnectionBanner';
 import {APPLICATION_BADGES, describePosition} from '../../common/hiringLabels';
 
 const STATUS_SUMMARIES = {
@@ -53,7 +57,19 @@ function WithdrawSheet({application, onWithdrawn, onClose}) {
 /** Shown when the user has no open application to `companyId`: it was approved, or it no longer exists. */
 function ClosedApplicationView({companyId}) {
   const {preferences} = useAppStore();
-  const membership = useAccount().data.memberships.find(({company}) => company.id === companyId);
+  const navigation = useNavigation();
+  const {data: account, isFetching} = useAccount();
+  const membership = account.memberships.find(({company}) => company.id === companyId);
+
+  function openCompany() {
+    navigation.popToTop();
+    preferences.selectCompany(companyId);
+  }
+
+  // After an approval, the application can leave its list before the membership arrives.
+  if (!membership && isFetching) {
+    return <ListSkeleton />;
+  }
   if (!membership) {
     return (
       <EmptyView
@@ -69,7 +85,7 @@ function ClosedApplicationView({companyId}) {
       tone="success"
       title="You’re hired"
       message={`Welcome to ${membership.company.name}.`}>
-      <Button label="Open company" onPress={() => preferences.selectCompany(companyId)} />
+      <Button label="Open company" onPress={openCompany} />
     </EmptyView>
   );
 }
@@ -77,6 +93,8 @@ function ClosedApplicationView({companyId}) {
 export function ApplicationStatusScreen({navigation, route}) {
   const {companyId} = route.params;
   const query = useOwnApplications();
+  const accountQuery = useAccount();
+  const refreshStatus = () => Promise.all([query.refetch(), accountQuery.refetch()]);
   const application = query.data?.find(other => other.companyId === companyId);
   const header = (
     <ScreenHeader title="Your application">
@@ -116,7 +134,8 @@ export function ApplicationStatusScreen({navigation, route}) {
   );
 
   return (
-    <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
+    <Screen isNarrow header={header} footer={footer} onRefresh={refreshStatus}>
+      <OfflineNotice activity="Checking for a decision" />
       <Stack gap="sm" align="center" role="status" aria-live="polite" style={{paddingVertical: spacing.md}}>
         <IconTile icon={icon} tone={tone} size={72} />
         <Text variant="title" align="center">

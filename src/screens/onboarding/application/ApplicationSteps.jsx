@@ -29,8 +29,10 @@ function PrivacyNotice() {
   return <Notice icon="lock-outline" message="Only you and the owner can see this. It’s stored encrypted." />;
 }
 
-function UploadedPhoto({path}) {
-  return <IdPhotoFrame uri={usePhotoUri(path, 'full').data} />;
+/** The stored photo at `path`, or the picked one while it uploads and until the stored one has loaded. */
+function ApplicationPhoto({path, upload}) {
+  const storedUri = usePhotoUri(upload.isUploading ? null : path, 'full').data;
+  return <IdPhotoFrame uri={storedUri ?? upload.previewUri} />;
 }
 
 export function ContactStep({form}) {
@@ -92,11 +94,7 @@ export function PhotoStep({form, photoUpload}) {
   return (
     <>
       <Field error={fieldState.error?.message}>
-        {photoUpload.isUploading ? (
-          <IdPhotoFrame uri={photoUpload.previewUri} />
-        ) : (
-          <UploadedPhoto path={field.value} />
-        )}
+        <ApplicationPhoto path={field.value} upload={photoUpload} />
       </Field>
       <PhotoUploadControls upload={photoUpload} hasPhoto={field.value !== ''} />
       <Card gap="md">
@@ -112,7 +110,7 @@ export function PhotoStep({form, photoUpload}) {
   );
 }
 
-export function ReviewStep({form, position, rejected, onEditStep}) {
+export function ReviewStep({form, position, rejected, photoUpload, onEditStep}) {
   const values = form.getValues();
   return (
     <>
@@ -124,7 +122,7 @@ export function ReviewStep({form, position, rejected, onEditStep}) {
           <DetailRow label="ID number" value={values.idNumber.trim() || rejected.idNumber} />
           <DetailRow label="Bank account" value={values.bankAccount.trim() || rejected.bankAccount} />
         </RowGroup>
-        <UploadedPhoto path={values.photoPath} />
+        <ApplicationPhoto path={values.photoPath} upload={photoUpload} />
       </Section>
       <Section title="Who sees this, and why">
         <RowGroup>
