@@ -1,4 +1,4 @@
-import {IconTile, ListRow} from '../../components';
+import {EventRow} from './EventRow';
 
 const INVITE = {icon: 'ticket-confirmation-outline', tone: 'teal'};
 const APPLICATION = {icon: 'file-account-outline', tone: 'indigo'};
@@ -34,5 +34,5 @@ const AUDIT_ACTIONS = {
 export function AuditRow({entry, time}) {
   const {icon, tone, text} = AUDIT_ACTIONS[entry.action] ?? {...COMPANY, text: 'made a change'};
   const sentence = `${entry.actorName ?? 'An applicant'} ${text.replace('{person}', () => entry.personName ?? 'an applicant')}`;
-  return <ListRow leading={<IconTile icon={icon} tone={tone} />} title={sentence} subtitle={time} />;
+  return <EventRow icon={icon} tone={tone} sentence={sentence} time={time} />;
 }

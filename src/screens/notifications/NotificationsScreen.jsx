@@ -3,8 +3,7 @@ import {
   CardList,
   EmptyView,
   ErrorNotice,
-  IconTile,
-  ListRow,
+  Icon,
   QueryFallback,
   Screen,
   ScreenHeader,
@@ -15,6 +14,8 @@ import {useFormatters, useToday} from '../../hooks/useFormatters';
 import {useMembership} from '../../hooks/useWorkspace';
 import {useBadgeCounts, useMarkNotificationsRead, useNotifications} from '../../services/api/notifications';
 import {formatRelativeDay, getLocalDate} from '../../utils/dates';
+import {ConnectionBanner} from '../common/ConnectionBanner';
+import {EventRow} from '../common/EventRow';
 
 export function NotificationsScreen({navigation}) {
   const {company} = useMembership();
@@ -40,11 +41,18 @@ export function NotificationsScreen({navigation}) {
   function renderRow({kind, actorName, createdAt, readAt}, onPress) {
     const {text, icon, tone} = NOTIFICATION_KINDS[kind];
     return (
-      <ListRow
-        leading={<IconTile icon={icon} tone={tone} />}
-        title={text.replace('{actor}', () => actorName ?? 'Someone')}
-        subtitle={formatInstant(createdAt, 'time')}
-        trailing={readAt === null ? <StatusBadge label="New" tone="primary" /> : undefined}
+      <EventRow
+        icon={icon}
+        tone={tone}
+        sentence={text.replace('{actor}', () => actorName ?? 'Someone')}
+        time={formatInstant(createdAt, 'time')}
+        trailing={
+          readAt === null ? (
+            <StatusBadge label="New" tone="primary" />
+          ) : (
+            <Icon name="chevron-right" color="textMuted" />
+          )
+        }
         onPress={onPress}
       />
     );
@@ -57,6 +65,7 @@ export function NotificationsScreen({navigation}) {
           <TextButton label="Mark all read" onPress={() => markRead.mutate({})} />
         )}
       </ScreenHeader>
+      <ConnectionBanner />
       <ErrorNotice error={markRead.error} />
     </>
   );

@@ -4,6 +4,7 @@ import {useMembership} from '../../hooks/useWorkspace';
 import {useAuditEntries} from '../../services/api/audit';
 import {formatRelativeDay, getLocalDate} from '../../utils/dates';
 import {AuditRow} from '../common/AuditRow';
+import {ConnectionBanner} from '../common/ConnectionBanner';
 
 export function AuditLogScreen() {
   const {company} = useMembership();
@@ -18,8 +19,14 @@ export function AuditLogScreen() {
       message="Hiring, changes to pay and access, and every look at an ID or bank account are listed here."
     />
   );
+  const header = (
+    <>
+      <ScreenHeader title="Audit log" />
+      <ConnectionBanner />
+    </>
+  );
   return (
-    <Screen isNarrow hasOwnList header={<ScreenHeader title="Audit log" />}>
+    <Screen isNarrow hasOwnList header={header}>
       <CardList
         items={query.data ?? []}
         renderRow={entry => <AuditRow entry={entry} time={formatInstant(entry.at, 'time')} />}

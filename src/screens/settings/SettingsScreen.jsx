@@ -88,7 +88,9 @@ function CompanySwitcher() {
             leading={<IconTile icon="store-outline" tone="indigo" />}
             title={company.name}
             subtitle={ROLE_LABELS[role]}
-            trailing={id === currentId ? <StatusBadge label="Open" tone="success" icon="check" /> : undefined}
+            trailing={
+              id === currentId ? <StatusBadge label="Current" tone="success" icon="check" /> : undefined
+            }
             onPress={id === currentId ? undefined : () => preferences.selectCompany(company.id)}
           />
         ))}
