@@ -42,7 +42,9 @@ export function IdentityField({form}) {
     return <CurrentPasswordField form={form} label="Your password" enterKeyHint="done" />;
   }
   if (isConfirmed) {
-    return <Notice tone="success" message="You’ve confirmed that it’s you." />;
+    // The server accepts a sign-in as proof for only a few minutes.
+    const action = {label: 'Confirm again', onPress: () => setIsConfirmed(null)};
+    return <Notice tone="success" message="You’ve confirmed that it’s you." action={action} />;
   }
   return (
     <Field

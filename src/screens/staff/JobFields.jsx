@@ -13,7 +13,7 @@ import {
   Touchable,
 } from '../../components';
 import {useMembership} from '../../hooks/useWorkspace';
-import {createStyles, radii, sizes} from '../../theme';
+import {createStyles, radii, sizes, useLayout} from '../../theme';
 import {parseAmount, parseQty} from '../../utils/numberInput';
 import {STAFF_ROLE_OPTIONS} from '../common/hiringLabels';
 import {buildEntityOptions} from '../common/labels';
@@ -26,6 +26,7 @@ const PAY_KIND_OPTIONS = [
 
 function WeekdayField({value, onChange, error}) {
   const styles = useStyles();
+  const {isCompact} = useLayout();
   const toggleWeekday = toggled =>
     onChange(ISO_WEEKDAYS.filter(weekday => value.includes(weekday) !== (weekday === toggled)));
   return (
@@ -40,7 +41,11 @@ function WeekdayField({value, onChange, error}) {
               aria-label={formatWeekday(weekday, 'weekday')}
               aria-checked={isSelected}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.weekday, isSelected && styles.selectedWeekday]}>
+              style={[
+                styles.weekday,
+                isCompact && styles.compactWeekday,
+                isSelected && styles.selectedWeekday,
+              ]}>
               <Text variant="badge" color={isSelected ? 'onFill' : 'text'}>
                 {formatWeekday(weekday)}
               </Text>
@@ -124,6 +129,7 @@ export function PayFields({form}) {
           label="Salary a month"
           hint="Overtime is paid only if you also set an hourly rate."
           {...amountProps}
+          validate={text => parseAmount(text, currencyDigits).error}
         />
       )}
       <Columns>
@@ -147,5 +153,7 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceMuted,
   },
+  // Four to a row.
+  compactWeekday: {flexGrow: 0, flexBasis: '23.5%'},
   selectedWeekday: {backgroundColor: colors.primaryFill},
 }));

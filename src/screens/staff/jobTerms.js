@@ -40,14 +40,17 @@ export function validateFactor(text) {
   return parseAmount(text, FACTOR_DIGITS).error && 'Enter a number such as 1.5.';
 }
 
-/** Convert the validated values of PayFields to the API's pay terms. */
+/** Convert the validated values of PayFields to the API's pay terms. A hidden field is left out. */
 export function buildPayTerms(values, currencyDigits) {
   const readAmount = text => parseAmount(text, currencyDigits).value ?? null;
+  const isSalaried = values.payKind === 'monthly';
   return {
     hourlyRate: readAmount(values.hourlyRate),
-    monthlySalary: values.payKind === 'monthly' ? readAmount(values.monthlySalary) : null,
+    monthlySalary: isSalaried ? readAmount(values.monthlySalary) : null,
     overtimeMultiplier: parseAmount(values.overtimeMultiplier, FACTOR_DIGITS).value,
-    paidLeaveHoursPerDay: parseAmount(values.paidLeaveHoursPerDay, FACTOR_DIGITS).value,
+    paidLeaveHoursPerDay: isSalaried
+      ? undefined
+      : parseAmount(values.paidLeaveHoursPerDay, FACTOR_DIGITS).value,
   };
 }
 

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   DiscardGuard,
+  EmptyView,
   ErrorNotice,
   Notice,
   QueryFallback,
@@ -16,6 +17,7 @@ import {
   SheetButton,
   showToast,
   SplitView,
+  Stack,
   StatusBadge,
   Text,
 } from '../../../components';
@@ -108,7 +110,6 @@ function ApplicationReview({application, onRefresh}) {
       ...terms,
     });
     showToast(`${fullName} is on the team`);
-    navigation.goBack();
   });
 
   const header = (
@@ -130,10 +131,12 @@ function ApplicationReview({application, onRefresh}) {
       </Row>
     </>
   );
+  // A card's padding would leave a phone too narrow for the seven weekdays.
+  const JobFrame = isDesktop ? Card : Stack;
   const decision = (
     <>
       {isPending && (
-        <Card gap="lg">
+        <JobFrame gap="lg">
           <Text variant="heading" role="heading" aria-level={2}>
             Job details
           </Text>
@@ -141,7 +144,7 @@ function ApplicationReview({application, onRefresh}) {
           <PayFields form={form} />
           <WorkingTimeFields form={form} />
           {isDesktop && decisionButtons}
-        </Card>
+        </JobFrame>
       )}
       {status === 'approved' && (
         <Button
@@ -158,7 +161,10 @@ function ApplicationReview({application, onRefresh}) {
     <Screen header={header} footer={!isDesktop && decisionButtons} onRefresh={onRefresh}>
       <OfflineNotice activity="Deciding on an application" />
       <SplitView start={<ApplicantSummary application={application} />} end={decision} />
-      <DiscardGuard hasEdits={form.formState.isDirty && isPending && !isSubmitting} />
+      <DiscardGuard
+        hasEdits={form.formState.isDirty && isPending && !isSubmitting}
+        isSaved={approveApplication.isSuccess}
+      />
     </Screen>
   );
 }
@@ -171,7 +177,15 @@ export function ApplicationReviewScreen({route}) {
   }
   return (
     <Screen header={<ScreenHeader title={TITLE} />}>
-      <QueryFallback query={query} />
+      {query.error?.status === 404 ? (
+        <EmptyView
+          icon="file-remove-outline"
+          title="No longer here"
+          message="This application has been withdrawn, and its details are erased."
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </Screen>
   );
 }

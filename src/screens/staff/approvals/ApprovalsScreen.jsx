@@ -11,6 +11,7 @@ import {
   SheetButton,
 } from '../../../components';
 import {useApplications} from '../../../services/api/applications';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {NewInviteSheet} from '../invites/NewInviteSheet';
 
 const VIEWS = [
@@ -27,6 +28,7 @@ export function ApprovalsScreen() {
     <>
       <ScreenHeader title="Approvals" />
       <SegmentedControl label="Show" options={VIEWS} value={viewValue} onChange={setViewValue} />
+      <ConnectionBanner />
     </>
   );
   const emptyView = (

@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {FormSheet, showToast, Text} from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useRejectApplication} from '../../../services/api/applications';
+import {OfflineNotice} from '../../common/ConnectionBanner';
 import {ReasonField} from '../../common/SuggestionField';
 
 const COMMON_REASONS = [
@@ -28,6 +29,7 @@ export function RejectSheet({application, onClose}) {
       variant="danger"
       onClose={onClose}>
       <Text>{application.fullName} sees your reason, and can correct the application and send it again.</Text>
+      <OfflineNotice activity="Rejecting an application" />
       <ReasonField form={form} suggestions={COMMON_REASONS} />
     </FormSheet>
   );

@@ -28,6 +28,7 @@ import {useMembership} from '../../../hooks/useWorkspace';
 import {useAuthOptions} from '../../../services/api/account';
 import {useEmailInvite, useInvite, useRevokeInvite} from '../../../services/api/invites';
 import {createStyles, lightTheme, radii, spacing} from '../../../theme';
+import {ConnectionBanner, OfflineNotice} from '../../common/ConnectionBanner';
 import {EmailField} from '../../common/EmailField';
 import {describePosition, formatInviteCode} from '../../common/hiringLabels';
 import {useShareText} from '../../common/useShareText';
@@ -47,6 +48,7 @@ function EmailInviteSheet({invite, onClose}) {
       submission={submission}
       submitLabel="Send invite"
       onClose={onClose}>
+      <OfflineNotice activity="Sending an email" />
       <EmailField
         form={form}
         label="Their email"
@@ -136,7 +138,12 @@ export function InviteScreen({route}) {
   const invite = query.data;
   const isOpen = invite?.status === 'open';
   const header = (
-    <ScreenHeader title="Invite">{invite && <StatusBadge {...INVITE_BADGES[invite.status]} />}</ScreenHeader>
+    <>
+      <ScreenHeader title="Invite">
+        {invite && <StatusBadge {...INVITE_BADGES[invite.status]} />}
+      </ScreenHeader>
+      <ConnectionBanner />
+    </>
   );
   const skeleton = (
     <LoadingView>

@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useInvites} from '../../../services/api/invites';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {describePosition, formatInviteCode} from '../../common/hiringLabels';
 
 function NewInviteButton(props) {
@@ -31,9 +32,12 @@ export function InvitesScreen({navigation}) {
   const describeState = invite => describeInviteState(invite, formatInstant);
 
   const header = (
-    <ScreenHeader title="Invite codes">
-      <NewInviteButton label="New invite" isSmall />
-    </ScreenHeader>
+    <>
+      <ScreenHeader title="Invite codes">
+        <NewInviteButton label="New" aria-label="New invite" isSmall />
+      </ScreenHeader>
+      <ConnectionBanner />
+    </>
   );
   const emptyView = (
     <EmptyView

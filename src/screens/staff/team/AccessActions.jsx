@@ -21,6 +21,7 @@ import {
   transferOwnership,
   useTeamMutation,
 } from '../../../services/api/employees';
+import {OfflineNotice} from '../../common/ConnectionBanner';
 import {describePosition} from '../../common/hiringLabels';
 import {IdentityField} from '../../common/IdentityField';
 import {buildEntityOptions} from '../../common/labels';
@@ -72,6 +73,7 @@ function HandoverSheet({employee, onClose}) {
         {employee.fullName} becomes the owner of {company.name}, and you become a manager. Only they can hand
         it back.
       </Text>
+      <OfflineNotice activity="Handing over" />
       <FormField
         form={form}
         name="storeId"

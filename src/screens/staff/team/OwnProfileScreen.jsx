@@ -1,6 +1,7 @@
 import {EmployeeProfile} from './EmployeeProfile';
 import {QueryFallback, Screen, ScreenHeader} from '../../../components';
 import {useOwnEmployee} from '../../../services/api/employees';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 export function OwnProfile() {
   const query = useOwnEmployee();
@@ -8,8 +9,14 @@ export function OwnProfile() {
 }
 
 export function OwnProfileScreen() {
+  const header = (
+    <>
+      <ScreenHeader title="Your profile" />
+      <ConnectionBanner />
+    </>
+  );
   return (
-    <Screen header={<ScreenHeader title="Your profile" />} onRefresh={useOwnEmployee().refetch}>
+    <Screen header={header} onRefresh={useOwnEmployee().refetch}>
       <OwnProfile />
     </Screen>
   );

@@ -2,6 +2,7 @@ import {Avatar, CardList, QueryFallback, Screen, ScreenHeader, SheetButton, Text
 import {usePermission} from '../../../hooks/useWorkspace';
 import {useEmployees} from '../../../services/api/employees';
 import {formatDateRange, formatLocalDate} from '../../../utils/dates';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {ROLE_LABELS} from '../../common/labels';
 import {NewInviteSheet} from '../invites/NewInviteSheet';
 import {describeWeekdays} from '../jobTerms';
@@ -35,16 +36,19 @@ export function TeamScreen({navigation}) {
   const canInvite = usePermission('manage_staff');
   const query = useEmployees({});
   const header = (
-    <ScreenHeader title="Team">
-      {canInvite && (
-        <SheetButton
-          label="Invite"
-          icon="plus"
-          isSmall
-          renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
-        />
-      )}
-    </ScreenHeader>
+    <>
+      <ScreenHeader title="Team">
+        {canInvite && (
+          <SheetButton
+            label="Invite"
+            icon="plus"
+            isSmall
+            renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
+          />
+        )}
+      </ScreenHeader>
+      <ConnectionBanner />
+    </>
   );
   return (
     <Screen hasOwnList header={header}>
