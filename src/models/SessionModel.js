@@ -37,7 +37,8 @@ export const SessionModel = types
       self.hasExpired = hasExpired;
       stopPersistingAccount?.();
       yield getParent(self).switchWorkspace(null);
-      queryClient.clear();
+      // The sign-in screen is already loading its options, and removing that query would cancel it.
+      queryClient.removeQueries({predicate: ({queryKey}) => queryKey[0] !== QUERY_ROOTS.authOptions});
       yield storage.removeCachedValues().catch(ignoreStorageError);
     });
 

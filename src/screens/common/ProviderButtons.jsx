@@ -49,7 +49,7 @@ export function ProviderButtons({onTokens, onPasswordRequired}) {
         <Notice
           tone="danger"
           message="The sign-in page couldn’t be opened"
-          detail="Check your connection and allow pop-ups, then try again."
+          detail="Check your connection, then try again. In a browser, allow pop-ups."
         />
       )}
       <ErrorNotice error={exchange.error} />
