@@ -13,6 +13,7 @@ test('a new company starts with no sales and a default store', async () => {
   await fillField('Password', PASSWORD);
   await pressButton('Create account');
 
+  await pressButton(/^Create Company/);
   await fillField('Company name', 'Corner Tea');
   await pressButton('Create Company');
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createRefusal, network, stallRequest} from '../testing/network';
 import {pressControl, renderApp, restartApp, signIn, signOut} from '../testing/renderApp';
@@ -11,6 +11,10 @@ let product;
 beforeEach(async () => {
   ({shop, product} = await createStockedShop());
 });
+
+function readStoredText({keyValueStorage}) {
+  return [...keyValueStorage.entries.values()].join();
+}
 
 test('a wrong password is refused and keeps the email', async () => {
   await renderApp();
@@ -37,7 +41,7 @@ test('signing out removes the tokens, the cached responses and the picked photos
   await signOut();
 
   expect(await platform.tokenStorage.readTokens()).toBeNull();
-  expect([...platform.keyValueStorage.entries.values()].join()).not.toMatch(/Oolong|Sam Patel|Corner Tea/);
+  expect(readStoredText(platform)).not.toMatch(/Oolong|Sam Patel|Corner Tea/);
   expect(platform.removeTemporaryFiles).toHaveBeenCalled();
 });
 
@@ -52,6 +56,16 @@ test('a session that the server has ended returns to sign-in and keeps the queue
 
   expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
   expect(listQueueKeys(platform)).toHaveLength(1);
+});
+
+test('a manager who becomes a cashier loses the cached costs', async () => {
+  const manager = await hireMember(shop, {role: 'manager'});
+  const platform = await renderPointOfSale(manager);
+  expect(readStoredText(platform)).toContain('"cost"');
+
+  await shop.owner.callApi(`PATCH /employees/${manager.employeeId}`, {role: 'cashier'});
+
+  await waitFor(() => expect(readStoredText(platform)).not.toContain('"cost"'));
 });
 
 describe('a second user of the device', () => {
