@@ -34,6 +34,7 @@ def serve_demo_database(host: str, port: int) -> None:
     print("Bringing the demo company up to date...", flush=True)
     asyncio.run(seed_demo_company(settings))
     print(f"Desktop app: {settings.desktop_url}/")
+    print(f"Online channel: {settings.public_url}/dev/channel/")
     print(f"Mail outbox: {settings.public_url}/dev/outbox", flush=True)
     uvicorn.run(
         APP_FACTORY,

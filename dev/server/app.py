@@ -7,11 +7,14 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from httpx2 import ASGITransport, AsyncClient
-from pydantic import Field, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 
 from dev.server.databases import DevDatabaseSettings
+from dev.server.demo.activities import DEMO_API_KEY
+from dev.server.demo.company import DEMO_COMPANY_ID
 from dev.server.fake_identity_provider import ISSUER, PROVIDER_SETTINGS, FakeIdentityProvider
 from dev.server.fake_mailer import FakeMailer, create_outbox_router
+from dev.server.fake_online_channel import CHANNEL_ORIGIN, CHANNEL_SECRET, FakeOnlineChannel
 from dev.server.fault_injection import FaultInjectionMiddleware, create_fault_router
 from shoplark.app import create_app
 from shoplark.settings import IdentityProviderSettings, Settings
@@ -24,6 +27,8 @@ class DevSettings(DevDatabaseSettings, Settings):
     )
     public_url: str = "http://localhost:8000"
     identity_providers: list[IdentityProviderSettings] = Field(default=[PROVIDER_SETTINGS])
+    online_channel_url: HttpUrl | None = HttpUrl(f"{CHANNEL_ORIGIN}/activities")
+    online_channel_secret: SecretStr = SecretStr(CHANNEL_SECRET)
     bcrypt_rounds: int = 4
     require_https: bool = False
 
@@ -32,8 +37,13 @@ def create_dev_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or DevSettings()
     mailer = FakeMailer()
     identity_provider = FakeIdentityProvider(f"{settings.public_url}/dev/identity")
-    http_client = AsyncClient(mounts={ISSUER: ASGITransport(identity_provider.app)})
+    channel = FakeOnlineChannel()
+    channel.merchants[DEMO_COMPANY_ID].api_key = DEMO_API_KEY
+    http_client = AsyncClient(
+        mounts={ISSUER: ASGITransport(identity_provider.app), CHANNEL_ORIGIN: ASGITransport(channel.app)}
+    )
     api = create_app(settings, mailer=mailer, http_client=http_client)
+    channel.api_client = AsyncClient(transport=ASGITransport(api), base_url=settings.public_url)
     fault_injection = FaultInjectionMiddleware(api)
 
     # A mounted application receives no lifespan events of its own.
@@ -46,6 +56,7 @@ def create_dev_app(settings: Settings | None = None) -> FastAPI:
     app.include_router(create_fault_router(fault_injection), prefix="/dev")
     app.include_router(create_outbox_router(mailer), prefix="/dev")
     app.mount("/dev/identity", identity_provider.app)
+    app.mount("/dev/channel", channel.app)
     app.mount("", fault_injection)
     # Vite serves the desktop app from another port. In production both share one origin.
     app.add_middleware(

@@ -11,6 +11,8 @@ from httpx2 import AsyncClient
 from shoplark.accounts.password_routes import router as password_router
 from shoplark.accounts.routes import router as accounts_router
 from shoplark.accounts.social_routes import router as social_router
+from shoplark.activities.channel_routes import router as channel_router
+from shoplark.activities.routes import router as activities_router
 from shoplark.audit.routes import router as audit_router
 from shoplark.catalog.routes import router as catalog_router
 from shoplark.companies.routes import router as companies_router
@@ -18,6 +20,7 @@ from shoplark.core.database import create_engine, create_session_factory
 from shoplark.core.error_handlers import add_error_handlers
 from shoplark.core.errors import ErrorResponse
 from shoplark.core.health import router as health_router
+from shoplark.core.job_context import JobContext
 from shoplark.core.mail import Mailer, SmtpMailer
 from shoplark.core.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware, RequireHttpsMiddleware
 from shoplark.core.rate_limits import RateLimiter
@@ -27,6 +30,7 @@ from shoplark.files.routes import router as files_router
 from shoplark.hiring.application_routes import router as applications_router
 from shoplark.hiring.invite_routes import router as invites_router
 from shoplark.inventory.routes import router as inventory_router
+from shoplark.jobs import run_scheduler
 from shoplark.live.broker import EventBroker
 from shoplark.live.routes import router as live_router
 from shoplark.notifications.routes import router as notifications_router
@@ -47,6 +51,8 @@ ROUTERS = [
     applications_router,
     notifications_router,
     audit_router,
+    activities_router,
+    channel_router,
     files_router,
     live_router,
     health_router,
@@ -68,12 +74,16 @@ def create_app(
     engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
     event_broker = EventBroker(settings.database_url)
 
+    session_factory = create_session_factory(engine)
+    job_context = JobContext(settings, session_factory, http_client, mailer)
+
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
         # Otherwise each full garbage collection traverses every imported module, stalling all requests.
         gc.freeze()
         async with http_client, event_broker.run_listener():
-            yield
+            with run_scheduler(job_context):
+                yield
         await rate_limiter.engine.dispose()
         await engine.dispose()
 
@@ -88,7 +98,8 @@ def create_app(
         responses={"4XX": {"model": ErrorResponse, "description": "Refusal"}},
     )
     app.state.settings = settings
-    app.state.session_factory = create_session_factory(engine)
+    app.state.session_factory = session_factory
+    app.state.job_context = job_context
     app.state.event_broker = event_broker
     app.state.rate_limiter = rate_limiter
     app.state.mailer = mailer

@@ -8,12 +8,15 @@ from pydantic import (
     BaseModel,
     DirectoryPath,
     Field,
+    HttpUrl,
     SecretStr,
     UrlConstraints,
     field_validator,
     model_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
 
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
@@ -39,7 +42,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    jwt_secret: SecretStr = Field(min_length=32)
+    jwt_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
     # Comma-separated Fernet keys. The first encrypts; all of them decrypt.
     encryption_keys: SecretStr
     # The origin at which users reach this server.
@@ -51,6 +54,10 @@ class Settings(DatabaseSettings):
     mail_from: str = ""
     identity_providers: list[IdentityProviderSettings] = []
 
+    online_channel_url: HttpUrl | None = None
+    online_channel_secret: SecretStr = SecretStr("")
+
+    run_jobs: bool = True
     bcrypt_rounds: int = Field(default=12, ge=4, le=16)
     database_pool_size: int = Field(default=10, ge=1)
     require_https: bool = True
@@ -66,6 +73,16 @@ class Settings(DatabaseSettings):
         for key in keys.get_secret_value().split(","):
             Fernet(key)
         return keys
+
+    @model_validator(mode="after")
+    def check_online_channel(self) -> Self:
+        if self.online_channel_url is None:
+            return self
+        if len(self.online_channel_secret) < MIN_SECRET_LENGTH:
+            raise ValueError(f"ONLINE_CHANNEL_SECRET needs at least {MIN_SECRET_LENGTH} characters")
+        if self.require_https and self.online_channel_url.scheme != "https":
+            raise ValueError("ONLINE_CHANNEL_URL must use https")
+        return self
 
     @model_validator(mode="after")
     def check_mail_sender(self) -> Self:

@@ -26,6 +26,7 @@ def settings():
             public_url="https://shoplark.test",
             identity_providers=[PROVIDER_SETTINGS],
             bcrypt_rounds=4,
+            run_jobs=False,
         )
 
 

@@ -7,13 +7,15 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.server.demo.activities import create_demo_activities
 from dev.server.demo.company import DEMO_COMPANY_ID, create_demo_company
 from dev.server.demo.trading import ROWS_BY_SKU, StoreSimulation
+from shoplark.activities.models import ApiKey
 from shoplark.catalog.models import Product
 from shoplark.companies.memberships import SELECT_MEMBERS, build_member
 from shoplark.companies.models import Company, Membership, Store
 from shoplark.core.database import create_engine, create_session_factory
-from shoplark.core.permissions import Role
+from shoplark.core.permissions import Member, Role
 from shoplark.core.time import get_current_time, get_day_start, get_local_date
 from shoplark.sales.models import Sale
 from shoplark.settings import Settings
@@ -40,26 +42,35 @@ async def seed_demo_company(settings: Settings, *, history_days: int = 90) -> No
         async with session_factory.begin() as session:
             day = today - timedelta(days=days_ago)
             await simulate_company_day(session, day, traffic=DAILY_GROWTH**-days_ago, start=start, end=now)
+    async with session_factory.begin() as session:
+        if await session.get(ApiKey, DEMO_COMPANY_ID) is None:
+            _, owner, stores = await load_demo_company(session)
+            await create_demo_activities(session, owner, stores[0], now, settings)
     await engine.dispose()
+
+
+async def load_demo_company(session: AsyncSession) -> tuple[list[Member], Member, list[Store]]:
+    """Return the active members, the owner and the stores."""
+    member_rows = await session.execute(
+        SELECT_MEMBERS.where(Membership.company_id == DEMO_COMPANY_ID, Membership.active)
+    )
+    members = [build_member(row) for row in member_rows]
+    stores = await session.scalars(
+        select(Store).filter_by(company_id=DEMO_COMPANY_ID).order_by(Store.created_at)
+    )
+    return members, next(member for member in members if member.role is Role.owner), list(stores)
 
 
 async def simulate_company_day(
     session: AsyncSession, day: date, *, traffic: float, start: datetime, end: datetime
 ) -> None:
-    member_rows = await session.execute(
-        SELECT_MEMBERS.where(Membership.company_id == DEMO_COMPANY_ID, Membership.active)
-    )
-    members = [build_member(row) for row in member_rows]
-    owner = next(member for member in members if member.role is Role.owner)
+    members, owner, stores = await load_demo_company(session)
     products = await session.scalars(
         select(Product)
         .where(Product.company_id == DEMO_COMPANY_ID, Product.sku.in_(ROWS_BY_SKU), ~Product.archived)
         .order_by(Product.sku)
     )
     demo_products = list(products)
-    stores = await session.scalars(
-        select(Store).where(Store.company_id == DEMO_COMPANY_ID).order_by(Store.created_at)
-    )
     for store, sale_count in zip(stores, DAILY_SALE_COUNTS, strict=False):
         staff = [member for member in members if member.store_id == store.id] or [owner]
         simulation = StoreSimulation(

@@ -45,6 +45,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "api_keys",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("last_characters", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_api_keys_company_id")),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_api_keys_key_hash")),
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -71,6 +81,7 @@ def upgrade() -> None:
                 "company_changed",
                 "store_changed",
                 "warehouse_changed",
+                "api_key_created",
                 name="auditaction",
             ),
             nullable=False,
@@ -104,7 +115,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=True),
-        sa.Column("purpose", sa.Enum("id_photo", "product", name="filepurpose"), nullable=False),
+        sa.Column("purpose", sa.Enum("id_photo", "cover", "product", name="filepurpose"), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
         sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -130,6 +141,9 @@ def upgrade() -> None:
                 "job_changed",
                 "pay_changed",
                 "ownership_received",
+                "activity_refused",
+                "activity_sold_out",
+                "order_refused",
                 name="notificationkind",
             ),
             nullable=False,
@@ -295,6 +309,53 @@ def upgrade() -> None:
     )
     op.create_index("uq_stores_name", "stores", ["company_id", sa.literal_column("lower(name)")], unique=True)
     op.create_table(
+        "activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("cover_id", sa.Uuid(), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("cap", sa.Integer(), nullable=True),
+        sa.Column("sold", sa.Integer(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "publishing", "published", "ended", "cancelled", name="activitystatus"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "sold = 0 OR status NOT IN ('draft', 'cancelled')", name=op.f("ck_activities_unsold")
+        ),
+        sa.CheckConstraint(
+            'price > 0 AND cap >= 1 AND sold <= cap AND "end" > start', name=op.f("ck_activities_terms")
+        ),
+        sa.CheckConstraint(
+            "status = 'draft' OR num_nulls(cover_id, price, cap, start, \"end\") = 0",
+            name=op.f("ck_activities_complete"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_activities_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_activities_company_id")),
+        sa.ForeignKeyConstraint(["cover_id"], ["files.id"], name=op.f("fk_activities_cover_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_activities_company_id_id")),
+    )
+    op.create_index(op.f("ix_activities_cover_id"), "activities", ["cover_id"], unique=False)
+    op.create_index(op.f("ix_activities_next_attempt_at"), "activities", ["next_attempt_at"], unique=False)
+    op.create_index(op.f("ix_activities_status_end"), "activities", ["status", "end"], unique=False)
+    op.create_table(
         "invite_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -339,80 +400,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_memberships_company_id_id")),
         sa.UniqueConstraint("user_id", "company_id", name=op.f("uq_memberships_user_id_company_id")),
-    )
-    op.create_table(
-        "sales",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("store_id", sa.Uuid(), nullable=False),
-        sa.Column("receipt_code", sa.Text(), nullable=False),
-        sa.Column("channel", sa.Enum("offline", "online", name="salechannel"), nullable=False),
-        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
-        sa.Column("cost", sa.Numeric(precision=14, scale=2), nullable=False),
-        sa.Column(
-            "payment", sa.Enum("cash", "card", "other", "online", name="paymentmethod"), nullable=False
-        ),
-        sa.Column("status", sa.Enum("completed", "voided", name="salestatus"), nullable=False),
-        sa.Column("paid_status", sa.Enum("paid", "receivable", name="paidstatus"), nullable=False),
-        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("is_queued", sa.Boolean(), nullable=False),
-        sa.Column("has_price_mismatch", sa.Boolean(), nullable=False),
-        sa.Column("cashier_id", sa.Uuid(), nullable=True),
-        sa.Column("sender_id", sa.Uuid(), nullable=True),
-        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
-        sa.Column("void_reason", sa.Text(), nullable=True),
-        sa.CheckConstraint("(status = 'voided') = (voided_at IS NOT NULL)", name=op.f("ck_sales_voided_at")),
-        sa.CheckConstraint("total >= 0 AND cost >= 0", name=op.f("ck_sales_not_negative")),
-        sa.ForeignKeyConstraint(["cashier_id"], ["users.id"], name=op.f("fk_sales_cashier_id")),
-        sa.ForeignKeyConstraint(
-            ["company_id", "store_id"],
-            ["stores.company_id", "stores.id"],
-            name=op.f("fk_sales_company_id_store_id"),
-        ),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sales_company_id")),
-        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_sales_sender_id")),
-        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_sales_voided_by_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
-        sa.UniqueConstraint("company_id", "id", name=op.f("uq_sales_company_id_id")),
-    )
-    op.create_index(op.f("ix_sales_cashier_id_at"), "sales", ["cashier_id", "at"], unique=False)
-    op.create_index(
-        op.f("ix_sales_company_id_at_id"),
-        "sales",
-        ["company_id", "at", "id"],
-        unique=False,
-        postgresql_include=["store_id", "status", "total", "cost"],
-    )
-    op.create_index(
-        op.f("ix_sales_company_id_receipt_code"),
-        "sales",
-        ["company_id", "receipt_code"],
-        unique=False,
-        postgresql_ops={"receipt_code": "text_pattern_ops"},
-    )
-    op.create_index(
-        "ix_sales_flagged",
-        "sales",
-        ["company_id", "at"],
-        unique=False,
-        postgresql_where=sa.text("has_price_mismatch OR sender_id IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_sales_online",
-        "sales",
-        ["company_id", "at"],
-        unique=False,
-        postgresql_where=sa.text("channel = 'online'"),
-    )
-    op.create_index(op.f("ix_sales_store_id_at"), "sales", ["store_id", "at"], unique=False)
-    op.create_index(
-        "ix_sales_voided",
-        "sales",
-        ["company_id", "at"],
-        unique=False,
-        postgresql_where=sa.text("voided_at IS NOT NULL"),
     )
     op.create_table(
         "stock_levels",
@@ -491,6 +478,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_stock_moves_ref_id"), "stock_moves", ["ref_id"], unique=False)
     op.create_index(
         op.f("ix_stock_moves_warehouse_id_at"), "stock_moves", ["warehouse_id", "at"], unique=False
+    )
+    op.create_table(
+        "activity_items",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("activity_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "activity_id"],
+            ["activities.company_id", "activities.id"],
+            name=op.f("fk_activity_items_company_id_activity_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_activity_items_company_id_product_id"),
+        ),
+        sa.PrimaryKeyConstraint("activity_id", "product_id", name=op.f("pk_activity_items")),
     )
     op.create_table(
         "employees",
@@ -573,6 +579,177 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'approved'"),
     )
     op.create_table(
+        "refused_orders",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("activity_id", sa.Uuid(), nullable=False),
+        sa.Column("external_ref", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum("cap_exceeded", "activity_not_published", "activity_cancelled", name="refusalcode"),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "activity_id"],
+            ["activities.company_id", "activities.id"],
+            name=op.f("fk_refused_orders_company_id_activity_id"),
+        ),
+        sa.PrimaryKeyConstraint("activity_id", "external_ref", name=op.f("pk_refused_orders")),
+    )
+    op.create_table(
+        "sales",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_code", sa.Text(), nullable=False),
+        sa.Column("channel", sa.Enum("offline", "online", name="salechannel"), nullable=False),
+        sa.Column("activity_id", sa.Uuid(), nullable=True),
+        sa.Column("external_ref", sa.Text(), nullable=True),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "payment", sa.Enum("cash", "card", "other", "online", name="paymentmethod"), nullable=False
+        ),
+        sa.Column("status", sa.Enum("completed", "voided", name="salestatus"), nullable=False),
+        sa.Column("paid_status", sa.Enum("paid", "receivable", name="paidstatus"), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_queued", sa.Boolean(), nullable=False),
+        sa.Column("has_price_mismatch", sa.Boolean(), nullable=False),
+        sa.Column("cashier_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint("(status = 'voided') = (voided_at IS NOT NULL)", name=op.f("ck_sales_voided_at")),
+        sa.CheckConstraint("total >= 0 AND cost >= 0", name=op.f("ck_sales_not_negative")),
+        sa.ForeignKeyConstraint(["cashier_id"], ["users.id"], name=op.f("fk_sales_cashier_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "activity_id"],
+            ["activities.company_id", "activities.id"],
+            name=op.f("fk_sales_company_id_activity_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_sales_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sales_company_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_sales_sender_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_sales_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_sales_company_id_id")),
+    )
+    op.create_index(op.f("ix_sales_cashier_id_at"), "sales", ["cashier_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_sales_company_id_at_id"),
+        "sales",
+        ["company_id", "at", "id"],
+        unique=False,
+        postgresql_include=["store_id", "status", "total", "cost"],
+    )
+    op.create_index(
+        op.f("ix_sales_company_id_receipt_code"),
+        "sales",
+        ["company_id", "receipt_code"],
+        unique=False,
+        postgresql_ops={"receipt_code": "text_pattern_ops"},
+    )
+    op.create_index(
+        "ix_sales_flagged",
+        "sales",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("has_price_mismatch OR sender_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_sales_online",
+        "sales",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("channel = 'online'"),
+    )
+    op.create_index(op.f("ix_sales_store_id_at"), "sales", ["store_id", "at"], unique=False)
+    op.create_index(
+        "ix_sales_voided",
+        "sales",
+        ["company_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("voided_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_sales_external_ref",
+        "sales",
+        ["company_id", "external_ref"],
+        unique=True,
+        postgresql_where=sa.text("external_ref IS NOT NULL"),
+    )
+    op.create_table(
+        "online_orders",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("activity_id", sa.Uuid(), nullable=False),
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("is_outside_window", sa.Boolean(), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fee", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "activity_id"],
+            ["activities.company_id", "activities.id"],
+            name=op.f("fk_online_orders_company_id_activity_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "sale_id"],
+            ["sales.company_id", "sales.id"],
+            name=op.f("fk_online_orders_company_id_sale_id"),
+        ),
+        sa.PrimaryKeyConstraint("activity_id", "sale_id", name=op.f("pk_online_orders")),
+        sa.UniqueConstraint("sale_id", name=op.f("uq_online_orders_sale_id")),
+    )
+    op.create_table(
+        "past_employments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_past_employments_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_past_employments_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_past_employments")),
+    )
+    op.create_index(
+        op.f("ix_past_employments_employee_id"), "past_employments", ["employee_id"], unique=False
+    )
+    op.create_table(
+        "pay_rates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_from", sa.Date(), nullable=False),
+        sa.Column("hourly_rate", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("monthly_salary", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("overtime_multiplier", sa.Numeric(precision=4, scale=2), nullable=False),
+        sa.Column("paid_leave_hours_per_day", sa.Numeric(precision=4, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_pay_rates_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_pay_rates_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pay_rates")),
+        sa.UniqueConstraint(
+            "employee_id", "effective_from", name=op.f("uq_pay_rates_employee_id_effective_from")
+        ),
+    )
+    op.create_table(
         "sale_lines",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("sale_id", sa.Uuid(), nullable=False),
@@ -634,45 +811,4 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sale_payments_company_id_method"), "sale_payments", ["company_id", "method"], unique=False
-    )
-    op.create_table(
-        "past_employments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("employee_id", sa.Uuid(), nullable=False),
-        sa.Column("start_date", sa.Date(), nullable=False),
-        sa.Column("end_date", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "employee_id"],
-            ["employees.company_id", "employees.id"],
-            name=op.f("fk_past_employments_company_id_employee_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_past_employments_company_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_past_employments")),
-    )
-    op.create_index(
-        op.f("ix_past_employments_employee_id"), "past_employments", ["employee_id"], unique=False
-    )
-    op.create_table(
-        "pay_rates",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("employee_id", sa.Uuid(), nullable=False),
-        sa.Column("effective_from", sa.Date(), nullable=False),
-        sa.Column("hourly_rate", sa.Numeric(precision=14, scale=2), nullable=True),
-        sa.Column("monthly_salary", sa.Numeric(precision=14, scale=2), nullable=True),
-        sa.Column("overtime_multiplier", sa.Numeric(precision=4, scale=2), nullable=False),
-        sa.Column("paid_leave_hours_per_day", sa.Numeric(precision=4, scale=2), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "employee_id"],
-            ["employees.company_id", "employees.id"],
-            name=op.f("fk_pay_rates_company_id_employee_id"),
-        ),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_pay_rates_company_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_pay_rates")),
-        sa.UniqueConstraint(
-            "employee_id", "effective_from", name=op.f("uq_pay_rates_employee_id_effective_from")
-        ),
     )

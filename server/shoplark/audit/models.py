@@ -30,6 +30,7 @@ class AuditAction(StrEnum):
     company_changed = auto()
     store_changed = auto()
     warehouse_changed = auto()
+    api_key_created = auto()
 
 
 class AuditEntry(CompanyEntity):

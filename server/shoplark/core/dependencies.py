@@ -7,6 +7,7 @@ from fastapi.requests import HTTPConnection
 from httpx2 import AsyncClient
 
 from shoplark.core.errors import ConflictError
+from shoplark.core.job_context import JobContext
 from shoplark.core.mail import Mailer
 from shoplark.core.rate_limits import RateLimiter
 from shoplark.settings import Settings
@@ -24,6 +25,7 @@ def provide_app_state(name: str) -> Any:
 AppSettings = Annotated[Settings, provide_app_state("settings")]
 AppRateLimiter = Annotated[RateLimiter, provide_app_state("rate_limiter")]
 OutboundHttpClient = Annotated[AsyncClient, provide_app_state("http_client")]
+AppJobContext = Annotated[JobContext, provide_app_state("job_context")]
 OptionalMailer = Annotated[Mailer | None, provide_app_state("mailer")]
 
 

@@ -29,6 +29,7 @@ class Permission(StrEnum):
     view_team = auto()
 
     manage_staff = auto()
+    manage_activities = auto()
     manage_company = auto()
 
 

@@ -2,12 +2,13 @@
 
 import re
 import unicodedata
-from datetime import date
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated, Any
 
 from pydantic import (
     AfterValidator,
+    AwareDatetime,
     BaseModel,
     ConfigDict,
     Field,
@@ -75,6 +76,9 @@ Qty = Annotated[int, Field(strict=True, ge=1, le=MAX_QTY)]
 QtyOrZero = Annotated[int, Field(strict=True, ge=0, le=MAX_QTY)]
 
 LocalDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(2199, 12, 31))]
+Instant = Annotated[
+    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), le=datetime(2200, 1, 1, tzinfo=UTC))
+]
 
 TwoPlaces = AfterValidator(normalize_decimal)
 MONEY_JSON_SCHEMA = describe_decimal("12.50")

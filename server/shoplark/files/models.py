@@ -11,6 +11,7 @@ from shoplark.core.time import get_current_time
 
 class FilePurpose(StrEnum):
     id_photo = auto()  # Stored encrypted.
+    cover = auto()
     product = auto()
 
 

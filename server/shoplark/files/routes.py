@@ -23,7 +23,10 @@ from shoplark.files.schemas import UploadResponse, build_file_path
 router = APIRouter(tags=["files"])
 
 # An ID photo needs no permission: its uploader is an applicant, who has no membership yet.
-UPLOAD_PERMISSIONS = {FilePurpose.product: Permission.manage_products}
+UPLOAD_PERMISSIONS = {
+    FilePurpose.product: Permission.manage_products,
+    FilePurpose.cover: Permission.manage_activities,
+}
 ID_PHOTOS_PER_USER = RateLimit("id_photos_per_user", 30, timedelta(hours=1))
 # A file never changes, so the device may keep a company's photo, and show it while offline.
 COMPANY_PHOTO_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable"}

@@ -20,6 +20,10 @@ class NotificationKind(StrEnum):
     job_changed = auto()
     pay_changed = auto()
     ownership_received = auto()
+    # The subject is an activity.
+    activity_refused = auto()
+    activity_sold_out = auto()
+    order_refused = auto()
 
 
 class Notification(CompanyEntity):

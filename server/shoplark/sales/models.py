@@ -46,6 +46,14 @@ class Sale(CompanyEntity):
             "at",
             postgresql_where=text("has_price_mismatch OR sender_id IS NOT NULL"),
         ),
+        build_company_foreign_key("activity_id", "activities"),
+        Index(
+            "uq_sales_external_ref",
+            "company_id",
+            "external_ref",
+            unique=True,
+            postgresql_where=text("external_ref IS NOT NULL"),
+        ),
         Index(None, "store_id", "at"),
         Index(None, "cashier_id", "at"),
         CheckConstraint("total >= 0 AND cost >= 0", "not_negative"),
@@ -55,6 +63,8 @@ class Sale(CompanyEntity):
     store_id: Mapped[UUID]
     receipt_code: Mapped[str]
     channel: Mapped[SaleChannel]
+    activity_id: Mapped[UUID | None]
+    external_ref: Mapped[str | None]  # The online channel's id of the order.
     total: Mapped[Decimal]
     cost: Mapped[Decimal]
     payment: Mapped[PaymentMethod]  # The method of the largest payment.

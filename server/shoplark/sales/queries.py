@@ -14,7 +14,7 @@ from shoplark.core.pagination import AnyRow, AnySelect
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time, is_same_local_day
 from shoplark.employees.people import select_person_name
-from shoplark.sales.models import Sale, SaleLine, SalePart, SalePayment, SaleStatus
+from shoplark.sales.models import Sale, SaleChannel, SaleLine, SalePart, SalePayment, SaleStatus
 from shoplark.sales.schemas import SaleResponse
 
 Fields = dict[str, Any]
@@ -76,6 +76,7 @@ def build_sale_fields(member: Member, sale: AnyRow, lines: list[Fields], payment
     can_void = (
         member.has_permission(Permission.void_sales)
         and sale.status is SaleStatus.completed
+        and sale.channel is SaleChannel.offline
         and is_same_local_day(sale.at, get_current_time(), member.timezone)
     )
     fields = sale._asdict() | {"lines": lines, "payments": payments, "can_void": can_void}

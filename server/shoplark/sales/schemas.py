@@ -37,15 +37,17 @@ class PaymentRequest(Schema):
     tendered: MoneyInput | None = Field(default=None, description="The cash that the customer handed over.")
 
 
-class CreateSaleRequest(Schema):
+class SaleContent(Schema):
     id: UUID
     store_id: UUID
     lines: list[SaleLineRequest] = Field(min_length=1, max_length=MAX_SALE_LINES)
-    payments: list[PaymentRequest] = Field(min_length=1, max_length=MAX_PAYMENTS)
-
     is_queued: bool = Field(
-        default=False, description="The sale has already happened. The fields below apply only if true."
+        default=False, description="The sale has already happened. Only then do the author and times apply."
     )
+
+
+class CreateSaleRequest(SaleContent):
+    payments: list[PaymentRequest] = Field(min_length=1, max_length=MAX_PAYMENTS)
     author_id: UUID | None = Field(default=None, description="The user who made the sale.")
     occurred_at: AwareDatetime | None = Field(default=None, description="The device's time at the sale.")
     sent_at: AwareDatetime | None = Field(default=None, description="The device's time at this attempt.")
@@ -93,6 +95,8 @@ class SaleResponse(Schema):
     store_id: UUID
     store_name: str
     channel: SaleChannel
+    activity_id: UUID | None
+    external_ref: str | None
     status: SaleStatus
     paid_status: PaidStatus
     payment: PaymentMethod

@@ -22,7 +22,13 @@ from shoplark.sales import totals
 from shoplark.sales.models import PaidStatus, Sale, SaleChannel, SaleLine, SalePayment, SaleStatus
 from shoplark.sales.queries import Fields, build_sale_fields, find_sale_row, load_sale_fields, select_sales
 from shoplark.sales.receipt_code import derive_receipt_code
-from shoplark.sales.schemas import CreatedSaleResponse, CreateSaleRequest, SaleLineRequest, SaleLineResponse
+from shoplark.sales.schemas import (
+    CreatedSaleResponse,
+    CreateSaleRequest,
+    SaleContent,
+    SaleLineRequest,
+    SaleLineResponse,
+)
 
 NEW_SALE = (
     build_batch_insert(Sale, "sale").on_conflict_do_nothing().returning(*Sale.__table__.c).cte("new_sale")
@@ -62,7 +68,7 @@ async def create_sale(
         )
         line_rows = build_line_rows(request, products, at)
         payment_rows = build_payment_rows(request, sender.company_id)
-        sale_row = build_sale_row(request, line_rows, author_id, sender, at)
+        sale_row = build_store_sale_row(request, line_rows, author_id, sender, at)
     except ApiError:
         # A known id outranks any refusal. Looking it up only here saves a query on every new sale.
         if await find_sale_row(session, request.id) is None:
@@ -76,7 +82,7 @@ async def create_sale(
 
     if not request.is_queued:
         check_products_are_current(request, products)
-    moves = build_sale_moves(request, products, sale.warehouse_id, author_id, at)
+    moves = build_sale_moves(request, products, sale, MoveKind.sale)
     levels = await apply_moves(session, moves, allow_negative=request.is_queued)
 
     publish_sale_event(session, EventType.sale_created, sale)
@@ -138,36 +144,44 @@ def check_products_are_current(request: CreateSaleRequest, products: Products) -
         )
 
 
-def build_sale_row(
+def build_sale_row(content: SaleContent, line_rows: list[Fields], company_id: UUID, at: datetime) -> Fields:
+    """Return the columns that store and online sales share."""
+    total = totals.calculate_sale_total(content.lines)
+    cost = sum((line["qty"] * line["unit_cost"] for line in line_rows), Decimal(0))
+    totals.check_storable(max(total, cost))
+    return {
+        "id": content.id,
+        "company_id": company_id,
+        "store_id": content.store_id,
+        "receipt_code": derive_receipt_code(content.id),
+        "total": total,
+        "cost": cost,
+        "status": SaleStatus.completed,
+        "at": at,
+        "received_at": get_current_time() if content.is_queued else at,
+        "is_queued": content.is_queued,
+        "has_price_mismatch": content.is_queued
+        and any(line["unit_price"] != line["list_price"] for line in line_rows),
+    }
+
+
+def build_store_sale_row(
     request: CreateSaleRequest, line_rows: list[Fields], author_id: UUID, sender: Member, at: datetime
 ) -> Fields:
     """Return the sale's columns, or refuse a request whose amounts do not add up."""
-    total = totals.calculate_sale_total(request.lines)
-    cost = sum((line["qty"] * line["unit_cost"] for line in line_rows), Decimal(0))
     totals.check_lines(request.lines, sender.currency)
-    totals.check_storable(max(total, cost))
-    totals.check_payments(request.payments, total, sender.currency)
-    return {
-        "id": request.id,
-        "company_id": sender.company_id,
-        "store_id": request.store_id,
-        "receipt_code": derive_receipt_code(request.id),
+    sale_row = build_sale_row(request, line_rows, sender.company_id, at)
+    totals.check_payments(request.payments, sale_row["total"], sender.currency)
+    return sale_row | {
         "channel": SaleChannel.offline,
-        "total": total,
-        "cost": cost,
         "payment": max(request.payments, key=lambda payment: payment.amount).method,
-        "status": SaleStatus.completed,
         "paid_status": PaidStatus.paid,
-        "at": at,
-        "received_at": get_current_time() if request.is_queued else at,
-        "is_queued": request.is_queued,
-        "has_price_mismatch": any(line["unit_price"] != line["list_price"] for line in line_rows),
         "cashier_id": author_id,
         "sender_id": None if sender.user_id == author_id else sender.user_id,
     }
 
 
-def build_line_rows(request: CreateSaleRequest, products: Products, at: datetime) -> list[Fields]:
+def build_line_rows(request: SaleContent, products: Products, at: datetime) -> list[Fields]:
     rows = []
     for position, line in enumerate(request.lines):
         product = products[line.product_id]
@@ -198,19 +212,17 @@ def build_payment_rows(request: CreateSaleRequest, company_id: UUID) -> list[Fie
     ]
 
 
-def build_sale_moves(
-    request: CreateSaleRequest, products: Products, warehouse_id: UUID, author_id: UUID, at: datetime
-) -> list[Move]:
+def build_sale_moves(request: SaleContent, products: Products, sale: AnyRow, kind: MoveKind) -> list[Move]:
     return [
         Move(
             product=product,
-            warehouse_id=warehouse_id,
+            warehouse_id=sale.warehouse_id,
             delta=-line.qty,
-            kind=MoveKind.sale,
+            kind=kind,
             unit_cost=product.cost,
-            at=at,
+            at=sale.at,
             ref_id=request.id,
-            author_id=author_id,
+            author_id=sale.cashier_id,
         )
         for line in request.lines
         if (product := products[line.product_id]).track_stock

@@ -14,7 +14,7 @@ from shoplark.core.time import is_same_local_day
 from shoplark.inventory.models import MoveKind, StockMove
 from shoplark.inventory.service import Move, apply_moves
 from shoplark.live.service import EventType
-from shoplark.sales.models import Sale, SaleStatus
+from shoplark.sales.models import Sale, SaleChannel, SaleStatus
 from shoplark.sales.service import publish_sale_event
 
 
@@ -26,6 +26,8 @@ async def void_sale(
     member.check_store_access(sale.store_id)
     if sale.status is SaleStatus.voided:
         return
+    if sale.channel is SaleChannel.online:
+        raise ConflictError("online_sale", "An online order has been paid elsewhere, so it can’t be voided.")
     if not is_same_local_day(sale.at, at, member.timezone):
         raise ConflictError("void_window_closed", "A sale can only be voided on the day it was made.")
 

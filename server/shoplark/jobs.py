@@ -1,0 +1,30 @@
+"""The periodic jobs. Every server process runs them all; a job claims its rows with SKIP LOCKED."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from shoplark.activities.delivery import deliver_due_activities
+from shoplark.activities.lifecycle import end_expired_activities
+from shoplark.core.job_context import JobContext
+from shoplark.core.time import get_current_time
+
+INTERVAL_SECONDS_BY_JOB = {
+    deliver_due_activities: 2,
+    end_expired_activities: 5,
+}
+
+
+@contextmanager
+def run_scheduler(context: JobContext) -> Iterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    if context.settings.run_jobs:
+        for job, seconds in INTERVAL_SECONDS_BY_JOB.items():
+            scheduler.add_job(job, "interval", [context], seconds=seconds, next_run_time=get_current_time())
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
