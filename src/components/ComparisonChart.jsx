@@ -38,6 +38,7 @@ function LegendEntry({text, swatchColor, textColor}) {
 
 /**
  * Bars of a period in front of those of the period before. Pressing a bar shows its values in the legend.
+ * Without `previousSeriesName` there is one series.
  * @param {object} props
  * @param {{name: string, axisLabel: string, value: string, previousValue: string}[]} props.points
  * @param {'surface' | 'fill'} props.background On 'fill', the chart is compact and has no value axis.
@@ -50,6 +51,7 @@ export function ComparisonChart({
   formatValue,
   formatAxisValue,
   background = 'surface',
+  maxAxisLabels = background === 'surface' ? 12 : 4,
   height,
 }) {
   const {colors} = useTheme();
@@ -61,8 +63,12 @@ export function ComparisonChart({
     ...points.flatMap(point => [Number(point.value), Number(point.previousValue)]),
   );
   const axisMax = hasValueAxis ? calculateAxisMax(maxValue) : maxValue;
-  const labelInterval = points.length <= 7 ? 1 : Math.ceil(points.length / (hasValueAxis ? 12 : 4));
+  const labelInterval = points.length <= 7 && !hasValueAxis ? 1 : Math.ceil(points.length / maxAxisLabels);
   const selectedPoint = points.find(point => point.name === selectedName);
+  const series = [
+    {name: seriesName, key: 'value', color: palette.current},
+    {name: previousSeriesName, key: 'previousValue', color: palette.previous},
+  ].filter(({name}) => name);
   const describeSeries = (name, value) => (value === undefined ? name : `${name} ${formatValue(value)}`);
 
   return (
@@ -91,7 +97,7 @@ export function ComparisonChart({
               key={point.name}
               role="button"
               tabIndex={-1}
-              aria-label={`${point.name}: ${describeSeries(seriesName, point.value)}, ${describeSeries(previousSeriesName, point.previousValue)}`}
+              aria-label={`${point.name}: ${series.map(({name, key}) => describeSeries(name, point[key])).join(', ')}`}
               onPress={() => setSelectedName(point.name)}
               onHoverIn={() => setSelectedName(point.name)}
               onHoverOut={() => setSelectedName(null)}
@@ -121,16 +127,14 @@ export function ComparisonChart({
             {selectedPoint.name}
           </Text>
         )}
-        <LegendEntry
-          text={describeSeries(seriesName, selectedPoint?.value)}
-          swatchColor={palette.current}
-          textColor={palette.text}
-        />
-        <LegendEntry
-          text={describeSeries(previousSeriesName, selectedPoint?.previousValue)}
-          swatchColor={palette.previous}
-          textColor={palette.text}
-        />
+        {series.map(({name, key, color}) => (
+          <LegendEntry
+            key={key}
+            text={describeSeries(name, selectedPoint?.[key])}
+            swatchColor={color}
+            textColor={palette.text}
+          />
+        ))}
       </Row>
     </Stack>
   );

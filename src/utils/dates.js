@@ -1,6 +1,8 @@
 // Company time is computed from the `utcOffsets` that the server sends, because iOS rejects some valid
 // zone names. A "wall time" is a Date whose UTC fields show the company's clock.
 
+import {formatPlural} from './text';
+
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -80,4 +82,36 @@ export function formatRecentInstant(instant, today, company) {
   }
   const isSameYear = localDate.slice(0, 4) === today.slice(0, 4);
   return formatInstant(instant, isSameYear ? 'dayAndTime' : 'dateAndTime', company);
+}
+
+/** Return the minutes after midnight on the company's clock at `instant`. */
+export function getClockMinutes(instant, company) {
+  const wallTime = toWallTime(instant, company);
+  return wallTime.getUTCHours() * 60 + wallTime.getUTCMinutes();
+}
+
+export function formatClockTime(clockMinutes) {
+  return formatWallTime(new Date(clockMinutes * MINUTE_MS), 'time');
+}
+
+/** Return the instant at which the company's clock first shows `clockMinutes` on `localDate`. */
+export function toInstant(localDate, clockMinutes, {utcOffsets}) {
+  const wallMs = Date.parse(localDate) + clockMinutes * MINUTE_MS;
+  // The earlier offset applies throughout the hour that a clock change skips or repeats.
+  const offset = utcOffsets.findLast(({since, minutes}, index) => {
+    return (
+      index === 0 ||
+      Date.parse(since) + Math.max(minutes, utcOffsets[index - 1].minutes) * MINUTE_MS <= wallMs
+    );
+  });
+  return new Date(wallMs - offset.minutes * MINUTE_MS).toISOString();
+}
+
+/** Return `durationMs` in its largest fitting unit, rounded down: "3 days", "40 hours", "1 minute". */
+export function formatDuration(durationMs) {
+  const minutes = Math.max(Math.floor(durationMs / MINUTE_MS), 1);
+  if (durationMs >= 2 * DAY_MS) {
+    return formatPlural(Math.floor(durationMs / DAY_MS), 'day');
+  }
+  return minutes >= 120 ? formatPlural(Math.floor(minutes / 60), 'hour') : formatPlural(minutes, 'minute');
 }

@@ -1,9 +1,24 @@
+import {ActivityBuilderScreen} from '../../screens/sales/activities/builder/ActivityBuilderScreen';
+import {NewActivityScreen} from '../../screens/sales/activities/builder/NewActivityScreen';
+import {ActivityScreen} from '../../screens/sales/activities/detail/ActivityScreen';
 import {CheckoutScreen} from '../../screens/sales/checkout/CheckoutScreen';
 import {ReceiptScreen} from '../../screens/sales/receipt/ReceiptScreen';
 import {SyncScreen} from '../../screens/sync/SyncScreen';
+
+const ACTIVITY_ROUTES = [
+  {name: 'NewActivity', path: 'new-activity', title: 'New activity', component: NewActivityScreen},
+  {
+    name: 'ActivityBuilder',
+    path: 'activities/:activityId/edit',
+    title: 'New activity',
+    component: ActivityBuilderScreen,
+  },
+  {name: 'Activity', path: 'activities/:activityId', title: 'Activity', component: ActivityScreen},
+];
 
 export const SALES_ROUTES = [
   {name: 'Checkout', path: 'checkout', title: 'Check out', component: CheckoutScreen},
   {name: 'Receipt', path: 'receipts/:saleId', title: 'Receipt', component: ReceiptScreen},
   {name: 'Sync', path: 'sync', title: 'Sync', component: SyncScreen},
+  ...ACTIVITY_ROUTES.map(route => ({...route, permission: 'manage_activities'})),
 ];

@@ -1,10 +1,18 @@
 import {AuditLogScreen} from '../../screens/settings/AuditLogScreen';
 import {CompanySettingsScreen} from '../../screens/settings/CompanySettingsScreen';
 import {LocationsScreen} from '../../screens/settings/LocationsScreen';
+import {OnlineChannelScreen} from '../../screens/settings/OnlineChannelScreen';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
 
 export const SETTINGS_ROUTES = [
   {name: 'Settings', path: 'settings', title: 'Settings', component: SettingsScreen},
+  {
+    name: 'OnlineChannel',
+    path: 'settings/online-channel',
+    title: 'Online channel',
+    permission: 'manage_activities',
+    component: OnlineChannelScreen,
+  },
   {
     name: 'CompanySettings',
     path: 'settings/company',

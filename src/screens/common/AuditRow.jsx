@@ -27,6 +27,7 @@ const AUDIT_ACTIONS = {
   ownership_transferred: {icon: 'key-outline', tone: 'rose', text: 'handed the company over to {person}'},
   company_changed: {...COMPANY, text: 'changed the company’s settings'},
   store_changed: {...COMPANY, text: 'added or changed a store'},
+  api_key_created: {icon: 'key-outline', tone: 'teal', text: 'created an API key'},
   warehouse_changed: {...COMPANY, text: 'added or changed a warehouse'},
 };
 

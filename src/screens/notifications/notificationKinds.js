@@ -1,5 +1,6 @@
 const openApplication = id => ['ApplicationReview', {applicationId: id}];
 const openEmployee = id => ['Employee', {employeeId: id}];
+const openActivity = id => ['Activity', {activityId: id}];
 const openOwnProfile = () => ['OwnProfile'];
 
 /** "{actor}" stands for who caused it. `getTarget(subjectId)` returns the route name and params to open. */
@@ -41,6 +42,24 @@ export const NOTIFICATION_KINDS = {
     getTarget: openOwnProfile,
   },
   pay_changed: {text: '{actor} changed your pay', icon: 'cash', tone: 'success', getTarget: openOwnProfile},
+  activity_refused: {
+    text: 'The online channel refused an activity',
+    icon: 'web-off',
+    tone: 'danger',
+    getTarget: openActivity,
+  },
+  activity_sold_out: {
+    text: 'An activity has sold out',
+    icon: 'party-popper',
+    tone: 'success',
+    getTarget: openActivity,
+  },
+  order_refused: {
+    text: 'An online order was refused',
+    icon: 'cart-off',
+    tone: 'danger',
+    getTarget: openActivity,
+  },
   ownership_received: {
     text: '{actor} made you the owner',
     icon: 'key-outline',

@@ -39,6 +39,7 @@ const OWNER_LINKS = [
   {title: 'Stores and warehouses', icon: 'storefront-outline', tone: 'primary', routeName: 'Locations'},
   {title: 'Members and roles', icon: 'account-group-outline', tone: 'success', routeName: 'Team'},
   {title: 'Invite codes', icon: 'ticket-confirmation-outline', tone: 'teal', routeName: 'Invites'},
+  {title: 'Online channel', icon: 'web', tone: 'rose', routeName: 'OnlineChannel'},
   {
     title: 'Audit log',
     subtitle: 'Who viewed or changed what',

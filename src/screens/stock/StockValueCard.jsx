@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 
-import {Card, Figure, Row, Skeleton, Stack, Text} from '../../components';
+import {Card, FigureRow} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useStockValue} from '../../services/api/stock';
 import {formatCount} from '../../utils/text';
@@ -15,23 +15,7 @@ export function StockValueCard({warehouseId}) {
   ];
   return (
     <Card justify="center" style={{flexGrow: 1}}>
-      <Row gap="md" align="flex-start">
-        {figures.map(({label, text, flex}) => (
-          <Stack
-            key={label}
-            flex={flex}
-            accessible
-            role="group"
-            aria-label={`${label}: ${text ?? 'not loaded'}`}>
-            <Text variant="caption">{label}</Text>
-            {text || error ? (
-              <Figure variant="heading">{text ?? '–'}</Figure>
-            ) : (
-              <Skeleton width="70%" height={22} />
-            )}
-          </Stack>
-        ))}
-      </Row>
+      <FigureRow figures={figures} hasFailed={Boolean(error)} />
     </Card>
   );
 }

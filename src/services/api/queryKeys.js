@@ -1,6 +1,8 @@
 /** The first element of every query key. A mutation or live event invalidates by these. */
 export const QUERY_ROOTS = {
   account: 'account',
+  activities: 'activities',
+  activityTemplates: 'activityTemplates',
   applications: 'applications',
   audit: 'audit',
   authOptions: 'authOptions',
@@ -13,6 +15,7 @@ export const QUERY_ROOTS = {
   invites: 'invites',
   localeOptions: 'localeOptions',
   notifications: 'notifications',
+  onlineChannel: 'onlineChannel',
   ownApplications: 'ownApplications',
   sales: 'sales',
   stock: 'stock',
@@ -46,6 +49,8 @@ export const QUERY_ROOTS_BY_EVENT = {
   ready: Object.values(QUERY_ROOTS),
   'sale.created': SALE_QUERY_ROOTS,
   'sale.voided': SALE_QUERY_ROOTS,
+  'sale.settled': [sales, QUERY_ROOTS.activities],
+  'activity.changed': [QUERY_ROOTS.activities],
   'stock.changed': STOCK_QUERY_ROOTS,
   'stock.low': STOCK_QUERY_ROOTS,
   'product.changed': STOCK_QUERY_ROOTS,

@@ -32,6 +32,10 @@ function SaleDetails({sale}) {
     <>
       <RowGroup>
         <DetailRow label="Sold" value={sale.channel === 'online' ? 'Online' : 'In store'} />
+        {sale.externalRef && <DetailRow label="Order" value={sale.externalRef} />}
+        {sale.externalRef && (
+          <DetailRow label="Payout" value={sale.paidStatus === 'paid' ? 'Settled' : 'Not settled yet'} />
+        )}
         {sale.cashierName && <DetailRow label="Cashier" value={sale.cashierName} />}
         {sale.isQueued && <DetailRow label="Synced" value={formatInstant(sale.receivedAt, 'dayAndTime')} />}
         {isCompleted && sale.cost && (

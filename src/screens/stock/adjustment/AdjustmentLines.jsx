@@ -21,10 +21,10 @@ import {parseAmount, parseQty} from '../../../utils/numberInput';
 import {formatCount, formatPlural} from '../../../utils/text';
 import {AmountField, QtyField} from '../../common/NumberFields';
 import {ProductImage} from '../../common/ProductImage';
+import {ProductChoiceRow, ProductPickerSheet} from '../../common/ProductPickerSheet';
 import {ProductFinder} from '../../common/scanning/ProductFinder';
 import {ADJUSTMENT_KINDS} from '../moveKinds';
 import {useStockQty} from '../useWarehouses';
-import {ProductChoiceRow, ProductPickerSheet} from './ProductPickerSheet';
 
 const MAX_SEARCH_RESULTS = 6;
 

@@ -1,5 +1,3 @@
-import {ScrollView, StyleSheet} from 'react-native';
-
 import {ProductFallback} from './ProductFallback';
 import {
   Button,
@@ -8,18 +6,17 @@ import {
   Figure,
   Row,
   RowGroup,
-  Screen,
   ScreenHeader,
   Section,
   Stack,
   StatusBadge,
+  SummaryBesideList,
   Text,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useCatalog, usePermission} from '../../../hooks/useWorkspace';
 import {useStockMoves} from '../../../services/api/stock';
 import {findProduct} from '../../../services/catalog/catalog';
-import {spacing, useLayout} from '../../../theme';
 import {ProductImage} from '../../common/ProductImage';
 import {AdjustmentShortcuts} from '../AdjustmentShortcuts';
 import {MoveList} from '../MoveList';
@@ -79,7 +76,6 @@ function ProductSummary({product}) {
 
 export function ProductOverviewScreen({navigation, route}) {
   const {productId} = route.params;
-  const {isDesktop} = useLayout();
   const canEdit = usePermission('manage_products');
   const catalogQuery = useCatalog();
   const movesQuery = useStockMoves({productId});
@@ -101,13 +97,6 @@ export function ProductOverviewScreen({navigation, route}) {
       )}
     </ScreenHeader>
   );
-  const summary = <ProductSummary product={product} />;
-  const listHeader = (
-    <Stack gap="lg">
-      {!isDesktop && summary}
-      <Section title="History" />
-    </Stack>
-  );
   const emptyHistory = (
     <Card>
       <Text color="textMuted" align="center">
@@ -116,22 +105,21 @@ export function ProductOverviewScreen({navigation, route}) {
     </Card>
   );
 
+  function renderHistory(inlineSummary) {
+    const listHeader = (
+      <Stack gap="lg">
+        {inlineSummary}
+        <Section title="History" />
+      </Stack>
+    );
+    return <MoveList query={movesQuery} header={listHeader} emptyView={emptyHistory} />;
+  }
+
   return (
-    <Screen hasOwnList isNarrow={!isDesktop} header={header}>
-      <Row flex={1} align="stretch">
-        {isDesktop && (
-          <Stack flex={1}>
-            <ScrollView contentContainerStyle={styles.summaryColumn}>{summary}</ScrollView>
-          </Stack>
-        )}
-        <Stack flex={1}>
-          <MoveList query={movesQuery} header={listHeader} emptyView={emptyHistory} />
-        </Stack>
-      </Row>
-    </Screen>
+    <SummaryBesideList
+      header={header}
+      summary={<ProductSummary product={product} />}
+      renderList={renderHistory}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  summaryColumn: {paddingLeft: spacing.xl, paddingBottom: spacing.xl},
-});

@@ -1,6 +1,6 @@
-import {Button, Icon, ListRow, SearchableSheet} from '../../../components';
-import {searchProducts} from '../../../services/catalog/catalog';
-import {ProductImage} from '../../common/ProductImage';
+import {ProductImage} from './ProductImage';
+import {Button, Icon, ListRow, SearchableSheet} from '../../components';
+import {searchProducts} from '../../services/catalog/catalog';
 
 export function ProductChoiceRow({product, isChosen, onToggle}) {
   return (

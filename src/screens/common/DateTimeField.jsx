@@ -1,0 +1,75 @@
+import {useState} from 'react';
+
+import {BottomSheet, Button, DateField, Field, OptionSheet, PickerField, Row, Stack} from '../../components';
+import {useToday} from '../../hooks/useFormatters';
+import {useMembership} from '../../hooks/useWorkspace';
+import {usePlatform} from '../../platform';
+import {useTheme} from '../../theme';
+import {formatClockTime, getClockMinutes, getLocalDate, toInstant} from '../../utils/dates';
+
+const DEFAULT_CLOCK_MINUTES = 9 * 60;
+const LIST_STEP_MINUTES = 15;
+
+function listTimeOptions() {
+  return Array.from({length: (24 * 60) / LIST_STEP_MINUTES}, (_, index) => ({
+    value: index * LIST_STEP_MINUTES,
+    label: formatClockTime(index * LIST_STEP_MINUTES),
+  }));
+}
+
+/** Picks a time of day, as minutes after midnight, with the device's picker or else from a list. */
+export function TimeField({label, value, onChange}) {
+  const {TimePicker} = usePlatform();
+  const {isDark} = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  const pickerProps = {value: value ?? DEFAULT_CLOCK_MINUTES, onChange, onClose: () => setIsOpen(false)};
+  const renderSheet = picker => (
+    <BottomSheet
+      title={label}
+      footer={<Button label="Done" onPress={pickerProps.onClose} />}
+      onClose={pickerProps.onClose}>
+      {picker}
+    </BottomSheet>
+  );
+  return (
+    <>
+      <PickerField
+        label={label}
+        text={value === null ? undefined : formatClockTime(value)}
+        icon="clock-outline"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && TimePicker && <TimePicker isDark={isDark} renderSheet={renderSheet} {...pickerProps} />}
+      {isOpen && !TimePicker && <OptionSheet title={label} options={listTimeOptions()} {...pickerProps} />}
+    </>
+  );
+}
+
+/** Picks an instant as a date and a time in the company's time zone. */
+export function DateTimeField({label, value, onChange, error, hint}) {
+  const {company} = useMembership();
+  const today = useToday();
+  const date = value && getLocalDate(value, company);
+  const minutes = value ? getClockMinutes(value, company) : null;
+  return (
+    <Field error={error} hint={hint}>
+      <Row gap="md" align="flex-end">
+        <Stack flex={6}>
+          <DateField
+            label={`${label} date`}
+            value={date}
+            minDate={today}
+            onChange={newDate => onChange(toInstant(newDate, minutes ?? DEFAULT_CLOCK_MINUTES, company))}
+          />
+        </Stack>
+        <Stack flex={5}>
+          <TimeField
+            label={`${label} time`}
+            value={minutes}
+            onChange={newMinutes => onChange(toInstant(date || today, newMinutes, company))}
+          />
+        </Stack>
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {
+  ActionSheet,
+  IconTile,
+  ListRow,
+  Notice,
+  RowGroup,
+  Section,
+  SheetButton,
+  showToast,
+} from '../../../../components';
+import {deleteDraft, useActivityMutation} from '../../../../services/api/activities';
+import {useChannelStatus} from '../../../../services/api/onlineChannel';
+import {ActivityTerms} from '../ActivityTerms';
+import {MarginNotice, StockNotice} from './TermsStep';
+
+function DeleteDraftSheet({activity, draft, onClose}) {
+  const navigation = useNavigation();
+  const removeDraft = useActivityMutation(deleteDraft);
+
+  async function confirmDeletion() {
+    await removeDraft.mutateAsync({activityId: activity.id});
+    draft.markDeleted();
+    showToast('Draft deleted');
+    navigation.popTo('Tabs', {screen: 'Sales', params: {view: 'activities'}});
+  }
+
+  return (
+    <ActionSheet
+      title="Delete this draft?"
+      message="It can’t be brought back."
+      confirmLabel="Delete"
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ReviewStep({activity, draft, onGoToField}) {
+  const navigation = useNavigation();
+  const lacksApiKey = useChannelStatus().data?.apiKeyCreatedAt === null;
+  const blockers = draft.isSaved ? activity.publishBlockers : [];
+  return (
+    <>
+      {blockers.length > 0 && (
+        <Section title="Before you can publish">
+          <RowGroup>
+            {blockers.map(blocker => (
+              <ListRow
+                key={blocker.message}
+                leading={<IconTile icon="alert-circle-outline" tone="danger" size={32} />}
+                title={blocker.message}
+                onPress={() => onGoToField(blocker)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <MarginNotice activity={activity} isCurrent={draft.isSaved} />
+      <StockNotice activity={activity} />
+      {lacksApiKey && (
+        <Notice
+          message="Orders can’t reach you yet"
+          detail="Your online shop needs an API key to send them."
+          action={{label: 'Set up', onPress: () => navigation.navigate('OnlineChannel')}}
+        />
+      )}
+      <ActivityTerms activity={draft.request} />
+      <SheetButton
+        label="Delete draft"
+        variant="destructive"
+        renderSheet={closeSheet => (
+          <DeleteDraftSheet activity={activity} draft={draft} onClose={closeSheet} />
+        )}
+      />
+    </>
+  );
+}
