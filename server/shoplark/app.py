@@ -34,6 +34,7 @@ from shoplark.jobs import run_scheduler
 from shoplark.live.broker import EventBroker
 from shoplark.live.routes import router as live_router
 from shoplark.notifications.routes import router as notifications_router
+from shoplark.privacy.routes import router as privacy_router
 from shoplark.sales.routes import router as sales_router
 from shoplark.settings import Settings
 
@@ -51,6 +52,7 @@ ROUTERS = [
     applications_router,
     notifications_router,
     audit_router,
+    privacy_router,
     activities_router,
     channel_router,
     files_router,

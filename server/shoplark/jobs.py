@@ -10,10 +10,14 @@ from shoplark.activities.delivery import deliver_due_activities
 from shoplark.activities.lifecycle import end_expired_activities
 from shoplark.core.job_context import JobContext
 from shoplark.core.time import get_current_time
+from shoplark.privacy.retention import erase_due_companies, erase_due_people, erase_expired_records
 
 INTERVAL_SECONDS_BY_JOB = {
     deliver_due_activities: 2,
     end_expired_activities: 5,
+    erase_due_people: 60,
+    erase_due_companies: 60,
+    erase_expired_records: 3600,
 }
 
 

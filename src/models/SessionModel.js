@@ -23,7 +23,7 @@ export const SessionModel = types
         queryClient,
         storage,
         storageKey: `${CACHE_PREFIX}account`,
-        scope: userId,
+        getScope: () => userId,
         queryKeys: [[QUERY_ROOTS.account]],
       });
       self.userId = userId;

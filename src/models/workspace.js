@@ -2,18 +2,12 @@ import {CartModel} from './CartModel';
 import {CheckoutModel} from './CheckoutModel';
 import {startLiveUpdates} from './liveUpdates';
 import {SyncQueueModel} from './SyncQueueModel';
-import {QUERY_ROOTS, SALE_QUERY_ROOTS, STOCK_QUERY_ROOTS} from '../services/api/queryKeys';
+import {openQueryCache, WORKSPACE_CACHE_PREFIX} from './workspaceCache';
+import {SALE_QUERY_ROOTS, STOCK_QUERY_ROOTS} from '../services/api/queryKeys';
 import {createSale, SALE_QUERY_KEYS} from '../services/api/sales';
 import {createCatalogPersistence} from '../services/catalog/catalogPersistence';
 import {startCatalogSync} from '../services/catalog/catalogSync';
-import {CACHE_PREFIX, ignoreStorageError} from '../services/deviceStorage';
 import {createRefetchScheduler} from '../services/queryClient';
-import {persistQueries} from '../services/queryPersistence';
-
-const WORKSPACE_CACHE_PREFIX = `${CACHE_PREFIX}workspace:`;
-const SCOPE_KEY = `${WORKSPACE_CACHE_PREFIX}scope`;
-// The allowlist of queries that are available offline, besides the catalog.
-const PERSISTED_QUERY_KEYS = [[QUERY_ROOTS.dashboard], SALE_QUERY_KEYS.unfilteredList];
 
 /** Return a key of everything that determines what the server lets `membership` read. */
 export function getWorkspaceScope(membership) {
@@ -28,17 +22,6 @@ export function getWorkspaceScope(membership) {
     ownStore?.warehouseId,
     membership.company.currency,
   ].join(':');
-}
-
-/** Remove the company data in memory, and the stored data unless it was cached under `scope`. */
-export async function clearOtherScopes({queryClient, storage}, scope) {
-  queryClient.removeQueries({
-    predicate: query => query.queryKey[0] !== QUERY_ROOTS.account && !query.isActive(),
-  });
-  if ((await storage.readValue(SCOPE_KEY).catch(ignoreStorageError)) !== scope) {
-    await storage.removeCachedValues(WORKSPACE_CACHE_PREFIX).catch(ignoreStorageError);
-    await storage.writeValue(SCOPE_KEY, scope).catch(ignoreStorageError);
-  }
 }
 
 /** Open a workspace: the catalog, cart, sync queue and live updates of one user in one company. */
@@ -75,11 +58,10 @@ export async function openWorkspace(services, {membership, userId, connection}) 
     keyPrefix: `${WORKSPACE_CACHE_PREFIX}catalog:`,
     scope,
   });
-  const storageKey = `${WORKSPACE_CACHE_PREFIX}queries`;
-  const [catalogSync, stopPersistingQueries] = await Promise.all([
+  const [catalogSync, queryCache] = await Promise.all([
     // Fetched levels already include the replayed sales, which must stop counting as queued first.
     startCatalogSync({http, queryClient, persistence, prepareForChanges: queue.acknowledgeReplayedItems}),
-    persistQueries({queryClient, storage, storageKey, scope, queryKeys: PERSISTED_QUERY_KEYS}),
+    openQueryCache(services, {scope, peopleRevision: company.peopleRevision}),
   ]);
 
   const cart = CartModel.create(
@@ -103,8 +85,8 @@ export async function openWorkspace(services, {membership, userId, connection}) 
     liveUpdates.stopUpdates();
     catalogSync.stopSync();
     refetchScheduler.cancelRefetch();
-    stopPersistingQueries();
+    queryCache.stopPersisting();
   }
 
-  return {scope, http, catalogSync, cart, checkout, queue, liveUpdates, close: closeWorkspace};
+  return {scope, http, catalogSync, cart, checkout, queue, queryCache, liveUpdates, close: closeWorkspace};
 }

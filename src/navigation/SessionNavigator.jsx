@@ -4,7 +4,7 @@ import {useState} from 'react';
 
 import {buildStackLinking} from './linking';
 import {NavigationRoot} from './NavigationRoot';
-import {ONBOARDING_ROUTES, SIGNED_OUT_ROUTES} from './routes';
+import {ONBOARDING_ROUTES, RESTRICTED_ROUTES, SIGNED_OUT_ROUTES} from './routes';
 import {useAccountServices} from './useAccountServices';
 import {WorkspaceNavigator} from './WorkspaceNavigator';
 import {useAppStore} from '../hooks/useAppStore';
@@ -36,8 +36,11 @@ const AccountNavigator = observer(function AccountNavigator({account}) {
     memberships.find(({company}) => company.id === preferences.companyId) ?? memberships[0] ?? null;
   useAccountServices(account, membership);
 
+  if (account.deletionDueAt) {
+    return <PlainNavigator key="restricted" routes={RESTRICTED_ROUTES} />;
+  }
   if (membership === null) {
-    return <PlainNavigator routes={ONBOARDING_ROUTES} />;
+    return <PlainNavigator key="onboarding" routes={ONBOARDING_ROUTES} />;
   }
   if (workspace?.scope !== getWorkspaceScope(membership)) {
     return <StartupScreen />;

@@ -11,6 +11,7 @@ import {NavigationRoot} from './NavigationRoot';
 import {INNER_ROUTES, TAB_ROUTES} from './routes';
 import {Sidebar} from './Sidebar';
 import {TabBar} from './TabBar';
+import {useCachedNameEviction} from './useCachedNameEviction';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -59,6 +60,7 @@ export function WorkspaceNavigator() {
   const {permissions} = useMembership();
   const innerRoutes = INNER_ROUTES.filter(({permission}) => !permission || permissions.includes(permission));
   useLowStockToasts();
+  useCachedNameEviction();
 
   return (
     <NavigationRoot linking={WORKSPACE_LINKING} homeRouteName={TABS_ROUTE_NAME}>

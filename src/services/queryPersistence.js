@@ -9,12 +9,12 @@ function selectStoredData(data) {
 
 /**
  * Restore the queries under `queryKeys` from `storageKey`, and store them whenever one is fetched.
- * Data stored under another `scope` is never restored. Resolves to a function that stops the storing.
+ * Data stored under another `getScope()` is never restored. Resolves to a function that stops the storing.
  */
-export async function persistQueries({queryClient, storage, storageKey, scope, queryKeys}) {
+export async function persistQueries({queryClient, storage, storageKey, getScope, queryKeys}) {
   queryKeys.forEach(queryKey => queryClient.setQueryDefaults(queryKey, {gcTime: Infinity}));
   const stored = await storage.readValue(storageKey).catch(ignoreStorageError);
-  if (stored?.scope === scope) {
+  if (stored?.scope === getScope()) {
     // With `updatedAt` 0 the data is stale, so it is fetched again on first use.
     stored.queries.forEach(({queryKey, data}) => queryClient.setQueryData(queryKey, data, {updatedAt: 0}));
   }
@@ -25,6 +25,7 @@ export async function persistQueries({queryClient, storage, storageKey, scope, q
     if (event.action?.type !== 'success' || !isPersisted(event.query)) {
       return;
     }
+    const scope = getScope();
     const queries = queryClient
       .getQueriesData({predicate: isPersisted})
       .filter(([, data]) => data !== undefined)

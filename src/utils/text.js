@@ -37,3 +37,11 @@ export function filterBySearch(items, search, getSearchText) {
 export function joinParts(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Return "2 receipts, 1 note" for `{receipt: 2, note: 1}`, without the nouns whose count is 0 or missing. */
+export function joinCounts(countsByNoun) {
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatPlural(count, noun))
+    .join(', ');
+}

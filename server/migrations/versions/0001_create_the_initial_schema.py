@@ -17,6 +17,8 @@ def upgrade() -> None:
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("pay_period", sa.Enum("monthly", "biweekly", name="payperiod"), nullable=False),
         sa.Column("pay_period_anchor_date", sa.Date(), nullable=True),
+        sa.Column("people_revision", sa.Integer(), nullable=False),
+        sa.Column("deletion_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(pay_period = 'biweekly') = (pay_period_anchor_date IS NOT NULL)",
@@ -40,10 +42,12 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("deletion_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_deletion_due_at"), "users", ["deletion_due_at"], unique=False)
     op.create_table(
         "api_keys",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -82,6 +86,11 @@ def upgrade() -> None:
                 "store_changed",
                 "warehouse_changed",
                 "api_key_created",
+                "deletion_requested",
+                "deletion_cancelled",
+                "data_erased",
+                "company_deletion_scheduled",
+                "company_deletion_cancelled",
                 name="auditaction",
             ),
             nullable=False,
@@ -110,6 +119,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_requested_by_user", sa.Boolean(), nullable=False),
+        sa.Column("is_requested_by_owner", sa.Boolean(), nullable=False),
+        sa.Column("has_suspended_membership", sa.Boolean(), nullable=False),
+        sa.Column("status", sa.Enum("open", "done", name="deletionstatus"), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("erased_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'done') = (completed_at IS NOT NULL)", name=op.f("ck_deletion_requests_completed_at")
+        ),
+        sa.CheckConstraint(
+            "is_requested_by_user OR is_requested_by_owner", name=op.f("ck_deletion_requests_requester")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_deletion_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_company_id_requested_at"),
+        "deletion_requests",
+        ["company_id", "requested_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_deletion_requests_open",
+        "deletion_requests",
+        ["user_id", "company_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
     op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -144,6 +191,10 @@ def upgrade() -> None:
                 "activity_refused",
                 "activity_sold_out",
                 "order_refused",
+                "deletion_requested",
+                "deletion_cancelled",
+                "company_deletion_scheduled",
+                "company_deletion_cancelled",
                 name="notificationkind",
             ),
             nullable=False,
@@ -246,6 +297,8 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("is_applicant", sa.Boolean(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("is_erased", sa.Boolean(), nullable=False),
         sa.Column("full_name", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("encrypted_id_number", sa.LargeBinary(), nullable=True),

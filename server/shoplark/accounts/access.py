@@ -9,7 +9,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from shoplark.accounts.limits import limit_password_attempts
 from shoplark.accounts.models import AuthSession, User
-from shoplark.accounts.service import check_auth_session, check_password
+from shoplark.accounts.service import check_auth_session, check_password, check_user_is_unrestricted
 from shoplark.accounts.tokens import InvalidTokenError, TokenClaims, decode_token
 from shoplark.core.database import DatabaseSession
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress
@@ -40,7 +40,16 @@ async def get_current_user(claims: AccessClaims, session: DatabaseSession) -> Us
     return await session.get_one(User, claims.user_id)
 
 
-CurrentUser = Annotated[User, Security(get_current_user, scopes=[SIGNED_IN_SCOPE])]
+# For the few routes that stay open during the user's own deletion request.
+PossiblyRestrictedUser = Annotated[User, Security(get_current_user, scopes=[SIGNED_IN_SCOPE])]
+
+
+async def get_unrestricted_user(user: PossiblyRestrictedUser) -> User:
+    check_user_is_unrestricted(user)
+    return user
+
+
+CurrentUser = Annotated[User, Depends(get_unrestricted_user)]
 ConfirmIdentity = Callable[[str | None], Awaitable[None]]
 
 

@@ -14,6 +14,8 @@ class User(Entity):
     email: Mapped[str] = mapped_column(unique=True)  # Lowercase.
     password_hash: Mapped[str | None]  # None if the user signs in only through a provider.
     full_name: Mapped[str]
+    # Set while the user's own deletion request is open, which restricts the account.
+    deletion_due_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

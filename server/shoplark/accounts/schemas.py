@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -108,6 +109,7 @@ class AccountResponse(Schema):
     email: str
     full_name: str
     has_password: bool
+    deletion_due_at: datetime | None = Field(description="Set while the user's deletion request is open.")
     memberships: list[MembershipResponse]
     former_company_ids: list[UUID] = Field(
         description="Companies that have deactivated the user, but still accept items queued before that."

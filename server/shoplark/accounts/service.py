@@ -35,6 +35,11 @@ async def get_user(session: AsyncSession, user_id: UUID) -> User:
     return await session.get_one(User, user_id)
 
 
+def check_user_is_unrestricted(user: User) -> None:
+    if user.deletion_due_at is not None:
+        raise ForbiddenError("deletion_pending", "Your data is being deleted. Cancel that request first.")
+
+
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     return await session.get_one(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
 

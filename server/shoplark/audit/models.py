@@ -31,6 +31,11 @@ class AuditAction(StrEnum):
     store_changed = auto()
     warehouse_changed = auto()
     api_key_created = auto()
+    deletion_requested = auto()
+    deletion_cancelled = auto()
+    data_erased = auto()
+    company_deletion_scheduled = auto()
+    company_deletion_cancelled = auto()
 
 
 class AuditEntry(CompanyEntity):

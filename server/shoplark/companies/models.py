@@ -26,6 +26,8 @@ class Company(Entity):
     timezone: Mapped[str]
     pay_period: Mapped[PayPeriod]
     pay_period_anchor_date: Mapped[date | None]
+    people_revision: Mapped[int] = mapped_column(default=0)
+    deletion_due_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

@@ -65,6 +65,10 @@ class CompanyResponse(Schema):
     pay_period: PayPeriod
     pay_period_anchor_date: date | None
     created_at: datetime
+    people_revision: int = Field(
+        description="Rises when a person is hidden or restored; drop cached names then."
+    )
+    deletion_due_at: datetime | None
 
     @computed_field
     def currency_digits(self) -> int:

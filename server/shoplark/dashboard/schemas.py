@@ -60,6 +60,7 @@ class OnboardingProgress(Schema):
 class BadgesResponse(Schema):
     pending_approval_count: int
     unread_notification_count: int
+    open_deletion_request_count: int
 
 
 class DashboardResponse(SalesSummary):

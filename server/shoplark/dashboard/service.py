@@ -20,6 +20,7 @@ from shoplark.hiring.queries import count_pending_applications
 from shoplark.inventory.models import StockLevel
 from shoplark.inventory.queries import match_tracked_levels
 from shoplark.notifications.service import count_unread_notifications
+from shoplark.privacy.queries import count_open_requests
 from shoplark.sales.history import list_sales
 from shoplark.sales.models import Sale
 from shoplark.sales.schemas import SaleQuery
@@ -52,6 +53,7 @@ async def build_dashboard(session: AsyncSession, member: Member, query: Dashboar
 async def count_badges(session: AsyncSession, member: Member) -> BadgesResponse:
     return BadgesResponse(
         pending_approval_count=await count_pending_applications(session, member),
+        open_deletion_request_count=await count_open_requests(session, member),
         unread_notification_count=await count_unread_notifications(session, member),
     )
 

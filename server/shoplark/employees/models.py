@@ -21,6 +21,8 @@ class Profile(CompanyEntity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     is_applicant: Mapped[bool]
+    is_hidden: Mapped[bool] = mapped_column(default=False)  # From a deletion request on.
+    is_erased: Mapped[bool] = mapped_column(default=False)
     full_name: Mapped[str]
     phone: Mapped[str | None]
     encrypted_id_number: Mapped[bytes | None]

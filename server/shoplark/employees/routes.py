@@ -21,6 +21,7 @@ from shoplark.employees.schemas import (
     UpdateEmployeeRequest,
     UpdateProfileRequest,
 )
+from shoplark.privacy.requests import cancel_request_for_rehire
 
 router = APIRouter(tags=["employees"])
 
@@ -85,6 +86,8 @@ async def deactivate_employee(employee_id: UUID, session: DatabaseSession, membe
 
 @router.post("/employees/{employee_id}/reactivate", status_code=204)
 async def reactivate_employee(employee_id: UUID, session: DatabaseSession, member: StaffManager) -> None:
+    employment = await service.lock_employment(session, member, employee_id)
+    await cancel_request_for_rehire(session, member, employment.membership.user_id)
     await service.reactivate_employee(session, member, employee_id)
 
 

@@ -100,6 +100,7 @@ class TransferOwnershipRequest(ConfirmedRequest):
 class EmployeeSummary(Schema):
     id: UUID
     user_id: UUID
+    is_hidden: bool = Field(description="The person is under a deletion request, or has been erased.")
     full_name: str
     role: Role
     store_id: UUID | None

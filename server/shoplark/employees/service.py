@@ -18,6 +18,7 @@ from shoplark.core.errors import ConflictError, InvalidInputError
 from shoplark.core.money import check_minor_unit
 from shoplark.core.permissions import Member, Permission, Role
 from shoplark.employees.models import Employee, PastEmployment, PayRate
+from shoplark.employees.profiles import get_profile
 from shoplark.employees.schemas import PayRateRequest, UpdateEmployeeRequest
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
@@ -132,6 +133,10 @@ async def deactivate_employee(session: AsyncSession, member: Member, employee_id
 async def reactivate_employee(session: AsyncSession, member: Member, employee_id: UUID) -> None:
     employee, membership = employment = await lock_employment(session, member, employee_id)
     if not membership.active:
+        if (await get_profile(session, member.company_id, membership.user_id, is_applicant=False)).is_hidden:
+            raise ConflictError(
+                "person_erased", "This person’s data has been erased. Invite them again instead."
+            )
         change_access(session, membership, role=membership.role, store_id=membership.store_id, active=True)
         resume_employment(session, employee, member.get_today())
         await report_change(session, member, employment, AuditAction.member_reactivated)

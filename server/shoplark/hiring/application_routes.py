@@ -4,12 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from shoplark.accounts.access import CurrentUser
-from shoplark.accounts.service import lock_user
-from shoplark.core.database import DatabaseSession
+from shoplark.accounts.service import check_user_is_unrestricted, lock_user
+from shoplark.core.database import DatabaseSession, get_company_entity
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.hiring import applications, decisions, queries
 from shoplark.hiring.invite_routes import StaffManager, lock_invite_within_limits
+from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.hiring.schemas import (
     ApplicationQuery,
     ApplicationResponse,
@@ -21,6 +22,7 @@ from shoplark.hiring.schemas import (
     RejectApplicationRequest,
     SubmitApplicationRequest,
 )
+from shoplark.privacy.requests import cancel_request_for_rehire
 
 router = APIRouter(tags=["hiring"])
 
@@ -35,7 +37,7 @@ async def submit_application(
     address: ClientAddress,
 ) -> ApplicationResponse:
     # The user's lock keeps one person from applying with two codes at once.
-    await lock_user(session, user.id)
+    check_user_is_unrestricted(await lock_user(session, user.id))
     invite = await lock_invite_within_limits(session, request.invite_code, rate_limiter, user.id, address)
     application = await applications.submit_application(session, user.id, invite, request, settings)
     return queries.build_application_response(
@@ -92,6 +94,9 @@ async def approve_application(
     member: StaffManager,
 ) -> ApprovalResponse:
     """Create the membership, employee and first pay rate. Approving again changes nothing."""
+    application = await get_company_entity(session, EntryApplication, entry_application_id, member.company_id)
+    if application.status is ApplicationStatus.submitted:
+        await cancel_request_for_rehire(session, member, application.user_id)
     await decisions.approve_application(session, member, entry_application_id, request)
     return ApprovalResponse.model_validate(await queries.get_application_row(session, entry_application_id))
 

@@ -68,6 +68,10 @@ async def resubmit_application(
         raise ConflictError("application_submitted", "That application is already waiting for a decision.")
     await check_user_is_not_member(session, application.company_id, user_id)
     profile = await get_profile(session, application.company_id, user_id, is_applicant=True)
+    if profile.is_hidden:
+        raise ConflictError(
+            "application_closed", "The owner has closed that application. Withdraw it to apply again."
+        )
     await store_submission(session, application, profile, request, settings)
 
 

@@ -14,7 +14,7 @@ from shoplark.core.pagination import AnyRow, Page, PageQuery, fetch_page, fetch_
 from shoplark.core.permissions import Member, Permission
 from shoplark.employees.identifiers import strip_separators
 from shoplark.employees.models import Employee
-from shoplark.employees.people import PEOPLE, PERSONAL_COLUMNS
+from shoplark.employees.people import PEOPLE, PERSONAL_COLUMNS, mask_if_hidden
 from shoplark.employees.profiles import build_personal_fields
 from shoplark.employees.queries import SELECT_EMPLOYEES
 from shoplark.hiring.applications import ApplicationMissingError
@@ -28,6 +28,7 @@ from shoplark.hiring.schemas import (
 from shoplark.settings import Settings
 
 IS_OPEN = EntryApplication.status != ApplicationStatus.approved
+IS_SUBMITTED = EntryApplication.status == ApplicationStatus.submitted
 SORT_KEY = (EntryApplication.changed_at, EntryApplication.id)
 EMPLOYEE_ID = (
     select(Employee.id)
@@ -44,7 +45,7 @@ SELECT_APPLICATIONS = (
         EntryApplication.user_id,
         EntryApplication.start_date,
         EntryApplication.status,
-        EntryApplication.reject_reason,
+        mask_if_hidden(EntryApplication.reject_reason),
         EntryApplication.changed_at,
         InviteCode.code.label("invite_code"),
         InviteCode.role,
@@ -89,7 +90,9 @@ async def list_own_applications(
 async def list_applications(
     session: AsyncSession, member: Member, query: ApplicationQuery
 ) -> Page[ApplicationSummary]:
-    statement = SELECT_APPLICATIONS.where(EntryApplication.company_id == member.company_id)
+    statement = SELECT_APPLICATIONS.where(
+        EntryApplication.company_id == member.company_id, ~(IS_SUBMITTED & PEOPLE.c.is_hidden)
+    )
     if query.status:
         statement = statement.where(EntryApplication.status.in_(query.status))
     return await fetch_page(session, statement, query, ApplicationSummary, sort_key=SORT_KEY, descending=True)
@@ -98,9 +101,8 @@ async def list_applications(
 async def count_pending_applications(session: AsyncSession, member: Member) -> int:
     if not member.has_permission(Permission.manage_staff):
         return 0
-    statement = select(func.count()).where(
-        EntryApplication.company_id == member.company_id,
-        EntryApplication.status == ApplicationStatus.submitted,
+    statement = SELECT_APPLICATIONS.with_only_columns(func.count()).where(
+        EntryApplication.company_id == member.company_id, IS_SUBMITTED, ~PEOPLE.c.is_hidden
     )
     return (await session.scalars(statement)).one()
 

@@ -93,6 +93,8 @@ class ApplicationQuery(PageQuery):
 class ApplicationSummary(Position):
     id: UUID
     company_id: UUID
+    user_id: UUID
+    is_hidden: bool = Field(description="The person is under a deletion request, or has been erased.")
     store_id: UUID
     full_name: str
     start_date: date

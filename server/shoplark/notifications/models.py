@@ -24,6 +24,12 @@ class NotificationKind(StrEnum):
     activity_refused = auto()
     activity_sold_out = auto()
     order_refused = auto()
+    # The subject is a deletion request.
+    deletion_requested = auto()
+    # The subject is the company.
+    deletion_cancelled = auto()
+    company_deletion_scheduled = auto()
+    company_deletion_cancelled = auto()
 
 
 class Notification(CompanyEntity):

@@ -1,4 +1,5 @@
 import {ACCOUNT_ROUTES} from './account';
+import {DELETION_ROUTES, OWN_DATA_ROUTES} from './privacy';
 import {SALES_ROUTES} from './sales';
 import {SETTINGS_ROUTES} from './settings';
 import {STAFF_ROUTES} from './staff';
@@ -11,11 +12,13 @@ import {StaffScreen} from '../../screens/staff/StaffScreen';
 import {StockScreen} from '../../screens/stock/StockScreen';
 
 export {SIGNED_OUT_ROUTES} from './account';
+export {RESTRICTED_ROUTES} from './privacy';
 
 /** For a user without a company. */
 export const ONBOARDING_ROUTES = [
   {name: 'Welcome', path: 'welcome', title: 'Welcome', component: WelcomeScreen},
   ...ACCOUNT_ROUTES,
+  ...OWN_DATA_ROUTES,
 ];
 
 /**
@@ -42,7 +45,7 @@ const INNER_ROUTES_BY_SECTION = {
   Sales: SALES_ROUTES,
   Staff: STAFF_ROUTES,
   Stock: STOCK_ROUTES,
-  Settings: [...SETTINGS_ROUTES, ...ACCOUNT_ROUTES],
+  Settings: [...SETTINGS_ROUTES, ...ACCOUNT_ROUTES, ...OWN_DATA_ROUTES, ...DELETION_ROUTES],
 };
 
 /** `section` is the sidebar entry that stays selected. Without its `permission`, a route does not exist. */

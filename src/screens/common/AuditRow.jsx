@@ -4,6 +4,7 @@ const INVITE = {icon: 'ticket-confirmation-outline', tone: 'teal'};
 const APPLICATION = {icon: 'file-account-outline', tone: 'indigo'};
 const REVEAL = {icon: 'eye-outline', tone: 'warning'};
 const PROFILE = {icon: 'account-edit-outline', tone: 'primary'};
+const DELETION = {icon: 'eraser', tone: 'danger'};
 const COMPANY = {icon: 'storefront-outline', tone: 'neutral'};
 
 /** `text` follows the actor's name, and "{person}" stands for the person concerned. */
@@ -25,6 +26,11 @@ const AUDIT_ACTIONS = {
   member_deactivated: {icon: 'account-off-outline', tone: 'danger', text: 'deactivated {person}'},
   member_reactivated: {icon: 'account-check-outline', tone: 'success', text: 'reactivated {person}'},
   ownership_transferred: {icon: 'key-outline', tone: 'rose', text: 'handed the company over to {person}'},
+  deletion_requested: {...DELETION, text: 'requested the deletion of {person}'},
+  deletion_cancelled: {...PROFILE, text: 'cancelled their deletion request'},
+  data_erased: {...DELETION, text: 'erased the data of {person}', defaultActor: 'Shoplark'},
+  company_deletion_scheduled: {...DELETION, text: 'scheduled the company’s deletion'},
+  company_deletion_cancelled: {...COMPANY, text: 'cancelled the company’s deletion'},
   company_changed: {...COMPANY, text: 'changed the company’s settings'},
   store_changed: {...COMPANY, text: 'added or changed a store'},
   api_key_created: {icon: 'key-outline', tone: 'teal', text: 'created an API key'},
@@ -33,7 +39,12 @@ const AUDIT_ACTIONS = {
 
 /** One audit entry as a sentence. A name is missing once that person's application has been erased. */
 export function AuditRow({entry, time}) {
-  const {icon, tone, text} = AUDIT_ACTIONS[entry.action] ?? {...COMPANY, text: 'made a change'};
-  const sentence = `${entry.actorName ?? 'An applicant'} ${text.replace('{person}', () => entry.personName ?? 'an applicant')}`;
+  const {
+    icon,
+    tone,
+    text,
+    defaultActor = 'An applicant',
+  } = AUDIT_ACTIONS[entry.action] ?? {...COMPANY, text: 'made a change'};
+  const sentence = `${entry.actorName ?? defaultActor} ${text.replace('{person}', () => entry.personName ?? 'an applicant')}`;
   return <EventRow icon={icon} tone={tone} sentence={sentence} time={time} />;
 }

@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 
 import {BestSellers} from './BestSellers';
 import {DashboardSkeleton} from './DashboardSkeleton';
+import {DeletionNotices} from './DeletionNotices';
 import {LatestSales} from './LatestSales';
 import {NegativeStockAlerts} from './NegativeStockAlerts';
 import {OnboardingChecklist} from './OnboardingChecklist';
@@ -127,6 +128,7 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
 
   return (
     <Screen header={header} onRefresh={query.refetch}>
+      <DeletionNotices />
       {query.data ? (
         <Figures dashboard={query.data} store={store} isCurrent={isLive && !query.isError} />
       ) : (

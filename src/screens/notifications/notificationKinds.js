@@ -60,6 +60,30 @@ export const NOTIFICATION_KINDS = {
     tone: 'danger',
     getTarget: openActivity,
   },
+  deletion_requested: {
+    text: 'Someone asked for their data to be deleted',
+    icon: 'account-off-outline',
+    tone: 'indigo',
+    getTarget: id => ['DeletionRequest', {requestId: id}],
+  },
+  deletion_cancelled: {
+    text: '{actor} cancelled their deletion request',
+    icon: 'account-check-outline',
+    tone: 'success',
+    getTarget: () => ['Team'],
+  },
+  company_deletion_scheduled: {
+    text: '{actor} is deleting this company in 30 days',
+    icon: 'database-remove-outline',
+    tone: 'danger',
+    getTarget: () => ['YourData'],
+  },
+  company_deletion_cancelled: {
+    text: '{actor} cancelled the company’s deletion',
+    icon: 'storefront-outline',
+    tone: 'success',
+    getTarget: () => ['Settings'],
+  },
   ownership_received: {
     text: '{actor} made you the owner',
     icon: 'key-outline',

@@ -1,11 +1,11 @@
-import {ErrorNotice, Notice} from '../../components';
+import {ErrorNotice, Notice, Row, TextButton} from '../../components';
 import {useAccount} from '../../services/api/account';
 import {useOwnApplications} from '../../services/api/applications';
 import {CompanyChoices} from '../common/CompanyChoices';
 import {SignOutFootnote} from '../common/SignOutFootnote';
 import {WelcomeFrame} from '../common/WelcomeFrame';
 
-export function WelcomeScreen() {
+export function WelcomeScreen({navigation}) {
   const {formerCompanyIds} = useAccount().data;
   const applicationsQuery = useOwnApplications();
   const subtitle =
@@ -22,6 +22,9 @@ export function WelcomeScreen() {
       )}
       <ErrorNotice error={applicationsQuery.error} onRetry={applicationsQuery.refetch} />
       <CompanyChoices />
+      <Row justify="center">
+        <TextButton label="See or delete your data" onPress={() => navigation.navigate('YourData')} />
+      </Row>
       <SignOutFootnote />
     </WelcomeFrame>
   );

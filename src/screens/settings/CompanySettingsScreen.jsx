@@ -1,6 +1,7 @@
 import {useForm, useWatch} from 'react-hook-form';
 
 import {
+  Button,
   Card,
   DateField,
   DiscardGuard,
@@ -17,7 +18,7 @@ import {useLocaleOptions, useUpdateCompany} from '../../services/api/companies';
 import {CompanyFields} from '../common/CompanyFields';
 import {OfflineNotice} from '../common/ConnectionBanner';
 
-export function CompanySettingsScreen() {
+export function CompanySettingsScreen({navigation}) {
   const {name, currency, timezone, payPeriod, payPeriodAnchorDate} = useMembership().company;
   const localeQuery = useLocaleOptions();
   const updateCompany = useUpdateCompany();
@@ -53,6 +54,12 @@ export function CompanySettingsScreen() {
       ) : (
         <QueryFallback query={localeQuery} />
       )}
+      <Button
+        label="Delete company"
+        icon="trash-can-outline"
+        variant="destructive"
+        onPress={() => navigation.navigate('CompanyDeletion')}
+      />
       <DiscardGuard hasEdits={form.formState.isDirty} isSaved={updateCompany.isSuccess} />
     </Screen>
   );

@@ -47,6 +47,7 @@ const OWNER_LINKS = [
     tone: 'warning',
     routeName: 'AuditLog',
   },
+  {title: 'Deletion requests', icon: 'account-off-outline', tone: 'indigo', routeName: 'DeletionRequests'},
 ];
 
 function LinkRow({icon, tone, routeName, ...rowProps}) {
@@ -125,6 +126,13 @@ export const SettingsScreen = observer(function SettingsScreen() {
               renderSheet={closeSheet => <PasswordSheet onClose={closeSheet} />}
             />
           )}
+          <LinkRow
+            title="Your data"
+            subtitle="See it, download it or delete it"
+            icon="shield-account-outline"
+            tone="success"
+            routeName="YourData"
+          />
         </RowGroup>
       </Section>
       {isOwner && (

@@ -17,6 +17,7 @@ export const QUERY_ROOTS = {
   notifications: 'notifications',
   onlineChannel: 'onlineChannel',
   ownApplications: 'ownApplications',
+  privacy: 'privacy',
   sales: 'sales',
   stock: 'stock',
 };
@@ -57,7 +58,7 @@ export const QUERY_ROOTS_BY_EVENT = {
   'approval.pending': HIRING_QUERY_ROOTS,
   'approval.resolved': HIRING_QUERY_ROOTS,
   'team.changed': TEAM_QUERY_ROOTS,
-  'company.changed': COMPANY_QUERY_ROOTS,
+  'company.changed': [...COMPANY_QUERY_ROOTS, badges, QUERY_ROOTS.privacy],
   'account.changed': [account, ownApplications],
   'notification.changed': NOTIFICATION_QUERY_ROOTS,
 };

@@ -4,6 +4,12 @@ import {ApiError} from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+const UNREACHABLE_ERROR = {code: 'unreachable', message: "Can't reach server"};
+const DOWNLOAD_ERRORS = {
+  401: {code: 'invalid_token', message: 'Sign in again to continue.'},
+  429: {code: 'rate_limited', message: 'That’s too many downloads for now. Try again later.'},
+};
+
 /** A captive portal or a proxy can answer in the API's place, with any status. */
 function isApiResponse(response) {
   if (response.ok) {
@@ -37,8 +43,8 @@ export function createTransport({baseUrl, onReachabilityChange}) {
       throw new ApiError({code: 'timeout', message: 'The server is taking too long to answer'});
     }
     if (!hasAnswered) {
-      const status = config.responseType !== undefined && response.status === 401 ? 401 : null;
-      throw new ApiError({status, code: 'unreachable', message: "Can't reach server"});
+      const downloadError = config.responseType !== undefined && DOWNLOAD_ERRORS[response.status];
+      throw new ApiError(downloadError ? {...downloadError, status: response.status} : UNREACHABLE_ERROR);
     }
     if (!response.ok) {
       throw new ApiError({...response.data, status: response.status});

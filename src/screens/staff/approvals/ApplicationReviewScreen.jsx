@@ -33,6 +33,7 @@ import {APPLICATION_BADGES} from '../../common/hiringLabels';
 import {PayFields, PositionFields, WorkingTimeFields} from '../JobFields';
 import {buildPayTerms, buildPayValues, buildWorkingTime} from '../jobTerms';
 import {MaskedIdPhoto, PersonalDetails} from '../PersonalDetails';
+import {DeletePersonButton, HiddenPersonNotice} from '../PersonDeletion';
 import {PersonHeader} from '../PersonHeader';
 import {RejectSheet} from './RejectSheet';
 
@@ -68,6 +69,8 @@ function ApplicantSummary({application}) {
       )}
       {application.photoPath && <MaskedIdPhoto path={application.photoPath} />}
       {application.email && <PersonalDetails person={application} />}
+      {application.isHidden && <HiddenPersonNotice />}
+      {application.status === 'rejected' && application.email && <DeletePersonButton person={application} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {formatPlural} from '../../../utils/text';
 import {describePosition} from '../../common/hiringLabels';
 import {describeWeekdays} from '../jobTerms';
 import {MaskedIdPhoto, PersonalDetails} from '../PersonalDetails';
+import {DeletePersonButton, HiddenPersonNotice} from '../PersonDeletion';
 import {PersonHeader} from '../PersonHeader';
 import {AccessActions} from './AccessActions';
 import {JobSheet} from './JobSheet';
@@ -70,7 +71,13 @@ export function EmployeeProfile({employee}) {
           {employee.photoPath && <MaskedIdPhoto path={employee.photoPath} />}
         </Section>
       )}
-      {canManageStaff && !isOwn && <AccessActions employee={employee} />}
+      {employee.isHidden && <HiddenPersonNotice />}
+      {canManageStaff && !isOwn && !employee.isHidden && (
+        <>
+          <AccessActions employee={employee} />
+          {!employee.active && <DeletePersonButton person={employee} />}
+        </>
+      )}
     </>
   );
 

@@ -1,0 +1,51 @@
+"""Counts what a company holds about a person."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.companies.models import Membership
+from shoplark.employees.models import Employee, PayRate, Profile
+from shoplark.hiring.models import EntryApplication
+from shoplark.inventory.models import MoveKind, StockMove
+from shoplark.privacy.schemas import KeptRecordCounts, PersonalDataCounts
+from shoplark.sales.models import Sale
+
+
+async def count_personal_data(session: AsyncSession, company_id: UUID, user_id: UUID) -> PersonalDataCounts:
+    note_count = select(func.count(EntryApplication.reject_reason)).filter_by(
+        company_id=company_id, user_id=user_id
+    )
+    identity_field_count = (
+        func.count(Profile.full_name) + func.count(Profile.phone) + func.count(Profile.encrypted_id_number)
+    )
+    result = await session.execute(
+        select(
+            identity_field_count.label("identity_field_count"),
+            func.count(Profile.encrypted_bank_account).label("bank_account_count"),
+            func.count(Profile.id_photo_id).label("photo_count"),
+            note_count.scalar_subquery().label("note_count"),
+        ).where(Profile.company_id == company_id, Profile.user_id == user_id, ~Profile.is_erased)
+    )
+    return PersonalDataCounts.model_validate(result.one())
+
+
+async def count_kept_records(session: AsyncSession, company_id: UUID, user_id: UUID) -> KeptRecordCounts:
+    statements = {
+        "sale_count": select(func.count()).where(Sale.company_id == company_id, Sale.cashier_id == user_id),
+        "stock_change_count": select(func.count()).where(
+            StockMove.company_id == company_id,
+            StockMove.author_id == user_id,
+            StockMove.kind != MoveKind.sale,
+        ),
+        "pay_rate_count": select(func.count()).where(
+            PayRate.employee_id == Employee.id,
+            Employee.membership_id == Membership.id,
+            Membership.company_id == company_id,
+            Membership.user_id == user_id,
+        ),
+    }
+    return KeptRecordCounts.model_validate(
+        {name: await session.scalar(statement) for name, statement in statements.items()}
+    )

@@ -1,0 +1,52 @@
+import {QUERY_ROOTS} from '../services/api/queryKeys';
+import {SALE_QUERY_KEYS} from '../services/api/sales';
+import {CACHE_PREFIX, ignoreStorageError} from '../services/deviceStorage';
+import {persistQueries} from '../services/queryPersistence';
+
+export const WORKSPACE_CACHE_PREFIX = `${CACHE_PREFIX}workspace:`;
+const SCOPE_KEY = `${WORKSPACE_CACHE_PREFIX}scope`;
+const QUERIES_KEY = `${WORKSPACE_CACHE_PREFIX}queries`;
+// The allowlist of queries that are available offline, besides the catalog.
+const PERSISTED_QUERY_KEYS = [[QUERY_ROOTS.dashboard], SALE_QUERY_KEYS.unfilteredList];
+const ROOTS_WITHOUT_OTHERS_NAMES = [QUERY_ROOTS.account, QUERY_ROOTS.catalog];
+
+/** Remove the company data in memory, and the stored data unless it was cached under `scope`. */
+export async function clearOtherScopes({queryClient, storage}, scope) {
+  queryClient.removeQueries({
+    predicate: query => query.queryKey[0] !== QUERY_ROOTS.account && !query.isActive(),
+  });
+  if ((await storage.readValue(SCOPE_KEY).catch(ignoreStorageError)) !== scope) {
+    await storage.removeCachedValues(WORKSPACE_CACHE_PREFIX).catch(ignoreStorageError);
+    await storage.writeValue(SCOPE_KEY, scope).catch(ignoreStorageError);
+  }
+}
+
+/**
+ * Restore and keep storing a workspace's offline queries. The server increments the company's
+ * `peopleRevision` when it hides a person, and names cached under an earlier revision are never shown again.
+ */
+export async function openQueryCache({queryClient, storage}, {scope, peopleRevision}) {
+  let cachedRevision = peopleRevision;
+  const stopPersisting = await persistQueries({
+    queryClient,
+    storage,
+    storageKey: QUERIES_KEY,
+    getScope: () => `${scope}:${cachedRevision}`,
+    queryKeys: PERSISTED_QUERY_KEYS,
+  });
+
+  function applyPeopleRevision(revision) {
+    if (revision === cachedRevision) {
+      return;
+    }
+    cachedRevision = revision;
+    storage.runExclusive(CACHE_PREFIX, () => storage.removeValue(QUERIES_KEY)).catch(ignoreStorageError);
+    const predicate = ({queryKey}) => !ROOTS_WITHOUT_OTHERS_NAMES.includes(queryKey[0]);
+    queryClient.removeQueries({predicate, type: 'inactive'});
+    // A reset would unmount an open form, so only the queries that could be stored again are reset.
+    PERSISTED_QUERY_KEYS.forEach(queryKey => queryClient.resetQueries({queryKey}));
+    queryClient.invalidateQueries({predicate});
+  }
+
+  return {applyPeopleRevision, stopPersisting};
+}

@@ -1,0 +1,76 @@
+import {Deadline} from './Deadline';
+import {DeletionRequestRow} from './DeletionRequestsScreen';
+import {HeldDataSections} from './HeldDataSections';
+import {
+  ActionSheet,
+  Notice,
+  QueryFallback,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  SheetButton,
+  Stack,
+  StatusBadge,
+} from '../../components';
+import {useFormatters} from '../../hooks/useFormatters';
+import {erasePersonNow, useDeletionMutation, useDeletionRequest} from '../../services/api/privacy';
+import {spacing} from '../../theme';
+
+const TITLE = 'Deletion request';
+
+export function DeletionRequestScreen({route}) {
+  const {requestId} = route.params;
+  const {formatInstant} = useFormatters();
+  const query = useDeletionRequest(requestId);
+  const erasePerson = useDeletionMutation(erasePersonNow);
+  const request = query.data;
+  // A request that has been cancelled no longer exists, so its refetch is refused.
+  if (request === undefined || query.error?.isRefusal) {
+    return (
+      <Screen isNarrow header={<ScreenHeader title={TITLE} />}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+
+  const isOpen = request.status === 'open';
+  const renderErasureSheet = closeSheet => (
+    <ActionSheet
+      title="Erase this data now?"
+      message="The personal details and photos are gone for good, and the request can no longer be cancelled."
+      confirmLabel="Erase for good"
+      onConfirm={() => erasePerson.mutateAsync({requestId})}
+      onClose={closeSheet}
+    />
+  );
+
+  return (
+    <Screen
+      isNarrow
+      header={
+        <ScreenHeader title={TITLE}>
+          {isOpen ? <StatusBadge label="Open" tone="warning" /> : <StatusBadge label="Done" tone="success" />}
+        </ScreenHeader>
+      }
+      footer={isOpen && <SheetButton label="Erase now" variant="danger" renderSheet={renderErasureSheet} />}
+      onRefresh={query.refetch}>
+      <RowGroup>
+        <DeletionRequestRow request={request} />
+        <Stack style={{padding: spacing.lg}}>
+          {isOpen ? (
+            <Deadline
+              dueAt={request.dueAt}
+              caption={`Erased automatically on ${formatInstant(request.dueAt, 'day')}`}
+            />
+          ) : (
+            <Notice
+              tone="success"
+              message={`Erased on ${formatInstant(request.completedAt, 'dateAndTime')}`}
+            />
+          )}
+        </Stack>
+      </RowGroup>
+      <HeldDataSections heldData={request} erasedTitle={isOpen ? undefined : 'Erased'} />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import {useEffect} from 'react';
+
+import {Deadline} from './Deadline';
+import {DownloadDataButton} from './DownloadDataButton';
+import {ActionSheet, Card, SheetButton, showToast} from '../../components';
+import {usePlatform} from '../../platform';
+import {useAccount} from '../../services/api/account';
+import {cancelAccountDeletion, useDeletionMutation} from '../../services/api/privacy';
+import {ignoreStorageError} from '../../services/deviceStorage';
+import {formatLocalDate} from '../../utils/dates';
+import {SignOutFootnote} from '../common/SignOutFootnote';
+import {WelcomeFrame} from '../common/WelcomeFrame';
+
+/** The only screen of a user whose own deletion request is open. */
+export function DeletionStatusScreen() {
+  const {removeTemporaryFiles} = usePlatform();
+  const {deletionDueAt} = useAccount().data;
+  const cancelDeletion = useDeletionMutation(cancelAccountDeletion);
+  useEffect(() => {
+    removeTemporaryFiles().catch(ignoreStorageError);
+  }, [removeTemporaryFiles]);
+
+  const renderCancelSheet = closeSheet => (
+    <ActionSheet
+      title="Keep your account?"
+      message="Your name and access come back wherever they haven’t been erased yet."
+      confirmLabel="Keep my account"
+      cancelLabel="Not now"
+      variant="primary"
+      onConfirm={() => cancelDeletion.mutateAsync().then(() => showToast('Deletion cancelled'))}
+      onClose={closeSheet}
+    />
+  );
+
+  return (
+    <WelcomeFrame title="Deletion requested" subtitle="Your name and details are hidden from everyone.">
+      {deletionDueAt && (
+        <Card>
+          <Deadline
+            dueAt={deletionDueAt}
+            caption={`Erased by ${formatLocalDate(deletionDueAt.slice(0, 10))}`}
+          />
+        </Card>
+      )}
+      <DownloadDataButton />
+      <SheetButton label="Cancel deletion" variant="secondary" renderSheet={renderCancelSheet} />
+      <SignOutFootnote />
+    </WelcomeFrame>
+  );
+}
