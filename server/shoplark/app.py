@@ -13,6 +13,7 @@ from shoplark.accounts.routes import router as accounts_router
 from shoplark.accounts.social_routes import router as social_router
 from shoplark.activities.channel_routes import router as channel_router
 from shoplark.activities.routes import router as activities_router
+from shoplark.attendance.routes import router as attendance_router
 from shoplark.audit.routes import router as audit_router
 from shoplark.catalog.routes import router as catalog_router
 from shoplark.companies.routes import router as companies_router
@@ -31,11 +32,14 @@ from shoplark.hiring.application_routes import router as applications_router
 from shoplark.hiring.invite_routes import router as invites_router
 from shoplark.inventory.routes import router as inventory_router
 from shoplark.jobs import run_scheduler
+from shoplark.leave.routes import router as leave_router
 from shoplark.live.broker import EventBroker
 from shoplark.live.routes import router as live_router
 from shoplark.notifications.routes import router as notifications_router
+from shoplark.payroll.routes import router as payroll_router
 from shoplark.privacy.routes import router as privacy_router
 from shoplark.sales.routes import router as sales_router
+from shoplark.scheduling.routes import router as scheduling_router
 from shoplark.settings import Settings
 
 ROUTERS = [
@@ -48,6 +52,10 @@ ROUTERS = [
     social_router,
     companies_router,
     employees_router,
+    leave_router,
+    scheduling_router,
+    attendance_router,
+    payroll_router,
     invites_router,
     applications_router,
     notifications_router,

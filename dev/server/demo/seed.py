@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.demo.activities import create_demo_activities
 from dev.server.demo.company import DEMO_COMPANY_ID, create_demo_company
+from dev.server.demo.staff_time import simulate_staff_time
 from dev.server.demo.trading import ROWS_BY_SKU, StoreSimulation
 from shoplark.activities.models import ApiKey
 from shoplark.catalog.models import Product
@@ -46,6 +47,9 @@ async def seed_demo_company(settings: Settings, *, history_days: int = 90) -> No
         if await session.get(ApiKey, DEMO_COMPANY_ID) is None:
             _, owner, stores = await load_demo_company(session)
             await create_demo_activities(session, owner, stores[0], now, settings)
+    async with session_factory.begin() as session:
+        members, owner, _ = await load_demo_company(session)
+        await simulate_staff_time(session, owner, members, first_date=today - timedelta(days=history_days))
     await engine.dispose()
 
 

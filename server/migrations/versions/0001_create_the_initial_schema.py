@@ -9,6 +9,8 @@ down_revision = None
 
 
 def upgrade() -> None:
+    # Lets an exclusion constraint compare ids beside ranges. A database owner may install it.
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -79,6 +81,8 @@ def upgrade() -> None:
                 "bank_account_changed",
                 "job_changed",
                 "pay_changed",
+                "time_corrected",
+                "payroll_finalized",
                 "member_deactivated",
                 "member_reactivated",
                 "ownership_transferred",
@@ -188,10 +192,17 @@ def upgrade() -> None:
                 "job_changed",
                 "pay_changed",
                 "ownership_received",
+                "time_corrected",
+                "leave_requested",
+                "leave_approved",
+                "leave_rejected",
+                "payslip_ready",
                 "activity_refused",
                 "activity_sold_out",
                 "order_refused",
                 "deletion_requested",
+                "schedule_published",
+                "shift_changed",
                 "deletion_cancelled",
                 "company_deletion_scheduled",
                 "company_deletion_cancelled",
@@ -223,6 +234,34 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_resets")),
+    )
+    op.create_table(
+        "payroll_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("period_start", sa.Date(), nullable=False),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("cycle_start", sa.Date(), nullable=False),
+        sa.Column("cycle_end", sa.Date(), nullable=False),
+        sa.Column("status", sa.Enum("draft", "final", name="runstatus"), nullable=False),
+        sa.Column("finalized_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("timezone", sa.Text(), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("company_id"), "="),
+            (sa.text("daterange(period_start, period_end, '[]')"), "&&"),
+            where=sa.text("status = 'final'"),
+            using="gist",
+            name="ex_payroll_runs_overlap",
+        ),
+        sa.CheckConstraint(
+            "(status = 'final') = (finalized_at IS NOT NULL)", name=op.f("ck_payroll_runs_finalized_at")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payroll_runs_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payroll_runs")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_payroll_runs_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "period_start", name=op.f("uq_payroll_runs_company_id_period_start")
+        ),
     )
     op.create_table(
         "social_identities",
@@ -533,6 +572,30 @@ def upgrade() -> None:
         op.f("ix_stock_moves_warehouse_id_at"), "stock_moves", ["warehouse_id", "at"], unique=False
     )
     op.create_table(
+        "wage_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "run_id"],
+            ["payroll_runs.company_id", "payroll_runs.id"],
+            name=op.f("fk_wage_entries_company_id_run_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_wage_entries_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_wage_entries_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wage_entries")),
+    )
+    op.create_index(
+        op.f("ix_wage_entries_company_id_date"), "wage_entries", ["company_id", "date"], unique=False
+    )
+    op.create_table(
         "activity_items",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("activity_id", sa.Uuid(), nullable=False),
@@ -560,6 +623,7 @@ def upgrade() -> None:
         sa.Column("end_date", sa.Date(), nullable=True),
         sa.Column("annual_leave_days", sa.Integer(), nullable=False),
         sa.Column("work_weekdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("pay_changed_from", sa.Date(), nullable=True),
         sa.CheckConstraint("end_date >= start_date", name=op.f("ck_employees_dates")),
         sa.ForeignKeyConstraint(
             ["company_id", "membership_id"],
@@ -740,6 +804,78 @@ def upgrade() -> None:
         postgresql_where=sa.text("external_ref IS NOT NULL"),
     )
     op.create_table(
+        "clock_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_clock_corrections_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_clock_corrections_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_clock_corrections_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clock_corrections")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_clock_corrections_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_clock_corrections_employee_id"), "clock_corrections", ["employee_id"], unique=False
+    )
+    op.create_table(
+        "leave_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Enum("annual", "sick", "unpaid", name="leavetype"), nullable=False),
+        sa.Column("from_date", sa.Date(), nullable=False),
+        sa.Column("to_date", sa.Date(), nullable=False),
+        sa.Column("half_day", sa.Boolean(), nullable=False),
+        sa.Column("working_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.Column("days", sa.Numeric(precision=4, scale=1), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "rejected", "cancelled", name="leavestatus"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("employee_id"), "="),
+            (sa.text("daterange(from_date, to_date, '[]')"), "&&"),
+            where=sa.text("status IN ('pending', 'approved')"),
+            using="gist",
+            name="ex_leave_requests_overlap",
+        ),
+        sa.CheckConstraint("from_date <= to_date AND days > 0", name=op.f("ck_leave_requests_dates")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_leave_requests_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_leave_requests_company_id")),
+        sa.ForeignKeyConstraint(["decided_by"], ["users.id"], name=op.f("fk_leave_requests_decided_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leave_requests")),
+    )
+    op.create_index(
+        op.f("ix_leave_requests_company_id_status_to_date"),
+        "leave_requests",
+        ["company_id", "status", "to_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leave_requests_employee_id_from_date"),
+        "leave_requests",
+        ["employee_id", "from_date"],
+        unique=False,
+    )
+    op.create_table(
         "online_orders",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("activity_id", sa.Uuid(), nullable=False),
@@ -782,6 +918,43 @@ def upgrade() -> None:
         op.f("ix_past_employments_employee_id"), "past_employments", ["employee_id"], unique=False
     )
     op.create_table(
+        "pay_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "salary",
+                "regular",
+                "overtime",
+                "paid_leave",
+                "unpaid_leave",
+                "adjustment",
+                "bonus",
+                "deduction",
+                name="paylinekind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'bonus' AND amount > 0) OR (kind = 'deduction' AND amount < 0)",
+            name=op.f("ck_pay_items_sign"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_pay_items_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_pay_items_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pay_items")),
+    )
+    op.create_index(op.f("ix_pay_items_company_id_date"), "pay_items", ["company_id", "date"], unique=False)
+    op.create_table(
         "pay_rates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -802,6 +975,38 @@ def upgrade() -> None:
             "employee_id", "effective_from", name=op.f("uq_pay_rates_employee_id_effective_from")
         ),
     )
+    op.create_table(
+        "payslips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("regular_minutes", sa.Integer(), nullable=False),
+        sa.Column("overtime_minutes", sa.Integer(), nullable=False),
+        sa.Column("base", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("overtime", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("additions", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("deductions", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("net", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("days", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("work_weekdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.CheckConstraint("net = base + overtime + additions - deductions", name=op.f("ck_payslips_net")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_payslips_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "run_id"],
+            ["payroll_runs.company_id", "payroll_runs.id"],
+            name=op.f("fk_payslips_company_id_run_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payslips_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payslips")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_payslips_company_id_id")),
+        sa.UniqueConstraint("run_id", "employee_id", name=op.f("uq_payslips_run_id_employee_id")),
+    )
+    op.create_index(op.f("ix_payslips_employee_id"), "payslips", ["employee_id"], unique=False)
     op.create_table(
         "sale_lines",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -864,4 +1069,180 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sale_payments_company_id_method"), "sale_payments", ["company_id", "method"], unique=False
+    )
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("break_min", sa.Integer(), nullable=False),
+        sa.Column("published", sa.Boolean(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("employee_id"), "="),
+            (sa.text('tstzrange(start, "end")'), "&&"),
+            using="gist",
+            name="ex_shifts_overlap",
+        ),
+        sa.CheckConstraint(
+            'start < "end" AND "end" - start <= interval \'16 hours\' AND break_min >= 0',
+            name=op.f("ck_shifts_duration"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_shifts_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_shifts_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_shifts_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(op.f("ix_shifts_company_id_start"), "shifts", ["company_id", "start"], unique=False)
+    op.create_index(op.f("ix_shifts_employee_id_start"), "shifts", ["employee_id", "start"], unique=False)
+    op.create_table(
+        "clock_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("in", "out", name="clockkind"), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=True),
+        sa.Column("is_queued", sa.Boolean(), nullable=False),
+        sa.Column("is_self_reported", sa.Boolean(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("correction_id", sa.Uuid(), nullable=True),
+        sa.Column("removal_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "correction_id"],
+            ["clock_corrections.company_id", "clock_corrections.id"],
+            name=op.f("fk_clock_events_company_id_correction_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_clock_events_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "removal_id"],
+            ["clock_corrections.company_id", "clock_corrections.id"],
+            name=op.f("fk_clock_events_company_id_removal_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_clock_events_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_clock_events_company_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_clock_events_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clock_events")),
+    )
+    op.create_index(op.f("ix_clock_events_company_id_at"), "clock_events", ["company_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_clock_events_employee_id_at"), "clock_events", ["employee_id", "at"], unique=False
+    )
+    op.create_table(
+        "payslip_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("payslip_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "salary",
+                "regular",
+                "overtime",
+                "paid_leave",
+                "unpaid_leave",
+                "adjustment",
+                "bonus",
+                "deduction",
+                name="paylinekind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.Column("period_end", sa.Date(), nullable=True),
+        sa.Column("quantity", sa.Numeric(precision=7, scale=1), nullable=True),
+        sa.Column("rate", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("multiplier", sa.Numeric(precision=4, scale=2), nullable=True),
+        sa.Column("divisor", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "payslip_id"],
+            ["payslips.company_id", "payslips.id"],
+            name=op.f("fk_payslip_lines_company_id_payslip_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payslip_lines_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payslip_lines")),
+        sa.UniqueConstraint("payslip_id", "position", name=op.f("uq_payslip_lines_payslip_id_position")),
+    )
+    op.create_table(
+        "work_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("state", sa.Enum("open", "closed", "unpaired", name="pairingstate"), nullable=False),
+        sa.Column("in_event_id", sa.Uuid(), nullable=True),
+        sa.Column("out_event_id", sa.Uuid(), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "at",
+            sa.DateTime(timezone=True),
+            sa.Computed('COALESCE(start, "end")', persisted=True),
+            nullable=False,
+        ),
+        sa.Column("is_corrected", sa.Boolean(), nullable=False),
+        sa.Column("is_queued", sa.Boolean(), nullable=False),
+        sa.Column("is_self_reported", sa.Boolean(), nullable=False),
+        sa.Column("is_regular", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "employee_id"],
+            ["employees.company_id", "employees.id"],
+            name=op.f("fk_work_periods_company_id_employee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_work_periods_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_work_periods_company_id")),
+        sa.ForeignKeyConstraint(
+            ["in_event_id"], ["clock_events.id"], name=op.f("fk_work_periods_in_event_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["out_event_id"], ["clock_events.id"], name=op.f("fk_work_periods_out_event_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_periods")),
+        sa.UniqueConstraint("in_event_id", name=op.f("uq_work_periods_in_event_id")),
+        sa.UniqueConstraint("out_event_id", name=op.f("uq_work_periods_out_event_id")),
+    )
+    op.create_index(op.f("ix_work_periods_company_id_at"), "work_periods", ["company_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_work_periods_employee_id_at"), "work_periods", ["employee_id", "at"], unique=False
+    )
+    op.create_index(
+        "ix_work_periods_irregular",
+        "work_periods",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_regular"),
+    )
+    op.create_index(
+        "uq_work_periods_open",
+        "work_periods",
+        ["employee_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
     )

@@ -24,6 +24,8 @@ class AuditAction(StrEnum):
     bank_account_changed = auto()
     job_changed = auto()
     pay_changed = auto()
+    time_corrected = auto()
+    payroll_finalized = auto()
     member_deactivated = auto()
     member_reactivated = auto()
     ownership_transferred = auto()

@@ -86,3 +86,4 @@ def require_permission(permission: Permission) -> Any:
 
 
 AnyMember = Annotated[Member, require_permission(Permission.view_company)]
+TimeManager = Annotated[Member, require_permission(Permission.manage_time)]

@@ -13,10 +13,11 @@ from shoplark.core.errors import ConflictError
 from shoplark.core.money import get_currency_digits
 from shoplark.core.permissions import Member
 from shoplark.employees.models import PayRate
+from shoplark.payroll.models import PayItem, Payslip
 from shoplark.sales.models import Sale
 
 # The amounts that a company can have entered before its first sale.
-AMOUNT_COLUMNS = [Product.price, Product.cost, PayRate.hourly_rate, PayRate.monthly_salary]
+AMOUNT_COLUMNS = [Product.price, Product.cost, PayRate.hourly_rate, PayRate.monthly_salary, PayItem.amount]
 
 
 async def update_company(session: AsyncSession, member: Member, request: UpdateCompanyRequest) -> Company:
@@ -40,6 +41,10 @@ async def check_currency_can_change(session: AsyncSession, company: Company, cur
     if await session.scalar(select(exists().where(Sale.company_id == company.id))):
         raise ConflictError(
             "currency_fixed", "The currency can’t change once there are sales.", field="currency"
+        )
+    if await session.scalar(select(exists().where(Payslip.company_id == company.id))):
+        raise ConflictError(
+            "currency_fixed", "The currency can’t change once there are payslips.", field="currency"
         )
     digits = get_currency_digits(currency)
     fractions_exist = [

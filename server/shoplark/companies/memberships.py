@@ -101,7 +101,8 @@ def change_access(
 
 async def list_memberships(session: AsyncSession, user_id: UUID) -> list[MembershipResponse]:
     rows = await session.execute(
-        SELECT_MEMBERS.add_columns(Company)
+        SELECT_MEMBERS.add_columns(Company, Employee.id.label("employee_id"))
+        .join(Employee, Employee.membership_id == Membership.id)
         .where(Membership.user_id == user_id, Membership.active)
         .order_by(Company.created_at)
     )
@@ -113,6 +114,7 @@ async def list_memberships(session: AsyncSession, user_id: UUID) -> list[Members
         memberships.append(
             MembershipResponse(
                 id=row.id,
+                employee_id=row.employee_id,
                 company=row.Company,
                 role=member.role,
                 permissions=sorted(ROLE_PERMISSIONS[member.role]),

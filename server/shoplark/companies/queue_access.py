@@ -8,9 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.memberships import find_membership
 from shoplark.companies.models import EndedAccess, Membership, Store
+from shoplark.companies.stores import get_store
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ForbiddenError, WrongCompanyError, WrongStoreError
-from shoplark.core.permissions import Member
+from shoplark.core.permissions import Member, Permission
+from shoplark.core.queued_items import QueuedItem
 from shoplark.core.time import get_current_time
 
 GRACE_PERIOD = timedelta(days=7)
@@ -26,6 +28,26 @@ def match_grace_period() -> ColumnElement[bool]:
 async def list_former_company_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
     statement = select(Membership.company_id).where(Membership.user_id == user_id, match_grace_period())
     return list(await session.scalars(statement))
+
+
+async def authorize_item(
+    session: AsyncSession,
+    sender: Member,
+    item: QueuedItem,
+    permission: Permission,
+    *,
+    store_id: UUID,
+    at: datetime,
+) -> UUID:
+    """Return the author of `item`. On a shared device, the next user to sign in sends the queue."""
+    if item.is_queued:
+        author_id = item.author_id or sender.user_id
+        await check_queued_item_access(session, sender, author_id=author_id, store_id=store_id, at=at)
+        return author_id
+    sender.check_permission(permission)
+    if store_id != sender.store_id:
+        await get_store(session, sender, store_id)
+    return sender.user_id
 
 
 async def check_queued_item_access(

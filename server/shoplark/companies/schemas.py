@@ -111,6 +111,7 @@ class StoreResponse(Schema):
 
 class MembershipResponse(Schema):
     id: UUID
+    employee_id: UUID
     company: CompanyResponse
     role: Role
     permissions: list[Permission]

@@ -10,7 +10,7 @@ from fastapi import Depends, Request
 from sqlalchemy import exc, text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
-from shoplark.core.errors import ApiError, NotFoundError, UnavailableError, WrongCompanyError
+from shoplark.core.errors import ApiError, IdConflictError, NotFoundError, UnavailableError, WrongCompanyError
 from shoplark.core.models import CompanyEntity
 
 CONNECT_TIMEOUT_SECONDS = 3
@@ -105,3 +105,10 @@ def translate_constraint_errors(errors_by_constraint: Mapping[str, ApiError]) ->
         if constraint_name in errors_by_constraint:
             raise errors_by_constraint[constraint_name] from error
         raise
+
+
+async def insert_entity(session: AsyncSession, entity: CompanyEntity) -> None:
+    """Insert a row with a client-generated id, or refuse if a concurrent request has taken that id."""
+    session.add(entity)
+    with translate_constraint_errors({f"pk_{entity.__tablename__}": IdConflictError()}):
+        await session.flush()

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
 from itertools import accumulate, pairwise
 
 from babel.numbers import get_currency_precision
@@ -11,6 +12,7 @@ from shoplark.core.errors import InvalidInputError
 STORED_DIGITS = 2
 
 
+@cache
 def get_currency_digits(currency: str) -> int:
     """Return the number of decimal places used for `currency`, at most `STORED_DIGITS`."""
     return min(get_currency_precision(currency), STORED_DIGITS)

@@ -27,8 +27,10 @@ class Permission(StrEnum):
     adjust_stock = auto()
     void_sales = auto()
     view_team = auto()
+    manage_time = auto()
 
     manage_staff = auto()
+    manage_payroll = auto()
     manage_activities = auto()
     manage_company = auto()
 
@@ -42,6 +44,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.adjust_stock,
     Permission.void_sales,
     Permission.view_team,
+    Permission.manage_time,
 }
 ROLE_PERMISSIONS = {
     Role.owner: frozenset(Permission),

@@ -71,6 +71,7 @@ AbsentIfNone = Field(exclude_if=lambda value: value is None)
 Name = Annotated[str, limit_text(120), NormalizeText]
 OptionalName = Annotated[Annotated[str, limit_text(120, min_length=0), NormalizeText] | None, EmptyAsNone]
 Reason = Annotated[str, limit_text(500), NormalizeText]
+OptionalReason = Annotated[Annotated[str, limit_text(500, min_length=0), NormalizeText] | None, EmptyAsNone]
 
 Qty = Annotated[int, Field(strict=True, ge=1, le=MAX_QTY)]
 QtyOrZero = Annotated[int, Field(strict=True, ge=0, le=MAX_QTY)]

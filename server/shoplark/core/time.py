@@ -4,6 +4,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 MAX_EVENT_AGE = timedelta(days=366)
+MINUTE = timedelta(minutes=1)
 
 
 def get_current_time() -> datetime:
@@ -25,6 +26,14 @@ def convert_to_utc(wall_time: datetime, timezone: ZoneInfo) -> datetime:
 
 def get_day_start(local_date: date, timezone: ZoneInfo) -> datetime:
     return convert_to_utc(datetime.combine(local_date, time.min), timezone)
+
+
+def truncate_to_minute(instant: datetime) -> datetime:
+    return instant.replace(second=0, microsecond=0)
+
+
+def count_minutes(start: datetime, end: datetime) -> int:
+    return (end - start) // MINUTE
 
 
 def correct_device_time(

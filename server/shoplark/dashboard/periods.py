@@ -6,11 +6,10 @@ from enum import StrEnum, auto
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from shoplark.core.date_range import DAY, WEEK, get_month, get_week
 from shoplark.core.time import convert_to_utc
 
 HOUR = timedelta(hours=1)
-DAY = timedelta(days=1)
-WEEK = timedelta(weeks=1)
 
 
 class Period(StrEnum):
@@ -52,14 +51,13 @@ def get_compared_periods(period: Period, today: date, timezone: ZoneInfo) -> tup
     A day is compared with the same weekday a week earlier. Weeks start on Monday.
     """
     if period is Period.month:
-        month_start = today.replace(day=1)
-        next_month_start = (month_start + 31 * DAY).replace(day=1)
-        previous_month_start = (month_start - DAY).replace(day=1)
+        month = get_month(today)
+        previous_month = get_month(month.first - DAY)
         return (
-            LocalPeriod(month_start, next_month_start - month_start, timezone),
-            LocalPeriod(previous_month_start, month_start - previous_month_start, timezone),
+            LocalPeriod(month.first, month.count_days() * DAY, timezone),
+            LocalPeriod(previous_month.first, previous_month.count_days() * DAY, timezone),
         )
-    first_date, length = (today, DAY) if period is Period.today else (today - today.weekday() * DAY, WEEK)
+    first_date, length = (today, DAY) if period is Period.today else (get_week(today).first, WEEK)
     return LocalPeriod(first_date, length, timezone), LocalPeriod(first_date - WEEK, length, timezone)
 
 

@@ -59,6 +59,7 @@ class OnboardingProgress(Schema):
 
 class BadgesResponse(Schema):
     pending_approval_count: int
+    pending_leave_count: int
     unread_notification_count: int
     open_deletion_request_count: int
 
@@ -68,7 +69,8 @@ class DashboardResponse(SalesSummary):
     today: datetime.date
     generated_at: datetime.datetime
     low_stock_count: int
-    pending_approval_count: int
+    pending_approval_count: int = Field(description="Entry applications and leave that the caller decides.")
+    pending_leave_count: int
     best_sellers: list[BestSeller]
     latest_sales: list[SaleResponse]
     negative_stock_alerts: Annotated[list[NegativeStockAlert] | None, AbsentIfNone] = None

@@ -19,6 +19,7 @@ from shoplark.dashboard.schemas import (
 from shoplark.hiring.queries import count_pending_applications
 from shoplark.inventory.models import StockLevel
 from shoplark.inventory.queries import match_tracked_levels
+from shoplark.leave.queries import count_pending_leave
 from shoplark.notifications.service import count_unread_notifications
 from shoplark.privacy.queries import count_open_requests
 from shoplark.sales.history import list_sales
@@ -36,13 +37,15 @@ async def build_dashboard(session: AsyncSession, member: Member, query: Dashboar
 
     summary = await summarize_sales(session, member, store_id, query.period, now)
     latest_sales = await list_sales(session, member, SaleQuery(store_id=store_id, limit=LATEST_SALE_COUNT))
+    pending_leave_count = await count_pending_leave(session, member)
     return DashboardResponse(
         **dict(summary),
         period=query.period,
         today=get_local_date(now, member.timezone),
         generated_at=now,
         low_stock_count=await count_low_stock_products(session, member.company_id, warehouse_id),
-        pending_approval_count=await count_pending_applications(session, member),
+        pending_approval_count=await count_pending_applications(session, member) + pending_leave_count,
+        pending_leave_count=pending_leave_count,
         best_sellers=await list_best_sellers(session, member, store_id, query.period, now),
         latest_sales=latest_sales.items,
         negative_stock_alerts=await list_negative_stock_alerts(session, member, warehouse_id),
@@ -51,8 +54,10 @@ async def build_dashboard(session: AsyncSession, member: Member, query: Dashboar
 
 
 async def count_badges(session: AsyncSession, member: Member) -> BadgesResponse:
+    pending_leave_count = await count_pending_leave(session, member)
     return BadgesResponse(
-        pending_approval_count=await count_pending_applications(session, member),
+        pending_approval_count=await count_pending_applications(session, member) + pending_leave_count,
+        pending_leave_count=pending_leave_count,
         open_deletion_request_count=await count_open_requests(session, member),
         unread_notification_count=await count_unread_notifications(session, member),
     )

@@ -45,6 +45,8 @@ class Employee(CompanyEntity):
     end_date: Mapped[date | None]
     annual_leave_days: Mapped[int] = mapped_column(default=0)
     work_weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=DEFAULT_WORK_WEEKDAYS)
+    # The earliest date whose pay may have changed since a payroll run was last finalized.
+    pay_changed_from: Mapped[date | None]
 
 
 class PastEmployment(CompanyEntity):

@@ -20,6 +20,7 @@ from shoplark.core.permissions import Member, Permission, Role
 from shoplark.employees.models import Employee, PastEmployment, PayRate
 from shoplark.employees.profiles import get_profile
 from shoplark.employees.schemas import PayRateRequest, UpdateEmployeeRequest
+from shoplark.employees.staff import mark_pay_changed
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
 from shoplark.notifications.service import notify_members
@@ -73,6 +74,7 @@ async def update_employee(
     for name in request.model_fields_set - {"role", "store_id"}:
         setattr(employee, name, getattr(request, name))
     if session.is_modified(employee) or session.is_modified(membership):
+        await mark_pay_changed(session, [employee.id])
         await report_change(session, member, employment, AuditAction.job_changed)
 
 
@@ -138,11 +140,11 @@ async def reactivate_employee(session: AsyncSession, member: Member, employee_id
                 "person_erased", "This person’s data has been erased. Invite them again instead."
             )
         change_access(session, membership, role=membership.role, store_id=membership.store_id, active=True)
-        resume_employment(session, employee, member.get_today())
+        await resume_employment(session, employee, member.get_today())
         await report_change(session, member, employment, AuditAction.member_reactivated)
 
 
-def resume_employment(session: AsyncSession, employee: Employee, start_date: date) -> None:
+async def resume_employment(session: AsyncSession, employee: Employee, start_date: date) -> None:
     """Employ a former member from `start_date`. Without a day's gap, the earlier employment continues."""
     if employee.end_date is not None and start_date > employee.end_date + timedelta(days=1):
         session.add(
@@ -155,6 +157,7 @@ def resume_employment(session: AsyncSession, employee: Employee, start_date: dat
         )
         employee.start_date = start_date
     employee.end_date = None
+    await mark_pay_changed(session, [employee.id], start_date)
 
 
 async def transfer_ownership(session: AsyncSession, owner: Member, employee_id: UUID, store_id: UUID) -> None:
@@ -189,10 +192,18 @@ async def store_pay_rate(
         delete(PayRate).filter_by(employee_id=employee_id, effective_from=request.effective_from)
     )
     session.add(PayRate(company_id=member.company_id, employee_id=employee_id, **dict(request)))
+    earlier_rate_exists = exists().where(
+        PayRate.employee_id == employee_id, PayRate.effective_from < request.effective_from
+    )
+    if await session.scalar(select(earlier_rate_exists)):
+        await mark_pay_changed(session, [employee_id], request.effective_from)
+    else:
+        await mark_pay_changed(session, [employee_id])
 
 
 async def delete_pay_rate(session: AsyncSession, member: Member, pay_rate_id: UUID) -> None:
     pay_rate = await get_company_entity(session, PayRate, pay_rate_id, member.company_id)
     employment = await lock_employment(session, member, pay_rate.employee_id)
     await session.execute(delete(PayRate).filter_by(id=pay_rate_id))
+    await mark_pay_changed(session, [pay_rate.employee_id])
     await report_change(session, member, employment, AuditAction.pay_changed)

@@ -107,7 +107,7 @@ async def rehire_member(
     if employee.end_date is not None and start_date <= employee.end_date:
         start_date = max(start_date, approver.get_today())
     change_access(session, membership, role=Role(request.role), store_id=request.store_id, active=True)
-    resume_employment(session, employee, start_date)
+    await resume_employment(session, employee, start_date)
     # A later start date or pay rate was planned under the earlier employment.
     employee.start_date = min(employee.start_date, start_date)
     await session.execute(

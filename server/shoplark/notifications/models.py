@@ -20,6 +20,13 @@ class NotificationKind(StrEnum):
     job_changed = auto()
     pay_changed = auto()
     ownership_received = auto()
+    time_corrected = auto()
+    # The subject is a leave request.
+    leave_requested = auto()
+    leave_approved = auto()
+    leave_rejected = auto()
+    # The subject is a payroll run.
+    payslip_ready = auto()
     # The subject is an activity.
     activity_refused = auto()
     activity_sold_out = auto()
@@ -27,6 +34,8 @@ class NotificationKind(StrEnum):
     # The subject is a deletion request.
     deletion_requested = auto()
     # The subject is the company.
+    schedule_published = auto()
+    shift_changed = auto()
     deletion_cancelled = auto()
     company_deletion_scheduled = auto()
     company_deletion_cancelled = auto()

@@ -24,6 +24,7 @@ from shoplark.privacy.held_data import count_personal_data
 from shoplark.privacy.mails import build_completion_mail
 from shoplark.privacy.models import DeletionRequest, DeletionStatus
 from shoplark.privacy.requests import announce_change, find_open_request
+from shoplark.privacy.staff_notes import erase_staff_notes
 
 
 async def erase_person(
@@ -39,6 +40,7 @@ async def erase_person(
 
     counts = await count_personal_data(session, company_id, user_id)
     await erase_hidden_profiles(session, company_id, user_id)
+    await erase_staff_notes(session, company_id, user_id)
     await end_employment(session, company, request)
     await session.execute(delete(Notification).filter_by(company_id=company_id, user_id=user_id))
     request.status, request.completed_at = DeletionStatus.done, get_current_time()

@@ -7,6 +7,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.accounts.models import SocialIdentity, User
+from shoplark.attendance.models import ClockCorrection, ClockEvent
 from shoplark.audit.models import AuditEntry
 from shoplark.companies.models import Company, Membership, Store
 from shoplark.core.encryption import decrypt_text
@@ -16,9 +17,13 @@ from shoplark.files.models import File, FilePurpose
 from shoplark.files.service import read_file_content
 from shoplark.hiring.models import EntryApplication
 from shoplark.inventory.models import MoveKind, StockMove
+from shoplark.leave.models import LeaveRequest
+from shoplark.payroll.models import PayItem, PayrollRun, Payslip, PayslipLine
 from shoplark.privacy.archive import Tables
 from shoplark.privacy.requests import list_holding_company_ids
+from shoplark.privacy.staff_notes import select_employee_id
 from shoplark.sales.models import Sale
+from shoplark.scheduling.models import Shift
 from shoplark.settings import Settings
 
 
@@ -79,6 +84,48 @@ def select_company_records(company_id: UUID, user_id: UUID) -> dict[str, AnySele
     }
 
 
+def select_time_and_pay_records(company_id: UUID, user_id: UUID) -> dict[str, AnySelect]:
+    employee_id = select_employee_id(company_id, user_id)
+    statements: dict[str, AnySelect] = {
+        "shifts": select(Shift.start, Shift.end, Shift.break_min).filter_by(
+            employee_id=employee_id, published=True
+        ),
+        "clock_events": select(
+            ClockEvent.at,
+            ClockEvent.kind,
+            ClockEvent.device_id,
+            ClockEvent.removal_id.is_not(None).label("is_removed"),
+        ).where(ClockEvent.employee_id == employee_id),
+        "time_corrections": select(ClockCorrection.created_at, ClockCorrection.reason).filter_by(
+            employee_id=employee_id
+        ),
+        "leave": select(
+            LeaveRequest.from_date,
+            LeaveRequest.to_date,
+            LeaveRequest.type,
+            LeaveRequest.days,
+            LeaveRequest.reason,
+            LeaveRequest.status,
+            LeaveRequest.reject_reason,
+        ).filter_by(employee_id=employee_id),
+        "upcoming_pay_items": select(PayItem.date, PayItem.kind, PayItem.label, PayItem.amount).filter_by(
+            employee_id=employee_id
+        ),
+        "payslip_lines": select(
+            PayrollRun.period_start,
+            PayrollRun.period_end,
+            PayslipLine.kind,
+            PayslipLine.label,
+            PayslipLine.amount,
+        ).where(
+            PayrollRun.id == Payslip.run_id,
+            PayslipLine.payslip_id == Payslip.id,
+            Payslip.employee_id == employee_id,
+        ),
+    }
+    return {name: statement.order_by(statement.selected_columns[0]) for name, statement in statements.items()}
+
+
 async def collect_company_tables(
     session: AsyncSession, company_id: UUID, user_id: UUID, settings: Settings
 ) -> Tables:
@@ -100,7 +147,10 @@ async def collect_company_tables(
             for profile in profiles
         ],
     }
-    for name, statement in select_company_records(company_id, user_id).items():
+    statements = select_company_records(company_id, user_id) | select_time_and_pay_records(
+        company_id, user_id
+    )
+    for name, statement in statements.items():
         tables[name] = await fetch_rows(session, statement)
     return tables
 

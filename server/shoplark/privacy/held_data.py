@@ -5,11 +5,14 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.companies.models import Membership
-from shoplark.employees.models import Employee, PayRate, Profile
+from shoplark.attendance.models import WorkPeriod
+from shoplark.employees.models import PayRate, Profile
 from shoplark.hiring.models import EntryApplication
 from shoplark.inventory.models import MoveKind, StockMove
+from shoplark.leave.models import LeaveRequest
+from shoplark.payroll.models import Payslip
 from shoplark.privacy.schemas import KeptRecordCounts, PersonalDataCounts
+from shoplark.privacy.staff_notes import count_staff_notes, select_employee_id
 from shoplark.sales.models import Sale
 
 
@@ -28,10 +31,13 @@ async def count_personal_data(session: AsyncSession, company_id: UUID, user_id: 
             note_count.scalar_subquery().label("note_count"),
         ).where(Profile.company_id == company_id, Profile.user_id == user_id, ~Profile.is_erased)
     )
-    return PersonalDataCounts.model_validate(result.one())
+    counts = PersonalDataCounts.model_validate(result.one())
+    counts.note_count += await count_staff_notes(session, company_id, user_id)
+    return counts
 
 
 async def count_kept_records(session: AsyncSession, company_id: UUID, user_id: UUID) -> KeptRecordCounts:
+    employee_id = select_employee_id(company_id, user_id)
     statements = {
         "sale_count": select(func.count()).where(Sale.company_id == company_id, Sale.cashier_id == user_id),
         "stock_change_count": select(func.count()).where(
@@ -39,12 +45,10 @@ async def count_kept_records(session: AsyncSession, company_id: UUID, user_id: U
             StockMove.author_id == user_id,
             StockMove.kind != MoveKind.sale,
         ),
-        "pay_rate_count": select(func.count()).where(
-            PayRate.employee_id == Employee.id,
-            Employee.membership_id == Membership.id,
-            Membership.company_id == company_id,
-            Membership.user_id == user_id,
-        ),
+        "pay_rate_count": select(func.count()).where(PayRate.employee_id == employee_id),
+        "payslip_count": select(func.count()).where(Payslip.employee_id == employee_id),
+        "work_period_count": select(func.count()).where(WorkPeriod.employee_id == employee_id),
+        "leave_request_count": select(func.count()).where(LeaveRequest.employee_id == employee_id),
     }
     return KeptRecordCounts.model_validate(
         {name: await session.scalar(statement) for name, statement in statements.items()}

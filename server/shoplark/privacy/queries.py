@@ -11,6 +11,7 @@ from shoplark.core.database import get_company_entity
 from shoplark.core.pagination import Page, fetch_page
 from shoplark.core.permissions import Member, Permission
 from shoplark.employees.people import build_neutral_label
+from shoplark.payroll.queries import count_unpaid_minutes
 from shoplark.privacy.held_data import count_kept_records, count_personal_data
 from shoplark.privacy.models import DeletionRequest, DeletionStatus
 from shoplark.privacy.requests import is_sole_owner, list_holding_company_ids
@@ -59,6 +60,7 @@ async def get_request_detail(
         erased=request.erased_counts
         or await count_personal_data(session, request.company_id, request.user_id),
         kept=await count_kept_records(session, request.company_id, request.user_id),
+        unpaid_minutes=await count_unpaid_minutes(session, request.company_id, request.user_id),
     )
 
 
@@ -75,6 +77,7 @@ async def list_company_data(session: AsyncSession, user_id: UUID) -> list[Compan
                 is_sole_owner=await is_sole_owner(session, company, user_id),
                 erased=await count_personal_data(session, company_id, user_id),
                 kept=await count_kept_records(session, company_id, user_id),
+                unpaid_minutes=await count_unpaid_minutes(session, company_id, user_id),
             )
         )
     return entries

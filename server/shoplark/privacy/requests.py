@@ -20,6 +20,7 @@ from shoplark.core.permissions import Actor, Member, Role
 from shoplark.core.time import get_current_time
 from shoplark.employees.models import Profile
 from shoplark.employees.service import lock_team
+from shoplark.employees.staff import get_own_staff_member, mark_pay_changed
 from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
@@ -135,6 +136,9 @@ async def cancel_account_deletion(session: AsyncSession, user_id: UUID) -> None:
         if membership is not None and request.has_suspended_membership:
             change_access(
                 session, membership, role=membership.role, store_id=membership.store_id, active=True
+            )
+            await mark_pay_changed(
+                session, [(await get_own_staff_member(session, Actor(user.id, company.id))).id]
             )
         await notify_members(
             session,

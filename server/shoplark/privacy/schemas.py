@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from shoplark.accounts.schemas import ConfirmedRequest
 from shoplark.core.pagination import PageQuery
 from shoplark.core.permissions import Role
@@ -23,11 +25,15 @@ class KeptRecordCounts(Schema):
     sale_count: int
     stock_change_count: int
     pay_rate_count: int
+    payslip_count: int
+    work_period_count: int
+    leave_request_count: int
 
 
 class HeldData(Schema):
     erased: PersonalDataCounts
     kept: KeptRecordCounts
+    unpaid_minutes: int = Field(description="Worked time that no final payroll run covers.")
 
 
 class CompanyData(HeldData):

@@ -30,7 +30,7 @@ async def create_sale(
     member: Annotated[Member, Security(get_queue_sender, scopes=[Permission.create_sales])],
 ) -> CreatedSaleResponse:
     """Book a sale and take its products out of stock. A repeat of `id` returns the first sale."""
-    return await service.create_sale(session, member, request, at=service.resolve_sale_time(request))
+    return await service.create_sale(session, member, request, at=request.resolve_time())
 
 
 @router.get("/sales")

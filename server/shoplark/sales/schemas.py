@@ -3,9 +3,10 @@ from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from shoplark.core.pagination import PageQuery
+from shoplark.core.queued_items import QueuedItem
 from shoplark.core.schemas import (
     AbsentIfNone,
     LocalDate,
@@ -37,23 +38,14 @@ class PaymentRequest(Schema):
     tendered: MoneyInput | None = Field(default=None, description="The cash that the customer handed over.")
 
 
-class SaleContent(Schema):
+class SaleContent(QueuedItem):
     id: UUID
     store_id: UUID
     lines: list[SaleLineRequest] = Field(min_length=1, max_length=MAX_SALE_LINES)
-    is_queued: bool = Field(
-        default=False, description="The sale has already happened. Only then do the author and times apply."
-    )
 
 
 class CreateSaleRequest(SaleContent):
     payments: list[PaymentRequest] = Field(min_length=1, max_length=MAX_PAYMENTS)
-    author_id: UUID | None = Field(default=None, description="The user who made the sale.")
-    occurred_at: AwareDatetime | None = Field(default=None, description="The device's time at the sale.")
-    sent_at: AwareDatetime | None = Field(default=None, description="The device's time at this attempt.")
-    last_server_time: AwareDatetime | None = Field(
-        default=None, description="The last server time that the device saw before the sale."
-    )
 
 
 class VoidSaleRequest(Schema):

@@ -8,13 +8,12 @@ from sqlalchemy import exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import ProductSnapshot, get_product_snapshots
-from shoplark.companies.queue_access import check_queued_item_access
-from shoplark.companies.stores import get_store
+from shoplark.companies.queue_access import authorize_item
 from shoplark.core.batch_insert import build_batch_insert, encode_rows
 from shoplark.core.errors import ApiError, ConflictError, IdConflictError
 from shoplark.core.pagination import AnyRow
 from shoplark.core.permissions import Member, Permission
-from shoplark.core.time import correct_device_time, get_current_time
+from shoplark.core.time import get_current_time
 from shoplark.inventory.models import MoveKind
 from shoplark.inventory.service import Level, Move, apply_moves, list_stock_levels
 from shoplark.live.service import Audience, EventType, publish_event
@@ -42,18 +41,6 @@ INSERT_SALE = select_sales(NEW_SALE).add_cte(
 Products = dict[UUID, ProductSnapshot]
 
 
-def resolve_sale_time(request: CreateSaleRequest) -> datetime:
-    now = get_current_time()
-    if not request.is_queued or request.occurred_at is None:
-        return now
-    return correct_device_time(
-        occurred_at=request.occurred_at,
-        sent_at=request.sent_at or now,
-        now=now,
-        last_server_time=request.last_server_time,
-    )
-
-
 async def create_sale(
     session: AsyncSession, sender: Member, request: CreateSaleRequest, *, at: datetime
 ) -> CreatedSaleResponse:
@@ -62,7 +49,9 @@ async def create_sale(
     A queued sale has already happened, so it is booked whatever the price, stock or archive state.
     """
     try:
-        author_id = await authorize_sale(session, sender, request, at)
+        author_id = await authorize_item(
+            session, sender, request, Permission.create_sales, store_id=request.store_id, at=at
+        )
         products = await get_product_snapshots(
             session, sender.company_id, (line.product_id for line in request.lines)
         )
@@ -109,20 +98,6 @@ def publish_sale_event(session: AsyncSession, event_type: EventType, sale: Sale 
     audience = Audience(company_id=sale.company_id, store_id=sale.store_id)
     data = {"saleId": sale.id, "storeId": sale.store_id, "total": sale.total}
     publish_event(session, event_type, audience, data)
-
-
-async def authorize_sale(
-    session: AsyncSession, sender: Member, request: CreateSaleRequest, at: datetime
-) -> UUID:
-    """Return who made the sale. On a shared device, the next user to sign in sends the queue."""
-    if request.is_queued:
-        author_id = request.author_id or sender.user_id
-        await check_queued_item_access(session, sender, author_id=author_id, store_id=request.store_id, at=at)
-        return author_id
-    sender.check_permission(Permission.create_sales)
-    if request.store_id != sender.store_id:
-        await get_store(session, sender, request.store_id)
-    return sender.user_id
 
 
 def check_products_are_current(request: CreateSaleRequest, products: Products) -> None:

@@ -1,0 +1,115 @@
+"""A manager adds, changes, confirms or removes a work period."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shoplark.attendance.clock import find_open_period
+from shoplark.attendance.models import ClockCorrection, ClockEvent, ClockKind, WorkPeriod
+from shoplark.attendance.periods import rebuild_work_periods
+from shoplark.attendance.schemas import CreateCorrectionRequest
+from shoplark.audit.models import AuditAction
+from shoplark.audit.service import record_action
+from shoplark.companies.models import Membership
+from shoplark.companies.stores import get_store
+from shoplark.core.database import insert_entity
+from shoplark.core.errors import ConflictError, IdConflictError, InvalidInputError
+from shoplark.core.permissions import Member
+from shoplark.core.time import get_current_time
+from shoplark.employees.staff import StaffMember, check_can_supervise, get_staff_member
+from shoplark.notifications.models import NotificationKind
+from shoplark.notifications.service import notify_members
+
+MAX_CORRECTED_DURATION = timedelta(hours=24)
+
+
+async def create_correction(session: AsyncSession, member: Member, request: CreateCorrectionRequest) -> None:
+    person = await get_staff_member(session, member.company_id, request.employee_id, lock=True)
+    check_can_supervise(member, person)
+    if stored_correction := await session.get(ClockCorrection, request.id):
+        if stored_correction.employee_id != person.id:
+            raise IdConflictError
+        return
+
+    period = await find_replaced_period(session, person, request.period_id)
+    check_times(request, await find_open_period(session, person.id))
+    store_id = await resolve_store_id(session, member, request, period or person)
+    owner_columns = {"company_id": member.company_id, "employee_id": person.id}
+    reason = None if person.is_hidden else request.reason
+    await insert_entity(
+        session, ClockCorrection(id=request.id, author_id=member.user_id, reason=reason, **owner_columns)
+    )
+
+    if period is not None:
+        await session.execute(
+            update(ClockEvent)
+            .where(ClockEvent.id.in_([period.in_event_id, period.out_event_id]))
+            .values(removal_id=request.id)
+        )
+    for kind, at in ((ClockKind.clock_in, request.start), (ClockKind.clock_out, request.end)):
+        if at is not None:
+            session.add(
+                ClockEvent(store_id=store_id, kind=kind, at=at, correction_id=request.id, **owner_columns)
+            )
+    await rebuild_work_periods(session, member, person)
+
+    record_action(
+        session, member, AuditAction.time_corrected, subject_id=request.id, person_id=person.user_id
+    )
+    await notify_members(
+        session,
+        member.company_id,
+        Membership.user_id == person.user_id,
+        NotificationKind.time_corrected,
+        subject_id=person.id,
+        actor_id=member.user_id,
+    )
+
+
+async def find_replaced_period(
+    session: AsyncSession, person: StaffMember, period_id: UUID | None
+) -> WorkPeriod | None:
+    if period_id is None:
+        return None
+    period = await session.get(WorkPeriod, period_id)
+    if period is None or period.employee_id != person.id:
+        raise ConflictError(
+            "period_changed", "This entry has just changed. Close this and check the timesheet again."
+        )
+    return period
+
+
+async def resolve_store_id(
+    session: AsyncSession,
+    member: Member,
+    request: CreateCorrectionRequest,
+    default_source: WorkPeriod | StaffMember,
+) -> UUID:
+    if request.store_id is not None:
+        return (await get_store(session, member, request.store_id)).id
+    if default_source.store_id is None:
+        raise InvalidInputError("invalid_input", "Choose a store.", field="storeId")
+    return default_source.store_id
+
+
+def check_times(request: CreateCorrectionRequest, open_period: WorkPeriod | None) -> None:
+    start, end, now = request.start, request.end, get_current_time()
+    if start is None:
+        if end is not None or request.period_id is None:
+            raise InvalidInputError("invalid_input", "Choose the clock-in time.", field="start")
+        return
+    for field, instant in (("start", start), ("end", end)):
+        if instant is not None and instant > now:
+            raise InvalidInputError("time_in_future", "That time is still to come.", field=field)
+    if end is not None and end <= start:
+        raise InvalidInputError("invalid_range", "The clock-out must be after the clock-in.", field="end")
+    if (end or now) - start > MAX_CORRECTED_DURATION:
+        raise InvalidInputError(
+            "period_too_long", "Choose a clock-out within 24 hours of the clock-in.", field="end"
+        )
+    if open_period is not None and open_period.id != request.period_id and (end or now) > open_period.at:
+        raise ConflictError(
+            "still_clocked_in", "They’re still clocked in from before that. Correct that entry first."
+        )
