@@ -46,7 +46,11 @@ export function DetailRow({label, value, children}) {
     <RowFrame style={styles.detailRow}>
       <Text>{label}</Text>
       <Row gap="md" style={styles.detailValue}>
-        {value !== undefined && <Text variant="strong">{value}</Text>}
+        {value !== undefined && (
+          <Text variant="strong" style={styles.detailValue}>
+            {value}
+          </Text>
+        )}
         {children}
       </Row>
     </RowFrame>
@@ -66,5 +70,5 @@ const useStyles = createStyles(({colors}) => ({
   highlighted: {backgroundColor: colors.surfaceMuted},
   texts: {gap: 1},
   detailRow: {flexWrap: 'wrap', justifyContent: 'space-between', alignContent: 'center'},
-  detailValue: {flexShrink: 1},
+  detailValue: {flexShrink: 1, minWidth: 0},
 }));

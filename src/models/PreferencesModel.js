@@ -1,4 +1,5 @@
 import {applySnapshot, flow, getEnv, onSnapshot, types} from 'mobx-state-tree';
+import {v4 as createUuid} from 'uuid';
 
 import {ignoreStorageError} from '../services/deviceStorage';
 
@@ -7,6 +8,8 @@ const STORAGE_KEY = 'preferences';
 /** Choices that belong to the device and outlast a sign-out. */
 export const PreferencesModel = types
   .model('Preferences', {
+    // Tells this device's clock events from those of others.
+    deviceId: types.optional(types.string, () => createUuid()),
     appearance: types.optional(types.enumeration(['system', 'light', 'dark']), 'system'),
     companyId: types.maybeNull(types.string),
     sellingStoreId: types.maybeNull(types.string),

@@ -1,6 +1,7 @@
 import {reaction} from 'mobx';
 
 import {SyncQueueModel} from './SyncQueueModel';
+import {createClockEvent} from '../services/api/attendance';
 import {createSale} from '../services/api/sales';
 
 /**
@@ -9,13 +10,14 @@ import {createSale} from '../services/api/sales';
  */
 export function startBackgroundQueues({http, storage}, {companyIds, userId, connection}) {
   const queues = companyIds.map(companyId => {
-    const sale = {
-      sendRequest: body => createSale(http.forCompany(companyId), body),
+    const createHandler = createItem => ({
+      sendRequest: body => createItem(http.forCompany(companyId), body),
       applyResponse: async () => {},
-    };
+    });
+    const handlers = {sale: createHandler(createSale), clock: createHandler(createClockEvent)};
     return SyncQueueModel.create(
       {},
-      {storage, connection, userId, keyPrefix: `queue:${companyId}:`, handlers: {sale}},
+      {storage, connection, userId, keyPrefix: `queue:${companyId}:`, handlers},
     );
   });
   const stopReaction = reaction(

@@ -1,5 +1,6 @@
 import {CartModel} from './CartModel';
 import {CheckoutModel} from './CheckoutModel';
+import {createClockHandler} from './clockQueueHandler';
 import {startLiveUpdates} from './liveUpdates';
 import {SyncQueueModel} from './SyncQueueModel';
 import {openQueryCache, WORKSPACE_CACHE_PREFIX} from './workspaceCache';
@@ -48,7 +49,7 @@ export async function openWorkspace(services, {membership, userId, connection}) 
       connection,
       userId,
       keyPrefix: `queue:${company.id}:`,
-      handlers: {sale: saleHandler},
+      handlers: {sale: saleHandler, clock: createClockHandler({http, queryClient, refetchScheduler})},
       getLastServerTime: () => catalogSync.getCatalog()?.serverTime ?? null,
     },
   );

@@ -7,8 +7,8 @@ export const WORKSPACE_CACHE_PREFIX = `${CACHE_PREFIX}workspace:`;
 const SCOPE_KEY = `${WORKSPACE_CACHE_PREFIX}scope`;
 const QUERIES_KEY = `${WORKSPACE_CACHE_PREFIX}queries`;
 // The allowlist of queries that are available offline, besides the catalog.
-const PERSISTED_QUERY_KEYS = [[QUERY_ROOTS.dashboard], SALE_QUERY_KEYS.unfilteredList];
-const ROOTS_WITHOUT_OTHERS_NAMES = [QUERY_ROOTS.account, QUERY_ROOTS.catalog];
+const PERSISTED_QUERY_KEYS = [[QUERY_ROOTS.clock], [QUERY_ROOTS.dashboard], SALE_QUERY_KEYS.unfilteredList];
+const ROOTS_WITHOUT_OTHERS_NAMES = [QUERY_ROOTS.account, QUERY_ROOTS.catalog, QUERY_ROOTS.clock];
 
 /** Remove the company data in memory, and the stored data unless it was cached under `scope`. */
 export async function clearOtherScopes({queryClient, storage}, scope) {
@@ -44,7 +44,7 @@ export async function openQueryCache({queryClient, storage}, {scope, peopleRevis
     const predicate = ({queryKey}) => !ROOTS_WITHOUT_OTHERS_NAMES.includes(queryKey[0]);
     queryClient.removeQueries({predicate, type: 'inactive'});
     // A reset would unmount an open form, so only the queries that could be stored again are reset.
-    PERSISTED_QUERY_KEYS.forEach(queryKey => queryClient.resetQueries({queryKey}));
+    PERSISTED_QUERY_KEYS.forEach(queryKey => queryClient.resetQueries({queryKey, predicate}));
     queryClient.invalidateQueries({predicate});
   }
 

@@ -5,6 +5,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {HasTabBarContext, Row, Stack as Column} from '../components';
 import {useMembership} from '../hooks/useWorkspace';
 import {useLowStockToasts} from '../screens/stock/useLowStockToasts';
+import {useClockState} from '../services/api/attendance';
 import {useLayout} from '../theme';
 import {TABS_ROUTE_NAME, WORKSPACE_LINKING} from './linking';
 import {NavigationRoot} from './NavigationRoot';
@@ -61,6 +62,8 @@ export function WorkspaceNavigator() {
   const innerRoutes = INNER_ROUTES.filter(({permission}) => !permission || permissions.includes(permission));
   useLowStockToasts();
   useCachedNameEviction();
+  // Keeps the stored clock state current on every screen, for when the device goes offline.
+  useClockState({notifyOnChangeProps: []});
 
   return (
     <NavigationRoot linking={WORKSPACE_LINKING} homeRouteName={TABS_ROUTE_NAME}>

@@ -10,12 +10,15 @@ const FORMAT_OPTIONS = {
   hour: {hour: 'numeric'},
   time: {hour: 'numeric', minute: '2-digit'},
   dayOfMonth: {day: 'numeric'},
+  narrowWeekday: {weekday: 'narrow'},
   shortWeekday: {weekday: 'short'},
   weekday: {weekday: 'long'},
   day: {month: 'short', day: 'numeric'},
   weekdayAndDay: {weekday: 'short', month: 'short', day: 'numeric'},
   longDay: {weekday: 'long', month: 'long', day: 'numeric'},
   date: {year: 'numeric', month: 'short', day: 'numeric'},
+  monthAndYear: {year: 'numeric', month: 'long'},
+  weekdayAndTime: {weekday: 'short', hour: 'numeric', minute: '2-digit'},
   dayAndTime: {month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit'},
   dateAndTime: {year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit'},
 };
@@ -114,4 +117,48 @@ export function formatDuration(durationMs) {
     return formatPlural(Math.floor(durationMs / DAY_MS), 'day');
   }
   return minutes >= 120 ? formatPlural(Math.floor(minutes / 60), 'hour') : formatPlural(minutes, 'minute');
+}
+
+/** Return "6 h 43 min", "8 h" or "25 min". */
+export function formatMinutes(totalMinutes) {
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  if (minutes === 0) {
+    return `${hours} h`;
+  }
+  return hours === 0 ? `${minutes} min` : `${hours} h ${minutes} min`;
+}
+
+/** Return the whole minutes from the instant `start` to the instant `end`, or 0 if `end` is earlier. */
+export function countMinutes(start, end) {
+  return Math.max(Math.floor((new Date(end) - new Date(start)) / MINUTE_MS), 0);
+}
+
+/** Return `text` if it is a "YYYY-MM-DD" date that exists, and else null. Route params can be anything. */
+export function parseLocalDate(text) {
+  return /^2[01]\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text
+    ? text
+    : null;
+}
+
+/** Return the Monday of the week that contains `localDate`. */
+export function getWeekStart(localDate) {
+  return addDays(localDate, -((new Date(localDate).getUTCDay() + 6) % 7));
+}
+
+export function listWeekDates(weekStart) {
+  return Array.from({length: 7}, (_, index) => addDays(weekStart, index));
+}
+
+/** Like `formatDateRange`, but without the year while both dates are in that of `today`. */
+export function formatShortDateRange(from, to, today) {
+  if ([from, to].some(date => date.slice(0, 4) !== today.slice(0, 4))) {
+    return formatDateRange(from, to);
+  }
+  return [...new Set([from, to])].map(date => formatLocalDate(date, 'day')).join(' – ');
+}
+
+/** Return "December 2026" for a whole month, and the dates of any other range. */
+export function formatPeriod(from, to) {
+  const isMonth = from === `${to.slice(0, 8)}01` && addDays(to, 1).endsWith('-01');
+  return isMonth ? formatLocalDate(from, 'monthAndYear') : formatDateRange(from, to);
 }

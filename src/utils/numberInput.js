@@ -58,6 +58,11 @@ export function parseAmount(input, currencyDigits) {
   return amount.gt(MAX_AMOUNT) ? {error: 'That amount is too large.'} : {value: toAmount(amount)};
 }
 
+export function parsePositiveAmount(input, currencyDigits) {
+  const result = parseAmount(input, currencyDigits);
+  return Number(result.value) === 0 ? {error: 'Enter an amount above 0.'} : result;
+}
+
 /** @returns {{value: string} | {error: string}} */
 export function parsePercent(input) {
   const decimal = readDecimal(normalizeDigits(input).replace(/\s*%$/, ''));

@@ -4,6 +4,7 @@ import {SALES_ROUTES} from './sales';
 import {SETTINGS_ROUTES} from './settings';
 import {STAFF_ROUTES} from './staff';
 import {STOCK_ROUTES} from './stock';
+import {TIME_AND_PAY_ROUTES} from './timeAndPay';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
 import {NotificationsScreen} from '../../screens/notifications/NotificationsScreen';
 import {WelcomeScreen} from '../../screens/onboarding/WelcomeScreen';
@@ -43,7 +44,7 @@ const INNER_ROUTES_BY_SECTION = {
     {name: 'Notifications', path: 'notifications', title: 'Notifications', component: NotificationsScreen},
   ],
   Sales: SALES_ROUTES,
-  Staff: STAFF_ROUTES,
+  Staff: [...STAFF_ROUTES, ...TIME_AND_PAY_ROUTES],
   Stock: STOCK_ROUTES,
   Settings: [...SETTINGS_ROUTES, ...ACCOUNT_ROUTES, ...OWN_DATA_ROUTES, ...DELETION_ROUTES],
 };

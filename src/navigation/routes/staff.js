@@ -20,7 +20,7 @@ export const STAFF_ROUTES = [
     name: 'Approvals',
     path: 'approvals',
     title: 'Approvals',
-    permission: 'manage_staff',
+    permission: 'manage_time',
     component: ApprovalsScreen,
   },
   {

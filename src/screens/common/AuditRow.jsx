@@ -23,6 +23,8 @@ const AUDIT_ACTIONS = {
   bank_account_changed: {...PROFILE, text: 'changed their bank account'},
   job_changed: {...PROFILE, text: 'changed the job details of {person}'},
   pay_changed: {icon: 'cash', tone: 'success', text: 'changed the pay of {person}'},
+  time_corrected: {icon: 'clock-edit-outline', tone: 'indigo', text: 'corrected the hours of {person}'},
+  payroll_finalized: {icon: 'lock-outline', tone: 'success', text: 'finalized a payroll run'},
   member_deactivated: {icon: 'account-off-outline', tone: 'danger', text: 'deactivated {person}'},
   member_reactivated: {icon: 'account-check-outline', tone: 'success', text: 'reactivated {person}'},
   ownership_transferred: {icon: 'key-outline', tone: 'rose', text: 'handed the company over to {person}'},

@@ -4,21 +4,23 @@ import {observer} from 'mobx-react-lite';
 import {Notice} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {describeQueueItems, getItemNoun} from '../../utils/queueItems';
 import {formatPlural} from '../../utils/text';
 
 export function describeOutage({isDeviceOnline}) {
   return isDeviceOnline ? "Can't reach server" : 'You’re offline';
 }
 
-/** Says that the device is offline or has sales to sync, and leads to the Sync screen. */
+/** Says that the device is offline or has items to sync, and leads to the Sync screen. */
 export const ConnectionBanner = observer(function ConnectionBanner() {
   const navigation = useNavigation();
   const {connection} = useAppStore();
-  const {attentionCount, isStorageUnreadable, pendingItems} = useWorkspace().queue;
+  const {attentionCount, isStorageUnreadable, pendingItems, refusedItems} = useWorkspace().queue;
+  const noun = getItemNoun(refusedItems);
 
   const queueMessages = [
-    pendingItems.length > 0 && `${formatPlural(pendingItems.length, 'sale')} pending sync`,
-    attentionCount > 0 && `${formatPlural(attentionCount, 'sale needs', 'sales need')} attention`,
+    pendingItems.length > 0 && `${describeQueueItems(pendingItems)} pending sync`,
+    attentionCount > 0 && `${formatPlural(attentionCount, `${noun} needs`, `${noun}s need`)} attention`,
     isStorageUnreadable && 'Saved sales can’t be read',
   ].filter(Boolean);
   const messages = connection.isOffline ? [describeOutage(connection), ...queueMessages] : queueMessages;

@@ -10,15 +10,15 @@ import {formatClockTime, getClockMinutes, getLocalDate, toInstant} from '../../u
 const DEFAULT_CLOCK_MINUTES = 9 * 60;
 const LIST_STEP_MINUTES = 15;
 
-function listTimeOptions() {
-  return Array.from({length: (24 * 60) / LIST_STEP_MINUTES}, (_, index) => ({
-    value: index * LIST_STEP_MINUTES,
-    label: formatClockTime(index * LIST_STEP_MINUTES),
+function listTimeOptions(stepMinutes) {
+  return Array.from({length: (24 * 60) / stepMinutes}, (_, index) => ({
+    value: index * stepMinutes,
+    label: formatClockTime(index * stepMinutes),
   }));
 }
 
 /** Picks a time of day, as minutes after midnight, with the device's picker or else from a list. */
-export function TimeField({label, value, onChange}) {
+export function TimeField({label, value, onChange, stepMinutes = LIST_STEP_MINUTES}) {
   const {TimePicker} = usePlatform();
   const {isDark} = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -40,13 +40,15 @@ export function TimeField({label, value, onChange}) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && TimePicker && <TimePicker isDark={isDark} renderSheet={renderSheet} {...pickerProps} />}
-      {isOpen && !TimePicker && <OptionSheet title={label} options={listTimeOptions()} {...pickerProps} />}
+      {isOpen && !TimePicker && (
+        <OptionSheet title={label} options={listTimeOptions(stepMinutes)} {...pickerProps} />
+      )}
     </>
   );
 }
 
-/** Picks an instant as a date and a time in the company's time zone. */
-export function DateTimeField({label, value, onChange, error, hint}) {
+/** Picks an instant in the company's time zone: from today on, or with `isPast` until today and to the minute. */
+export function DateTimeField({label, value, onChange, error, hint, isPast = false}) {
   const {company} = useMembership();
   const today = useToday();
   const date = value && getLocalDate(value, company);
@@ -58,7 +60,7 @@ export function DateTimeField({label, value, onChange, error, hint}) {
           <DateField
             label={`${label} date`}
             value={date}
-            minDate={today}
+            {...(isPast ? {maxDate: today} : {minDate: today})}
             onChange={newDate => onChange(toInstant(newDate, minutes ?? DEFAULT_CLOCK_MINUTES, company))}
           />
         </Stack>
@@ -66,6 +68,7 @@ export function DateTimeField({label, value, onChange, error, hint}) {
           <TimeField
             label={`${label} time`}
             value={minutes}
+            stepMinutes={isPast ? 1 : undefined}
             onChange={newMinutes => onChange(toInstant(date || today, newMinutes, company))}
           />
         </Stack>

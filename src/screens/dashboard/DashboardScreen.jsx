@@ -10,8 +10,10 @@ import {OnboardingChecklist} from './OnboardingChecklist';
 import {RevenueCard} from './RevenueCard';
 import {SalesChart, SalesChartCard} from './SalesChart';
 import {StatCards} from './StatCards';
+import {WagesCard} from './WagesCard';
 import {
   Button,
+  Columns,
   IconButton,
   QueryFallback,
   Row,
@@ -23,11 +25,12 @@ import {
 import {useAppStore} from '../../hooks/useAppStore';
 import {useToday} from '../../hooks/useFormatters';
 import {useOpenTab} from '../../hooks/useOpenTab';
-import {useMembership} from '../../hooks/useWorkspace';
+import {useMembership, usePermission} from '../../hooks/useWorkspace';
 import {useDashboard} from '../../services/api/dashboard';
 import {useBadgeCounts} from '../../services/api/notifications';
 import {useLayout} from '../../theme';
 import {formatLocalDate} from '../../utils/dates';
+import {ClockCard} from '../common/clock/ClockCard';
 import {ConnectionBanner} from '../common/ConnectionBanner';
 import {buildEntityOptions} from '../common/labels';
 
@@ -37,7 +40,7 @@ const PERIOD_OPTIONS = [
   {value: 'month', label: 'Month'},
 ];
 
-function PhoneFigures({dashboard, store, isCurrent}) {
+function PhoneFigures({dashboard, store, isCurrent, canSeeWages}) {
   return (
     <>
       <Stack gap="md">
@@ -47,6 +50,8 @@ function PhoneFigures({dashboard, store, isCurrent}) {
           )}
         </RevenueCard>
         <StatCards dashboard={dashboard} store={store} />
+        <ClockCard isCompact />
+        {canSeeWages && <WagesCard dashboard={dashboard} store={store} />}
       </Stack>
       <OnboardingChecklist progress={dashboard.onboarding} />
       <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
@@ -56,12 +61,16 @@ function PhoneFigures({dashboard, store, isCurrent}) {
   );
 }
 
-function DesktopFigures({dashboard, store, isCurrent}) {
+function DesktopFigures({dashboard, store, isCurrent, canSeeWages}) {
   return (
     <>
       <StatCards dashboard={dashboard} store={store}>
         <RevenueCard dashboard={dashboard} isCurrent={isCurrent} />
       </StatCards>
+      <Columns gap="lg">
+        <ClockCard isCompact />
+        {canSeeWages && <WagesCard dashboard={dashboard} store={store} />}
+      </Columns>
       <OnboardingChecklist progress={dashboard.onboarding} />
       <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
       <Row gap="lg" align="stretch">
@@ -81,6 +90,7 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
   const {isDesktop} = useLayout();
   const {isLive} = useAppStore().connection;
   const {company, stores} = useMembership();
+  const canSeeWages = usePermission('manage_payroll');
   const today = useToday();
   const openTab = useOpenTab();
   const {unreadNotificationCount} = useBadgeCounts();
@@ -130,7 +140,12 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
     <Screen header={header} onRefresh={query.refetch}>
       <DeletionNotices />
       {query.data ? (
-        <Figures dashboard={query.data} store={store} isCurrent={isLive && !query.isError} />
+        <Figures
+          dashboard={query.data}
+          store={store}
+          isCurrent={isLive && !query.isError}
+          canSeeWages={canSeeWages}
+        />
       ) : (
         <QueryFallback query={query} skeleton={<DashboardSkeleton />} />
       )}

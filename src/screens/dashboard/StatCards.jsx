@@ -7,7 +7,7 @@ import {useOpenTab} from '../../hooks/useOpenTab';
 import {usePermission} from '../../hooks/useWorkspace';
 import {radii, spacing, useLayout} from '../../theme';
 import {calculatePercent} from '../../utils/money';
-import {formatCount, formatPlural} from '../../utils/text';
+import {formatCount, joinCounts} from '../../utils/text';
 
 function StatCard({label, value, detail, icon, tone, onPress}) {
   const {isDesktop} = useLayout();
@@ -50,8 +50,16 @@ export function StatCards({dashboard, store, children}) {
   const {formatMoney} = useFormatters();
   const openTab = useOpenTab();
   const navigation = useNavigation();
-  const canApprove = usePermission('manage_staff');
-  const {averageSale, grossProfit, lowStockCount, orderCount, pendingApprovalCount, salesTotal} = dashboard;
+  const canApprove = usePermission('manage_time');
+  const {
+    averageSale,
+    grossProfit,
+    lowStockCount,
+    orderCount,
+    pendingApprovalCount,
+    pendingLeaveCount,
+    salesTotal,
+  } = dashboard;
   const marginPercent = grossProfit && calculatePercent(grossProfit, salesTotal);
 
   return (
@@ -78,7 +86,10 @@ export function StatCards({dashboard, store, children}) {
           label="To approve"
           value={formatCount(pendingApprovalCount)}
           detail={
-            pendingApprovalCount > 0 ? formatPlural(pendingApprovalCount, 'new hire') : 'Nothing waiting'
+            joinCounts({
+              'new hire': pendingApprovalCount - pendingLeaveCount,
+              'leave request': pendingLeaveCount,
+            }) || 'Nothing waiting'
           }
           icon="account-check-outline"
           tone="indigo"

@@ -1,6 +1,8 @@
 const openApplication = id => ['ApplicationReview', {applicationId: id}];
 const openEmployee = id => ['Employee', {employeeId: id}];
 const openActivity = id => ['Activity', {activityId: id}];
+const openLeave = id => ['LeaveRequest', {leaveId: id}];
+const openOwnShifts = () => ['OwnShifts'];
 const openOwnProfile = () => ['OwnProfile'];
 
 /** "{actor}" stands for who caused it. `getTarget(subjectId)` returns the route name and params to open. */
@@ -42,6 +44,33 @@ export const NOTIFICATION_KINDS = {
     getTarget: openOwnProfile,
   },
   pay_changed: {text: '{actor} changed your pay', icon: 'cash', tone: 'success', getTarget: openOwnProfile},
+  schedule_published: {
+    text: '{actor} published new shifts for you',
+    icon: 'calendar-check-outline',
+    tone: 'primary',
+    getTarget: openOwnShifts,
+  },
+  shift_changed: {
+    text: '{actor} changed your shifts',
+    icon: 'calendar-edit',
+    tone: 'warning',
+    getTarget: openOwnShifts,
+  },
+  leave_requested: {text: '{actor} asked for leave', icon: 'beach', tone: 'teal', getTarget: openLeave},
+  leave_approved: {text: '{actor} approved your leave', icon: 'beach', tone: 'success', getTarget: openLeave},
+  leave_rejected: {text: '{actor} rejected your leave', icon: 'beach', tone: 'danger', getTarget: openLeave},
+  time_corrected: {
+    text: '{actor} checked or corrected your hours',
+    icon: 'clock-edit-outline',
+    tone: 'indigo',
+    getTarget: () => ['Timesheet'],
+  },
+  payslip_ready: {
+    text: 'Your payslip is ready',
+    icon: 'cash-multiple',
+    tone: 'success',
+    getTarget: id => ['Payslip', {runId: id}],
+  },
   activity_refused: {
     text: 'The online channel refused an activity',
     icon: 'web-off',

@@ -15,6 +15,7 @@ import {
 import {useFormatters} from '../../hooks/useFormatters';
 import {erasePersonNow, useDeletionMutation, useDeletionRequest} from '../../services/api/privacy';
 import {spacing} from '../../theme';
+import {formatMinutes} from '../../utils/dates';
 
 const TITLE = 'Deletion request';
 
@@ -70,6 +71,13 @@ export function DeletionRequestScreen({route}) {
           )}
         </Stack>
       </RowGroup>
+      {isOpen && request.unpaidMinutes > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatMinutes(request.unpaidMinutes)} of work hasn’t been paid yet`}
+          detail="It stays on the payroll, without the name."
+        />
+      )}
       <HeldDataSections heldData={request} erasedTitle={isOpen ? undefined : 'Erased'} />
     </Screen>
   );

@@ -35,7 +35,16 @@ function listErasedRows(erased, includesAccount) {
 
 function listKeptRows(kept) {
   return [
-    {icon: 'cash-multiple', title: 'Payroll totals', subtitle: joinCounts({'pay rate': kept.payRateCount})},
+    {
+      icon: 'cash-multiple',
+      title: 'Payroll totals',
+      subtitle: joinCounts({payslip: kept.payslipCount, 'pay rate': kept.payRateCount}),
+    },
+    {
+      icon: 'clock-outline',
+      title: 'Hours and leave',
+      subtitle: joinCounts({'clocked period': kept.workPeriodCount, 'leave request': kept.leaveRequestCount}),
+    },
     {
       icon: 'receipt-text-outline',
       title: 'Sales and stock',

@@ -5,6 +5,7 @@ import {HeldDataSections, sumHeldData} from './HeldDataSections';
 import {
   Button,
   EmptyView,
+  Notice,
   QueryFallback,
   Screen,
   ScreenHeader,
@@ -18,6 +19,7 @@ import {useMembership} from '../../hooks/useWorkspace';
 import {useAccount} from '../../services/api/account';
 import {requestAccountDeletion, useDataSummary} from '../../services/api/privacy';
 import {useApiMutation} from '../../services/api/useApiMutation';
+import {formatMinutes} from '../../utils/dates';
 import {OfflineNotice} from '../common/ConnectionBanner';
 import {IdentityField} from '../common/IdentityField';
 
@@ -85,6 +87,16 @@ export function RequestDeletionScreen() {
           ? 'You lose access to your companies right away, and your data is erased within 30 days. You can cancel until it has been erased.'
           : 'No company holds data about you, so your account is erased right away. This can’t be undone.'}
       </Text>
+      {companies
+        .filter(company => company.unpaidMinutes > 0)
+        .map(({companyId, companyName, unpaidMinutes}) => (
+          <Notice
+            key={companyId}
+            tone="warning"
+            message={`${companyName} hasn’t paid you for ${formatMinutes(unpaidMinutes)} yet`}
+            detail="They won’t see your name or bank account after this. You may want to wait for your payslip."
+          />
+        ))}
       <HeldDataSections heldData={sumHeldData(companies)} erasedTitle="What goes" includesAccount />
       <IdentityField form={form} />
     </Screen>

@@ -33,6 +33,12 @@ function listCompanyRows({erased, kept, role}) {
       title: 'Job and pay',
       subtitle: 'To keep your employment record. Managers see your job, and only the owner sees your pay.',
     },
+    kept.workPeriodCount + kept.leaveRequestCount > 0 && {
+      icon: 'clock-outline',
+      tone: 'primary',
+      title: 'Hours and leave',
+      subtitle: 'To plan shifts and work out your pay. Your store’s managers and the owner see them.',
+    },
     kept.saleCount + kept.stockChangeCount > 0 && {
       icon: 'receipt-text-outline',
       tone: 'success',

@@ -19,7 +19,7 @@ import {
 import {useAppStore} from '../../hooks/useAppStore';
 import {useMembership, usePermission, useWorkspace} from '../../hooks/useWorkspace';
 import {useAccount} from '../../services/api/account';
-import {formatPlural} from '../../utils/text';
+import {describeQueueItems} from '../../utils/queueItems';
 import {CompanyChoices} from '../common/CompanyChoices';
 import {ROLE_LABELS} from '../common/labels';
 
@@ -61,12 +61,11 @@ function LinkRow({icon, tone, routeName, ...rowProps}) {
   );
 }
 
-function SignOutSheet({unsyncedCount, onClose}) {
+function SignOutSheet({unsyncedItems, onClose}) {
   const {session} = useAppStore();
-  const message =
-    unsyncedCount > 0
-      ? `${formatPlural(unsyncedCount, 'sale')} will stay on this device, and sync when someone from your company signs in.`
-      : 'You’ll need a connection to sign in again.';
+  const message = unsyncedItems
+    ? `${unsyncedItems} will stay on this device, and sync when someone from your company signs in.`
+    : 'You’ll need a connection to sign in again.';
   return (
     <ActionSheet
       title="Sign out?"
@@ -106,7 +105,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
   const {company} = useMembership();
   const {fullName, email, hasPassword} = useAccount().data;
   const isOwner = usePermission('manage_company');
-  const unsyncedCount = useWorkspace().queue.items.length;
+  const unsyncedItems = describeQueueItems(useWorkspace().queue.items);
 
   const accountSections = (
     <>
@@ -159,11 +158,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
         <RowGroup>
           <LinkRow
             title="Sync"
-            subtitle={
-              unsyncedCount > 0
-                ? `${formatPlural(unsyncedCount, 'sale')} not synced yet`
-                : 'Everything is synced'
-            }
+            subtitle={unsyncedItems ? `${unsyncedItems} not synced yet` : 'Everything is synced'}
             icon="cloud-sync-outline"
             tone="teal"
             routeName="Sync"
@@ -173,7 +168,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
           label="Sign out"
           icon="logout"
           variant="destructive"
-          renderSheet={closeSheet => <SignOutSheet unsyncedCount={unsyncedCount} onClose={closeSheet} />}
+          renderSheet={closeSheet => <SignOutSheet unsyncedItems={unsyncedItems} onClose={closeSheet} />}
         />
       </Section>
     </>

@@ -1,50 +1,23 @@
-import {useNavigation} from '@react-navigation/native';
-
-import {ErrorNotice, IconTile, ListRow, ListSkeleton, RowGroup, Section, TextButton} from '../../components';
-import {ApplicationRow} from './approvals/ApplicationRow';
+import {IconTile, ListRow} from '../../components';
+import {ApprovalRow, useApprovals} from './approvals/approvals';
 import {InviteRow} from './invites/InviteRow';
-import {EmployeeRow} from './team/EmployeeRow';
-import {useApplications} from '../../services/api/applications';
-import {useEmployees} from '../../services/api/employees';
+import {ListPreview} from './ListPreview';
+import {OwnShiftRow, useUpcomingShifts} from './schedule/OwnShiftsScreen';
 import {useInvites} from '../../services/api/invites';
 
-const PREVIEW_ROW_COUNT = 8;
-
-/** The first rows of the list `query`, with a link to the screen named `title`. */
-function ListPreview({title, query, items = query.data, renderRow, emptyRow}) {
-  const navigation = useNavigation();
-  const rows = items?.slice(0, PREVIEW_ROW_COUNT).map(renderRow);
-  const fallback = query.error ? (
-    <ErrorNotice error={query.error} onRetry={query.refetch} />
-  ) : (
-    <ListSkeleton rowCount={2} />
-  );
-  return (
-    <Section
-      title={title}
-      action={
-        <TextButton
-          label="See all"
-          aria-label={`See all: ${title}`}
-          onPress={() => navigation.navigate(title)}
-        />
-      }>
-      {rows ? <RowGroup>{rows.length > 0 ? rows : emptyRow}</RowGroup> : fallback}
-    </Section>
-  );
-}
-
 export function ApprovalsPreview() {
+  const query = useApprovals({isDecided: false});
   return (
     <ListPreview
       title="Approvals"
-      query={useApplications(['submitted'])}
-      renderRow={application => <ApplicationRow key={application.id} application={application} />}
+      query={query}
+      items={query.data}
+      renderRow={approval => <ApprovalRow key={approval.id} approval={approval} />}
       emptyRow={
         <ListRow
           leading={<IconTile icon="check" tone="success" />}
           title="Nothing to approve"
-          subtitle="Applications show up here as they arrive."
+          subtitle="Requests show up here as they arrive."
         />
       }
     />
@@ -69,12 +42,21 @@ export function InvitesPreview() {
   );
 }
 
-export function TeamPreview() {
+export function OwnShiftsPreview() {
+  const query = useUpcomingShifts();
   return (
     <ListPreview
-      title="Team"
-      query={useEmployees({active: true})}
-      renderRow={employee => <EmployeeRow key={employee.id} employee={employee} />}
+      title="Coming up"
+      routeName="OwnShifts"
+      query={query}
+      items={query.data}
+      renderRow={shift => <OwnShiftRow key={shift.id} shift={shift} />}
+      emptyRow={
+        <ListRow
+          leading={<IconTile icon="calendar-blank-outline" tone="neutral" />}
+          title="No shifts coming up"
+        />
+      }
     />
   );
 }

@@ -1,13 +1,14 @@
 import {useQueryClient} from '@tanstack/react-query';
 
 import {
-  Avatar,
   Button,
   IconButton,
+  IconTile,
   ListRow,
   Row,
   RowGroup,
   Screen,
+  Section,
   SheetButton,
   ShortcutTile,
   SplitView,
@@ -15,29 +16,39 @@ import {
   Text,
 } from '../../components';
 import {useMembership, usePermission} from '../../hooks/useWorkspace';
-import {useAccount} from '../../services/api/account';
-import {HIRING_QUERY_ROOTS} from '../../services/api/queryKeys';
+import {HIRING_QUERY_ROOTS, SCHEDULE_QUERY_ROOTS} from '../../services/api/queryKeys';
 import {refetchQueryRoots} from '../../services/queryClient';
 import {useLayout} from '../../theme';
+import {ClockCard} from '../common/clock/ClockCard';
 import {ConnectionBanner} from '../common/ConnectionBanner';
 import {NewInviteSheet} from './invites/NewInviteSheet';
-import {ApprovalsPreview, InvitesPreview, TeamPreview} from './StaffPreviews';
-import {OwnProfile} from './team/OwnProfileScreen';
+import {ApprovalsPreview, InvitesPreview, OwnShiftsPreview} from './StaffPreviews';
+import {TimeToCheck, WorkingNow} from './timesheets/AttendanceSections';
 
-const OWNER_SHORTCUTS = [
-  {label: 'Approvals', icon: 'account-check-outline', tone: 'indigo', routeName: 'Approvals'},
-  {label: 'Team', icon: 'account-group-outline', tone: 'primary', routeName: 'Team'},
-  {label: 'Invites', icon: 'ticket-confirmation-outline', tone: 'teal', routeName: 'Invites'},
-  {label: 'You', icon: 'card-account-details-outline', tone: 'warning', routeName: 'OwnProfile'},
-];
+const LINKS = {
+  Schedule: {label: 'Schedule', icon: 'calendar-month-outline', tone: 'primary'},
+  Leave: {label: 'Leave', icon: 'beach', tone: 'teal'},
+  Payroll: {label: 'Payroll', icon: 'cash-multiple', tone: 'success'},
+  Team: {label: 'Team', icon: 'account-group-outline', tone: 'indigo'},
+  OwnShifts: {label: 'Shifts', icon: 'calendar-month-outline', tone: 'primary'},
+  Timesheet: {label: 'Hours', icon: 'clock-outline', tone: 'indigo'},
+  OwnPayslips: {label: 'Payslips', icon: 'cash-multiple', tone: 'success'},
+  OwnProfile: {label: 'Profile', icon: 'card-account-details-outline', tone: 'warning'},
+};
+const SHORTCUTS_BY_ROLE = {
+  owner: ['Schedule', 'Leave', 'Payroll', 'Team'],
+  manager: ['Schedule', 'Leave', 'OwnPayslips', 'Team'],
+  cashier: ['OwnShifts', 'Leave', 'OwnPayslips', 'Timesheet'],
+};
+const OWN_ROUTE_NAMES = ['OwnShifts', 'Timesheet', 'OwnPayslips', 'OwnProfile'];
 
 export function StaffScreen({navigation}) {
   const {isDesktop} = useLayout();
   const queryClient = useQueryClient();
-  const {company, storeId, stores} = useMembership();
-  const {fullName} = useAccount().data;
+  const {company, role, storeId, stores} = useMembership();
   const canManageStaff = usePermission('manage_staff');
-  const canViewTeam = usePermission('view_team');
+  const canManageTime = usePermission('manage_time');
+  const shortcuts = SHORTCUTS_BY_ROLE[role];
 
   const header = (
     <>
@@ -60,41 +71,53 @@ export function StaffScreen({navigation}) {
       <ConnectionBanner />
     </>
   );
+  const mainSections = (
+    <>
+      <ClockCard />
+      <Row gap="sm" align="stretch">
+        {shortcuts.map(routeName => (
+          <ShortcutTile
+            key={routeName}
+            {...LINKS[routeName]}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </Row>
+      {canManageTime && (
+        <>
+          <ApprovalsPreview />
+          <TimeToCheck />
+        </>
+      )}
+    </>
+  );
+  const otherSections = (
+    <>
+      {canManageTime ? <WorkingNow /> : <OwnShiftsPreview />}
+      {canManageStaff && <InvitesPreview />}
+      <Section title="You">
+        <RowGroup>
+          {OWN_ROUTE_NAMES.filter(routeName => !shortcuts.includes(routeName)).map(routeName => {
+            const {label, icon, tone} = LINKS[routeName];
+            return (
+              <ListRow
+                key={routeName}
+                leading={<IconTile icon={icon} tone={tone} />}
+                title={`Your ${label.toLowerCase()}`}
+                onPress={() => navigation.navigate(routeName)}
+              />
+            );
+          })}
+        </RowGroup>
+      </Section>
+    </>
+  );
 
   return (
-    <Screen header={header} onRefresh={() => refetchQueryRoots(queryClient, HIRING_QUERY_ROOTS)}>
-      {canManageStaff && (
-        <>
-          <Row gap="sm" align="stretch">
-            {OWNER_SHORTCUTS.map(({routeName, ...tileProps}) => (
-              <ShortcutTile key={routeName} {...tileProps} onPress={() => navigation.navigate(routeName)} />
-            ))}
-          </Row>
-          <SplitView
-            start={
-              <>
-                <ApprovalsPreview />
-                <InvitesPreview />
-              </>
-            }
-            end={<TeamPreview />}
-          />
-        </>
-      )}
-      {canViewTeam && !canManageStaff && (
-        <>
-          <RowGroup>
-            <ListRow
-              leading={<Avatar name={fullName} />}
-              title="Your profile"
-              subtitle="Your job, details and pay"
-              onPress={() => navigation.navigate('OwnProfile')}
-            />
-          </RowGroup>
-          <TeamPreview />
-        </>
-      )}
-      {!canViewTeam && <OwnProfile />}
+    <Screen
+      header={header}
+      onRefresh={() => refetchQueryRoots(queryClient, [...HIRING_QUERY_ROOTS, ...SCHEDULE_QUERY_ROOTS])}>
+      <SplitView start={mainSections} end={otherSections} />
     </Screen>
   );
 }

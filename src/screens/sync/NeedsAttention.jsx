@@ -1,17 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {observer} from 'mobx-react-lite';
+import {getSnapshot} from 'mobx-state-tree';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {QueueItemRow} from './QueueItemRow';
 import {Button, Columns, ConfirmSheet, Notice, RowGroup, Section, Stack, Text} from '../../components';
-import {useFormatters} from '../../hooks/useFormatters';
 import {usePermission, useWorkspace} from '../../hooks/useWorkspace';
 import {spacing} from '../../theme';
-import {SaleRow} from '../common/SaleRows';
+import {getItemNoun} from '../../utils/queueItems';
 
 /** Why an entry cannot sync, with what the user can do about it. */
-function Resolution({message, detail, onRetry, onDiscard}) {
+function Resolution({noun = 'sale', message, detail, onRetry, onDiscard}) {
   const canDiscard = usePermission('void_sales');
   const discard = useMutation({mutationFn: onDiscard});
   const [isConfirming, setIsConfirming] = useState(false);
@@ -27,9 +27,9 @@ function Resolution({message, detail, onRetry, onDiscard}) {
       )}
       {isConfirming && (
         <ConfirmSheet
-          title="Discard this sale?"
-          message="It will be deleted from this device, and will never count in your sales or stock."
-          confirmLabel="Discard sale"
+          title={`Discard this ${noun}?`}
+          message={`It will be deleted from this device, and will never count in ${noun === 'sale' ? 'your sales or stock' : 'anyone’s hours'}.`}
+          confirmLabel={`Discard ${noun}`}
           isLoading={discard.isPending}
           error={discard.error}
           onConfirm={discard.mutate}
@@ -40,28 +40,25 @@ function Resolution({message, detail, onRetry, onDiscard}) {
   );
 }
 
-/** The refused `sales`, and the stored entries that cannot be read. */
-export const NeedsAttention = observer(function NeedsAttention({sales}) {
-  const navigation = useNavigation();
+/** The refused items, and the stored entries that cannot be read. */
+export const NeedsAttention = observer(function NeedsAttention() {
   const {queue} = useWorkspace();
-  const {formatInstant} = useFormatters();
   return (
     <Section title="Needs attention">
-      {sales.map(sale => (
-        <RowGroup key={sale.id}>
-          <SaleRow
-            sale={sale}
-            subtitle={formatInstant(sale.at, 'dayAndTime')}
-            onPress={() => navigation.navigate('Receipt', {saleId: sale.id})}
-          />
-          <Resolution
-            message="The server didn’t accept this sale"
-            detail={sale.refusalMessage}
-            onRetry={() => queue.retryItem(sale.id)}
-            onDiscard={() => queue.discardItem(sale.id)}
-          />
-        </RowGroup>
-      ))}
+      {queue.refusedItems
+        .map(item => getSnapshot(item))
+        .map(item => (
+          <RowGroup key={item.id}>
+            <QueueItemRow item={item} />
+            <Resolution
+              noun={getItemNoun([item])}
+              message={`The server didn’t accept this ${getItemNoun([item])}`}
+              detail={item.refusal.message}
+              onRetry={() => queue.retryItem(item.id)}
+              onDiscard={() => queue.discardItem(item.id)}
+            />
+          </RowGroup>
+        ))}
       {queue.unreadableKeys.map(key => (
         <RowGroup key={key}>
           <Resolution

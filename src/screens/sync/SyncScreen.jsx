@@ -1,6 +1,8 @@
 import {observer} from 'mobx-react-lite';
+import {getSnapshot} from 'mobx-state-tree';
 
 import {NeedsAttention} from './NeedsAttention';
+import {QueueItemRow} from './QueueItemRow';
 import {
   Button,
   Card,
@@ -15,15 +17,13 @@ import {
   Text,
 } from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
-import {useFormatters} from '../../hooks/useFormatters';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {getItemNoun} from '../../utils/queueItems';
 import {formatPlural} from '../../utils/text';
-import {SaleRow} from '../common/SaleRows';
-import {useQueuedSales} from '../common/useQueuedSales';
 
 function describeProgress(queue, connection) {
   if (!connection.isDeviceOnline) {
-    return 'You’re offline. Sales are safe on this device, and will sync when you’re back online.';
+    return 'You’re offline. Everything is safe on this device, and will sync when you’re back online.';
   }
   return queue.retryError
     ? `${describeError(queue.retryError).replace(/\.$/, '')}. Shoplark keeps trying.`
@@ -37,7 +37,7 @@ const SyncProgress = observer(function SyncProgress() {
   return (
     <Card gap="md">
       <Stack>
-        <Text variant="heading">{`${queue.sentCount} of ${formatPlural(totalCount, 'sale')} synced`}</Text>
+        <Text variant="heading">{`${queue.sentCount} of ${formatPlural(totalCount, getItemNoun(queue.pendingItems))} synced`}</Text>
         <Text variant="caption">{describeProgress(queue, connection)}</Text>
       </Stack>
       <ProgressBar label="Sync progress" progress={queue.sentCount / totalCount} />
@@ -48,10 +48,8 @@ const SyncProgress = observer(function SyncProgress() {
   );
 });
 
-export const SyncScreen = observer(function SyncScreen({navigation}) {
+export const SyncScreen = observer(function SyncScreen() {
   const {queue} = useWorkspace();
-  const {formatInstant} = useFormatters();
-  const sales = useQueuedSales();
   const hasProblems = queue.attentionCount > 0 || queue.isStorageUnreadable;
 
   const listHeader = (
@@ -64,7 +62,7 @@ export const SyncScreen = observer(function SyncScreen({navigation}) {
           action={{label: 'Retry', onPress: queue.reloadQueue}}
         />
       )}
-      {queue.attentionCount > 0 && <NeedsAttention sales={sales.filter(sale => sale.status === 'refused')} />}
+      {queue.attentionCount > 0 && <NeedsAttention />}
       {queue.pendingItems.length > 0 && <SyncProgress />}
     </>
   );
@@ -73,11 +71,8 @@ export const SyncScreen = observer(function SyncScreen({navigation}) {
     <Screen isNarrow hasOwnList header={<ScreenHeader title="Sync" />}>
       <CardList
         header={listHeader}
-        items={sales.filter(sale => sale.status === 'pending')}
-        renderRow={(sale, onPress) => (
-          <SaleRow sale={sale} subtitle={formatInstant(sale.at, 'dayAndTime')} onPress={onPress} />
-        )}
-        onPressItem={sale => navigation.navigate('Receipt', {saleId: sale.id})}
+        items={queue.pendingItems.map(item => ({...getSnapshot(item), refusal: null}))}
+        renderRow={item => <QueueItemRow item={item} />}
         onRefresh={queue.replayQueue}
         emptyView={
           hasProblems ? null : (
@@ -85,7 +80,7 @@ export const SyncScreen = observer(function SyncScreen({navigation}) {
               icon="cloud-check-outline"
               tone="success"
               title="Everything is synced"
-              message="Sales you make without a connection wait here until they reach the server."
+              message="Without a connection, sales and clock times wait here until they reach the server."
             />
           )
         }

@@ -71,8 +71,8 @@ export function useWithdrawApplication() {
 }
 
 /** @param {Schemas['ApplicationStatus'][]} status */
-export function useApplications(status) {
-  return usePagedQuery([QUERY_ROOTS.applications, 'list'], listApplications, {status});
+export function useApplications(status, options) {
+  return usePagedQuery([QUERY_ROOTS.applications, 'list'], listApplications, {status}, options);
 }
 
 export function useApplication(applicationId) {

@@ -5,7 +5,12 @@ import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const NO_BADGES = {openDeletionRequestCount: 0, pendingApprovalCount: 0, unreadNotificationCount: 0};
+const NO_BADGES = {
+  openDeletionRequestCount: 0,
+  pendingApprovalCount: 0,
+  pendingLeaveCount: 0,
+  unreadNotificationCount: 0,
+};
 
 /** @returns {Promise<Schemas['Page_NotificationResponse_']>} */
 export function listNotifications(http, params) {

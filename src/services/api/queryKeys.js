@@ -9,17 +9,22 @@ export const QUERY_ROOTS = {
   badges: 'badges',
   cashiers: 'cashiers',
   catalog: 'catalog',
+  clock: 'clock',
   dashboard: 'dashboard',
   employees: 'employees',
   files: 'files',
   invites: 'invites',
+  leave: 'leave',
   localeOptions: 'localeOptions',
   notifications: 'notifications',
   onlineChannel: 'onlineChannel',
   ownApplications: 'ownApplications',
+  payroll: 'payroll',
   privacy: 'privacy',
   sales: 'sales',
+  schedule: 'schedule',
   stock: 'stock',
+  timesheets: 'timesheets',
 };
 
 const {
@@ -40,9 +45,12 @@ const {
 
 export const SALE_QUERY_ROOTS = [sales, dashboard];
 export const STOCK_QUERY_ROOTS = [catalog, stock, dashboard];
-export const COMPANY_QUERY_ROOTS = [account, audit, dashboard, sales, stock];
+export const TIME_QUERY_ROOTS = [QUERY_ROOTS.clock, QUERY_ROOTS.timesheets, QUERY_ROOTS.payroll];
+export const SCHEDULE_QUERY_ROOTS = [QUERY_ROOTS.schedule, QUERY_ROOTS.leave, ...TIME_QUERY_ROOTS];
+export const LEAVE_QUERY_ROOTS = [badges, dashboard, ...SCHEDULE_QUERY_ROOTS];
+export const COMPANY_QUERY_ROOTS = [account, audit, dashboard, sales, stock, ...SCHEDULE_QUERY_ROOTS];
 export const HIRING_QUERY_ROOTS = [applications, audit, badges, dashboard, employees, invites];
-export const TEAM_QUERY_ROOTS = [account, audit, cashiers, employees];
+export const TEAM_QUERY_ROOTS = [account, audit, cashiers, employees, ...LEAVE_QUERY_ROOTS];
 export const NOTIFICATION_QUERY_ROOTS = [notifications, badges];
 
 export const QUERY_ROOTS_BY_EVENT = {
@@ -57,6 +65,10 @@ export const QUERY_ROOTS_BY_EVENT = {
   'product.changed': STOCK_QUERY_ROOTS,
   'approval.pending': HIRING_QUERY_ROOTS,
   'approval.resolved': HIRING_QUERY_ROOTS,
+  'clock.changed': TIME_QUERY_ROOTS,
+  'schedule.changed': SCHEDULE_QUERY_ROOTS,
+  'leave.changed': LEAVE_QUERY_ROOTS,
+  'payroll.changed': [QUERY_ROOTS.payroll, QUERY_ROOTS.leave],
   'team.changed': TEAM_QUERY_ROOTS,
   'company.changed': [...COMPANY_QUERY_ROOTS, badges, QUERY_ROOTS.privacy],
   'account.changed': [account, ownApplications],

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {ApplicationRow} from './ApplicationRow';
+import {ApprovalRow, useApprovals} from './approvals';
 import {
   CardList,
   EmptyView,
@@ -10,38 +10,43 @@ import {
   SegmentedControl,
   SheetButton,
 } from '../../../components';
-import {useApplications} from '../../../services/api/applications';
+import {usePermission} from '../../../hooks/useWorkspace';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {NewInviteSheet} from '../invites/NewInviteSheet';
 
-const VIEWS = [
-  {value: 'waiting', label: 'Waiting', statuses: ['submitted'], emptyTitle: 'Nothing to approve'},
-  {value: 'decided', label: 'Decided', statuses: ['approved', 'rejected'], emptyTitle: 'No decisions yet'},
+const VIEW_OPTIONS = [
+  {value: 'waiting', label: 'Waiting'},
+  {value: 'decided', label: 'Decided'},
 ];
 
 export function ApprovalsScreen() {
-  const [viewValue, setViewValue] = useState(VIEWS[0].value);
-  const view = VIEWS.find(({value}) => value === viewValue);
-  const query = useApplications(view.statuses);
+  const canHire = usePermission('manage_staff');
+  const [view, setView] = useState('waiting');
+  const isDecided = view === 'decided';
+  const query = useApprovals({isDecided});
 
   const header = (
     <>
       <ScreenHeader title="Approvals" />
-      <SegmentedControl label="Show" options={VIEWS} value={viewValue} onChange={setViewValue} />
+      <SegmentedControl label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
       <ConnectionBanner />
     </>
   );
   const emptyView = (
     <EmptyView
       icon="account-check-outline"
-      sideIcons={['ticket-confirmation-outline', 'card-account-details-outline']}
-      title={view.emptyTitle}
-      message="People you invite send their applications here.">
-      <SheetButton
-        label="Invite someone"
-        icon="plus"
-        renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
-      />
+      sideIcons={['beach', 'card-account-details-outline']}
+      title={isDecided ? 'No decisions yet' : 'Nothing to approve'}
+      message={
+        canHire ? 'Applications and leave requests arrive here.' : 'Your team’s leave requests arrive here.'
+      }>
+      {canHire && (
+        <SheetButton
+          label="Invite someone"
+          icon="plus"
+          renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
+        />
+      )}
     </EmptyView>
   );
 
@@ -49,7 +54,8 @@ export function ApprovalsScreen() {
     <Screen isNarrow hasOwnList header={header}>
       <CardList
         items={query.data ?? []}
-        renderRow={application => <ApplicationRow application={application} />}
+        renderRow={approval => <ApprovalRow approval={approval} />}
+        getSectionTitle={approval => (approval.application ? 'Applications' : 'Leave requests')}
         emptyView={query.data ? emptyView : <QueryFallback query={query} />}
         onRefresh={query.refetch}
         pagedQuery={query}

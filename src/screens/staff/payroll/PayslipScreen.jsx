@@ -1,0 +1,109 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {NetPayCard} from './NetPayCard';
+import {PayItemSheet} from './PayItemSheet';
+import {PayLineRow} from './PayLineRow';
+import {describeHours, PAYSLIP_ISSUES, RUN_BADGES, TAX_NOTE} from './payrollLabels';
+import {
+  ListRow,
+  Notice,
+  QueryFallback,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  SheetButton,
+  SplitView,
+  StatusBadge,
+  Text,
+  TextButton,
+} from '../../../components';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {usePayslip} from '../../../services/api/payroll';
+import {formatLocalDate, formatMinutes, formatPeriod} from '../../../utils/dates';
+import {joinParts} from '../../../utils/text';
+import {Amount} from '../../common/Amount';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {LEAVE_TYPES} from '../leave/leaveLabels';
+
+function describeDay(day) {
+  const description = joinParts([
+    day.regularMinutes > 0 && describeHours(day),
+    day.breakMinutes > 0 && `${formatMinutes(day.breakMinutes)} break`,
+    day.leaveType &&
+      `${LEAVE_TYPES[day.leaveType].label} leave${Number(day.leaveDays) < 1 ? ', half a day' : ''}`,
+  ]);
+  return description || 'No clocked time';
+}
+
+function Payslip({payslip}) {
+  const navigation = useNavigation();
+  const {employeeId, periodStart, periodEnd, status, net, issues, lines, days} = payslip;
+  const addButton = status === 'draft' && (
+    <SheetButton
+      component={TextButton}
+      label="Add bonus or deduction"
+      renderSheet={closeSheet => <PayItemSheet payslip={payslip} onClose={closeSheet} />}
+    />
+  );
+
+  const paySections = (
+    <>
+      <NetPayCard title={formatPeriod(periodStart, periodEnd)} net={net} detail={describeHours(payslip)} />
+      {issues.map(issue => (
+        <Notice
+          key={issue}
+          tone={PAYSLIP_ISSUES[issue].tone}
+          message={PAYSLIP_ISSUES[issue].label}
+          detail={PAYSLIP_ISSUES[issue].detail}
+        />
+      ))}
+      <Section title="Pay" action={addButton}>
+        <RowGroup>
+          {lines.map((line, index) => (
+            <PayLineRow key={line.itemId ?? index} line={line} />
+          ))}
+          <ListRow title="Net pay" trailing={<Amount value={net} variant="heading" />} />
+        </RowGroup>
+        <Text variant="caption">{TAX_NOTE}</Text>
+      </Section>
+    </>
+  );
+  const daySection = days.length > 0 && (
+    <Section title="Day by day">
+      <RowGroup>
+        {days.map(day => (
+          <ListRow
+            key={day.date}
+            title={formatLocalDate(day.date, 'weekdayAndDay')}
+            subtitle={describeDay(day)}
+            trailing={<Amount value={day.amount} />}
+            onPress={() => navigation.navigate('Timesheet', {employeeId, date: day.date})}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+  return <SplitView start={paySections} end={daySection} />;
+}
+
+/** The payslip of the route's `employeeId`, or else the user's own. */
+export function PayslipScreen({route}) {
+  const ownEmployeeId = useMembership().employeeId;
+  const {runId, employeeId = ownEmployeeId} = route.params;
+  const query = usePayslip({runId, employeeId});
+  const payslip = query.error?.isRefusal ? undefined : query.data;
+  const header = (
+    <>
+      <ScreenHeader title={payslip?.employeeName ?? 'Payslip'}>
+        {payslip && <StatusBadge {...RUN_BADGES[payslip.status]} />}
+      </ScreenHeader>
+      <ConnectionBanner />
+    </>
+  );
+  return (
+    <Screen header={header} onRefresh={query.refetch}>
+      {payslip ? <Payslip payslip={payslip} /> : <QueryFallback query={query} />}
+    </Screen>
+  );
+}

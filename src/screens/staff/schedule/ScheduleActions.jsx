@@ -1,0 +1,92 @@
+import {useState} from 'react';
+
+import {
+  ActionSheet,
+  BottomSheet,
+  Button,
+  Columns,
+  ErrorNotice,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SheetButton,
+  showToast,
+  Text,
+} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {copyPreviousWeek, publishWeek, useScheduleMutation} from '../../../services/api/shifts';
+import {formatTimeRange} from '../../../utils/shifts';
+import {formatPlural} from '../../../utils/text';
+
+function SkippedShiftsSheet({result: {copiedCount, skipped}, onClose}) {
+  const {company} = useMembership();
+  const {formatInstant} = useFormatters();
+  return (
+    <BottomSheet
+      title={`${formatPlural(copiedCount, 'shift')} copied`}
+      footer={<Button label="Done" onPress={onClose} />}
+      onClose={onClose}>
+      <Text>{formatPlural(skipped.length, 'shift was', 'shifts were')} left out:</Text>
+      <RowGroup>
+        {skipped.map((shift, index) => (
+          <ListRow
+            key={index}
+            leading={
+              <IconTile
+                icon={shift.code === 'on_leave' ? 'beach' : 'calendar-remove-outline'}
+                tone="warning"
+              />
+            }
+            title={`${formatInstant(shift.start, 'shortWeekday')} ${formatTimeRange(shift, company)}`}
+            subtitle={shift.message}
+          />
+        ))}
+      </RowGroup>
+    </BottomSheet>
+  );
+}
+
+export function ScheduleActions({schedule: {storeId, weekStart, unpublishedCount}}) {
+  const copyWeek = useScheduleMutation(copyPreviousWeek);
+  const publish = useScheduleMutation(publishWeek);
+  const [copyResult, setCopyResult] = useState(null);
+
+  function reportCopy(result) {
+    if (result.skipped.length > 0) {
+      setCopyResult(result);
+    } else if (result.copiedCount > 0) {
+      showToast(`${formatPlural(result.copiedCount, 'shift')} copied`);
+    } else {
+      showToast('The week before has no shifts', 'warning');
+    }
+  }
+
+  const startCopy = () => copyWeek.mutate({storeId, weekStart}, {onSuccess: reportCopy});
+  const renderPublishSheet = closeSheet => (
+    <ActionSheet
+      title={`Publish ${formatPlural(unpublishedCount, 'shift')}?`}
+      message="The people on them are notified, and see them in their app."
+      confirmLabel="Publish shifts"
+      variant="primary"
+      onConfirm={() => publish.mutateAsync({storeId, weekStart}).then(() => showToast('Schedule published'))}
+      onClose={closeSheet}
+    />
+  );
+
+  return (
+    <>
+      <ErrorNotice error={copyWeek.error} onRetry={startCopy} />
+      <Columns>
+        <Button
+          label="Copy last week"
+          variant="secondary"
+          isLoading={copyWeek.isPending}
+          onPress={startCopy}
+        />
+        <SheetButton label="Publish" disabled={unpublishedCount === 0} renderSheet={renderPublishSheet} />
+      </Columns>
+      {copyResult && <SkippedShiftsSheet result={copyResult} onClose={() => setCopyResult(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import {lazy, Suspense, useState} from 'react';
+
+import {ScheduleActions} from './ScheduleActions';
+import {DayShifts, WeekTotals} from './ScheduleSummaries';
+import {ShiftSheet} from './ShiftSheet';
+import {
+  describeError,
+  ListSkeleton,
+  QueryFallback,
+  RangeStepper,
+  ScopePicker,
+  Screen,
+  ScreenHeader,
+  showToast,
+  Skeleton,
+  SplitView,
+  Stack,
+  StatusBadge,
+  Text,
+} from '../../../components';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {updateShift, useSchedule, useScheduleMutation} from '../../../services/api/shifts';
+import {useLayout} from '../../../theme';
+import {buildShiftTimes, getShiftClockTimes} from '../../../utils/shifts';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {buildEntityOptions} from '../../common/labels';
+import {useWeekParam} from '../useWeekParam';
+
+// The gesture library is large, and no first screen needs it.
+const WeekGrid = lazy(async () => ({default: (await import('./WeekGrid')).WeekGrid}));
+const GRID_SKELETON = <Skeleton height={280} />;
+
+export function ScheduleScreen({navigation, route}) {
+  const {isDesktop} = useLayout();
+  const {company, stores} = useMembership();
+  const storeId = (stores.find(({id}) => id === route.params?.storeId) ?? stores[0]).id;
+  const {date, weekStart, stepperProps} = useWeekParam();
+  const query = useSchedule({storeId, weekStart});
+  const moveMutation = useScheduleMutation(updateShift);
+  const [sheetProps, setSheetProps] = useState(null);
+  const schedule = query.data;
+
+  function openCell({row, date: cellDate, shifts, absence}) {
+    navigation.setParams({date: cellDate});
+    const isAway = absence?.status === 'approved' && !absence.halfDay;
+    if (shifts.length === 1 || (shifts.length === 0 && row.canTakeShifts && !isAway)) {
+      setSheetProps({row, date: cellDate, shift: shifts[0]});
+    }
+  }
+
+  function moveShift(shift, target) {
+    const times = buildShiftTimes({date: target.date, ...getShiftClockTimes(shift, company)}, company);
+    return moveMutation.mutateAsync({id: shift.id, employeeId: target.row.employeeId, ...times}).then(
+      () => showToast('Shift moved'),
+      error => showToast(describeError(error), 'danger'),
+    );
+  }
+
+  const stepper = (
+    <RangeStepper
+      {...stepperProps}
+      subtitle={
+        <ScopePicker
+          label="Store"
+          options={buildEntityOptions(stores)}
+          value={storeId}
+          onChange={value => navigation.setParams({storeId: value})}
+        />
+      }
+    />
+  );
+  const actions = schedule && <ScheduleActions key={`${storeId}:${weekStart}`} schedule={schedule} />;
+  const header = (
+    <>
+      <ScreenHeader title="Schedule">
+        {schedule?.unpublishedCount > 0 && (
+          <StatusBadge label={`${schedule.unpublishedCount} unpublished`} tone="warning" />
+        )}
+      </ScreenHeader>
+      {isDesktop ? <SplitView start={stepper} end={actions} /> : stepper}
+      <ConnectionBanner />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={!isDesktop && actions} onRefresh={query.refetch}>
+      {schedule ? (
+        <>
+          <Stack gap="sm">
+            <Suspense fallback={GRID_SKELETON}>
+              <WeekGrid
+                schedule={schedule}
+                selectedDate={date}
+                onSelectDate={value => navigation.setParams({date: value})}
+                onPressCell={openCell}
+                onMoveShift={moveShift}
+                onStepWeek={stepperProps.onStep}
+              />
+            </Suspense>
+            <Text variant="caption" align="center">
+              Hold a shift to move it. Dashed ones are drafts.
+            </Text>
+          </Stack>
+          <SplitView
+            start={<DayShifts schedule={schedule} date={date} onEdit={setSheetProps} />}
+            end={<WeekTotals schedule={schedule} />}
+          />
+          {sheetProps && (
+            <ShiftSheet schedule={schedule} {...sheetProps} onClose={() => setSheetProps(null)} />
+          )}
+        </>
+      ) : (
+        <QueryFallback
+          query={query}
+          skeleton={
+            <>
+              {GRID_SKELETON}
+              <ListSkeleton rowCount={3} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import {addDays, formatInstant, formatMinutes, getClockMinutes, getLocalDate, toInstant} from './dates';
+import {joinParts} from './text';
+
+/** Return "9:00 AM – 5:00 PM". An end on another date has its weekday. */
+export function formatTimeRange({start, end}, company) {
+  const isOvernight = getLocalDate(start, company) !== getLocalDate(end, company);
+  return `${formatInstant(start, 'time', company)} – ${formatInstant(end, isOvernight ? 'weekdayAndTime' : 'time', company)}`;
+}
+
+export function describeShift(shift, company) {
+  return joinParts([
+    formatTimeRange(shift, company),
+    shift.breakMin > 0 && `${formatMinutes(shift.breakMin)} break`,
+  ]);
+}
+
+/** Return "8a" or "4:30p", which fit a cell of the week grid. A 24-hour time is already short. */
+export function formatCompactTime(instant, company) {
+  return formatInstant(instant, 'time', company).replace(/(?::00)?\s*([AP])\.?\s?M\.?$/i, (_, letter) =>
+    letter.toLowerCase(),
+  );
+}
+
+/** Return the instants of a shift on `date`. An end before the start is on the next day. */
+export function buildShiftTimes({date, startMinutes, endMinutes}, company) {
+  return {
+    start: toInstant(date, startMinutes, company),
+    end: toInstant(addDays(date, endMinutes < startMinutes ? 1 : 0), endMinutes, company),
+  };
+}
+
+export function getShiftClockTimes({start, end}, company) {
+  return {startMinutes: getClockMinutes(start, company), endMinutes: getClockMinutes(end, company)};
+}
