@@ -28,6 +28,7 @@ from shoplark.core.rate_limits import RateLimiter
 from shoplark.dashboard.routes import router as dashboard_router
 from shoplark.employees.routes import router as employees_router
 from shoplark.files.routes import router as files_router
+from shoplark.finance.routes import router as finance_router
 from shoplark.hiring.application_routes import router as applications_router
 from shoplark.hiring.invite_routes import router as invites_router
 from shoplark.inventory.routes import router as inventory_router
@@ -38,6 +39,8 @@ from shoplark.live.routes import router as live_router
 from shoplark.notifications.routes import router as notifications_router
 from shoplark.payroll.routes import router as payroll_router
 from shoplark.privacy.routes import router as privacy_router
+from shoplark.product_imports.routes import router as imports_router
+from shoplark.reports.routes import router as reports_router
 from shoplark.sales.routes import router as sales_router
 from shoplark.scheduling.routes import router as scheduling_router
 from shoplark.settings import Settings
@@ -56,6 +59,9 @@ ROUTERS = [
     scheduling_router,
     attendance_router,
     payroll_router,
+    finance_router,
+    reports_router,
+    imports_router,
     invites_router,
     applications_router,
     notifications_router,

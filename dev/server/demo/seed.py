@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.demo.activities import create_demo_activities
+from dev.server.demo.bills import record_demo_bills
 from dev.server.demo.company import DEMO_COMPANY_ID, create_demo_company
 from dev.server.demo.staff_time import simulate_staff_time
 from dev.server.demo.trading import ROWS_BY_SKU, StoreSimulation
@@ -16,6 +17,7 @@ from shoplark.catalog.models import Product
 from shoplark.companies.memberships import SELECT_MEMBERS, build_member
 from shoplark.companies.models import Company, Membership, Store
 from shoplark.core.database import create_engine, create_session_factory
+from shoplark.core.date_range import DateRange
 from shoplark.core.permissions import Member, Role
 from shoplark.core.time import get_current_time, get_day_start, get_local_date
 from shoplark.sales.models import Sale
@@ -50,6 +52,7 @@ async def seed_demo_company(settings: Settings, *, history_days: int = 90) -> No
     async with session_factory.begin() as session:
         members, owner, _ = await load_demo_company(session)
         await simulate_staff_time(session, owner, members, first_date=today - timedelta(days=history_days))
+        await record_demo_bills(session, owner, DateRange(today - timedelta(days=history_days), today))
     await engine.dispose()
 
 

@@ -494,6 +494,41 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "company_id", name=op.f("uq_memberships_user_id_company_id")),
     )
     op.create_table(
+        "payables",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Enum("stock", "expense", name="payablekind"), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("bill_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("paid_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("status", sa.Enum("open", "paid", name="payablestatus"), nullable=False),
+        sa.CheckConstraint("(status = 'paid') = (paid_amount = amount)", name=op.f("ck_payables_status")),
+        sa.CheckConstraint(
+            "amount > 0 AND paid_amount BETWEEN 0 AND amount", name=op.f("ck_payables_amounts")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "store_id"],
+            ["stores.company_id", "stores.id"],
+            name=op.f("fk_payables_company_id_store_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payables_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payables")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_payables_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_payables_company_id_bill_date"), "payables", ["company_id", "bill_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payables_company_id_status_due_date"),
+        "payables",
+        ["company_id", "status", "due_date"],
+        unique=False,
+    )
+    op.create_table(
         "stock_levels",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -696,6 +731,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'approved'"),
     )
     op.create_table(
+        "payable_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("payable_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payable_payments_amount")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "payable_id"],
+            ["payables.company_id", "payables.id"],
+            name=op.f("fk_payable_payments_company_id_payable_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_payable_payments_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payable_payments")),
+    )
+    op.create_index(op.f("ix_payable_payments_payable_id"), "payable_payments", ["payable_id"], unique=False)
+    op.create_table(
         "refused_orders",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("activity_id", sa.Uuid(), nullable=False),
@@ -897,6 +952,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("activity_id", "sale_id", name=op.f("pk_online_orders")),
         sa.UniqueConstraint("sale_id", name=op.f("uq_online_orders_sale_id")),
     )
+    op.create_index(
+        op.f("ix_online_orders_company_id_settled_at"),
+        "online_orders",
+        ["company_id", "settled_at"],
+        unique=False,
+    )
     op.create_table(
         "past_employments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1042,7 +1103,7 @@ def upgrade() -> None:
         "sale_lines",
         ["company_id", "at"],
         unique=False,
-        postgresql_include=["store_id", "sale_id", "product_id", "qty", "total"],
+        postgresql_include=["store_id", "sale_id", "product_id", "qty", "total", "unit_cost"],
     )
     op.create_index(
         op.f("ix_sale_lines_product_id_at"),
@@ -1059,6 +1120,8 @@ def upgrade() -> None:
         sa.Column("method", sa.Enum("cash", "card", "other", "online", name="paymentmethod"), nullable=False),
         sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("tendered", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("amount >= 0 AND tendered >= amount", name=op.f("ck_sale_payments_amounts")),
         sa.ForeignKeyConstraint(
             ["company_id", "sale_id"],
@@ -1068,7 +1131,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("sale_id", "position", name=op.f("pk_sale_payments")),
     )
     op.create_index(
-        op.f("ix_sale_payments_company_id_method"), "sale_payments", ["company_id", "method"], unique=False
+        op.f("ix_sale_payments_company_id_method_at"),
+        "sale_payments",
+        ["company_id", "method", "at"],
+        unique=False,
+        postgresql_include=["store_id", "sale_id", "amount"],
     )
     op.create_table(
         "shifts",

@@ -89,6 +89,7 @@ class OnlineOrder(ActivityPart):
     __table_args__ = (
         build_company_foreign_key("activity_id", "activities"),
         build_company_foreign_key("sale_id", "sales"),
+        Index(None, "company_id", "settled_at"),
     )
 
     sale_id: Mapped[UUID] = mapped_column(primary_key=True, unique=True)

@@ -13,11 +13,20 @@ from shoplark.core.errors import ConflictError
 from shoplark.core.money import get_currency_digits
 from shoplark.core.permissions import Member
 from shoplark.employees.models import PayRate
+from shoplark.finance.models import Payable, PayablePayment
 from shoplark.payroll.models import PayItem, Payslip
 from shoplark.sales.models import Sale
 
 # The amounts that a company can have entered before its first sale.
-AMOUNT_COLUMNS = [Product.price, Product.cost, PayRate.hourly_rate, PayRate.monthly_salary, PayItem.amount]
+AMOUNT_COLUMNS = [
+    Product.price,
+    Product.cost,
+    PayRate.hourly_rate,
+    PayRate.monthly_salary,
+    PayItem.amount,
+    Payable.amount,
+    PayablePayment.amount,
+]
 
 
 async def update_company(session: AsyncSession, member: Member, request: UpdateCompanyRequest) -> Company:

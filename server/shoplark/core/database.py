@@ -80,6 +80,15 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
 DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
 
 
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+# For a streamed response, which outlives the request's transaction.
+AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
 async def get_company_entity(
     session: AsyncSession, model: type[EntityT], entity_id: UUID, company_id: UUID, *, lock: bool = False
 ) -> EntityT:

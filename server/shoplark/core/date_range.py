@@ -2,15 +2,23 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from pydantic import Field
 from sqlalchemy import ColumnElement, SQLColumnExpression
 
 from shoplark.core.errors import InvalidInputError
+from shoplark.core.schemas import LocalDate, Schema
 from shoplark.core.time import get_day_start
 
 DAY = timedelta(days=1)
 WEEK = timedelta(weeks=1)
+
+
+class TimeRange(NamedTuple):
+    start: datetime
+    end: datetime  # Exclusive.
 
 
 @dataclass(frozen=True, order=True)
@@ -30,12 +38,14 @@ class DateRange:
     def add_margin(self, margin: timedelta) -> "DateRange":
         return DateRange(self.first - margin, self.last + margin)
 
+    def get_time_range(self, timezone: ZoneInfo) -> TimeRange:
+        return TimeRange(get_day_start(self.first, timezone), get_day_start(self.last + DAY, timezone))
+
     def match_instants(
-        self, column: SQLColumnExpression[datetime], timezone: ZoneInfo
+        self, column: SQLColumnExpression[datetime | None], timezone: ZoneInfo
     ) -> ColumnElement[bool]:
-        return (column >= get_day_start(self.first, timezone)) & (
-            column < get_day_start(self.last + DAY, timezone)
-        )
+        start, end = self.get_time_range(timezone)
+        return (column >= start) & (column < end)
 
 
 def get_week(local_date: date) -> DateRange:
@@ -61,3 +71,11 @@ def parse_date_range(first: date, last: date, *, max_days: int) -> DateRange:
     if dates.count_days() > max_days:
         raise InvalidInputError("range_too_long", f"Choose at most {max_days:,} days.", field="to")
     return dates
+
+
+class DateRangeQuery(Schema):
+    from_date: LocalDate = Field(alias="from")
+    to_date: LocalDate = Field(alias="to")
+
+    def parse_dates(self, *, max_days: int) -> DateRange:
+        return parse_date_range(self.from_date, self.to_date, max_days=max_days)

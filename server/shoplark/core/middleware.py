@@ -7,7 +7,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from shoplark.core.errors import ForbiddenError
 
 MAX_BODY_BYTES = 1024 * 1024
-MAX_BODY_BYTES_BY_PATH = {"/files": 15 * 1024 * 1024}
+MAX_BODY_BYTES_BY_PATH = {"/files": 15 * 1024 * 1024, "/product-imports": 15 * 1024 * 1024}
 
 CONTENT_SECURITY_POLICY = "; ".join(
     [

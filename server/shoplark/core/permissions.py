@@ -28,9 +28,11 @@ class Permission(StrEnum):
     void_sales = auto()
     view_team = auto()
     manage_time = auto()
+    export_reports = auto()
 
     manage_staff = auto()
     manage_payroll = auto()
+    manage_finance = auto()
     manage_activities = auto()
     manage_company = auto()
 
@@ -45,6 +47,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.void_sales,
     Permission.view_team,
     Permission.manage_time,
+    Permission.export_reports,
 }
 ROLE_PERMISSIONS = {
     Role.owner: frozenset(Permission),

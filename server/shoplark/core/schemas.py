@@ -88,3 +88,6 @@ MONEY_SERIALIZER = PlainSerializer(lambda amount: f"{amount:z.2f}", return_type=
 
 Money = Annotated[Decimal, MONEY_SERIALIZER, MONEY_JSON_SCHEMA]
 MoneyInput = Annotated[Decimal, Field(ge=0, le=MAX_MONEY), TwoPlaces, MONEY_SERIALIZER, MONEY_JSON_SCHEMA]
+PositiveMoneyInput = Annotated[
+    Decimal, Field(gt=0, le=MAX_MONEY), TwoPlaces, MONEY_SERIALIZER, MONEY_JSON_SCHEMA
+]

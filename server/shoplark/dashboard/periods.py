@@ -3,10 +3,9 @@
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from enum import StrEnum, auto
-from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from shoplark.core.date_range import DAY, WEEK, get_month, get_week
+from shoplark.core.date_range import DAY, WEEK, TimeRange, get_month, get_week
 from shoplark.core.time import convert_to_utc
 
 HOUR = timedelta(hours=1)
@@ -16,11 +15,6 @@ class Period(StrEnum):
     today = auto()
     week = auto()
     month = auto()
-
-
-class TimeRange(NamedTuple):
-    start: datetime
-    end: datetime  # Exclusive.
 
 
 @dataclass(frozen=True)

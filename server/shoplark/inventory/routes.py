@@ -5,10 +5,15 @@ from fastapi import APIRouter, Query
 
 from shoplark.companies.access import require_permission
 from shoplark.core.database import DatabaseSession
+from shoplark.core.errors import InvalidInputError
 from shoplark.core.pagination import Page
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time
+from shoplark.finance.models import PayableKind
+from shoplark.finance.payables import create_payable
+from shoplark.finance.schemas import CreatePayableRequest
 from shoplark.inventory import adjustments, queries
+from shoplark.inventory.models import AdjustmentKind
 from shoplark.inventory.schemas import (
     AdjustmentResponse,
     AdjustStockRequest,
@@ -28,6 +33,14 @@ async def adjust_stock(
 ) -> AdjustmentResponse:
     """Receive, count, write off or transfer stock. A repeat of `id` returns the first result."""
     adjustment = await adjustments.adjust_stock(session, member, request, at=get_current_time())
+    if request.payable is not None:
+        member.check_permission(Permission.manage_finance)
+        if adjustment.kind is not AdjustmentKind.receive:
+            raise InvalidInputError("invalid_input", "Only received stock has a bill.", field="payable")
+        payable = CreatePayableRequest(
+            id=request.id, kind=PayableKind.stock, note=request.reason, **dict(request.payable)
+        )
+        await create_payable(session, member, payable)
     return AdjustmentResponse.model_validate(adjustment)
 
 

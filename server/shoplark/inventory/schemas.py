@@ -6,7 +6,17 @@ from pydantic import AwareDatetime, Field, ValidationInfo, field_validator
 
 from shoplark.catalog.schemas import StockLevelResponse
 from shoplark.core.pagination import PageQuery
-from shoplark.core.schemas import AbsentIfNone, Money, MoneyInput, QtyOrZero, Reason, Schema
+from shoplark.core.schemas import (
+    AbsentIfNone,
+    LocalDate,
+    Money,
+    MoneyInput,
+    Name,
+    PositiveMoneyInput,
+    QtyOrZero,
+    Reason,
+    Schema,
+)
 from shoplark.inventory.models import AdjustmentKind, MoveKind
 
 MAX_ADJUSTMENT_LINES = 2000
@@ -21,6 +31,12 @@ class AdjustmentLine(Schema):
     )
 
 
+class SupplierBill(Schema):
+    supplier: Name
+    amount: PositiveMoneyInput
+    due_date: LocalDate
+
+
 class AdjustStockRequest(Schema):
     id: UUID
     kind: AdjustmentKind
@@ -28,6 +44,9 @@ class AdjustStockRequest(Schema):
     to_warehouse_id: UUID | None = Field(default=None, description="The destination of a transfer.")
     reason: Reason
     lines: list[AdjustmentLine] = Field(min_length=1, max_length=MAX_ADJUSTMENT_LINES)
+    payable: SupplierBill | None = Field(
+        default=None, description="For receiving, by an owner. It gets the same `id`."
+    )
     sent_at: AwareDatetime | None = Field(default=None, description="The device's time when it sent this.")
 
     @field_validator("lines")

@@ -30,6 +30,7 @@ class EventType(StrEnum):
     schedule_changed = "schedule.changed"
     leave_changed = "leave.changed"
     payroll_changed = "payroll.changed"
+    payable_changed = "payable.changed"
     team_changed = "team.changed"
     company_changed = "company.changed"
     account_changed = "account.changed"

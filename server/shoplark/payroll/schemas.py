@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from shoplark.core.schemas import LocalDate, Money, MoneyInput, Name, Schema, describe_decimal
+from shoplark.core.schemas import LocalDate, Money, Name, PositiveMoneyInput, Schema, describe_decimal
 from shoplark.leave.models import LeaveType
 from shoplark.leave.schemas import Days
 from shoplark.payroll.models import PayLineKind, RunStatus
@@ -43,7 +43,7 @@ class CreatePayItemRequest(Schema):
     employee_id: UUID
     kind: Literal["bonus", "deduction"]
     label: Name
-    amount: Annotated[MoneyInput, Field(gt=0)]
+    amount: PositiveMoneyInput
 
 
 class PayLine(Schema):

@@ -88,6 +88,9 @@ class SalePart(Base):
     company_id: Mapped[UUID] = mapped_column(sort_order=-1)
     sale_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     position: Mapped[int] = mapped_column(SmallInteger, primary_key=True, sort_order=-1)
+    # Copied from the sale, so that a period's sums are read from one index without a join.
+    store_id: Mapped[UUID]
+    at: Mapped[datetime]
 
 
 class SaleLine(SalePart):
@@ -98,7 +101,10 @@ class SaleLine(SalePart):
         build_company_foreign_key("sale_id", "sales"),
         build_company_foreign_key("product_id", "products"),
         Index(
-            None, "company_id", "at", postgresql_include=["store_id", "sale_id", "product_id", "qty", "total"]
+            None,
+            "company_id",
+            "at",
+            postgresql_include=["store_id", "sale_id", "product_id", "qty", "total", "unit_cost"],
         ),
         Index(None, "product_id", "at", postgresql_include=["company_id", "sale_id"]),
         CheckConstraint("qty > 0 AND discount >= 0 AND discount <= qty * unit_price", "amounts"),
@@ -112,16 +118,13 @@ class SaleLine(SalePart):
     discount: Mapped[Decimal]
     total: Mapped[Decimal]
     unit_cost: Mapped[Decimal]
-    # Copied from the sale, so that best sellers are read from one index without a join.
-    store_id: Mapped[UUID]
-    at: Mapped[datetime]
 
 
 class SalePayment(SalePart):
     __tablename__ = "sale_payments"
     __table_args__ = (
         build_company_foreign_key("sale_id", "sales"),
-        Index(None, "company_id", "method"),
+        Index(None, "company_id", "method", "at", postgresql_include=["store_id", "sale_id", "amount"]),
         CheckConstraint("amount >= 0 AND tendered >= amount", "amounts"),
     )
 

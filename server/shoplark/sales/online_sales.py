@@ -17,6 +17,7 @@ from shoplark.sales.schemas import SaleContent, SaleLineRequest
 from shoplark.sales.service import (
     Products,
     build_line_rows,
+    build_payment_rows,
     build_sale_moves,
     build_sale_row,
     insert_sale,
@@ -69,14 +70,10 @@ async def create_online_sale(
         "activity_id": activity_id,
         "external_ref": external_ref,
     }
-    payment_row = {
-        "company_id": company.id,
-        "sale_id": content.id,
-        "position": 0,
-        "method": PaymentMethod.online,
-        "amount": total,
-    }
-    sale = await insert_sale(session, sale_row, line_rows, [payment_row])
+    payment_rows = build_payment_rows(
+        content, [{"method": PaymentMethod.online, "amount": total}], company.id, at
+    )
+    sale = await insert_sale(session, sale_row, line_rows, payment_rows)
     if sale is None:
         return None
     await apply_moves(

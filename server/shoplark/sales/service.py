@@ -1,5 +1,6 @@
 """Books a sale."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
@@ -56,7 +57,7 @@ async def create_sale(
             session, sender.company_id, (line.product_id for line in request.lines)
         )
         line_rows = build_line_rows(request, products, at)
-        payment_rows = build_payment_rows(request, sender.company_id)
+        payment_rows = build_payment_rows(request, map(dict, request.payments), sender.company_id, at)
         sale_row = build_store_sale_row(request, line_rows, author_id, sender, at)
     except ApiError:
         # A known id outranks any refusal. Looking it up only here saves a query on every new sale.
@@ -180,11 +181,11 @@ def build_line_rows(request: SaleContent, products: Products, at: datetime) -> l
     return rows
 
 
-def build_payment_rows(request: CreateSaleRequest, company_id: UUID) -> list[Fields]:
-    return [
-        {"company_id": company_id, "sale_id": request.id, "position": position, **dict(payment)}
-        for position, payment in enumerate(request.payments)
-    ]
+def build_payment_rows(
+    content: SaleContent, payments: Iterable[Fields], company_id: UUID, at: datetime
+) -> list[Fields]:
+    sale_columns = {"company_id": company_id, "sale_id": content.id, "store_id": content.store_id, "at": at}
+    return [{**sale_columns, "position": position, **payment} for position, payment in enumerate(payments)]
 
 
 def build_sale_moves(request: SaleContent, products: Products, sale: AnyRow, kind: MoveKind) -> list[Move]:
