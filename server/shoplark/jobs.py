@@ -1,4 +1,4 @@
-"""The periodic jobs. Every server process runs them all; a job claims its rows with SKIP LOCKED."""
+"""The periodic jobs. Every server process runs them all; a job locks the rows that it works on."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

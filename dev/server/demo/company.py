@@ -19,7 +19,6 @@ from shoplark.companies.schemas import CreateCompanyRequest, CreateStoreRequest
 from shoplark.companies.service import create_company
 from shoplark.companies.stores import create_store
 from shoplark.core.permissions import Member
-from shoplark.privacy.requests import request_account_deletion
 from shoplark.settings import Settings
 
 DEMO_COMPANY_ID = UUID("c0000000-0000-4000-8000-000000007ea0")
@@ -46,8 +45,6 @@ async def create_demo_company(session: AsyncSession, settings: Settings) -> Comp
     for login in staff_logins:
         user_id = await create_demo_user(session, login, settings)
         await apply_for_position(session, owner, user_id, login, store_ids[login["store"]], settings)
-        if login.get("hasRequestedDeletion"):
-            await request_account_deletion(session, user_id)
     await create_unused_invites(session, owner, store_ids["Harbor"])
     await create_demo_products(session, owner)
     return company

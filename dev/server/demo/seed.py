@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.server.demo.activities import create_demo_activities
 from dev.server.demo.bills import record_demo_bills
 from dev.server.demo.company import DEMO_COMPANY_ID, create_demo_company
+from dev.server.demo.deletions import request_demo_deletions
 from dev.server.demo.staff_time import simulate_staff_time
 from dev.server.demo.trading import ROWS_BY_SKU, StoreSimulation
 from shoplark.activities.models import ApiKey
@@ -26,6 +27,7 @@ from shoplark.settings import Settings
 # For the first and second store today. The shop has grown, so earlier days are quieter.
 DAILY_SALE_COUNTS = (32, 18)
 DAILY_GROWTH = 1.012
+DELETION_REQUEST_AGE_DAYS = 4
 
 
 async def seed_demo_company(settings: Settings, *, history_days: int = 90) -> None:
@@ -44,6 +46,8 @@ async def seed_demo_company(settings: Settings, *, history_days: int = 90) -> No
     for days_ago in range((today - get_local_date(start, timezone)).days, -1, -1):
         async with session_factory.begin() as session:
             day = today - timedelta(days=days_ago)
+            if days_ago <= DELETION_REQUEST_AGE_DAYS:
+                await request_demo_deletions(session, at=get_day_start(day, timezone))
             await simulate_company_day(session, day, traffic=DAILY_GROWTH**-days_ago, start=start, end=now)
     async with session_factory.begin() as session:
         if await session.get(ApiKey, DEMO_COMPANY_ID) is None:

@@ -130,7 +130,6 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("is_requested_by_user", sa.Boolean(), nullable=False),
         sa.Column("is_requested_by_owner", sa.Boolean(), nullable=False),
-        sa.Column("has_suspended_membership", sa.Boolean(), nullable=False),
         sa.Column("status", sa.Enum("open", "done", name="deletionstatus"), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),

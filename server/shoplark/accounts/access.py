@@ -9,7 +9,12 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from shoplark.accounts.limits import limit_password_attempts
 from shoplark.accounts.models import AuthSession, User
-from shoplark.accounts.service import check_auth_session, check_password, check_user_is_unrestricted
+from shoplark.accounts.service import (
+    check_auth_session,
+    check_password,
+    check_user_is_unrestricted,
+    lock_user,
+)
 from shoplark.accounts.tokens import InvalidTokenError, TokenClaims, decode_token
 from shoplark.core.database import DatabaseSession
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress
@@ -50,6 +55,27 @@ async def get_unrestricted_user(user: PossiblyRestrictedUser) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_unrestricted_user)]
+
+
+async def lock_current_user(
+    user: PossiblyRestrictedUser, claims: AccessClaims, session: DatabaseSession
+) -> User:
+    """Lock the user's row, and refuse if the account was erased before the lock was granted."""
+    await lock_user(session, user.id)
+    return await get_current_user(claims, session)
+
+
+LockedPossiblyRestrictedUser = Annotated[User, Depends(lock_current_user)]
+
+
+async def lock_unrestricted_user(user: LockedPossiblyRestrictedUser) -> User:
+    check_user_is_unrestricted(user)
+    return user
+
+
+# For routes that store the caller's personal data, which a concurrent deletion request must not miss.
+LockedUser = Annotated[User, Depends(lock_unrestricted_user)]
+
 ConfirmIdentity = Callable[[str | None], Awaitable[None]]
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from sqlalchemy import select
 
-from shoplark.accounts.access import CurrentUser
+from shoplark.accounts.access import CurrentUser, LockedUser
 from shoplark.audit.models import AuditAction
 from shoplark.companies import company_settings, locales, service, stores
 from shoplark.companies.access import AnyMember, require_permission
@@ -38,7 +38,7 @@ def get_locale_options(_user: CurrentUser) -> LocaleOptionsResponse:
 
 @router.post("/companies", status_code=201)
 async def create_company(
-    request: CreateCompanyRequest, session: DatabaseSession, user: CurrentUser
+    request: CreateCompanyRequest, session: DatabaseSession, user: LockedUser
 ) -> CompanyResponse:
     return CompanyResponse.model_validate(await service.create_company(session, user.id, request))
 

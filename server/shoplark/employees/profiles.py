@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.accounts.service import get_user
+from shoplark.accounts.service import check_user_is_unrestricted, lock_user
 from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
 from shoplark.core.database import get_company_entity
@@ -93,10 +93,12 @@ async def update_own_profile(
     settings: Settings,
 ) -> None:
     """Store the member's own changes, and tell the owner which details changed."""
+    user = await lock_user(session, member.user_id)
+    check_user_is_unrestricted(user)
     profile = await get_profile(session, member.company_id, member.user_id, is_applicant=False)
     actions = []
     if request.full_name not in (None, profile.full_name):
-        profile.full_name = (await get_user(session, member.user_id)).full_name = request.full_name
+        profile.full_name = user.full_name = request.full_name
         actions.append(AuditAction.name_changed)
     if request.phone not in (None, profile.phone):
         profile.phone = request.phone

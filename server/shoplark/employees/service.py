@@ -49,6 +49,21 @@ async def lock_employment(session: AsyncSession, member: Member, employee_id: UU
     return Employment(employee, await session.get_one(Membership, employee.membership_id))
 
 
+async def find_current_employment(
+    session: AsyncSession, company_id: UUID, user_id: UUID
+) -> Employment | None:
+    """Return the employment of `user_id` in `company_id`, unless there is none or it has ended."""
+    result = await session.execute(
+        select(Employee, Membership)
+        .join(Membership, Membership.id == Employee.membership_id)
+        .where(
+            Membership.company_id == company_id, Membership.user_id == user_id, Employee.end_date.is_(None)
+        )
+    )
+    row = result.one_or_none()
+    return None if row is None else Employment(*row)
+
+
 async def report_change(
     session: AsyncSession, member: Member, employment: Employment, action: AuditAction
 ) -> None:
@@ -125,7 +140,8 @@ async def check_owner_remains(session: AsyncSession, membership: Membership) -> 
 
 async def deactivate_employee(session: AsyncSession, member: Member, employee_id: UUID) -> None:
     employee, membership = employment = await lock_employment(session, member, employee_id)
-    if membership.active:
+    # A member whose own deletion request is open is inactive, but still employed.
+    if employee.end_date is None:
         await check_owner_remains(session, membership)
         change_access(session, membership, role=membership.role, store_id=membership.store_id, active=False)
         employee.end_date = max(member.get_today(), employee.start_date)

@@ -3,8 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from shoplark.accounts.access import CurrentUser
-from shoplark.accounts.service import check_user_is_unrestricted, lock_user
+from shoplark.accounts.access import CurrentUser, LockedUser
 from shoplark.core.database import DatabaseSession, get_company_entity
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress
 from shoplark.core.pagination import Page, PageQuery
@@ -32,12 +31,11 @@ async def submit_application(
     request: SubmitApplicationRequest,
     session: DatabaseSession,
     settings: AppSettings,
-    user: CurrentUser,
+    user: LockedUser,
     rate_limiter: AppRateLimiter,
     address: ClientAddress,
 ) -> ApplicationResponse:
-    # The user's lock keeps one person from applying with two codes at once.
-    check_user_is_unrestricted(await lock_user(session, user.id))
+    # The user's lock also keeps one person from applying with two codes at once.
     invite = await lock_invite_within_limits(session, request.invite_code, rate_limiter, user.id, address)
     application = await applications.submit_application(session, user.id, invite, request, settings)
     return queries.build_application_response(

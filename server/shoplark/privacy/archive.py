@@ -1,6 +1,7 @@
 """Packs a user's data as a ZIP file: a page to read, the same data as JSON, and the photos."""
 
 from datetime import datetime
+from enum import StrEnum
 from html import escape
 from io import BytesIO
 from typing import Any
@@ -14,7 +15,7 @@ PAGE_START = """<!doctype html><html lang="en"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width"><title>Your Shoplark data</title>
 <style>
   body { max-width: 60rem; margin: 2rem auto; padding: 0 1rem; font: 1rem/1.5 system-ui, sans-serif; }
-  section { margin-top: 2rem; border-top: 2px solid; }
+  section { margin-top: 2rem; border-top: 2px solid; overflow-x: auto; }
   th, td { padding: 0.25rem 1.5rem 0.25rem 0; text-align: left; }
   img { max-width: 100%; margin-top: 2rem; }
 </style><h1>Your Shoplark data</h1>"""
@@ -27,6 +28,8 @@ def format_heading(name: str) -> str:
 def format_value(value: object) -> str:
     if isinstance(value, datetime):
         return f"{value:%Y-%m-%d %H:%M %Z}"
+    if isinstance(value, StrEnum):
+        return format_heading(value)
     return "" if value is None else escape(str(value))
 
 

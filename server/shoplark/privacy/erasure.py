@@ -9,21 +9,25 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.accounts.models import AuthSession, PasswordReset, SocialIdentity
 from shoplark.accounts.service import lock_user
 from shoplark.audit.models import AuditAction, AuditEntry
-from shoplark.companies.models import Company, Membership
-from shoplark.companies.service import lock_company
+from shoplark.companies.models import Company
 from shoplark.core.mail import Mail
 from shoplark.core.models import Base
 from shoplark.core.time import get_current_time, get_local_date
-from shoplark.employees.models import Employee, Profile
+from shoplark.employees.models import Profile
+from shoplark.employees.service import find_current_employment
 from shoplark.files.service import delete_file, delete_unattached_id_photos
 from shoplark.hiring.applications import erase_application
-from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import Notification
 from shoplark.privacy.held_data import count_personal_data
 from shoplark.privacy.mails import build_completion_mail
-from shoplark.privacy.models import DeletionRequest, DeletionStatus
-from shoplark.privacy.requests import announce_change, find_open_request
+from shoplark.privacy.models import IS_OPEN_OWN_REQUEST, DeletionRequest, DeletionStatus
+from shoplark.privacy.requests import (
+    announce_change,
+    find_open_request,
+    lock_companies,
+    lock_open_application,
+)
 from shoplark.privacy.staff_notes import erase_staff_notes
 
 
@@ -33,12 +37,13 @@ async def erase_person(
     """Complete the request if it is still open, and erase the account too if it was that user's last."""
     company_id, user_id = unlocked_request.company_id, unlocked_request.user_id
     await lock_user(session, user_id)
-    company = await lock_company(session, company_id)
+    companies = await lock_companies(session, [company_id])
     request = await find_open_request(session, company_id, user_id)
     if request is None or request.id != unlocked_request.id:
         return None
 
-    counts = await count_personal_data(session, company_id, user_id)
+    [company] = companies
+    counts = await count_personal_data(session, company_id, user_id, only_hidden=True)
     await erase_hidden_profiles(session, company_id, user_id)
     await erase_staff_notes(session, company_id, user_id)
     await end_employment(session, company, request)
@@ -61,12 +66,7 @@ async def erase_person(
 
 async def erase_hidden_profiles(session: AsyncSession, company_id: UUID, user_id: UUID) -> None:
     """An application that was sent after an owner's request is not hidden, and stays."""
-    application = await session.scalar(
-        select(EntryApplication)
-        .filter_by(company_id=company_id, user_id=user_id)
-        .where(EntryApplication.status != ApplicationStatus.approved)
-        .with_for_update()
-    )
+    application = await lock_open_application(session, company_id, user_id)
     profiles = await session.scalars(
         select(Profile).filter_by(company_id=company_id, user_id=user_id, is_hidden=True)
     )
@@ -84,26 +84,20 @@ async def erase_hidden_profiles(session: AsyncSession, company_id: UUID, user_id
 
 
 async def end_employment(session: AsyncSession, company: Company, request: DeletionRequest) -> None:
-    employee = await session.scalar(
-        select(Employee)
-        .join(Membership, Membership.id == Employee.membership_id)
-        .where(Membership.company_id == company.id, Membership.user_id == request.user_id)
-    )
-    if employee is not None and employee.end_date is None:
+    if employment := await find_current_employment(session, company.id, request.user_id):
+        employee = employment.employee
         employee.end_date = max(
             get_local_date(request.requested_at, ZoneInfo(company.timezone)), employee.start_date
         )
 
 
 async def erase_account_if_released(session: AsyncSession, user_id: UUID) -> Mail | None:
-    """Erase an account whose user asked for that, once no company has an open request for it.
+    """Erase an account whose user asked for that, once no company has that request open.
 
     Return the confirmation, which the caller sends after the commit.
     """
     user = await lock_user(session, user_id)
-    has_open_request = exists().where(
-        DeletionRequest.user_id == user.id, DeletionRequest.status == DeletionStatus.open
-    )
+    has_open_request = exists().where(DeletionRequest.user_id == user.id, IS_OPEN_OWN_REQUEST)
     if user.deletion_due_at is None or await session.scalar(select(has_open_request)):
         return None
     mail = build_completion_mail(user.email)

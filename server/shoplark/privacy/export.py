@@ -1,5 +1,6 @@
 """Collects everything that is held about a user, for that user's own copy."""
 
+from calendar import day_name
 from typing import Any
 from uuid import UUID
 
@@ -74,6 +75,9 @@ def select_company_records(company_id: UUID, user_id: UUID) -> dict[str, AnySele
         "sales": select(Sale.at, Sale.receipt_code, Sale.total, Sale.status)
         .filter_by(company_id=company_id, cashier_id=user_id)
         .order_by(Sale.at),
+        "voids": select(Sale.voided_at, Sale.receipt_code, Sale.total, Sale.void_reason)
+        .where(Sale.company_id == company_id, Sale.voided_at.is_not(None), Sale.voided_by_id == user_id)
+        .order_by(Sale.voided_at),
         "stock_changes": select(StockMove.at, StockMove.kind, StockMove.delta, StockMove.reason)
         .where(
             StockMove.company_id == company_id,
@@ -152,6 +156,8 @@ async def collect_company_tables(
     )
     for name, statement in statements.items():
         tables[name] = await fetch_rows(session, statement)
+    for job in tables["job"]:
+        job["work_weekdays"] = ", ".join(day_name[weekday - 1] for weekday in job["work_weekdays"])
     return tables
 
 

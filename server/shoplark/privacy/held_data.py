@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.models import WorkPeriod
 from shoplark.employees.models import PayRate, Profile
-from shoplark.hiring.models import EntryApplication
+from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.inventory.models import MoveKind, StockMove
 from shoplark.leave.models import LeaveRequest
 from shoplark.payroll.models import Payslip
@@ -16,22 +16,32 @@ from shoplark.privacy.staff_notes import count_staff_notes, select_employee_id
 from shoplark.sales.models import Sale
 
 
-async def count_personal_data(session: AsyncSession, company_id: UUID, user_id: UUID) -> PersonalDataCounts:
-    note_count = select(func.count(EntryApplication.reject_reason)).filter_by(
-        company_id=company_id, user_id=user_id
-    )
+async def count_personal_data(
+    session: AsyncSession, company_id: UUID, user_id: UUID, *, only_hidden: bool = False
+) -> PersonalDataCounts:
+    """With `only_hidden`, count only what the open deletion request covers."""
     identity_field_count = (
         func.count(Profile.full_name) + func.count(Profile.phone) + func.count(Profile.encrypted_id_number)
     )
-    result = await session.execute(
+    is_profile_application = (
+        Profile.is_applicant
+        & (EntryApplication.company_id == Profile.company_id)
+        & (EntryApplication.user_id == Profile.user_id)
+        & (EntryApplication.status == ApplicationStatus.rejected)
+    )
+    statement = (
         select(
             identity_field_count.label("identity_field_count"),
             func.count(Profile.encrypted_bank_account).label("bank_account_count"),
             func.count(Profile.id_photo_id).label("photo_count"),
-            note_count.scalar_subquery().label("note_count"),
-        ).where(Profile.company_id == company_id, Profile.user_id == user_id, ~Profile.is_erased)
+            func.count(EntryApplication.reject_reason).label("note_count"),
+        )
+        .outerjoin_from(Profile, EntryApplication, is_profile_application)
+        .where(Profile.company_id == company_id, Profile.user_id == user_id, ~Profile.is_erased)
     )
-    counts = PersonalDataCounts.model_validate(result.one())
+    if only_hidden:
+        statement = statement.where(Profile.is_hidden)
+    counts = PersonalDataCounts.model_validate((await session.execute(statement)).one())
     counts.note_count += await count_staff_notes(session, company_id, user_id)
     return counts
 

@@ -36,10 +36,12 @@ class DeletionRequest(CompanyEntity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     is_requested_by_user: Mapped[bool] = mapped_column(default=False)
     is_requested_by_owner: Mapped[bool] = mapped_column(default=False)
-    # The request suspended an active membership, which cancelling it restores.
-    has_suspended_membership: Mapped[bool] = mapped_column(default=False)
     status: Mapped[DeletionStatus] = mapped_column(default=DeletionStatus.open)
     requested_at: Mapped[datetime]
     due_at: Mapped[datetime]
     completed_at: Mapped[datetime | None]
     erased_counts: Mapped[dict[str, int] | None] = mapped_column(JSONB)  # `PersonalDataCounts`.
+
+
+# Matches the requests that the erasure of their user's account waits for.
+IS_OPEN_OWN_REQUEST = (DeletionRequest.status == DeletionStatus.open) & DeletionRequest.is_requested_by_user

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.companies.memberships import find_membership
 from shoplark.companies.models import Company, Membership
 from shoplark.core.database import get_company_entity
+from shoplark.core.errors import NotFoundError
 from shoplark.core.pagination import Page, fetch_page
 from shoplark.core.permissions import Member, Permission
 from shoplark.employees.people import build_neutral_label
@@ -53,14 +54,17 @@ async def count_open_requests(session: AsyncSession, member: Member) -> int:
 async def get_request_detail(
     session: AsyncSession, member: Member, request_id: UUID
 ) -> DeletionRequestDetail:
-    request = await get_company_entity(session, DeletionRequest, request_id, member.company_id)
-    row = (await session.execute(SELECT_REQUESTS.where(DeletionRequest.id == request_id))).one()
+    await get_company_entity(session, DeletionRequest, request_id, member.company_id)
+    # The session's copy of the request can predate a concurrent erasure or cancellation; this row cannot.
+    row = (await session.execute(SELECT_REQUESTS.where(DeletionRequest.id == request_id))).one_or_none()
+    if row is None:
+        raise NotFoundError("not_found", "That request has been cancelled.")
     return DeletionRequestDetail(
         **row._asdict(),
-        erased=request.erased_counts
-        or await count_personal_data(session, request.company_id, request.user_id),
-        kept=await count_kept_records(session, request.company_id, request.user_id),
-        unpaid_minutes=await count_unpaid_minutes(session, request.company_id, request.user_id),
+        erased=row.erased_counts
+        or await count_personal_data(session, row.company_id, row.user_id, only_hidden=True),
+        kept=await count_kept_records(session, row.company_id, row.user_id),
+        unpaid_minutes=await count_unpaid_minutes(session, row.company_id, row.user_id),
     )
 
 

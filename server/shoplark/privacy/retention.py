@@ -1,9 +1,14 @@
 """The jobs that erase data when its time is up."""
 
 import asyncio
+import logging
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
+from functools import partial
+from uuid import UUID
 
 from sqlalchemy import delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.accounts.models import AuthSession, PasswordReset, User
 from shoplark.accounts.tokens import TOKEN_LIFETIMES
@@ -11,12 +16,15 @@ from shoplark.companies.models import Company
 from shoplark.core.job_context import JobContext
 from shoplark.core.mail import Mail, try_send_mail
 from shoplark.core.models import Base
+from shoplark.core.rate_limits import RateLimitWindow
 from shoplark.core.time import get_current_time
 from shoplark.files.models import File
 from shoplark.hiring.applications import erase_application
 from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.privacy.erasure import erase_account_if_released, erase_company, erase_person
-from shoplark.privacy.models import DeletionRequest, DeletionStatus
+from shoplark.privacy.models import IS_OPEN_OWN_REQUEST, DeletionRequest, DeletionStatus
+
+logger = logging.getLogger(__name__)
 
 REJECTED_APPLICATION_RETENTION = timedelta(days=90)
 UNATTACHED_FILE_RETENTION = timedelta(days=7)
@@ -24,51 +32,58 @@ UNATTACHED_FILE_RETENTION = timedelta(days=7)
 DEADLINE_MARGIN = timedelta(hours=1)
 
 
-async def send_confirmation(context: JobContext, mail: Mail | None) -> None:
+async def run_erasure(
+    context: JobContext, erase_data: Callable[[AsyncSession], Awaitable[Mail | None]]
+) -> None:
+    """Run `erase_data` in its own transaction, then send its mail. After a failure, the next run retries."""
+    try:
+        async with context.session_factory.begin() as session:
+            mail = await erase_data(session)
+    except Exception:  # One failing erasure must not make the others miss their deadlines.
+        logger.exception("Erasure failed")
+        return
     if mail is not None and context.mailer is not None:
         await asyncio.to_thread(try_send_mail, context.mailer, mail)
 
 
 async def erase_due_people(context: JobContext) -> None:
-    is_open = DeletionRequest.status == DeletionStatus.open
     async with context.session_factory() as session:
         due_requests = await session.scalars(
-            select(DeletionRequest).where(
-                is_open, DeletionRequest.due_at <= get_current_time() + DEADLINE_MARGIN
-            )
+            select(DeletionRequest)
+            .filter_by(status=DeletionStatus.open)
+            .where(DeletionRequest.due_at <= get_current_time() + DEADLINE_MARGIN)
+            .order_by(DeletionRequest.due_at)
         )
         # The last open request of these accounts has gone with its company.
         released_user_ids = await session.scalars(
             select(User.id).where(
                 User.deletion_due_at.is_not(None),
-                ~exists().where(is_open, DeletionRequest.user_id == User.id),
+                ~exists().where(IS_OPEN_OWN_REQUEST, DeletionRequest.user_id == User.id),
             )
         )
         requests = due_requests.all()
 
     for request in requests:
-        async with context.session_factory.begin() as session:
-            mail = await erase_person(session, request, actor_id=None)
-        await send_confirmation(context, mail)
+        await run_erasure(context, partial(erase_person, unlocked_request=request, actor_id=None))
     for user_id in released_user_ids:
-        async with context.session_factory.begin() as session:
-            mail = await erase_account_if_released(session, user_id)
-        await send_confirmation(context, mail)
+        await run_erasure(context, partial(erase_account_if_released, user_id=user_id))
 
 
 async def erase_due_companies(context: JobContext) -> None:
-    async with context.session_factory.begin() as session:
-        company_ids = await session.scalars(
-            select(Company.id)
-            .where(Company.deletion_due_at <= get_current_time())
-            .with_for_update(skip_locked=True)
-        )
-        for company_id in company_ids:
+    select_due_ids = select(Company.id).where(Company.deletion_due_at <= get_current_time())
+
+    async def erase_if_still_due(session: AsyncSession, company_id: UUID) -> None:
+        if await session.scalar(select_due_ids.filter_by(id=company_id).with_for_update(skip_locked=True)):
             await erase_company(session, company_id)
+
+    async with context.session_factory() as session:
+        company_ids = await session.scalars(select_due_ids.order_by(Company.deletion_due_at))
+    for company_id in company_ids:
+        await run_erasure(context, partial(erase_if_still_due, company_id=company_id))
 
 
 async def erase_expired_records(context: JobContext) -> None:
-    """Erase old rejected applications, files that nothing refers to, and expired sign-ins and reset codes."""
+    """Erase old rejected applications, unattached files, and expired sign-ins, reset codes and counters."""
     now = get_current_time()
     async with context.session_factory.begin() as session:
         applications = await session.scalars(
@@ -102,3 +117,4 @@ async def erase_expired_records(context: JobContext) -> None:
             delete(AuthSession).where(AuthSession.refreshed_at < now - TOKEN_LIFETIMES["refresh"])
         )
         await session.execute(delete(PasswordReset).where(PasswordReset.expires_at < now))
+        await session.execute(delete(RateLimitWindow).where(RateLimitWindow.expires_at < now))

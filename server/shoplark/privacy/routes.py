@@ -6,7 +6,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Depends, Query, Response
 
-from shoplark.accounts.access import IdentityCheck, PossiblyRestrictedUser
+from shoplark.accounts.access import IdentityCheck, LockedPossiblyRestrictedUser, PossiblyRestrictedUser
 from shoplark.accounts.schemas import ConfirmedRequest
 from shoplark.companies.access import require_permission
 from shoplark.core.database import DatabaseSession, get_company_entity
@@ -94,7 +94,7 @@ async def request_account_deletion(
 
 
 @router.delete("/me/deletion-request", status_code=204)
-async def cancel_account_deletion(session: DatabaseSession, user: PossiblyRestrictedUser) -> None:
+async def cancel_account_deletion(session: DatabaseSession, user: LockedPossiblyRestrictedUser) -> None:
     await requests.cancel_account_deletion(session, user.id)
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 import pytest
 from httpx2 import AsyncClient
-from sqlalchemy import Text, Uuid, cast, delete, func, select, update
+from sqlalchemy import LargeBinary, Text, Uuid, cast, delete, func, select, update
 
 from dev.server.demo.company import DEMO_LOGINS
 from dev.server.demo.seed import seed_demo_company
@@ -53,10 +53,12 @@ def get_copied_id(row_id):
 
 
 def build_copied_value(column):
-    """Map ids as `get_copied_id` does, which keeps references intact, and alter globally unique text."""
+    """Map ids as `get_copied_id` does, which keeps references intact, and alter globally unique values."""
     if isinstance(column.type, Uuid):
         return cast(func.md5(cast(column, Text)), Uuid)
-    return func.reverse(column) if column.unique else column
+    if not column.unique:
+        return column
+    return func.sha256(column) if isinstance(column.type, LargeBinary) else func.reverse(column)
 
 
 async def copy_all_rows(api):

@@ -27,6 +27,8 @@ FIELD_VALUES = {
     "change_password": {"password": DEMO_LOGINS["password"]},
     "create_sale": {"isQueued": True},
     "look_up_invite": {"inviteCode": OPEN_INVITE_CODE},
+    "request_account_deletion": {"password": DEMO_LOGINS["password"]},
+    "schedule_company_deletion": {"name": "Corner Tea", "password": DEMO_LOGINS["password"]},
     "sign_in_with_provider": {"provider": PROVIDER_SETTINGS.id},
     "start_authorization": {
         "client_id": PROVIDER_SETTINGS.id,
