@@ -42,10 +42,11 @@ export async function openQueryCache({queryClient, storage}, {scope, peopleRevis
     cachedRevision = revision;
     storage.runExclusive(CACHE_PREFIX, () => storage.removeValue(QUERIES_KEY)).catch(ignoreStorageError);
     const predicate = ({queryKey}) => !ROOTS_WITHOUT_OTHERS_NAMES.includes(queryKey[0]);
-    queryClient.removeQueries({predicate, type: 'inactive'});
     // A reset would unmount an open form, so only the queries that could be stored again are reset.
     PERSISTED_QUERY_KEYS.forEach(queryKey => queryClient.resetQueries({queryKey, predicate}));
-    queryClient.invalidateQueries({predicate});
+    queryClient.removeQueries({predicate, type: 'inactive'});
+    // A response in transit may still hold the name.
+    queryClient.cancelQueries({predicate}).then(() => queryClient.invalidateQueries({predicate}));
   }
 
   return {applyPeopleRevision, stopPersisting};

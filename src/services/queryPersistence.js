@@ -9,7 +9,7 @@ function selectStoredData(data) {
 
 /**
  * Restore the queries under `queryKeys` from `storageKey`, and store them whenever one is fetched.
- * Data stored under another `getScope()` is never restored. Resolves to a function that stops the storing.
+ * Data stored under another `getScope()` is removed. Resolves to a function that stops the storing.
  */
 export async function persistQueries({queryClient, storage, storageKey, getScope, queryKeys}) {
   queryKeys.forEach(queryKey => queryClient.setQueryDefaults(queryKey, {gcTime: Infinity}));
@@ -17,6 +17,8 @@ export async function persistQueries({queryClient, storage, storageKey, getScope
   if (stored?.scope === getScope()) {
     // With `updatedAt` 0 the data is stale, so it is fetched again on first use.
     stored.queries.forEach(({queryKey, data}) => queryClient.setQueryData(queryKey, data, {updatedAt: 0}));
+  } else if (stored !== null) {
+    await storage.removeValue(storageKey).catch(ignoreStorageError);
   }
 
   const isPersisted = query => queryKeys.some(queryKey => matchQuery({queryKey}, query));

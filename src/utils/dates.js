@@ -54,6 +54,11 @@ export function formatLocalDate(localDate, format = 'date') {
   return formatWallTime(new Date(localDate), format);
 }
 
+/** Return the date of `instant` in the device's time zone, for screens that have no company. */
+export function formatDeviceDate(instant) {
+  return new Date(instant).toLocaleDateString(undefined, FORMAT_OPTIONS.date);
+}
+
 export function formatHour(hour) {
   return formatWallTime(new Date(hour * 60 * MINUTE_MS), 'hour');
 }

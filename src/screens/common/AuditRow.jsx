@@ -29,7 +29,7 @@ const AUDIT_ACTIONS = {
   member_reactivated: {icon: 'account-check-outline', tone: 'success', text: 'reactivated {person}'},
   ownership_transferred: {icon: 'key-outline', tone: 'rose', text: 'handed the company over to {person}'},
   deletion_requested: {...DELETION, text: 'requested the deletion of {person}'},
-  deletion_cancelled: {...PROFILE, text: 'cancelled their deletion request'},
+  deletion_cancelled: {...PROFILE, text: 'cancelled the deletion of {person}'},
   data_erased: {...DELETION, text: 'erased the data of {person}', defaultActor: 'Shoplark'},
   company_deletion_scheduled: {...DELETION, text: 'scheduled the company’s deletion'},
   company_deletion_cancelled: {...COMPANY, text: 'cancelled the company’s deletion'},

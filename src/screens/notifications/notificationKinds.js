@@ -102,7 +102,7 @@ export const NOTIFICATION_KINDS = {
     getTarget: () => ['Team'],
   },
   company_deletion_scheduled: {
-    text: '{actor} is deleting this company in 30 days',
+    text: '{actor} scheduled the company’s deletion',
     icon: 'database-remove-outline',
     tone: 'danger',
     getTarget: () => ['YourData'],

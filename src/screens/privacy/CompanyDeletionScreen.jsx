@@ -67,6 +67,7 @@ function ScheduleDeletion({company}) {
       <FormTextField
         form={form}
         name="name"
+        nextName="password"
         label="Company name"
         hint={`Type “${company.name}” to confirm.`}
         autoComplete="off"
@@ -94,6 +95,7 @@ function ScheduledDeletion({company}) {
   );
   return (
     <Screen isNarrow header={<ScreenHeader title={TITLE} />} footer={footer}>
+      <OfflineNotice activity="Cancelling" />
       <Card gap="md">
         <Text variant="heading">{company.name} is going to be deleted</Text>
         <Deadline

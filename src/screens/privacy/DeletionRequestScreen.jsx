@@ -3,6 +3,7 @@ import {DeletionRequestRow} from './DeletionRequestsScreen';
 import {HeldDataSections} from './HeldDataSections';
 import {
   ActionSheet,
+  EmptyView,
   Notice,
   QueryFallback,
   RowGroup,
@@ -16,6 +17,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {erasePersonNow, useDeletionMutation, useDeletionRequest} from '../../services/api/privacy';
 import {spacing} from '../../theme';
 import {formatMinutes} from '../../utils/dates';
+import {OfflineNotice} from '../common/ConnectionBanner';
 
 const TITLE = 'Deletion request';
 
@@ -29,7 +31,16 @@ export function DeletionRequestScreen({route}) {
   if (request === undefined || query.error?.isRefusal) {
     return (
       <Screen isNarrow header={<ScreenHeader title={TITLE} />}>
-        <QueryFallback query={query} />
+        {query.error?.status === 404 ? (
+          <EmptyView
+            icon="account-check-outline"
+            tone="success"
+            title="No such request"
+            message="It has been cancelled, so there’s nothing to erase."
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
       </Screen>
     );
   }
@@ -55,13 +66,14 @@ export function DeletionRequestScreen({route}) {
       }
       footer={isOpen && <SheetButton label="Erase now" variant="danger" renderSheet={renderErasureSheet} />}
       onRefresh={query.refetch}>
+      {isOpen && <OfflineNotice activity="Erasing" />}
       <RowGroup>
         <DeletionRequestRow request={request} />
         <Stack style={{padding: spacing.lg}}>
           {isOpen ? (
             <Deadline
               dueAt={request.dueAt}
-              caption={`Erased automatically on ${formatInstant(request.dueAt, 'day')}`}
+              caption={`Erased automatically by ${formatInstant(request.dueAt, 'day')}`}
             />
           ) : (
             <Notice

@@ -12,6 +12,7 @@ import {
 import {useFormatters} from '../../hooks/useFormatters';
 import {useNow} from '../../hooks/useNow';
 import {useDeletionRequests} from '../../services/api/privacy';
+import {OfflineNotice} from '../common/ConnectionBanner';
 import {ROLE_LABELS} from '../common/labels';
 
 export function DeletionRequestRow({request, ...rowProps}) {
@@ -43,8 +44,14 @@ export function DeletionRequestsScreen({navigation}) {
       message="Staff ask from their own Settings. You can ask for a former member or a rejected applicant from their page."
     />
   );
+  const header = (
+    <>
+      <ScreenHeader title="Deletion requests" />
+      {query.data && <OfflineNotice activity="Seeing new requests" />}
+    </>
+  );
   return (
-    <Screen isNarrow hasOwnList header={<ScreenHeader title="Deletion requests" />}>
+    <Screen isNarrow hasOwnList header={header}>
       <CardList
         items={query.data ?? []}
         renderRow={(request, onPress) => (

@@ -7,7 +7,8 @@ import {usePlatform} from '../../platform';
 import {useAccount} from '../../services/api/account';
 import {cancelAccountDeletion, useDeletionMutation} from '../../services/api/privacy';
 import {ignoreStorageError} from '../../services/deviceStorage';
-import {formatLocalDate} from '../../utils/dates';
+import {formatDeviceDate} from '../../utils/dates';
+import {OfflineNotice} from '../common/ConnectionBanner';
 import {SignOutFootnote} from '../common/SignOutFootnote';
 import {WelcomeFrame} from '../common/WelcomeFrame';
 
@@ -34,12 +35,10 @@ export function DeletionStatusScreen() {
 
   return (
     <WelcomeFrame title="Deletion requested" subtitle="Your name and details are hidden from everyone.">
+      <OfflineNotice activity="Downloading a copy or cancelling" />
       {deletionDueAt && (
         <Card>
-          <Deadline
-            dueAt={deletionDueAt}
-            caption={`Erased by ${formatLocalDate(deletionDueAt.slice(0, 10))}`}
-          />
+          <Deadline dueAt={deletionDueAt} caption={`Erased by ${formatDeviceDate(deletionDueAt)}`} />
         </Card>
       )}
       <DownloadDataButton />

@@ -84,7 +84,7 @@ export function RequestDeletionScreen() {
       <OfflineNotice activity="Requesting deletion" />
       <Text>
         {companies.length > 0
-          ? 'You lose access to your companies right away, and your data is erased within 30 days. You can cancel until it has been erased.'
+          ? 'You lose access to your companies right away, and your data is erased within 30 days. You can cancel until then, unless an owner erases it sooner.'
           : 'No company holds data about you, so your account is erased right away. This can’t be undone.'}
       </Text>
       {companies

@@ -4,6 +4,7 @@ import {Button, QueryFallback, Screen, ScreenHeader} from '../../components';
 import {useAccount} from '../../services/api/account';
 import {useDataSummary} from '../../services/api/privacy';
 import {joinCounts} from '../../utils/text';
+import {OfflineNotice} from '../common/ConnectionBanner';
 
 /** Return what one company holds, each with why it is held and who sees it. */
 function listCompanyRows({erased, kept, role}) {
@@ -65,6 +66,7 @@ export function YourDataScreen({navigation}) {
       onRefresh={query.refetch}>
       {query.data ? (
         <>
+          <OfflineNotice activity="Downloading or deleting your data" />
           <DataSection title="Your account" rows={[accountRow]} />
           {query.data.companies.map(company => (
             <DataSection

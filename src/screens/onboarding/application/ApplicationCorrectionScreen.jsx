@@ -6,7 +6,7 @@ export function ApplicationCorrectionScreen({navigation, route}) {
   const {companyId} = route.params;
   const query = useOwnApplications();
   const resubmitApplication = useResubmitApplication();
-  const application = query.data?.find(other => other.companyId === companyId);
+  const application = query.data?.find(other => other.companyId === companyId && !other.isHidden);
   if (!application) {
     return (
       <Screen isNarrow header={<ScreenHeader title="Your application" />}>

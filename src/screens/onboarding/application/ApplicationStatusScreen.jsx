@@ -39,6 +39,12 @@ const STATUS_SUMMARIES = {
     title: 'Not approved',
     message: 'You can correct your application and send it again.',
   },
+  closed: {
+    icon: 'account-off-outline',
+    tone: 'indigo',
+    title: 'Application closed',
+    message: 'The owner is deleting your details. To apply again, withdraw it and ask for a new invite.',
+  },
 };
 
 function WithdrawSheet({application, onWithdrawn, onClose}) {
@@ -114,10 +120,11 @@ export function ApplicationStatusScreen({navigation, route}) {
     navigation.goBack();
   }
 
-  const {icon, tone, title, message} = STATUS_SUMMARIES[application.status];
+  const status = application.isHidden ? 'closed' : application.status;
+  const {icon, tone, title, message} = STATUS_SUMMARIES[status];
   const footer = (
     <>
-      {application.status === 'rejected' && (
+      {status === 'rejected' && (
         <Button
           label="Correct and resend"
           onPress={() => navigation.navigate('ApplicationCorrection', {companyId})}
@@ -148,15 +155,17 @@ export function ApplicationStatusScreen({navigation, route}) {
       {application.rejectReason && (
         <Notice tone="warning" message="What the owner said" detail={application.rejectReason} />
       )}
-      <RowGroup>
-        <DetailRow label="Company" value={application.companyName} />
-        <DetailRow label="Job" value={describePosition(application)} />
-        <DetailRow label="Start date" value={formatLocalDate(application.startDate)} />
-        <DetailRow label="Name" value={application.fullName} />
-        <DetailRow label="Phone" value={application.phone} />
-        <DetailRow label="ID number" value={application.idNumber} />
-        <DetailRow label="Bank account" value={application.bankAccount} />
-      </RowGroup>
+      {!application.isHidden && (
+        <RowGroup>
+          <DetailRow label="Company" value={application.companyName} />
+          <DetailRow label="Job" value={describePosition(application)} />
+          <DetailRow label="Start date" value={formatLocalDate(application.startDate)} />
+          <DetailRow label="Name" value={application.fullName} />
+          <DetailRow label="Phone" value={application.phone} />
+          <DetailRow label="ID number" value={application.idNumber} />
+          <DetailRow label="Bank account" value={application.bankAccount} />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

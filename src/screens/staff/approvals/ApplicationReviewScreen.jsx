@@ -94,7 +94,7 @@ function ApplicationReview({application, onRefresh}) {
   const {currencyDigits} = useMembership().company;
   const approveApplication = useApproveApplication();
   const {id, role, storeId, status, fullName, employeeId} = application;
-  const isPending = status === 'submitted';
+  const isPending = status === 'submitted' && !application.isHidden;
   const form = useForm({
     defaultValues: {
       role,
