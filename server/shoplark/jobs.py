@@ -1,5 +1,7 @@
 """The periodic jobs. Every server process runs them all; a job locks the rows that it works on."""
 
+import asyncio
+import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC
@@ -21,8 +23,16 @@ INTERVAL_SECONDS_BY_JOB = {
 }
 
 
+def is_job_failure(record: logging.LogRecord) -> bool:
+    """Shutdown cancels the running jobs. Their transactions roll back, and a later run repeats the work."""
+    return not (record.exc_info and isinstance(record.exc_info[1], asyncio.CancelledError))
+
+
 @contextmanager
 def run_scheduler(context: JobContext) -> Iterator[None]:
+    # The scheduler warns of each run that it skips while the previous one waits for a slow channel.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
+    logging.getLogger("apscheduler.executors.default").addFilter(is_job_failure)
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     if context.settings.run_jobs:
         for job, seconds in INTERVAL_SECONDS_BY_JOB.items():
