@@ -11,7 +11,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     "adjust_stock",
     "view_team",
 }
-OWNER_PERMISSIONS = MANAGER_PERMISSIONS | {"manage_staff", "manage_company"}
+OWNER_PERMISSIONS = MANAGER_PERMISSIONS | {"manage_activities", "manage_staff", "manage_company"}
 
 
 @pytest.fixture

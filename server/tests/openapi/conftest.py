@@ -8,19 +8,24 @@ import pytest
 from httpx2 import AsyncClient
 from sqlalchemy import LargeBinary, Text, Uuid, cast, delete, func, select, update
 
+from dev.server.demo.activities import DEMO_API_KEY
 from dev.server.demo.company import DEMO_LOGINS
 from dev.server.demo.seed import seed_demo_company
+from shoplark.activities.models import Activity
 from shoplark.core.database import get_session
 from shoplark.core.models import Base
 from shoplark.core.rate_limits import RateLimitWindow
+from shoplark.employees.models import Profile
 from shoplark.files.schemas import parse_file_path
 from shoplark.hiring.models import InviteCode
 from tests.openapi.operations import OPEN_INVITE_CODE
 from tests.support.api import Api, build_stand_ins, list_values, run_app
 from tests.support.images import upload_photo
 
-# The user who may call an operation, where that is not the owner.
+# Who may call an operation, where that is not the owner with a product photo.
 CALLER_NAMES = {
+    "create_activity": "owner_with_cover",
+    "update_activity": "owner_with_cover",
     "look_up_invite": "new_user",
     "submit_application": "new_user",
     "resubmit_application": "applicant",
@@ -92,6 +97,11 @@ async def create_caller(client, photo_purpose):
     return Caller(client, own_ids)
 
 
+async def find_row_ids(api, model, condition):
+    result = await api.execute_statement(select(model.id).where(condition))
+    return {model.__tablename__: result.scalars().all()}
+
+
 @pytest.fixture(scope="module")
 async def tenants(isolated_settings):
     """Every request is rolled back, so no operation changes what the next one sees."""
@@ -106,11 +116,22 @@ async def tenants(isolated_settings):
         }
         callers_by_name = {
             "owner": await create_caller(clients_by_role["owner"], "product"),
+            "owner_with_cover": await create_caller(clients_by_role["owner"], "cover"),
+            "channel": Caller(
+                api.create_channel_client(DEMO_API_KEY),
+                await find_row_ids(api, Activity, Activity.status == "published"),
+            ),
             "applicant": await create_caller(
                 await sign_in_demo_user(api, application="rejected"), "id_photo"
             ),
             "new_user": await create_caller(await api.sign_up(), "id_photo"),
         }
+        callers_by_name["owner_with_cover"].own_ids |= await find_row_ids(
+            api, Activity, Activity.status == "draft"
+        )
+        callers_by_name["owner"].own_ids |= await find_row_ids(
+            api, Profile, Profile.encrypted_id_number.is_not(None) & ~Profile.is_hidden
+        )
         own_ids = await copy_all_rows(api)
         for caller in callers_by_name.values():
             caller.own_ids = own_ids | caller.own_ids
@@ -129,4 +150,6 @@ async def tenants(isolated_settings):
 
 @pytest.fixture
 def caller(tenants, operation):
-    return tenants.callers_by_name[CALLER_NAMES.get(operation.id, "owner")]
+    return tenants.callers_by_name[
+        CALLER_NAMES.get(operation.id, "channel" if operation.uses_api_key else "owner")
+    ]

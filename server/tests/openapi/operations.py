@@ -89,6 +89,7 @@ class Operation:
         self.scopes = [
             scope for entry in definition.get("security", []) for scope in entry.get("accessToken", [])
         ]
+        self.uses_api_key = definition.get("security") == [{"apiKey": []}]
         content = definition.get("requestBody", {}).get("content", {})
         self.is_multipart = "multipart/form-data" in content
         self.schemas = {part: self.build_parameter_schema(part) for part in ("path", "query")}

@@ -79,6 +79,11 @@ class Api:
     def create_client(self):
         return AsyncClient(transport=self.transport, base_url="https://shoplark.test")
 
+    def create_channel_client(self, api_key):
+        client = self.create_client()
+        client.headers["X-Api-Key"] = api_key
+        return client
+
     async def execute_statement(self, statement):
         async with self.session_factory.begin() as session:
             return await session.execute(statement)
