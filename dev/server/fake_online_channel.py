@@ -38,6 +38,11 @@ class Merchant:
     last_order: dict[str, Any] = field(default_factory=dict)
     last_response: str = ""
 
+    def store_activity(self, activity: ChannelActivity) -> None:
+        """Deliveries can overtake each other, so an older revision is ignored."""
+        if activity.revision >= self.activities.get(activity.id, activity).revision:
+            self.activities[activity.id] = activity
+
 
 class FakeOnlineChannel:
     """`api_client` calls the Shoplark API; the entry point sets it once that exists."""
@@ -65,7 +70,7 @@ class FakeOnlineChannel:
             return JSONResponse({"message": "The signature is wrong."}, 401)
         if merchant.mode is ChannelMode.refuse:
             return JSONResponse({"message": "This offer doesn’t meet our listing rules."}, 422)
-        merchant.activities[activity.id] = activity
+        merchant.store_activity(activity)
         return JSONResponse({"externalId": f"offer-{activity.id.hex[-8:]}"})
 
     async def configure_merchant(
@@ -107,7 +112,7 @@ class FakeOnlineChannel:
             "/integrations/online/activities", headers={"X-Api-Key": merchant.api_key}
         )
         for activity in map(ChannelActivity.model_validate, response.json().get("items", [])):
-            merchant.activities[activity.id] = activity
+            merchant.store_activity(activity)
 
 
 def render_merchant(company_id: UUID, merchant: Merchant) -> str:

@@ -9,6 +9,7 @@ from shoplark.activities.bundles import list_publish_blockers
 from shoplark.activities.models import RUNNING_STATUSES, Activity, ActivityStatus
 from shoplark.activities.queries import load_bundles
 from shoplark.activities.schemas import UpdateActivityRequest
+from shoplark.companies.service import lock_company
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError, InvalidInputError
 from shoplark.core.job_context import JobContext
@@ -61,6 +62,8 @@ async def publish_activity(session: AsyncSession, activity: Activity, settings: 
     if activity.status in RUNNING_STATUSES:
         return
     check_status(activity, ActivityStatus.draft)
+    # Publishing fixes the currency, so it waits for a currency change in progress.
+    await lock_company(session, activity.company_id)
     items = (await load_bundles(session, [activity]))[activity.id]
     if blockers := list_publish_blockers(activity, items, get_current_time()):
         fields = {blocker.field: blocker.message for blocker in blockers}
@@ -75,13 +78,18 @@ def change_running_terms(
     check_status(activity, *RUNNING_STATUSES)
     if request.model_fields_set - {"cap", "end"}:
         raise ConflictError("activity_published", "After publishing, only the cap and the end can change.")
-    if request.cap is not None and request.cap < activity.sold:
+    cap = request.cap if "cap" in request.model_fields_set else activity.cap
+    end = request.end if "end" in request.model_fields_set else activity.end
+    if cap is None:
+        raise InvalidInputError("activity_incomplete", "Set how many can be sold.", field="cap")
+    if cap < activity.sold:
         raise ConflictError("cap_below_sold", f"{activity.sold} have already been sold.", field="cap")
     now = get_current_time()
-    if request.end is not None and request.end <= max(activity.start or now, now):
+    if end is None or end <= max(activity.start or now, now):
         raise InvalidInputError("invalid_range", "Choose an end in the future, after the start.", field="end")
-    activity.cap, activity.end = request.cap or activity.cap, request.end or activity.end
-    start_revision(session, activity, activity.status, settings)
+    if (cap, end) != (activity.cap, activity.end):
+        activity.cap, activity.end = cap, end
+        start_revision(session, activity, activity.status, settings)
 
 
 def end_activity(session: AsyncSession, activity: Activity, settings: Settings) -> None:

@@ -23,7 +23,7 @@ from shoplark.activities.models import (
 )
 from shoplark.activities.schemas import OrderRequest, OrderResponse, SettlementRequest, SettlementResponse
 from shoplark.companies.models import Company
-from shoplark.core.errors import ConflictError, NotFoundError
+from shoplark.core.errors import ConflictError, InvalidInputError, NotFoundError
 from shoplark.core.money import allocate_amount, check_minor_unit
 from shoplark.core.time import get_current_time
 from shoplark.live.service import Audience, EventType, publish_event
@@ -146,11 +146,18 @@ async def settle_orders(
         message = f"No order has the reference {unknown_refs[0]}. Nothing was settled."
         raise NotFoundError("unknown_external_ref", message, details={"externalRefs": unknown_refs})
 
-    fees = allocate_amount(request.fee, [sale.total for sale, _ in rows], company.currency)
+    totals = [sale.total for sale, _ in rows]
+    if request.fee > sum(totals):
+        raise InvalidInputError("fee_too_large", "The fee can’t be more than the orders’ total.", field="fee")
+
+    fees = allocate_amount(request.fee, totals, company.currency)
+    now = get_current_time()
+    settled_at = min(request.settled_at or now, now)
     settled_count = 0
     for (sale, order), fee in zip(rows, fees, strict=True):
         if order.settled_at is None:
-            order.settled_at, order.fee = request.settled_at or get_current_time(), fee
+            # Whatever the channel's clock says, a settlement lies between its sale and now.
+            order.settled_at, order.fee = max(settled_at, sale.at), fee
             sale.paid_status = PaidStatus.paid
             settled_count += 1
     publish_event(session, EventType.sale_settled, Audience(company_id=company.id))

@@ -16,16 +16,17 @@ from shoplark.sales.models import Sale
 MAX_BUCKETS = 16
 SHORT_BUCKET_HOURS = (1, 2, 4, 12)
 IS_ORDER_SALE = Sale.id == OnlineOrder.sale_id
+IS_UNSETTLED = OnlineOrder.settled_at.is_(None)
 
 
 async def list_orders(
-    session: AsyncSession, condition: ColumnElement[bool], query: PageQuery
+    session: AsyncSession, condition: ColumnElement[bool], query: PageQuery, *, descending: bool = True
 ) -> Page[OnlineOrderResponse]:
     statement = select(OnlineOrder.__table__, Sale.id, Sale.external_ref, Sale.total, Sale.at).where(
         IS_ORDER_SALE, condition
     )
     return await fetch_page(
-        session, statement, query, OnlineOrderResponse, sort_key=[Sale.at, Sale.id], descending=True
+        session, statement, query, OnlineOrderResponse, sort_key=[Sale.at, Sale.id], descending=descending
     )
 
 
@@ -35,7 +36,8 @@ def plan_buckets(first: datetime, last: datetime, timezone: ZoneInfo) -> tuple[i
     hours = next((size for size in SHORT_BUCKET_HOURS if size >= hours_needed), 24 * ceil(hours_needed / 24))
     local_first = first.astimezone(timezone)
     wall_time = datetime.combine(local_first.date(), time(local_first.hour // hours * hours))
-    starts = []
+    # If a clock change skips `wall_time`, it converts to an instant that can lie after `first`.
+    starts = [min(convert_to_utc(wall_time, timezone), first)]
     while (start := convert_to_utc(wall_time, timezone)) <= last:
         starts.append(start)
         wall_time += timedelta(hours=hours)
@@ -51,9 +53,7 @@ async def calculate_results(session: AsyncSession, activity: Activity, timezone:
             func.coalesce(func.sum(Sale.total), 0).label("income"),
             func.coalesce(func.sum(Sale.total - Sale.cost), 0).label("gross_profit"),
             func.coalesce(func.sum(OnlineOrder.fee), 0).label("fees"),
-            func.coalesce(func.sum(Sale.total).filter(OnlineOrder.settled_at.is_(None)), 0).label(
-                "unsettled_total"
-            ),
+            func.coalesce(func.sum(Sale.total).filter(IS_UNSETTLED), 0).label("unsettled_total"),
             func.min(Sale.at).label("first_at"),
             func.max(Sale.at).label("last_at"),
         ).where(is_own_order)

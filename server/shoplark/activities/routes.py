@@ -161,6 +161,15 @@ async def list_activity_orders(
     return await results.list_orders(session, OnlineOrder.activity_id == activity.id, query)
 
 
+@router.get("/activities/{activity_id}/receivables")
+async def list_activity_receivables(
+    activity: OwnActivity, query: PageParameters, session: DatabaseSession
+) -> Page[OnlineOrderResponse]:
+    """List the activity's unsettled orders, oldest first."""
+    is_receivable = (OnlineOrder.activity_id == activity.id) & results.IS_UNSETTLED
+    return await results.list_orders(session, is_receivable, query, descending=False)
+
+
 @router.get("/activities/{activity_id}/refused-orders")
 async def list_refused_orders(
     activity: OwnActivity, query: PageParameters, session: DatabaseSession
@@ -177,7 +186,7 @@ async def list_receivables(
     query: PageParameters, session: DatabaseSession, member: ActivityManager
 ) -> Page[OnlineOrderResponse]:
     """List the online sales that have not been settled."""
-    is_receivable = (OnlineOrder.company_id == member.company_id) & OnlineOrder.settled_at.is_(None)
+    is_receivable = (OnlineOrder.company_id == member.company_id) & results.IS_UNSETTLED
     return await results.list_orders(session, is_receivable, query)
 
 

@@ -11,14 +11,13 @@ from shoplark.core.schemas import OMITTED, Instant, Money, MoneyInput, Normalize
 from shoplark.files.schemas import FilePath
 
 MAX_ITEMS = 50
-# The product of two of these stays within the quantity of a sale line.
-SmallQty = Annotated[int, Field(strict=True, ge=1, le=1000)]
+MAX_ITEM_QTY = 1000
 ExternalRef = Annotated[str, limit_text(200), NormalizeText]
 
 
 class ActivityItemRequest(Schema):
     product_id: UUID
-    qty: SmallQty
+    qty: int = Field(strict=True, ge=1, le=MAX_ITEM_QTY)
 
 
 class ActivityFields(Schema):
@@ -160,7 +159,7 @@ class ChannelActivity(Schema):
 class OrderRequest(Schema):
     external_ref: ExternalRef
     activity_id: UUID
-    qty: SmallQty
+    qty: Qty
     total: MoneyInput
 
 

@@ -3,6 +3,7 @@
 from sqlalchemy import exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shoplark.activities.models import Activity, ActivityStatus
 from shoplark.audit.models import AuditAction
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Company, PayPeriod
@@ -26,6 +27,7 @@ AMOUNT_COLUMNS = [
     PayItem.amount,
     Payable.amount,
     PayablePayment.amount,
+    Activity.price,
 ]
 
 
@@ -55,6 +57,11 @@ async def check_currency_can_change(session: AsyncSession, company: Company, cur
         raise ConflictError(
             "currency_fixed", "The currency can’t change once there are payslips.", field="currency"
         )
+    # An order's total carries no currency, and an order can arrive after its activity has ended.
+    is_published = (Activity.company_id == company.id) & (Activity.status != ActivityStatus.draft)
+    if await session.scalar(select(exists().where(is_published))):
+        message = "The currency can’t change once an activity has been published."
+        raise ConflictError("currency_fixed", message, field="currency")
     digits = get_currency_digits(currency)
     fractions_exist = [
         exists().where(column.class_.company_id == company.id, column != func.round(column, digits))

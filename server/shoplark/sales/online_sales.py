@@ -8,7 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import get_product_snapshots
 from shoplark.companies.models import Company
+from shoplark.core.errors import InvalidInputError
 from shoplark.core.money import allocate_amount, round_money
+from shoplark.core.schemas import MAX_QTY
 from shoplark.inventory.models import MoveKind
 from shoplark.inventory.service import apply_moves
 from shoplark.live.service import EventType
@@ -58,6 +60,9 @@ async def create_online_sale(
     at: datetime,
 ) -> UUID | None:
     """Return the id of the new, receivable sale, or None if `external_ref` is already booked."""
+    if max(qtys.values()) > MAX_QTY:
+        message = f"An order can hold at most {MAX_QTY:,} units of one product."
+        raise InvalidInputError("qty_too_large", message, field="qty")
     products = await get_product_snapshots(session, company.id, qtys)
     content = SaleContent(
         id=uuid4(), store_id=store_id, lines=divide_total(total, qtys, products, company.currency)

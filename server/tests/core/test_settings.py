@@ -38,3 +38,14 @@ def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
 
 def test_settings_representation_holds_no_secret():
     assert "hidden" not in repr(Settings())
+
+
+@pytest.mark.parametrize(
+    ("scheme", "secret", "name"), [("https", "short", "ONLINE_CHANNEL_SECRET"), ("http", "s" * 32, "https")]
+)
+def test_online_channel_needs_https_and_a_long_secret(monkeypatch, scheme, secret, name):
+    monkeypatch.setenv("ONLINE_CHANNEL_URL", f"{scheme}://channel.invalid/activities")
+    monkeypatch.setenv("ONLINE_CHANNEL_SECRET", secret)
+
+    with pytest.raises(ValidationError, match=name):
+        Settings()
