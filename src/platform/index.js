@@ -24,6 +24,9 @@ import {createContext, useContext} from 'react';
  * @property {{requestPermission: () => Promise<boolean>, CameraView: Function} | null} cameraScanner
  *   `CameraView` takes `isTorchOn`, `onReady({hasTorch})`, `onCodesInView(codes)` and `onError`.
  * @property {Function} KeyboardScanner A component that calls `onScan(code)` while no text field has focus.
+ * @property {Function | null} TimePicker
+ *   Open while it is rendered. Takes `value` and `onChange(value)` in minutes after midnight, `onClose`,
+ *   `isDark`, and `renderSheet(picker)` for a picker that has no dialog of its own.
  * @property {(request: {apiUrl: string, providerId: string}) => Promise<Grant | null>} authorizeWithProvider
  *   Shows the provider's sign-in page. Resolves to null if the user declines.
  * @property {((path: string) => void) | null} openPhoneApp In a phone's browser, opens `path` in the app.

@@ -33,6 +33,11 @@ function FakeCameraView({onReady, ...props}) {
   return <View testID="camera" {...props} />;
 }
 
+/** A test picks a time with `fireEvent(screen.getByTestId('time-picker'), 'change', minutes)`. */
+function FakeTimePicker({renderSheet, ...props}) {
+  return renderSheet(<View testID="time-picker" {...props} />);
+}
+
 /**
  * A phone whose storage outlives the app, so that a test can restart the app on it.
  * @returns {import('../platform').Platform}
@@ -53,6 +58,7 @@ export function createFakePlatform() {
     printReceipt: null,
     cameraScanner: {requestPermission: jest.fn(async () => true), CameraView: FakeCameraView},
     KeyboardScanner,
+    TimePicker: FakeTimePicker,
     authorizeWithProvider: jest.fn(async () => null),
     openPhoneApp: null,
     openSystemSettings: jest.fn(),

@@ -1,11 +1,14 @@
 import {
   addDays,
   formatDateRange,
+  formatDuration,
   formatInstant,
   formatLocalDate,
   formatRecentInstant,
   formatRelativeDay,
+  getClockMinutes,
   getLocalDate,
+  toInstant,
 } from './dates';
 
 const COMPANIES = {
@@ -14,6 +17,13 @@ const COMPANIES = {
       {since: '2027-01-01T00:00:00Z', minutes: -300},
       {since: '2027-03-14T07:00:00Z', minutes: -240},
       {since: '2027-11-07T06:00:00Z', minutes: -300},
+    ],
+  },
+  Berlin: {
+    utcOffsets: [
+      {since: '2027-01-01T00:00:00Z', minutes: 60},
+      {since: '2027-03-28T01:00:00Z', minutes: 120},
+      {since: '2027-10-31T01:00:00Z', minutes: 60},
     ],
   },
   Kolkata: {utcOffsets: [{since: '2027-01-01T00:00:00Z', minutes: 330}]},
@@ -83,4 +93,38 @@ test.each([
   ['2027-01-01T01:30:00Z', 'Dec 31, 2026, 8:30 PM'],
 ])('on 2027-01-03 in New York the instant %s reads %j', (instant, expected) => {
   expect(normalizeSpaces(formatRecentInstant(instant, '2027-01-03', COMPANIES['New York']))).toBe(expected);
+});
+
+test.each([
+  ['2027-03-14', 119, 'New York', '2027-03-14T06:59'],
+  ['2027-03-14', 180, 'New York', '2027-03-14T07:00'],
+  ['2027-11-07', 90, 'New York', '2027-11-07T05:30'],
+  ['2027-11-07', 120, 'New York', '2027-11-07T07:00'],
+  ['2027-03-28', 119, 'Berlin', '2027-03-28T00:59'],
+  ['2027-03-28', 180, 'Berlin', '2027-03-28T01:00'],
+  ['2027-10-31', 150, 'Berlin', '2027-10-31T00:30'],
+  ['2027-10-31', 180, 'Berlin', '2027-10-31T02:00'],
+  ['2026-12-01', 0, 'Kolkata', '2026-11-30T18:30'],
+])('%s at minute %i in %s is first shown at %s UTC', (localDate, clockMinutes, zone, expectedTime) => {
+  const instant = toInstant(localDate, clockMinutes, COMPANIES[zone]);
+
+  expect(instant).toBe(`${expectedTime}:00.000Z`);
+  expect(getClockMinutes(instant, COMPANIES[zone])).toBe(clockMinutes);
+});
+
+test.each([
+  ['2027-03-14', 'New York'],
+  ['2027-03-28', 'Berlin'],
+])('the skipped 02:30 of %s in %s becomes 03:30', (localDate, zone) => {
+  expect(getClockMinutes(toInstant(localDate, 150, COMPANIES[zone]), COMPANIES[zone])).toBe(210);
+});
+
+test.each([
+  [0.5, '1 minute'],
+  [119, '119 minutes'],
+  [120, '2 hours'],
+  [2879, '47 hours'],
+  [2880, '2 days'],
+])('a duration of %d minutes reads "%s"', (minutes, expectedText) => {
+  expect(formatDuration(minutes * 60_000)).toBe(expectedText);
 });

@@ -42,6 +42,7 @@ export function createBrowserPlatform() {
     printReceipt,
     cameraScanner: null,
     KeyboardScanner,
+    TimePicker: null,
     authorizeWithProvider,
     openPhoneApp: matchMedia('(pointer: coarse)').matches
       ? path => window.location.assign(`shoplark://app/${path}`)

@@ -8,6 +8,7 @@ import {KeyboardScanner} from './KeyboardScanner';
 import {photoPicker, removePickedPhotos} from './photoPicker';
 import {removeSharedFiles, shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
+import {TimePicker} from './TimePicker';
 import {tokenStorage} from './tokenStorage';
 import {createLockManager} from '../../utils/async';
 
@@ -29,6 +30,7 @@ export function createNativePlatform() {
     printReceipt: null,
     cameraScanner,
     KeyboardScanner,
+    TimePicker,
     authorizeWithProvider,
     openPhoneApp: null,
     openSystemSettings: () => Linking.openSettings(),

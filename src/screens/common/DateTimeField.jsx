@@ -23,10 +23,19 @@ export function TimeField({label, value, onChange, stepMinutes = LIST_STEP_MINUT
   const {isDark} = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const pickerProps = {value: value ?? DEFAULT_CLOCK_MINUTES, onChange, onClose: () => setIsOpen(false)};
+
+  function confirmTime() {
+    // A spinner reports only changes, not the time that it opened on.
+    if (value === null) {
+      onChange(DEFAULT_CLOCK_MINUTES);
+    }
+    setIsOpen(false);
+  }
+
   const renderSheet = picker => (
     <BottomSheet
       title={label}
-      footer={<Button label="Done" onPress={pickerProps.onClose} />}
+      footer={<Button label="Done" onPress={confirmTime} />}
       onClose={pickerProps.onClose}>
       {picker}
     </BottomSheet>
