@@ -9,6 +9,8 @@ import {usePagedQuery} from './usePagedQuery';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const DETAIL_QUERY_KEY = [QUERY_ROOTS.activities, 'detail'];
+const LIST_QUERY_KEY = [QUERY_ROOTS.activities, 'list'];
+const MAX_PAGE_SIZE = 200;
 
 function buildPath(activityId) {
   return `/activities/${encodeURIComponent(activityId)}`;
@@ -47,7 +49,10 @@ export function updateActivity(http, {activityId, ...body}) {
 
 /** @param {{activityId: Schemas['ActivityResponse']['id']}} variables */
 export function deleteDraft(http, {activityId}) {
-  return http.delete(buildPath(activityId));
+  // A 404 means that the draft is already gone, for example after a lost response.
+  return http
+    .delete(buildPath(activityId))
+    .catch(error => (error.status === 404 ? null : Promise.reject(error)));
 }
 
 /** @returns {Promise<Schemas['ActivityResponse']>} */
@@ -80,6 +85,11 @@ export function listActivityOrders(http, {activityId, ...params}) {
   return http.get(`${buildPath(activityId)}/orders`, params);
 }
 
+/** @returns {Promise<Schemas['Page_OnlineOrderResponse_']>} */
+export function listActivityReceivables(http, {activityId}) {
+  return http.get(`${buildPath(activityId)}/receivables`, {limit: MAX_PAGE_SIZE});
+}
+
 /** @returns {Promise<Schemas['Page_RefusedOrderResponse_']>} */
 export function listRefusedOrders(http, {activityId, ...params}) {
   return http.get(`${buildPath(activityId)}/refused-orders`, params);
@@ -95,7 +105,7 @@ export function settleOrders(http, body) {
 
 /** @param {Schemas['ActivityStatus'][]} status */
 export function useActivities(status) {
-  return usePagedQuery([QUERY_ROOTS.activities, 'list'], listActivities, {status});
+  return usePagedQuery(LIST_QUERY_KEY, listActivities, {status});
 }
 
 export function useActivity(activityId, options) {
@@ -114,6 +124,10 @@ export function useActivityOrders(activityId) {
   return usePagedQuery([QUERY_ROOTS.activities, 'orders'], listActivityOrders, {activityId});
 }
 
+export function useActivityReceivables(activityId) {
+  return useApiQuery([QUERY_ROOTS.activities, 'receivables'], listActivityReceivables, {activityId});
+}
+
 export function useRefusedOrders(activityId) {
   return usePagedQuery([QUERY_ROOTS.activities, 'refusedOrders'], listRefusedOrders, {activityId});
 }
@@ -127,9 +141,21 @@ export function useActivityMutation(sendRequest) {
 export function useSaveDraft(activityId) {
   const http = useHttpClient();
   const queryClient = useQueryClient();
+  const queryKey = [...DETAIL_QUERY_KEY, {activityId}];
   return useMutation({
     scope: {id: activityId},
     mutationFn: body => updateActivity(http, {activityId, ...body}),
-    onSuccess: activity => queryClient.setQueryData([...DETAIL_QUERY_KEY, {activityId}], activity),
+    async onSuccess(activity) {
+      // A request in flight may have read the draft before this save.
+      await queryClient.cancelQueries({queryKey});
+      queryClient.setQueryData(queryKey, activity);
+      queryClient.invalidateQueries({queryKey: LIST_QUERY_KEY});
+    },
+    onError(error) {
+      // The draft may have been published meanwhile.
+      if (error.isRefusal) {
+        queryClient.invalidateQueries({queryKey});
+      }
+    },
   });
 }

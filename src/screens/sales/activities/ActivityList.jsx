@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {getActivityBadge} from './activityState';
 import {OfferCard} from './OfferCard';
@@ -22,11 +21,13 @@ import {
   Touchable,
   useRefreshControl,
 } from '../../../components';
+import {VirtualList} from '../../../components/VirtualList';
 import {useActivities} from '../../../services/api/activities';
 import {radii, useLayout} from '../../../theme';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 const CARD_MARGIN = 6;
+const THREE_COLUMN_MIN_WIDTH = 1280;
 const FILTERS = [
   {value: 'all', label: 'All', statuses: []},
   {value: 'running', label: 'Running', statuses: ['publishing', 'published']},
@@ -57,7 +58,7 @@ export function ActivityList({segments}) {
   const {isPhone, isDesktop, gutter} = useLayout();
   const [filterValue, setFilterValue] = useState('all');
   const query = useActivities(FILTERS.find(({value}) => value === filterValue).statuses);
-  const wideColumnCount = isDesktop ? 3 : 2;
+  const wideColumnCount = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
   const columnCount = isPhone ? 1 : wideColumnCount;
   const newActivityProps = {
     label: 'New activity',
@@ -122,7 +123,7 @@ export function ActivityList({segments}) {
 
   return (
     <Screen header={header} hasOwnList>
-      <FlashList
+      <VirtualList
         data={query.data}
         numColumns={columnCount}
         renderItem={({item}) => <ActivityTile activity={item} />}
@@ -130,7 +131,6 @@ export function ActivityList({segments}) {
         ListEmptyComponent={<View style={styles.tile}>{renderEmptyView()}</View>}
         onEndReached={() => query.hasNextPage && query.fetchNextPage({cancelRefetch: false})}
         refreshControl={useRefreshControl(query.refetch)}
-        maintainVisibleContentPosition={{disabled: true}}
         style={styles.list}
         contentContainerStyle={{paddingHorizontal: gutter - CARD_MARGIN, paddingBottom: gutter}}
       />
@@ -141,5 +141,5 @@ export function ActivityList({segments}) {
 const styles = StyleSheet.create({
   desktopToolbar: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
   list: {marginTop: -CARD_MARGIN},
-  tile: {margin: CARD_MARGIN, borderRadius: radii.card},
+  tile: {flexGrow: 1, margin: CARD_MARGIN, borderRadius: radii.card},
 });

@@ -20,7 +20,7 @@ export function OfferCard({offer, badge, isSummary = false, children}) {
   const isReduced = price && listPrice && compareAmounts(price, listPrice) < 0;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isSummary && styles.stretchedCard]}>
       <View style={styles.cover}>
         <Icon name="image-outline" size={40} color="textMuted" />
         {coverUri && (
@@ -35,7 +35,10 @@ export function OfferCard({offer, badge, isSummary = false, children}) {
       <Stack gap="sm" justify="space-between" style={styles.body}>
         <Row gap="md" align="flex-start">
           <Stack flex={1}>
-            <Text variant="heading" color={title ? 'heading' : 'textMuted'} numberOfLines={2}>
+            <Text
+              variant="heading"
+              color={title ? 'heading' : 'textMuted'}
+              numberOfLines={isSummary ? 2 : undefined}>
               {title || 'Untitled activity'}
             </Text>
             <Text variant="caption" numberOfLines={isSummary ? 1 : undefined}>
@@ -68,6 +71,7 @@ export function OfferCard({offer, badge, isSummary = false, children}) {
 
 const useStyles = createStyles(({colors}) => ({
   card: {padding: 6},
+  stretchedCard: {flexGrow: 1},
   cover: {
     aspectRatio: 2.5,
     alignItems: 'center',

@@ -1,7 +1,8 @@
 import {formatDuration} from '../../../utils/dates';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
-const WEEK_MS = 7 * 24 * 60 * 60_000;
+const DAY_MS = 24 * 60 * 60_000;
+const WEEK_MS = 7 * DAY_MS;
 
 const STATUS_BADGES = {
   draft: {label: 'Draft', tone: 'neutral'},
@@ -39,7 +40,8 @@ export function buildCopyRequest(
   {title, description, coverPath, storeId, items, price, cap, start, end},
   nowMs,
 ) {
-  const durationMs = start && end ? Date.parse(end) - Date.parse(start) : undefined;
+  // Ending early moves the end, and a copy that short could be over before it is published.
+  const durationMs = start && end ? Math.max(Date.parse(end) - Date.parse(start), DAY_MS) : undefined;
   return {title, description, coverPath, storeId, items, price, cap, ...buildSaleWindow(nowMs, durationMs)};
 }
 

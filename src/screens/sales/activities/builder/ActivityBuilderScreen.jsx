@@ -3,7 +3,6 @@ import {useEffect, useState} from 'react';
 
 import {
   Button,
-  DiscardGuard,
   ErrorNotice,
   Notice,
   QueryFallback,
@@ -22,6 +21,7 @@ import {useLayout} from '../../../../theme';
 import {OfflineNotice} from '../../../common/ConnectionBanner';
 import {usePhotoUpload} from '../../../common/PhotoUpload';
 import {OfferCard} from '../OfferCard';
+import {LeaveGuard} from './LeaveGuard';
 import {OfferStep} from './OfferStep';
 import {ReviewStep} from './ReviewStep';
 import {TermsStep} from './TermsStep';
@@ -58,6 +58,7 @@ function ActivityBuilder({activity}) {
     },
   });
   const submission = useFormSubmit(form, async () => {
+    // Saving even an unedited form publishes what is on screen, whatever another device has stored.
     await draft.saveDraft();
     // The fields are on other steps, so the refusal is shown beside the button instead.
     await publish
@@ -96,22 +97,24 @@ function ActivityBuilder({activity}) {
       <SaveBadge draft={draft} />
     </StepHeader>
   );
-  // The server computes the list price, so it is shown only for the products that it was computed from.
-  const hasSavedItems =
-    JSON.stringify(request.items.map(({productId, qty}) => [productId, qty])) ===
-    JSON.stringify(activity.items.map(({productId, qty}) => [productId, qty]));
   const preview = (
     <>
       {isDesktop && <Text variant="label">What the customer sees</Text>}
       <OfferCard
-        offer={{...request, listPrice: hasSavedItems ? activity.listPrice : null}}
+        offer={{...request, listPrice: draft.figures.listPrice}}
         isSummary={!isDesktop && Boolean(nextLabel)}
       />
     </>
   );
   const fields = (
     <>
-      <Component activity={activity} draft={draft} photoUpload={photoUpload} onGoToField={goToField} />
+      <Component
+        activity={activity}
+        draft={draft}
+        photoUpload={photoUpload}
+        blockers={draft.isSaved || submission.isSubmitting ? activity.publishBlockers : []}
+        onGoToField={goToField}
+      />
       {isDesktop && mainButton}
     </>
   );
@@ -128,7 +131,7 @@ function ActivityBuilder({activity}) {
         />
       )}
       {isDesktop ? <SplitView start={fields} end={preview} /> : <SplitView start={preview} end={fields} />}
-      <DiscardGuard hasEdits={Boolean(draft.saveError) || photoUpload.isUploading} />
+      <LeaveGuard draft={draft} isUploading={photoUpload.isUploading} />
     </Screen>
   );
 }

@@ -10,20 +10,19 @@ import {
   SheetButton,
   showToast,
 } from '../../../../components';
-import {deleteDraft, useActivityMutation} from '../../../../services/api/activities';
+import {deleteDraft, useActivityMutation, useActivityResults} from '../../../../services/api/activities';
 import {useChannelStatus} from '../../../../services/api/onlineChannel';
 import {ActivityTerms} from '../ActivityTerms';
+import {RefusedOrdersNotice} from '../RefusedOrdersNotice';
 import {MarginNotice, StockNotice} from './TermsStep';
 
 function DeleteDraftSheet({activity, draft, onClose}) {
-  const navigation = useNavigation();
   const removeDraft = useActivityMutation(deleteDraft);
 
   async function confirmDeletion() {
     await removeDraft.mutateAsync({activityId: activity.id});
     draft.markDeleted();
     showToast('Draft deleted');
-    navigation.popTo('Tabs', {screen: 'Sales', params: {view: 'activities'}});
   }
 
   return (
@@ -37,10 +36,10 @@ function DeleteDraftSheet({activity, draft, onClose}) {
   );
 }
 
-export function ReviewStep({activity, draft, onGoToField}) {
+export function ReviewStep({activity, draft, blockers, onGoToField}) {
   const navigation = useNavigation();
   const lacksApiKey = useChannelStatus().data?.apiKeyCreatedAt === null;
-  const blockers = draft.isSaved ? activity.publishBlockers : [];
+  const refusedOrderCount = useActivityResults(activity.id).data?.refusedOrderCount ?? 0;
   return (
     <>
       {blockers.length > 0 && (
@@ -57,8 +56,14 @@ export function ReviewStep({activity, draft, onGoToField}) {
           </RowGroup>
         </Section>
       )}
-      <MarginNotice activity={activity} isCurrent={draft.isSaved} />
-      <StockNotice activity={activity} />
+      {refusedOrderCount > 0 && (
+        <RefusedOrdersNotice
+          count={refusedOrderCount}
+          action={{label: 'View', onPress: () => navigation.replace('Activity', {activityId: activity.id})}}
+        />
+      )}
+      <MarginNotice draft={draft} />
+      <StockNotice draft={draft} />
       {lacksApiKey && (
         <Notice
           message="Orders can’t reach you yet"

@@ -9,17 +9,23 @@ import {DateTimeField} from '../../../common/DateTimeField';
 import {buildEntityOptions} from '../../../common/labels';
 import {AmountField, QtyField} from '../../../common/NumberFields';
 
-const PERCENTS_OFF = [10, 20, 30, 50];
+const PERCENTS_OFF = [10, 20, 30];
 
-/** The margin of the saved `activity`. While an edit is unsaved, no figure is shown. */
-export function MarginNotice({activity: {unitMargin, unitCost, marginPercent}, isCurrent}) {
+export function MarginNotice({draft: {request, figures}}) {
   const {formatMoney} = useFormatters();
-  if (unitMargin === null) {
+  if (request.price === null || request.items.length === 0) {
     return null;
   }
-  if (!isCurrent) {
-    return <Notice tone="neutral" icon="calculator-variant-outline" message="Working out your margin…" />;
+  if (figures.margin === null) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="calculator-variant-outline"
+        message="Your margin shows once this is saved."
+      />
+    );
   }
+  const {unitMargin, unitCost, marginPercent} = figures.margin;
   return compareAmounts(unitMargin, 0) < 0 ? (
     <Notice tone="warning" message={`The price is below your cost of ${formatMoney(unitCost)}.`} />
   ) : (
@@ -31,23 +37,30 @@ export function MarginNotice({activity: {unitMargin, unitCost, marginPercent}, i
   );
 }
 
-export function StockNotice({activity: {cap, stockCoverage}}) {
+export function StockNotice({draft}) {
+  const {cap} = draft.request;
+  const {stockCoverage} = draft.figures;
   if (stockCoverage === null || cap === null || cap <= stockCoverage) {
     return null;
   }
   return (
     <Notice
       tone="warning"
-      message={`Your stock covers only ${formatCount(stockCoverage)}.`}
+      message={
+        stockCoverage === 0
+          ? 'Your stock doesn’t cover a single order.'
+          : `Your stock covers only ${formatCount(stockCoverage)}.`
+      }
       detail="Orders up to the cap are accepted even when stock has run out."
     />
   );
 }
 
-export function TermsStep({activity, draft: {form, request, isSaved}}) {
+export function TermsStep({draft}) {
+  const {form, request} = draft;
   const {company, stores} = useMembership();
   const {currencyDigits} = company;
-  const {listPrice, stockCoverage} = activity;
+  const {listPrice, stockCoverage} = draft.figures;
   const reducePrice = percent => subtractAmounts(listPrice, takePercent(listPrice, percent, currencyDigits));
   const rangeError = validateEnd(form.getValues('end'), request);
 
@@ -61,7 +74,7 @@ export function TermsStep({activity, draft: {form, request, isSaved}}) {
         label="Activity price"
         validate={text => (text ? validatePrice(text, currencyDigits) : undefined)}
       />
-      {isPositive(listPrice) && (
+      {listPrice !== null && isPositive(listPrice) && (
         <ChipGroup
           label="Off the list price"
           layout="stretch"
@@ -74,7 +87,7 @@ export function TermsStep({activity, draft: {form, request, isSaved}}) {
           }
         />
       )}
-      <MarginNotice activity={activity} isCurrent={isSaved} />
+      <MarginNotice draft={draft} />
       <Columns>
         <FormTextField
           form={form}
@@ -95,7 +108,7 @@ export function TermsStep({activity, draft: {form, request, isSaved}}) {
           />
         )}
       </Columns>
-      <StockNotice activity={activity} />
+      <StockNotice draft={draft} />
       <FormField form={form} name="start" component={DateTimeField} label="Start" />
       <FormField
         form={form}

@@ -1,6 +1,8 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {reaction} from 'mobx';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
+import {useAppStore} from '../../../../hooks/useAppStore';
 import {useMembership} from '../../../../hooks/useWorkspace';
 import {useSaveDraft} from '../../../../services/api/activities';
 import {isPositive} from '../../../../utils/money';
@@ -31,10 +33,26 @@ function buildDraftRequest(values, currencyDigits) {
   };
 }
 
-/** The form of the draft `activity`, which saves itself after each pause in editing and when it closes. */
+function serializeItems({items}) {
+  return JSON.stringify(items.map(({productId, qty}) => [productId, qty]));
+}
+
+/** The server computed the figures of `activity`. Each is null while its inputs differ in `request`. */
+function selectCurrentFigures(activity, request) {
+  const {listPrice, stockCoverage, unitCost, unitMargin, marginPercent} = activity;
+  const hasSameItems = serializeItems(activity) === serializeItems(request);
+  return {
+    listPrice: hasSameItems ? listPrice : null,
+    stockCoverage: hasSameItems && activity.storeId === request.storeId ? stockCoverage : null,
+    margin: hasSameItems && activity.price === request.price ? {unitCost, unitMargin, marginPercent} : null,
+  };
+}
+
+/** The form of the draft `activity`, which saves itself after each pause in editing and on reconnection. */
 export function useDraft(activity) {
+  const {connection} = useAppStore();
   const {currencyDigits} = useMembership().company;
-  const {mutateAsync, error} = useSaveDraft(activity.id);
+  const save = useSaveDraft(activity.id);
   const {title, description, coverPath, storeId, items, price, cap, start, end} = activity;
   const form = useForm({
     mode: 'onChange',
@@ -52,33 +70,38 @@ export function useDraft(activity) {
   });
   const request = buildDraftRequest(useWatch({control: form.control}), currencyDigits);
   const requestText = JSON.stringify(request);
-  const [savedText, setSavedText] = useState(requestText);
-  const isDeleted = useRef(false);
-  const isSaved = requestText === savedText;
+  const [initialRequest] = useState(request);
+  const [isDeleted, setIsDeleted] = useState(false);
+  // The comparison is with the last request sent, because one that is pending or failed may yet be stored.
+  const isSent = requestText === JSON.stringify(save.variables ?? initialRequest);
 
-  async function saveDraft() {
-    if (!isSaved && !isDeleted.current) {
-      await mutateAsync(request);
-      setSavedText(requestText);
+  const autosaveDraft = useEffectEvent(() => {
+    if (!isDeleted && (!isSent || save.isError)) {
+      save.mutate(request);
     }
-  }
-
-  // A failure is reported through `saveError`.
-  const saveInBackground = () => saveDraft().catch(() => {});
-  const autosaveDraft = useEffectEvent(saveInBackground);
+  });
   useEffect(() => {
     const timer = setTimeout(() => autosaveDraft(), AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [requestText, savedText]);
-  useEffect(() => () => void autosaveDraft(), []);
+  }, [requestText]);
+  useEffect(
+    () =>
+      reaction(
+        () => connection.isOffline,
+        isOffline => !isOffline && autosaveDraft(),
+      ),
+    [connection],
+  );
 
   return {
     form,
     request,
-    isSaved,
-    saveError: isSaved ? null : error,
-    saveDraft,
-    saveInBackground,
-    markDeleted: () => void (isDeleted.current = true),
+    figures: selectCurrentFigures(activity, request),
+    isSaved: isSent && !save.isPending && !save.isError,
+    saveError: save.error,
+    saveDraft: () => save.mutateAsync(request),
+    saveInBackground: () => save.mutate(request),
+    isDeleted,
+    markDeleted: () => setIsDeleted(true),
   };
 }

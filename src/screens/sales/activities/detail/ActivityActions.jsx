@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 
 import {
   ActionSheet,
+  Button,
   ErrorNotice,
   FormField,
   FormSheet,
@@ -53,12 +54,12 @@ function TermsSheet({activity, onClose}) {
   );
 }
 
-function ClosingSheet({activity, sendRequest, ...sheetProps}) {
+function ClosingSheet({activity, sendRequest, successMessage, ...sheetProps}) {
   const close = useActivityMutation(sendRequest);
   return (
     <ActionSheet
       cancelLabel="Keep selling"
-      onConfirm={() => close.mutateAsync({activityId: activity.id})}
+      onConfirm={() => close.mutateAsync({activityId: activity.id}).then(() => showToast(successMessage))}
       {...sheetProps}
     />
   );
@@ -69,12 +70,14 @@ const END_SHEET = {
   title: 'End this activity now?',
   message: 'It goes off sale and can’t be restarted. Its orders are kept.',
   confirmLabel: 'End activity',
+  successMessage: 'Activity ended',
 };
 const CANCEL_SHEET = {
   sendRequest: cancelActivity,
   title: 'Cancel this activity?',
   message: 'It goes off sale for good, and any order that still arrives is refused.',
   confirmLabel: 'Cancel activity',
+  successMessage: 'Activity cancelled',
 };
 
 export function ActivityActions({activity}) {
@@ -101,16 +104,23 @@ export function ActivityActions({activity}) {
 
   return (
     <>
-      <Row gap="sm" align="stretch">
-        {isRunning(activity) &&
-          renderAction({label: 'Change', icon: 'pencil-outline', tone: 'primary'}, TermsSheet)}
-        <ShortcutTile label="Copy" icon="content-copy" tone="indigo" onPress={copyActivity} />
-        {isRunning(activity) &&
-          renderAction({label: 'End now', icon: 'flag-checkered', tone: 'warning'}, ClosingSheet, END_SHEET)}
-        {isRunning(activity) &&
-          activity.sold === 0 &&
-          renderAction({label: 'Cancel', icon: 'cancel', tone: 'danger'}, ClosingSheet, CANCEL_SHEET)}
-      </Row>
+      {isRunning(activity) ? (
+        <Row gap="sm" align="stretch">
+          {renderAction({label: 'Change', icon: 'pencil-outline', tone: 'primary'}, TermsSheet)}
+          <ShortcutTile label="Copy" icon="content-copy" tone="indigo" onPress={copyActivity} />
+          {renderAction({label: 'End now', icon: 'flag-checkered', tone: 'warning'}, ClosingSheet, END_SHEET)}
+          {activity.sold === 0 &&
+            renderAction({label: 'Cancel', icon: 'cancel', tone: 'danger'}, ClosingSheet, CANCEL_SHEET)}
+        </Row>
+      ) : (
+        <Button
+          label="Copy as a new activity"
+          icon="content-copy"
+          variant="secondary"
+          isLoading={createCopy.isPending}
+          onPress={copyActivity}
+        />
+      )}
       <ErrorNotice error={createCopy.error} onRetry={copyActivity} />
     </>
   );

@@ -36,7 +36,7 @@ export function ActivityResults({activityId}) {
   const figures = [
     {label: 'Income', text: results && formatMoney(results.income)},
     {label: 'Margin', text: results && formatMoney(results.grossProfit)},
-    {label: 'Owed to you', text: results && formatMoney(results.unsettledTotal)},
+    {label: 'Owed to you', text: results && formatMoney(results.unsettledTotal), flex: 1.1},
   ];
   return (
     <>

@@ -11,7 +11,8 @@ import {
 } from '../../../../components';
 import {retryDelivery, useActivity, useActivityMutation} from '../../../../services/api/activities';
 import {useLayout} from '../../../../theme';
-import {getActivityBadge} from '../activityState';
+import {ConnectionBanner} from '../../../common/ConnectionBanner';
+import {getActivityBadge, isRunning} from '../activityState';
 import {ActivityTerms} from '../ActivityTerms';
 import {OfferCard} from '../OfferCard';
 import {SalesProgress} from '../SalesProgress';
@@ -76,6 +77,7 @@ export function ActivityScreen({route}) {
   const results = <ActivityResults activityId={activity.id} />;
   const summary = (
     <>
+      <ConnectionBanner />
       <DeliveryNotice activity={activity} />
       <OfferCard offer={activity}>
         <SalesProgress activity={activity} />
@@ -91,7 +93,7 @@ export function ActivityScreen({route}) {
       header={header}
       summary={summary}
       renderList={inlineSummary => (
-        <OrderList activityId={activity.id}>
+        <OrderList activityId={activity.id} isOnSale={isRunning(activity)}>
           {inlineSummary}
           {isDesktop && results}
         </OrderList>

@@ -6,9 +6,7 @@ import {SettlementSheet} from './SettlementSheet';
 import {
   Card,
   CardList,
-  IconTile,
   ListRow,
-  Notice,
   QueryFallback,
   Section,
   SegmentedControl,
@@ -19,10 +17,16 @@ import {
   TextButton,
 } from '../../../../components';
 import {useFormatters} from '../../../../hooks/useFormatters';
-import {useActivityOrders, useActivityResults, useRefusedOrders} from '../../../../services/api/activities';
+import {
+  useActivityOrders,
+  useActivityReceivables,
+  useActivityResults,
+  useRefusedOrders,
+} from '../../../../services/api/activities';
 import {QUERY_ROOTS} from '../../../../services/api/queryKeys';
 import {refetchQueryRoots} from '../../../../services/queryClient';
-import {formatCount, formatPlural, joinParts} from '../../../../utils/text';
+import {formatCount, joinParts} from '../../../../utils/text';
+import {RefusedOrdersNotice} from '../RefusedOrdersNotice';
 
 const REFUSAL_LABELS = {
   cap_exceeded: 'Over the cap',
@@ -41,10 +45,10 @@ function OrderRow({order, onPress}) {
   const {formatInstant, formatMoney} = useFormatters();
   return (
     <ListRow
-      leading={<IconTile icon={order.code ? 'web-off' : 'web'} tone={order.code ? 'danger' : 'teal'} />}
-      title={order.qty > 1 ? `${order.externalRef} × ${formatCount(order.qty)}` : order.externalRef}
+      title={order.externalRef}
       subtitle={joinParts([
         formatInstant(order.at, 'dayAndTime'),
+        order.qty > 1 && `quantity ${formatCount(order.qty)}`,
         order.isOutsideWindow && 'outside the sale window',
       ])}
       trailing={
@@ -61,22 +65,22 @@ function OrderRow({order, onPress}) {
 }
 
 /** An activity's booked or refused orders, under `children`. */
-export function OrderList({activityId, children}) {
+export function OrderList({activityId, isOnSale, children}) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const bookedQuery = useActivityOrders(activityId);
   const refusedQuery = useRefusedOrders(activityId);
+  const receivables = useActivityReceivables(activityId).data;
   const refusedCount = useActivityResults(activityId).data?.refusedOrderCount ?? 0;
   const [view, setView] = useState('booked');
   const showsRefused = view === 'refused' && refusedCount > 0;
   const query = showsRefused ? refusedQuery : bookedQuery;
-  const unsettledOrders = bookedQuery.data?.filter(order => order.settledAt === null) ?? [];
 
-  const settleButton = unsettledOrders.length > 0 && (
+  const settleButton = receivables?.items.length > 0 && (
     <SheetButton
       component={TextButton}
       label="Record a payout"
-      renderSheet={closeSheet => <SettlementSheet orders={unsettledOrders} onClose={closeSheet} />}
+      renderSheet={closeSheet => <SettlementSheet page={receivables} onClose={closeSheet} />}
     />
   );
   const header = (
@@ -85,11 +89,7 @@ export function OrderList({activityId, children}) {
       <Section title="Orders" action={settleButton}>
         {refusedCount > 0 && (
           <>
-            <Notice
-              tone="danger"
-              message={`${formatPlural(refusedCount, 'order was', 'orders were')} refused`}
-              detail="The customer may have paid. Follow it up in your online shop."
-            />
+            <RefusedOrdersNotice count={refusedCount} />
             <SegmentedControl
               label="Orders"
               options={[
@@ -107,7 +107,7 @@ export function OrderList({activityId, children}) {
   const emptyView = (
     <Card>
       <Text color="textMuted" align="center">
-        Orders show up here the moment they arrive.
+        {isOnSale ? 'Orders show up here the moment they arrive.' : 'No order was booked.'}
       </Text>
     </Card>
   );

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {
@@ -7,9 +8,12 @@ import {
   FormTextField,
   Icon,
   ListRow,
+  Notice,
+  Row,
   RowGroup,
   showToast,
   Text,
+  TextButton,
 } from '../../../../components';
 import {useFormatters} from '../../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../../hooks/useFormSubmit';
@@ -20,13 +24,24 @@ import {parseAmount} from '../../../../utils/numberInput';
 import {formatPlural} from '../../../../utils/text';
 import {AmountField} from '../../../common/NumberFields';
 
+function listReferences(orders) {
+  return orders.map(order => order.externalRef);
+}
+
 function OrdersField({orders, value: references, onChange, error}) {
   const {formatMoney} = useFormatters();
   const chosenOrders = orders.filter(order => references.includes(order.externalRef));
+  const chosenTotal = sumAmounts(chosenOrders.map(order => order.total));
+  const areAllChosen = chosenOrders.length === orders.length;
   return (
-    <Field
-      label={`${formatPlural(chosenOrders.length, 'order')} · ${formatMoney(sumAmounts(chosenOrders.map(order => order.total)))}`}
-      error={error}>
+    <Field error={error}>
+      <Row gap="md" justify="space-between">
+        <Text variant="label">{`${formatPlural(chosenOrders.length, 'order')} · ${formatMoney(chosenTotal)}`}</Text>
+        <TextButton
+          label={areAllChosen ? 'Clear all' : 'Select all'}
+          onPress={() => onChange(areAllChosen ? [] : listReferences(orders))}
+        />
+      </Row>
       <RowGroup>
         {orders.map(({externalRef, total}) => {
           const isChosen = references.includes(externalRef);
@@ -56,11 +71,13 @@ function OrdersField({orders, value: references, onChange, error}) {
   );
 }
 
-/** Settles some of the unsettled `orders` by hand. */
-export function SettlementSheet({orders, onClose}) {
+/** Settles by hand some of the orders of `page`, the first page of an activity's receivables. */
+export function SettlementSheet({page, onClose}) {
+  // The list stays as it opened, so that what is submitted is what the user saw.
+  const [{items: orders, nextCursor}] = useState(page);
   const {currencyDigits} = useMembership().company;
   const settle = useActivityMutation(settleOrders);
-  const form = useForm({defaultValues: {fee: '', externalRefs: orders.map(order => order.externalRef)}});
+  const form = useForm({defaultValues: {fee: '', externalRefs: listReferences(orders)}});
   const submission = useFormSubmit(form, async ({fee, externalRefs}) => {
     const {settledCount} = await settle.mutateAsync({
       externalRefs,
@@ -77,6 +94,11 @@ export function SettlementSheet({orders, onClose}) {
       submitLabel="Mark as settled"
       onClose={onClose}>
       <Text>Choose the orders that your online shop has paid out to you. This can’t be undone.</Text>
+      {nextCursor !== null && (
+        <Notice
+          message={`These are the ${orders.length} oldest orders. The rest follow once they are settled.`}
+        />
+      )}
       <FormTextField
         form={form}
         name="fee"
