@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {BackHandler, Platform, View} from 'react-native';
 
@@ -9,10 +10,11 @@ import {Text} from './Text';
 /** The header of a form in steps. Back returns to the previous step; `children` replace the step count. */
 export function StepHeader({title, stepIndex, stepCount, onStepChange, children}) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const progressText = `Step ${stepIndex + 1} of ${stepCount}`;
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) {
+    if (Platform.OS !== 'android' || stepIndex === 0 || !isFocused) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -20,7 +22,7 @@ export function StepHeader({title, stepIndex, stepCount, onStepChange, children}
       return true;
     });
     return () => subscription.remove();
-  }, [stepIndex, onStepChange]);
+  }, [isFocused, stepIndex, onStepChange]);
 
   return (
     <>

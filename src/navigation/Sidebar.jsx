@@ -6,6 +6,7 @@ import {Logo} from '../assets/Logo';
 import {Avatar, CountBadge, Icon, Row, Stack, Text} from '../components';
 import {TABS_ROUTE_NAME} from './linking';
 import {INNER_ROUTES, TAB_ROUTES} from './routes';
+import {usePermittedRoutes} from './usePermittedRoutes';
 import {useMembership} from '../hooks/useWorkspace';
 import {ROLE_LABELS} from '../screens/common/labels';
 import {useAccount} from '../services/api/account';
@@ -23,6 +24,7 @@ export function Sidebar({state, navigation}) {
   const {company, role} = useMembership();
   const {fullName} = useAccount().data;
   const badgeCounts = useBadgeCounts();
+  const tabRoutes = usePermittedRoutes(TAB_ROUTES);
 
   function renderEntry({name, icon, badge}, onPress) {
     const badgeCount = badgeCounts[badge] ?? 0;
@@ -58,7 +60,7 @@ export function Sidebar({state, navigation}) {
         </Text>
       </Row>
       <Stack flex={1} gap="xs" role="tablist" aria-orientation="vertical">
-        {TAB_ROUTES.map(route =>
+        {tabRoutes.map(route =>
           renderEntry(route, () => navigation.popTo(TABS_ROUTE_NAME, {screen: route.name})),
         )}
         <Stack flex={1} />

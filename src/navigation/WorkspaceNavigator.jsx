@@ -3,7 +3,7 @@ import {useNavigationState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {HasTabBarContext, Row, Stack as Column} from '../components';
-import {useMembership} from '../hooks/useWorkspace';
+import {usePermittedRoutes} from './usePermittedRoutes';
 import {useLowStockToasts} from '../screens/stock/useLowStockToasts';
 import {useClockState} from '../services/api/attendance';
 import {useLayout} from '../theme';
@@ -28,6 +28,7 @@ function TabScene({routeKey, children}) {
 }
 
 function TabNavigator() {
+  const tabRoutes = usePermittedRoutes(TAB_ROUTES);
   const {isDesktop} = useLayout();
   return (
     <HasTabBarContext value={!isDesktop}>
@@ -36,7 +37,7 @@ function TabNavigator() {
         screenOptions={{headerShown: false}}
         screenLayout={({route, children}) => <TabScene routeKey={route.key}>{children}</TabScene>}
         tabBar={props => !isDesktop && <TabBar {...props} />}>
-        {TAB_ROUTES.map(({name, component}) => (
+        {tabRoutes.map(({name, component}) => (
           <Tabs.Screen key={name} name={name} component={component} options={{title: name}} />
         ))}
       </Tabs.Navigator>
@@ -58,8 +59,7 @@ function SidebarLayout({state, navigation, children}) {
 }
 
 export function WorkspaceNavigator() {
-  const {permissions} = useMembership();
-  const innerRoutes = INNER_ROUTES.filter(({permission}) => !permission || permissions.includes(permission));
+  const innerRoutes = usePermittedRoutes(INNER_ROUTES);
   useLowStockToasts();
   useCachedNameEviction();
   // Keeps the stored clock state current on every screen, for when the device goes offline.

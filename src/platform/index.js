@@ -5,6 +5,7 @@ import {createContext, useContext} from 'react';
  * @typedef {{file: Blob | object, previewUri: string}} PickedPhoto
  * @typedef {{code: string, codeVerifier: string}} Grant
  * @typedef {{fileName: string, mimeType: string, content: ArrayBuffer}} ExportedFile
+ * @typedef {{url: string, headers: object, fileName: string, mimeType: string, onProgress: Function}} Download
  *
  * How the app reaches the device. Each entry point builds one; a member is null where the device lacks it.
  * @typedef {object} Platform
@@ -20,6 +21,9 @@ import {createContext, useContext} from 'react';
  * @property {(content: {title: string, text: string}) => Promise<'shared' | 'copied' | 'canceled'>} shareText
  * @property {(file: ExportedFile) => Promise<'shared' | 'downloaded' | 'canceled'>} shareFile
  *   iOS presents the share sheet over the top Modal, so a BottomSheet must stay open until this settles.
+ * @property {(download: Download) => Promise<{status: number, outcome?: string}>} downloadAndShareFile
+ *   Shares the file like `shareFile` if the status is 200. On a phone it never passes through memory.
+ * @property {() => Promise<{name: string, file: Blob | object} | null>} pickSpreadsheet
  * @property {((receipt: import('../utils/receipt').Receipt) => void) | null} printReceipt
  * @property {{requestPermission: () => Promise<boolean>, CameraView: Function} | null} cameraScanner
  *   `CameraView` takes `isTorchOn`, `onReady({hasTorch})`, `onCodesInView(codes)` and `onError`.

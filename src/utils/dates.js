@@ -17,6 +17,7 @@ const FORMAT_OPTIONS = {
   weekdayAndDay: {weekday: 'short', month: 'short', day: 'numeric'},
   longDay: {weekday: 'long', month: 'long', day: 'numeric'},
   date: {year: 'numeric', month: 'short', day: 'numeric'},
+  shortMonth: {month: 'short'},
   monthAndYear: {year: 'numeric', month: 'long'},
   weekdayAndTime: {weekday: 'short', hour: 'numeric', minute: '2-digit'},
   dayAndTime: {month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit'},

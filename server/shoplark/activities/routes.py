@@ -185,9 +185,9 @@ async def list_refused_orders(
 async def list_receivables(
     query: PageParameters, session: DatabaseSession, member: ActivityManager
 ) -> Page[OnlineOrderResponse]:
-    """List the online sales that have not been settled."""
+    """List the online sales that have not been settled, oldest first."""
     is_receivable = (OnlineOrder.company_id == member.company_id) & results.IS_UNSETTLED
-    return await results.list_orders(session, is_receivable, query)
+    return await results.list_orders(session, is_receivable, query, descending=False)
 
 
 @router.post("/settlements")

@@ -11,6 +11,7 @@ from shoplark.finance.scope import resolve_scope
 from shoplark.reports.account_reports import build_balances_report, build_payroll_report
 from shoplark.reports.sales_reports import build_sale_lines_report, build_sales_report
 from shoplark.reports.schemas import ReportRequest, ReportSummary, ReportType
+from shoplark.reports.statement_report import build_statement_report
 from shoplark.reports.stock_report import build_stock_report
 from shoplark.reports.streaming import Report, count_report_rows, stream_report
 
@@ -32,6 +33,9 @@ class CsvResponse(StreamingResponse):
 
 
 async def prepare_report(session: AsyncSession, member: Member, request: ReportRequest) -> Report:
+    if request.type is ReportType.statement:
+        member.check_permission(Permission.manage_finance)
+        return await build_statement_report(session, await resolve_scope(session, member, request))
     build_report, permission = REPORT_BUILDERS[request.type]
     member.check_permission(permission)
     return build_report(await resolve_scope(session, member, request))

@@ -10,6 +10,7 @@ class ReportType(StrEnum):
     stock = auto()
     payroll = auto()
     receivable_payable = auto()
+    statement = auto()
 
 
 class ReportRequest(StatementQuery):

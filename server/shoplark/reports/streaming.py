@@ -27,7 +27,8 @@ class ReportSection(NamedTuple):
 
 class Report(NamedTuple):
     header: Sequence[str]
-    sections: Sequence[ReportSection]
+    sections: Sequence[ReportSection] = ()
+    calculated_rows: Sequence[Cells] = ()
 
 
 def format_date_and_time(instant: datetime, timezone: ZoneInfo) -> list[str]:
@@ -41,15 +42,12 @@ def format_csv(rows: Iterable[Cells]) -> str:
 
 
 async def count_report_rows(session: AsyncSession, report: Report) -> int:
-    counts = [
-        select(func.count()).select_from(section.statement.subquery()).scalar_subquery()
-        for section in report.sections
-    ]
-    return sum((await session.execute(select(*counts))).one())
+    counts = [select(func.count()).select_from(section.statement.subquery()) for section in report.sections]
+    return len(report.calculated_rows) + sum([(await session.scalars(count)).one() for count in counts])
 
 
 async def stream_report(session_factory: SessionFactory, report: Report) -> AsyncIterator[str]:
-    yield BYTE_ORDER_MARK + format_csv([report.header])
+    yield BYTE_ORDER_MARK + format_csv([report.header, *report.calculated_rows])
     for statement, sort_key, build_cells in report.sections:
         key_columns: list[Label[Any]] = [
             column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)

@@ -1,4 +1,5 @@
 import {ACCOUNT_ROUTES} from './account';
+import {FINANCE_ROUTES} from './finance';
 import {DELETION_ROUTES, OWN_DATA_ROUTES} from './privacy';
 import {SALES_ROUTES} from './sales';
 import {SETTINGS_ROUTES} from './settings';
@@ -6,6 +7,7 @@ import {STAFF_ROUTES} from './staff';
 import {STOCK_ROUTES} from './stock';
 import {TIME_AND_PAY_ROUTES} from './timeAndPay';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
+import {FinanceScreen} from '../../screens/finance/FinanceScreen';
 import {NotificationsScreen} from '../../screens/notifications/NotificationsScreen';
 import {WelcomeScreen} from '../../screens/onboarding/WelcomeScreen';
 import {SalesScreen} from '../../screens/sales/SalesScreen';
@@ -37,6 +39,13 @@ export const TAB_ROUTES = [
     component: StaffScreen,
   },
   {name: 'Stock', path: 'stock', icon: 'archive', component: StockScreen},
+  {
+    name: 'Finance',
+    path: 'finance/:view?',
+    icon: 'wallet',
+    permission: 'export_reports',
+    component: FinanceScreen,
+  },
 ];
 
 const INNER_ROUTES_BY_SECTION = {
@@ -46,6 +55,7 @@ const INNER_ROUTES_BY_SECTION = {
   Sales: SALES_ROUTES,
   Staff: [...STAFF_ROUTES, ...TIME_AND_PAY_ROUTES],
   Stock: STOCK_ROUTES,
+  Finance: FINANCE_ROUTES,
   Settings: [...SETTINGS_ROUTES, ...ACCOUNT_ROUTES, ...OWN_DATA_ROUTES, ...DELETION_ROUTES],
 };
 

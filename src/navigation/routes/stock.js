@@ -1,10 +1,18 @@
 import {AdjustmentScreen} from '../../screens/stock/adjustment/AdjustmentScreen';
 import {CategoriesScreen} from '../../screens/stock/CategoriesScreen';
+import {ImportScreen} from '../../screens/stock/import/ImportScreen';
 import {ProductFormScreen} from '../../screens/stock/product/ProductFormScreen';
 import {ProductOverviewScreen} from '../../screens/stock/product/ProductOverviewScreen';
 import {StockHistoryScreen} from '../../screens/stock/StockHistoryScreen';
 
 export const STOCK_ROUTES = [
+  {
+    name: 'ProductImport',
+    path: 'import',
+    title: 'Import products',
+    permission: 'manage_products',
+    component: ImportScreen,
+  },
   {name: 'Product', path: 'products/:productId', title: 'Product', component: ProductOverviewScreen},
   {
     name: 'ProductForm',

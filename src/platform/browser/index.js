@@ -1,9 +1,10 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
+import {pickSpreadsheet} from './filePicker';
 import {KeyboardScanner} from './KeyboardScanner';
 import {createPhotoPicker} from './photoPicker';
 import {printReceipt} from './printReceipt';
-import {shareFile, shareText} from './sharing';
+import {downloadAndShareFile, shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
 
 const TOKENS_KEY = 'shoplark.tokens';
@@ -39,6 +40,8 @@ export function createBrowserPlatform() {
     removeTemporaryFiles: revokePreviews,
     shareText,
     shareFile,
+    downloadAndShareFile,
+    pickSpreadsheet,
     printReceipt,
     cameraScanner: null,
     KeyboardScanner,

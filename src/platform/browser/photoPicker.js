@@ -1,19 +1,10 @@
-function chooseFile() {
-  return new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/jpeg,image/png,image/webp';
-    input.onchange = () => resolve(input.files[0]);
-    input.oncancel = () => resolve(null);
-    input.click();
-  });
-}
+import {chooseFile} from './filePicker';
 
 export function createPhotoPicker() {
   const previewUris = [];
 
   async function pickPhoto() {
-    const file = await chooseFile();
+    const file = await chooseFile('image/jpeg,image/png,image/webp');
     if (file === null) {
       return null;
     }

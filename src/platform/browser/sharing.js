@@ -13,3 +13,20 @@ export async function shareFile({fileName, mimeType, content}) {
   Object.assign(document.createElement('a'), {href: url, download: fileName}).click();
   return 'downloaded';
 }
+
+export async function downloadAndShareFile({url, headers, fileName, mimeType, onProgress}) {
+  const {status, body} = await fetch(url, {headers});
+  if (status !== 200) {
+    return {status};
+  }
+  let byteCount = 0;
+  const byteCounter = new TransformStream({
+    transform(chunk, controller) {
+      byteCount += chunk.byteLength;
+      onProgress(byteCount);
+      controller.enqueue(chunk);
+    },
+  });
+  const content = await new Response(body.pipeThrough(byteCounter)).blob();
+  return {status, outcome: await shareFile({fileName, mimeType, content})};
+}

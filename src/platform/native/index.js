@@ -4,9 +4,10 @@ import BootSplash from 'react-native-bootsplash';
 
 import {cameraScanner} from './cameraScanner';
 import {subscribeToConnectivity} from './connectivity';
+import {pickSpreadsheet} from './documentPicker';
 import {KeyboardScanner} from './KeyboardScanner';
 import {photoPicker, removePickedPhotos} from './photoPicker';
-import {removeSharedFiles, shareFile, shareText} from './sharing';
+import {downloadAndShareFile, removeSharedFiles, shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
 import {TimePicker} from './TimePicker';
 import {tokenStorage} from './tokenStorage';
@@ -27,6 +28,8 @@ export function createNativePlatform() {
     removeTemporaryFiles,
     shareText,
     shareFile,
+    downloadAndShareFile,
+    pickSpreadsheet,
     printReceipt: null,
     cameraScanner,
     KeyboardScanner,

@@ -22,6 +22,11 @@ export function NoProductsView() {
       title="Add your first product"
       message="Products you add show up in the point of sale right away.">
       <Button label="Add product" icon="plus" onPress={() => navigation.navigate('ProductForm')} />
+      <Button
+        label="Import from a file"
+        variant="secondary"
+        onPress={() => navigation.navigate('ProductImport')}
+      />
     </EmptyView>
   );
 }

@@ -138,6 +138,13 @@ export const StockScreen = observer(function StockScreen({navigation, route}) {
             onPress={() => navigation.navigate('Categories')}
           />
         )}
+        {canManageProducts && (
+          <IconButton
+            icon="tray-arrow-down"
+            label="Import products"
+            onPress={() => navigation.navigate('ProductImport', {warehouseId})}
+          />
+        )}
         {canManageProducts &&
           (isDesktop ? <Button isSmall {...addProductProps} /> : <IconButton {...addProductProps} />)}
       </TabHeader>

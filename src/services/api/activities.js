@@ -159,3 +159,7 @@ export function useSaveDraft(activityId) {
     },
   });
 }
+
+export function useSettleOrders() {
+  return useApiMutation(settleOrders, [QUERY_ROOTS.activities, QUERY_ROOTS.finance, QUERY_ROOTS.sales]);
+}

@@ -13,12 +13,15 @@ export const QUERY_ROOTS = {
   dashboard: 'dashboard',
   employees: 'employees',
   files: 'files',
+  finance: 'finance',
+  importPreview: 'importPreview',
   invites: 'invites',
   leave: 'leave',
   localeOptions: 'localeOptions',
   notifications: 'notifications',
   onlineChannel: 'onlineChannel',
   ownApplications: 'ownApplications',
+  payables: 'payables',
   payroll: 'payroll',
   privacy: 'privacy',
   sales: 'sales',
@@ -36,6 +39,7 @@ const {
   catalog,
   dashboard,
   employees,
+  finance,
   invites,
   notifications,
   ownApplications,
@@ -43,9 +47,9 @@ const {
   stock,
 } = QUERY_ROOTS;
 
-export const SALE_QUERY_ROOTS = [sales, dashboard];
-export const STOCK_QUERY_ROOTS = [catalog, stock, dashboard];
-export const TIME_QUERY_ROOTS = [QUERY_ROOTS.clock, QUERY_ROOTS.timesheets, QUERY_ROOTS.payroll];
+export const SALE_QUERY_ROOTS = [sales, dashboard, finance];
+export const STOCK_QUERY_ROOTS = [catalog, stock, dashboard, finance, QUERY_ROOTS.activities];
+export const TIME_QUERY_ROOTS = [QUERY_ROOTS.clock, QUERY_ROOTS.timesheets, QUERY_ROOTS.payroll, finance];
 export const SCHEDULE_QUERY_ROOTS = [QUERY_ROOTS.schedule, QUERY_ROOTS.leave, ...TIME_QUERY_ROOTS];
 export const LEAVE_QUERY_ROOTS = [badges, dashboard, ...SCHEDULE_QUERY_ROOTS];
 export const COMPANY_QUERY_ROOTS = [account, audit, dashboard, sales, stock, ...SCHEDULE_QUERY_ROOTS];
@@ -58,7 +62,8 @@ export const QUERY_ROOTS_BY_EVENT = {
   ready: Object.values(QUERY_ROOTS),
   'sale.created': SALE_QUERY_ROOTS,
   'sale.voided': SALE_QUERY_ROOTS,
-  'sale.settled': [sales, QUERY_ROOTS.activities],
+  'sale.settled': [sales, finance, QUERY_ROOTS.activities],
+  'payable.changed': [finance, QUERY_ROOTS.payables],
   'activity.changed': [QUERY_ROOTS.activities],
   'stock.changed': STOCK_QUERY_ROOTS,
   'stock.low': STOCK_QUERY_ROOTS,
@@ -68,7 +73,7 @@ export const QUERY_ROOTS_BY_EVENT = {
   'clock.changed': TIME_QUERY_ROOTS,
   'schedule.changed': SCHEDULE_QUERY_ROOTS,
   'leave.changed': LEAVE_QUERY_ROOTS,
-  'payroll.changed': [QUERY_ROOTS.payroll, QUERY_ROOTS.leave],
+  'payroll.changed': [QUERY_ROOTS.payroll, QUERY_ROOTS.leave, finance],
   'team.changed': TEAM_QUERY_ROOTS,
   'company.changed': [...COMPANY_QUERY_ROOTS, badges, QUERY_ROOTS.privacy],
   'account.changed': [account, ownApplications],

@@ -24,14 +24,23 @@ function isTimeout(response) {
   return response.problem === TIMEOUT_ERROR || response.originalError?.code === 'ETIMEDOUT';
 }
 
+function buildDownloadError(status) {
+  return new ApiError(status in DOWNLOAD_ERRORS ? {...DOWNLOAD_ERRORS[status], status} : UNREACHABLE_ERROR);
+}
+
 /**
  * Return `sendRequest(config)`, which resolves to the response body or rejects with an ApiError.
  * With `stampsSentAt`, the body gets the device's time as `sentAt` here, after any token refresh.
+ * With `transfer({url, headers})`, that function makes the request and resolves to `{status}` and its result.
  */
 export function createTransport({baseUrl, onReachabilityChange}) {
   const client = create({baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, paramsSerializer: {indexes: null}});
 
-  return async function sendRequest({stampsSentAt = false, ...config}) {
+  return async function sendRequest({stampsSentAt = false, transfer, ...config}) {
+    if (transfer) {
+      const result = await transfer({url: client.axiosInstance.getUri(config), headers: config.headers});
+      return result.status === 200 ? result : Promise.reject(buildDownloadError(result.status));
+    }
     const data = stampsSentAt ? {...config.data, sentAt: new Date().toISOString()} : config.data;
     const response = await client.any({...config, data});
     const hasAnswered = isApiResponse(response);
@@ -43,8 +52,9 @@ export function createTransport({baseUrl, onReachabilityChange}) {
       throw new ApiError({code: 'timeout', message: 'The server is taking too long to answer'});
     }
     if (!hasAnswered) {
-      const downloadError = config.responseType !== undefined && DOWNLOAD_ERRORS[response.status];
-      throw new ApiError(downloadError ? {...downloadError, status: response.status} : UNREACHABLE_ERROR);
+      throw config.responseType === undefined
+        ? new ApiError(UNREACHABLE_ERROR)
+        : buildDownloadError(response.status);
     }
     if (!response.ok) {
       throw new ApiError({...response.data, status: response.status});

@@ -14,12 +14,14 @@ import {
   Row,
   ScopePicker,
   Screen,
+  ScreenHeader,
   SearchField,
   Stack,
   TabHeader,
 } from '../../../components';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {useFormatters, useToday} from '../../../hooks/useFormatters';
+import {useOpenTab} from '../../../hooks/useOpenTab';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useSales} from '../../../services/api/sales';
 import {sizes} from '../../../theme';
@@ -29,14 +31,20 @@ import {buildEntityOptions} from '../../common/labels';
 import {SaleRow, useSaleColumns} from '../../common/SaleRows';
 import {useQueuedSales} from '../../common/useQueuedSales';
 
-export const SalesHistory = observer(function SalesHistory({segments}) {
+/** A view of the Sales tab, or without `segments` an inner screen. */
+export const SalesHistory = observer(function SalesHistory({
+  segments,
+  initialStoreId = null,
+  initialFilters = NO_FILTERS,
+}) {
+  const openTab = useOpenTab();
   const navigation = useNavigation();
   const {company, stores} = useMembership();
   const {formatInstant} = useFormatters();
   const today = useToday();
   const [search, setSearch] = useState('');
-  const [storeId, setStoreId] = useState(null);
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [storeId, setStoreId] = useState(initialStoreId);
+  const [filters, setFilters] = useState(initialFilters);
   const [isFiltering, setIsFiltering] = useState(false);
 
   const params = {...filters, storeId, search: useDebouncedValue(search.trim()) || null};
@@ -70,25 +78,26 @@ export const SalesHistory = observer(function SalesHistory({segments}) {
         sideIcons={['cash', 'credit-card-outline']}
         title="No sales yet"
         message="Every receipt is kept here, newest first.">
-        <Button label="Make a sale" icon="plus" onPress={() => segments.onChange('pos')} />
+        <Button label="Make a sale" icon="plus" onPress={() => openTab('Sales', {view: 'pos'})} />
       </EmptyView>
     );
   }
 
+  const storePicker = (
+    <ScopePicker
+      label="Store"
+      options={buildEntityOptions(stores, 'All stores')}
+      value={storeId}
+      onChange={setStoreId}
+    />
+  );
   const header = (
     <>
-      <TabHeader
-        title="Sales"
-        eyebrow={
-          <ScopePicker
-            label="Store"
-            options={buildEntityOptions(stores, 'All stores')}
-            value={storeId}
-            onChange={setStoreId}
-          />
-        }
-        segments={segments}
-      />
+      {segments ? (
+        <TabHeader title="Sales" eyebrow={storePicker} segments={segments} />
+      ) : (
+        <ScreenHeader title="Sales">{storePicker}</ScreenHeader>
+      )}
       <ConnectionBanner />
       <Row gap="sm">
         <Stack flex={1}>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 
+import {BillFields} from './BillFields';
 import {
   Button,
   Card,
@@ -18,7 +19,7 @@ import {
   SubmitButton,
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
-import {useCatalog, useMembership} from '../../../hooks/useWorkspace';
+import {useCatalog, useMembership, usePermission} from '../../../hooks/useWorkspace';
 import {useAdjustStock} from '../../../services/api/stock';
 import {findProduct} from '../../../services/catalog/catalog';
 import {OfflineNotice} from '../../common/ConnectionBanner';
@@ -85,6 +86,7 @@ function EarlierAttemptScreen({title}) {
 
 function AdjustmentForm({catalog, params: {kind, productId, warehouseId}}) {
   const labels = ADJUSTMENT_KINDS[kind];
+  const canAddBill = usePermission('manage_finance');
   const adjustStock = useAdjustStock();
   const linkedProduct = findProduct(catalog, productId);
   const adjustment = useAdjustmentForm({
@@ -131,6 +133,7 @@ function AdjustmentForm({catalog, params: {kind, productId, warehouseId}}) {
         <ReasonField form={form} suggestions={labels.reasons} />
       </Card>
       <AdjustmentLines kind={kind} catalog={catalog} adjustment={adjustment} />
+      {kind === 'receive' && canAddBill && adjustment.lines.length > 0 && <BillFields form={form} />}
       {step === 'review' && (
         <CountReviewSheet
           values={form.getValues()}

@@ -2,9 +2,13 @@ import {useState} from 'react';
 import {useFieldArray, useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 
+import {parseBillAmount} from './BillFields';
+import {useToday} from '../../../hooks/useFormatters';
 import {useSellingStore} from '../../../hooks/useSellingStore';
 import {useMembership} from '../../../hooks/useWorkspace';
+import {addDays} from '../../../utils/dates';
 import {formatAmountInput, parseAmount, parseQty} from '../../../utils/numberInput';
+import {DEFAULT_PAYMENT_TERM_DAYS} from '../../common/SupplierField';
 import {ADJUSTMENT_KINDS} from '../moveKinds';
 import {useOwnWarehouses, useStockQty} from '../useWarehouses';
 
@@ -14,6 +18,7 @@ export function useAdjustmentForm({kind, initialProduct, initialWarehouseId}) {
   const warehouses = useOwnWarehouses();
   const sellingStore = useSellingStore();
   const getQty = useStockQty();
+  const today = useToday();
   // A retry sends the same id, so a lost response cannot move the stock twice.
   const [adjustmentId] = useState(() => createUuid());
 
@@ -31,6 +36,8 @@ export function useAdjustmentForm({kind, initialProduct, initialWarehouseId}) {
   const [defaultValues] = useState(() => ({
     warehouseId: warehouses.find(({id}) => id === initialWarehouseId)?.id ?? sellingStore.warehouseId,
     toWarehouseId: '',
+    hasBill: false,
+    payable: {supplier: '', amount: '', dueDate: addDays(today, DEFAULT_PAYMENT_TERM_DAYS)},
     reason: ADJUSTMENT_KINDS[kind].reasons[0],
     lines: initialProduct ? [buildLine(initialProduct, '')] : [],
   }));
@@ -70,6 +77,9 @@ export function useAdjustmentForm({kind, initialProduct, initialWarehouseId}) {
       warehouseId: values.warehouseId,
       toWarehouseId: values.toWarehouseId || null,
       reason: values.reason,
+      payable: values.hasBill
+        ? {...values.payable, amount: parseBillAmount(values, currencyDigits).value}
+        : null,
       lines: values.lines.map(line => ({
         productId: line.productId,
         qty: parseQty(line.qty, {min: 0}).value,

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {SettlementSheet} from './SettlementSheet';
 import {
   Card,
   CardList,
@@ -26,6 +25,7 @@ import {
 import {QUERY_ROOTS} from '../../../../services/api/queryKeys';
 import {refetchQueryRoots} from '../../../../services/queryClient';
 import {formatCount, joinParts} from '../../../../utils/text';
+import {SettlementSheet} from '../../../common/SettlementSheet';
 import {RefusedOrdersNotice} from '../RefusedOrdersNotice';
 
 const REFUSAL_LABELS = {
@@ -80,7 +80,13 @@ export function OrderList({activityId, isOnSale, children}) {
     <SheetButton
       component={TextButton}
       label="Record a payout"
-      renderSheet={closeSheet => <SettlementSheet page={receivables} onClose={closeSheet} />}
+      renderSheet={closeSheet => (
+        <SettlementSheet
+          orders={receivables.items}
+          hasMore={receivables.nextCursor !== null}
+          onClose={closeSheet}
+        />
+      )}
     />
   );
   const header = (

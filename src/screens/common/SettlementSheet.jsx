@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
+import {AmountField} from './NumberFields';
 import {
+  DateField,
   Field,
   FormField,
   FormSheet,
@@ -14,15 +16,17 @@ import {
   showToast,
   Text,
   TextButton,
-} from '../../../../components';
-import {useFormatters} from '../../../../hooks/useFormatters';
-import {useFormSubmit} from '../../../../hooks/useFormSubmit';
-import {useMembership} from '../../../../hooks/useWorkspace';
-import {settleOrders, useActivityMutation} from '../../../../services/api/activities';
-import {sumAmounts} from '../../../../utils/money';
-import {parseAmount} from '../../../../utils/numberInput';
-import {formatPlural} from '../../../../utils/text';
-import {AmountField} from '../../../common/NumberFields';
+} from '../../components';
+import {useFormatters, useToday} from '../../hooks/useFormatters';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {useMembership} from '../../hooks/useWorkspace';
+import {useSettleOrders} from '../../services/api/activities';
+import {toInstant} from '../../utils/dates';
+import {sumAmounts} from '../../utils/money';
+import {parseAmount} from '../../utils/numberInput';
+import {formatPlural} from '../../utils/text';
+
+const NOON_MINUTES = 12 * 60;
 
 function listReferences(orders) {
   return orders.map(order => order.externalRef);
@@ -71,16 +75,19 @@ function OrdersField({orders, value: references, onChange, error}) {
   );
 }
 
-/** Settles by hand some of the orders of `page`, the first page of an activity's receivables. */
-export function SettlementSheet({page, onClose}) {
+/** Settles by hand some of `orders`, the oldest receivables. With `hasMore`, later ones exist. */
+export function SettlementSheet({orders: initialOrders, hasMore, onClose}) {
   // The list stays as it opened, so that what is submitted is what the user saw.
-  const [{items: orders, nextCursor}] = useState(page);
-  const {currencyDigits} = useMembership().company;
-  const settle = useActivityMutation(settleOrders);
-  const form = useForm({defaultValues: {fee: '', externalRefs: listReferences(orders)}});
-  const submission = useFormSubmit(form, async ({fee, externalRefs}) => {
+  const [orders] = useState(initialOrders);
+  const {company} = useMembership();
+  const {currencyDigits} = company;
+  const today = useToday();
+  const settle = useSettleOrders();
+  const form = useForm({defaultValues: {date: today, fee: '', externalRefs: listReferences(orders)}});
+  const submission = useFormSubmit(form, async ({date, fee, externalRefs}) => {
     const {settledCount} = await settle.mutateAsync({
       externalRefs,
+      settledAt: date === today ? null : toInstant(date, NOON_MINUTES, company),
       fee: parseAmount(fee || '0', currencyDigits).value,
     });
     onClose();
@@ -94,11 +101,12 @@ export function SettlementSheet({page, onClose}) {
       submitLabel="Mark as settled"
       onClose={onClose}>
       <Text>Choose the orders that your online shop has paid out to you. This can’t be undone.</Text>
-      {nextCursor !== null && (
+      {hasMore && (
         <Notice
           message={`These are the ${orders.length} oldest orders. The rest follow once they are settled.`}
         />
       )}
+      <FormField form={form} name="date" component={DateField} label="Paid out on" maxDate={today} />
       <FormTextField
         form={form}
         name="fee"
