@@ -82,7 +82,7 @@ async def create_clock_event(
         sender_id=None if sender.user_id == author_id else sender.user_id,
     )
     await insert_entity(session, event)
-    await rebuild_work_periods(session, sender, person)
+    await rebuild_work_periods(session, sender, person, event.at)
     return event
 
 

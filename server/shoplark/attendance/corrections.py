@@ -1,13 +1,13 @@
 """A manager adds, changes, confirms or removes a work period."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.clock import find_open_period
 from shoplark.attendance.models import ClockCorrection, ClockEvent, ClockKind, WorkPeriod
+from shoplark.attendance.pairing import MAX_CORRECTED_DURATION
 from shoplark.attendance.periods import rebuild_work_periods
 from shoplark.attendance.schemas import CreateCorrectionRequest
 from shoplark.audit.models import AuditAction
@@ -22,8 +22,6 @@ from shoplark.employees.staff import StaffMember, check_can_supervise, get_staff
 from shoplark.notifications.models import NotificationKind
 from shoplark.notifications.service import notify_members
 
-MAX_CORRECTED_DURATION = timedelta(hours=24)
-
 
 async def create_correction(session: AsyncSession, member: Member, request: CreateCorrectionRequest) -> None:
     person = await get_staff_member(session, member.company_id, request.employee_id, lock=True)
@@ -35,6 +33,8 @@ async def create_correction(session: AsyncSession, member: Member, request: Crea
 
     period = await find_replaced_period(session, person, request.period_id)
     check_times(request, await find_open_period(session, person.id))
+    if request.start is not None and request.end is None:
+        await check_is_latest_period(session, request)
     store_id = await resolve_store_id(session, member, request, period or person)
     owner_columns = {"company_id": member.company_id, "employee_id": person.id}
     reason = None if person.is_hidden else request.reason
@@ -53,7 +53,8 @@ async def create_correction(session: AsyncSession, member: Member, request: Crea
             session.add(
                 ClockEvent(store_id=store_id, kind=kind, at=at, correction_id=request.id, **owner_columns)
             )
-    await rebuild_work_periods(session, member, person)
+    changed_times = [at for at in (request.start, period and period.at) if at is not None]
+    await rebuild_work_periods(session, member, person, min(changed_times))
 
     record_action(
         session, member, AuditAction.time_corrected, subject_id=request.id, person_id=person.user_id
@@ -92,6 +93,19 @@ async def resolve_store_id(
     if default_source.store_id is None:
         raise InvalidInputError("invalid_input", "Choose a store.", field="storeId")
     return default_source.store_id
+
+
+async def check_is_latest_period(session: AsyncSession, request: CreateCorrectionRequest) -> None:
+    """Refuse a period without an end if its clock-in would take the clock-out of another period."""
+    later_clock_out_exists = exists().where(
+        WorkPeriod.employee_id == request.employee_id,
+        WorkPeriod.id.is_distinct_from(request.period_id),
+        WorkPeriod.end > request.start,
+    )
+    if await session.scalar(select(later_clock_out_exists)):
+        raise ConflictError(
+            "clock_out_required", "They have clocked out since then. Choose the clock-out time.", field="end"
+        )
 
 
 def check_times(request: CreateCorrectionRequest, open_period: WorkPeriod | None) -> None:

@@ -2,13 +2,15 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
-from itertools import zip_longest
+from itertools import pairwise, zip_longest
 from typing import NamedTuple
 from uuid import UUID
 
 from shoplark.attendance.models import ClockKind
+from shoplark.core.time import truncate_to_minute
 
 MAX_REGULAR_DURATION = timedelta(hours=12)
+MAX_CORRECTED_DURATION = timedelta(hours=24)
 
 
 class Event(NamedTuple):
@@ -36,7 +38,10 @@ class EventGroup(NamedTuple):
 
 
 def pair_events(events: Sequence[Event]) -> list[EventPair]:
-    """Put each of `events`, which are in order of time, into exactly one pair."""
+    """Put each of `events`, which are in order of time, into exactly one pair.
+
+    The exception is the clock-out of a corrected period that starts before `events`, which is left out.
+    """
     corrected_ins = {event.correction_id: event for event in events if event.kind is ClockKind.clock_in}
     corrected_outs = {
         event.correction_id: event
@@ -46,6 +51,7 @@ def pair_events(events: Sequence[Event]) -> list[EventPair]:
     pairs = [
         EventPair(corrected_ins[correction_id], clock_out, is_corrected=True)
         for correction_id, clock_out in corrected_outs.items()
+        if correction_id in corrected_ins
     ]
 
     groups = split_into_groups(events, corrected_outs.keys())
@@ -57,19 +63,25 @@ def pair_events(events: Sequence[Event]) -> list[EventPair]:
 def split_into_groups(
     events: Sequence[Event], paired_correction_ids: Collection[UUID | None]
 ) -> list[EventGroup]:
-    """Start a new group at each clock-in that follows a clock-out, and after each corrected period."""
+    """Start a new group at each clock-in that follows a clock-out or the end of a corrected period."""
     groups = [EventGroup([], [])]
+    follows_correction = False
     for event in events:
         if event.correction_id in paired_correction_ids:
-            if event.kind is ClockKind.clock_out:
+            follows_correction |= event.kind is ClockKind.clock_out
+            continue
+        clock_ins, clock_outs = groups[-1]
+        if event.kind is ClockKind.clock_in:
+            if clock_outs or follows_correction:
                 groups.append(EventGroup([], []))
-        elif event.kind is ClockKind.clock_out:
-            groups[-1].clock_outs.append(event)
-        elif groups[-1].clock_outs:
-            groups.append(EventGroup([event], []))
-        else:
             groups[-1].clock_ins.append(event)
-    return groups
+        else:
+            # A corrected period can end inside a clocked one, whose two events still belong together.
+            if follows_correction and clock_ins and event.at - clock_ins[-1].at > MAX_CORRECTED_DURATION:
+                groups.append(EventGroup([], []))
+            groups[-1].clock_outs.append(event)
+        follows_correction = False
+    return [*groups, EventGroup([], [])] if follows_correction else groups
 
 
 def pair_group(group: EventGroup, *, can_be_open: bool) -> list[EventPair]:
@@ -83,3 +95,16 @@ def pair_group(group: EventGroup, *, can_be_open: bool) -> list[EventPair]:
     return pairs + [
         EventPair(clock_in, clock_out) for clock_in, clock_out in zip_longest(clock_ins, clock_outs)
     ]
+
+
+def find_pairing_boundary(events: Sequence[Event]) -> datetime | None:
+    """Return the latest whole minute that splits `events` into two parts that pair independently."""
+    for previous_event, event in reversed(list(pairwise(events))):
+        starts_group = (
+            previous_event.kind is ClockKind.clock_out
+            and event.kind is ClockKind.clock_in
+            and event.correction_id is None
+        )
+        if starts_group and previous_event.at < truncate_to_minute(event.at):
+            return truncate_to_minute(event.at)
+    return None

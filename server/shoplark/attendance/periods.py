@@ -1,17 +1,38 @@
 """Keeps the `work_periods` table equal to the pairing of the clock events."""
 
+from datetime import UTC, datetime
 from typing import Any
-from uuid import uuid5
+from uuid import UUID, uuid5
 
 from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.models import ClockEvent, ClockKind, PairingState, WorkPeriod
-from shoplark.attendance.pairing import MAX_REGULAR_DURATION, Event, EventPair, pair_events
+from shoplark.attendance.pairing import (
+    MAX_REGULAR_DURATION,
+    Event,
+    EventPair,
+    find_pairing_boundary,
+    pair_events,
+)
 from shoplark.core.permissions import Member
-from shoplark.core.time import get_local_date, truncate_to_minute
-from shoplark.employees.staff import StaffMember, mark_pay_changed
+from shoplark.core.time import truncate_to_minute
+from shoplark.employees.staff import StaffMember, mark_time_changed
 from shoplark.live.service import Audience, EventType, publish_event
+
+EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
+BOUNDARY_SEARCH_EVENT_COUNT = 20
+
+SELECT_EVENTS = select(*(getattr(ClockEvent, name) for name in Event._fields)).where(
+    ClockEvent.removal_id.is_(None)
+)
+EVENT_ORDER = (
+    ClockEvent.at,
+    # A corrected period that ends at the instant of a clock-in precedes it.
+    ClockEvent.correction_id.is_(None) | (ClockEvent.kind == ClockKind.clock_in),
+    ClockEvent.received_at,
+    ClockEvent.id,
+)
 
 
 def build_period_row(pair: EventPair) -> dict[str, Any]:
@@ -45,17 +66,35 @@ def build_period_row(pair: EventPair) -> dict[str, Any]:
     }
 
 
-async def rebuild_work_periods(session: AsyncSession, member: Member, person: StaffMember) -> None:
-    """Pair the events of `person`, whose lock the caller holds, and store the periods that differ."""
-    # A corrected period that ends at the instant of a clock-in precedes it.
-    is_corrected_out = ClockEvent.correction_id.is_not(None) & (ClockEvent.kind == ClockKind.clock_out)
+async def find_rebuild_start(session: AsyncSession, employee_id: UUID, changed_from: datetime) -> datetime:
+    """Return a time before which no period depends on the events from `changed_from` on."""
+    rows = await session.execute(
+        SELECT_EVENTS.where(ClockEvent.employee_id == employee_id, ClockEvent.at < changed_from)
+        .order_by(*(column.desc() for column in EVENT_ORDER))
+        .limit(BOUNDARY_SEARCH_EVENT_COUNT)
+    )
+    return find_pairing_boundary([Event(*row) for row in reversed(rows.all())]) or EARLIEST_TIME
+
+
+async def rebuild_work_periods(
+    session: AsyncSession, member: Member, person: StaffMember, changed_from: datetime = EARLIEST_TIME
+) -> None:
+    """Pair the events of `person`, whose lock the caller holds, and store the periods that differ.
+
+    No event before `changed_from` may have been added or removed since the last call.
+    """
+    start = await find_rebuild_start(session, person.id, changed_from)
     event_rows = await session.execute(
-        select(*(getattr(ClockEvent, name) for name in Event._fields))
-        .where(ClockEvent.employee_id == person.id, ClockEvent.removal_id.is_(None))
-        .order_by(ClockEvent.at, is_corrected_out.desc(), ClockEvent.received_at)
+        SELECT_EVENTS.where(ClockEvent.employee_id == person.id, ClockEvent.at >= start).order_by(
+            *EVENT_ORDER
+        )
     )
     rows = [build_period_row(pair) for pair in pair_events([Event(*row) for row in event_rows])]
-    stored_ids = set(await session.scalars(select(WorkPeriod.id).where(WorkPeriod.employee_id == person.id)))
+    stored_ids = set(
+        await session.scalars(
+            select(WorkPeriod.id).where(WorkPeriod.employee_id == person.id, WorkPeriod.at >= start)
+        )
+    )
 
     obsolete_ids = stored_ids - {row["id"] for row in rows}
     changed_times = list(
@@ -70,7 +109,7 @@ async def rebuild_work_periods(session: AsyncSession, member: Member, person: St
     ]:
         changed_times += await session.scalars(insert(WorkPeriod).returning(WorkPeriod.at), new_rows)
     if changed_times:
-        await mark_pay_changed(session, [person.id], get_local_date(min(changed_times), member.timezone))
+        await mark_time_changed(session, [person.id], min(changed_times))
     publish_event(
         session, EventType.clock_changed, Audience(company_id=member.company_id, store_id=person.store_id)
     )

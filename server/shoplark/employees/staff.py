@@ -1,7 +1,7 @@
 """What leave, the schedule, the clock and payroll read about employees, and who may manage whose time."""
 
 from collections.abc import Iterable
-from datetime import date
+from datetime import UTC, date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
@@ -15,6 +15,9 @@ from shoplark.core.pagination import AnySelect
 from shoplark.core.permissions import Actor, Member, Permission, Role
 from shoplark.employees.models import Employee
 from shoplark.employees.people import MEMBER_IS_PERSON, PEOPLE
+
+# A work period or shift affects the dates beside its own, through overlapping time and breaks.
+TIME_MARGIN = timedelta(days=2)
 
 
 class StaffMember(NamedTuple):
@@ -128,3 +131,10 @@ async def mark_pay_changed(
         .values(pay_changed_from=func.least(Employee.pay_changed_from, from_date))
         .execution_options(synchronize_session=False)
     )
+
+
+async def mark_time_changed(
+    session: AsyncSession, employee_ids: Iterable[UUID], changed_from: datetime
+) -> None:
+    """Like `mark_pay_changed`, for clocked or scheduled time. The date holds in every time zone."""
+    await mark_pay_changed(session, employee_ids, (changed_from.astimezone(UTC) - TIME_MARGIN).date())

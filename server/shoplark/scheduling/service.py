@@ -11,12 +11,12 @@ from shoplark.companies.models import Membership
 from shoplark.companies.service import lock_company
 from shoplark.companies.stores import get_store
 from shoplark.core.database import get_company_entity, insert_entity
-from shoplark.core.date_range import DAY, WEEK, DateRange, get_week
+from shoplark.core.date_range import WEEK, DateRange, get_week
 from shoplark.core.errors import ApiError, IdConflictError
 from shoplark.core.permissions import Member
 from shoplark.core.time import get_local_date
 from shoplark.employees.models import Employee
-from shoplark.employees.staff import get_staff_member, list_staff, mark_pay_changed
+from shoplark.employees.staff import get_staff_member, list_staff, mark_time_changed
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
 from shoplark.notifications.service import notify_members
@@ -58,8 +58,7 @@ async def announce_published_change(
     kind: NotificationKind,
 ) -> None:
     staff = await list_staff(session, member.company_id, Employee.id.in_(employee_ids), lock=True)
-    # A published shift sets the break of a work period, which can start on the day before.
-    await mark_pay_changed(session, employee_ids, get_local_date(earliest_start, member.timezone) - DAY)
+    await mark_time_changed(session, employee_ids, earliest_start)
     recipients = Membership.user_id.in_(person.user_id for person in staff)
     await notify_members(
         session, member.company_id, recipients, kind, subject_id=member.company_id, actor_id=member.user_id
