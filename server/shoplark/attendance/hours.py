@@ -1,6 +1,6 @@
 """Turns one person's work periods and published shifts into worked time by local date."""
 
-from collections import Counter, deque
+from collections import defaultdict, deque
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
@@ -11,6 +11,7 @@ from zoneinfo import ZoneInfo
 
 from shoplark.attendance.models import PairingState, WorkPeriod
 from shoplark.attendance.pairing import MAX_REGULAR_DURATION
+from shoplark.core.date_range import DAY
 from shoplark.core.time import count_minutes, get_local_date
 from shoplark.scheduling.shift_times import ShiftTimes
 
@@ -41,17 +42,20 @@ class WorkInterval(NamedTuple):
 
 @dataclass(slots=True)
 class WorkDay:
-    clocked_minutes_by_store: Counter[UUID] = field(default_factory=Counter)
+    clocked_minutes: int = 0
+    clocked_minutes_by_store: dict[UUID, int] = field(default_factory=dict)
     gap_minutes: int = 0  # Clocked out between the day's periods.
     scheduled_break_minutes: int = 0
 
+    def add_minutes(self, store_id: UUID, minutes: int) -> None:
+        self.clocked_minutes += minutes
+        self.clocked_minutes_by_store[store_id] = self.clocked_minutes_by_store.get(store_id, 0) + minutes
+
     def count_break_minutes(self) -> int:
-        return min(
-            max(self.scheduled_break_minutes - self.gap_minutes, 0), self.clocked_minutes_by_store.total()
-        )
+        return min(max(self.scheduled_break_minutes - self.gap_minutes, 0), self.clocked_minutes)
 
     def count_worked_minutes(self) -> int:
-        return self.clocked_minutes_by_store.total() - self.count_break_minutes()
+        return self.clocked_minutes - self.count_break_minutes()
 
 
 def split_overtime(worked_minutes: int) -> tuple[int, int]:
@@ -84,28 +88,41 @@ def classify_period(period: WorkPeriod, shifts: Iterable[ShiftTimes], now: datet
 
 
 def build_work_days(
-    intervals: Iterable[WorkInterval], shifts: Sequence[ShiftTimes], timezone: ZoneInfo
+    intervals: Iterable[WorkInterval],
+    shifts: Sequence[ShiftTimes],
+    timezone: ZoneInfo,
+    *,
+    running_since: datetime | None = None,
 ) -> dict[date, WorkDay]:
     """Add each interval to the date on which it starts. Overlapping time counts once.
 
     The break of each of `shifts`, which are in order, goes to the first interval that overlaps the shift.
+    `running_since` is the start of an open period outside `intervals`, which ends a gap like any other.
     """
-    work_days: dict[date, WorkDay] = {}
+    work_days: defaultdict[date, WorkDay] = defaultdict(WorkDay)
+    shift_ends: dict[date, datetime] = {}  # By the date that has the shift's break.
     remaining_shifts = deque(shifts)
+
+    def add_gap(start: datetime, end: datetime, end_date: date) -> None:
+        # A gap within an overnight shift is that shift's break, also after midnight.
+        gap_date = end_date - DAY if end < shift_ends.get(end_date - DAY, end) else end_date
+        if gap_date in work_days:
+            work_days[gap_date].gap_minutes += max(count_minutes(start, end), 0)
+
     counted_until = None
     for start, end, store_id in sorted(intervals):
         counted_until = counted_until or start
         local_date = get_local_date(start, timezone)
-        if local_date in work_days:
-            work_days[local_date].gap_minutes += max(count_minutes(counted_until, start), 0)
-        else:
-            work_days[local_date] = WorkDay()
+        add_gap(counted_until, start, local_date)
         work_day = work_days[local_date]
-        work_day.clocked_minutes_by_store[store_id] += max(count_minutes(max(start, counted_until), end), 0)
+        work_day.add_minutes(store_id, max(count_minutes(max(start, counted_until), end), 0))
         counted_until = max(counted_until, end)
 
         while remaining_shifts and remaining_shifts[0].start < end:
             shift = remaining_shifts.popleft()
             if shift.end > start:
                 work_day.scheduled_break_minutes += shift.break_min
-    return work_days
+                shift_ends[local_date] = shift.end
+    if counted_until and running_since:
+        add_gap(counted_until, running_since, get_local_date(running_since, timezone))
+    return dict(work_days)

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -12,14 +13,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.hours import PeriodStatus, WorkDay, WorkInterval, build_work_days, classify_period
 from shoplark.attendance.models import WorkPeriod
-from shoplark.core.date_range import DAY, DateRange
-from shoplark.core.time import get_current_time, get_local_date
+from shoplark.core.date_range import DateRange
+from shoplark.core.time import count_minutes, get_current_time, get_local_date
+from shoplark.employees.staff import TIME_MARGIN
 from shoplark.scheduling.models import Shift
 from shoplark.scheduling.queries import load_shift_times
 from shoplark.scheduling.shift_times import ShiftTimes
 
-# Periods and shifts of neighbouring dates can overlap those of a range.
-LOAD_MARGIN = 2 * DAY
+
+class UncountedPeriod(NamedTuple):
+    local_date: date
+    status: PeriodStatus
+    minutes: int  # 0 unless it has both a clock-in and a clock-out.
 
 
 @dataclass(frozen=True)
@@ -27,14 +32,19 @@ class TimeRecord:
     """One employee's time within a date range."""
 
     work_days: dict[date, WorkDay]
-    uncounted_statuses: list[PeriodStatus]
-    shifts: list[ShiftTimes]  # Published, including those within `LOAD_MARGIN` of the range.
+    uncounted_periods: list[UncountedPeriod]
+    shifts: list[ShiftTimes]  # Published, including those within `TIME_MARGIN` of the range.
 
     def count_worked_minutes(self) -> int:
         return sum(work_day.count_worked_minutes() for work_day in self.work_days.values())
 
-    def count_reviews(self) -> int:
-        return sum(status.needs_review for status in self.uncounted_statuses)
+    def count_reviews(self, dates: DateRange) -> int:
+        return sum(
+            period.status.needs_review and period.local_date in dates for period in self.uncounted_periods
+        )
+
+    def has_running_period(self) -> bool:
+        return any(period.status is PeriodStatus.running for period in self.uncounted_periods)
 
 
 def map_work_days(records: dict[UUID, TimeRecord]) -> dict[UUID, dict[date, WorkDay]]:
@@ -48,7 +58,7 @@ async def load_published_shifts(
         session,
         employee_ids,
         Shift.published,
-        dates.add_margin(LOAD_MARGIN).match_instants(Shift.start, timezone),
+        dates.add_margin(TIME_MARGIN).match_instants(Shift.start, timezone),
     )
 
 
@@ -62,7 +72,7 @@ async def load_time_records(
 ) -> dict[UUID, TimeRecord]:
     now = get_current_time()
     shifts = await load_published_shifts(session, employee_ids, dates, timezone)
-    is_loaded = WorkPeriod.employee_id.in_(employee_ids) & dates.add_margin(LOAD_MARGIN).match_instants(
+    is_loaded = WorkPeriod.employee_id.in_(employee_ids) & dates.add_margin(TIME_MARGIN).match_instants(
         WorkPeriod.at, timezone
     )
 
@@ -75,20 +85,30 @@ async def load_time_records(
     for employee_id, start, end, store_id in regular_rows:
         intervals[employee_id].append(WorkInterval(start, end or now, store_id))
 
-    uncounted_statuses: defaultdict[UUID, list[PeriodStatus]] = defaultdict(list)
+    uncounted_periods: defaultdict[UUID, list[UncountedPeriod]] = defaultdict(list)
+    running_starts = {}
     for period in await session.scalars(select(WorkPeriod).where(is_loaded, ~WorkPeriod.is_regular)):
         status = classify_period(period, shifts[period.employee_id], now)
         if status is PeriodStatus.counted or (status is PeriodStatus.running and counts_running_time):
             intervals[period.employee_id].append(WorkInterval(period.at, period.end or now, period.store_id))
-        elif get_local_date(period.at, timezone) in dates:
-            uncounted_statuses[period.employee_id].append(status)
+            continue
+        if status is PeriodStatus.running:
+            running_starts[period.employee_id] = period.at
+        if (local_date := get_local_date(period.at, timezone)) in dates:
+            minutes = count_minutes(period.at, period.end or period.at)
+            uncounted_periods[period.employee_id].append(UncountedPeriod(local_date, status, minutes))
 
     records = {}
     for employee_id in employee_ids:
-        work_days = build_work_days(intervals[employee_id], shifts[employee_id], timezone)
+        work_days = build_work_days(
+            intervals[employee_id],
+            shifts[employee_id],
+            timezone,
+            running_since=running_starts.get(employee_id),
+        )
         records[employee_id] = TimeRecord(
             {day: work_day for day, work_day in work_days.items() if day in dates},
-            uncounted_statuses[employee_id],
+            uncounted_periods[employee_id],
             shifts[employee_id],
         )
     return records

@@ -49,7 +49,7 @@ def summarize_timesheet(
             split_overtime(work_day.count_worked_minutes())[1] for work_day in record.work_days.values()
         ),
         scheduled_minutes=sum(shift.count_paid_minutes() for shift in week_shifts),
-        review_count=record.count_reviews(),
+        review_count=record.count_reviews(week),
     )
 
 
@@ -63,7 +63,7 @@ async def list_timesheets(
     timesheets = [
         summarize_timesheet(member, person, record, week)
         for person, record in zip(staff, records.values(), strict=True)
-        if person.active or record.work_days or record.uncounted_statuses
+        if person.active or record.work_days or record.uncounted_periods
     ]
     return TimesheetsResponse(week_start=week.first, timesheets=timesheets)
 

@@ -82,7 +82,7 @@ async def find_late_changes(
     paid_weekdays = {(employee_id, run_id): weekdays for employee_id, run_id, weekdays in weekday_rows}
 
     for employee_id, inputs in inputs_by_employee.items():
-        changes[employee_id].review_count = records[employee_id].count_reviews()
+        changes[employee_id].review_count = records[employee_id].count_reviews(dates)
         for run in runs:
             run_inputs = replace(
                 inputs, work_weekdays=paid_weekdays.get((employee_id, run.id), inputs.work_weekdays)

@@ -9,7 +9,7 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.attendance.hours import PeriodStatus, WorkDay, split_overtime
+from shoplark.attendance.hours import WorkDay, split_overtime
 from shoplark.attendance.time_records import load_time_records, map_work_days
 from shoplark.core.date_range import DateRange
 from shoplark.core.permissions import Member
@@ -151,8 +151,9 @@ async def calculate_drafts(
         lines = [build_earning_line(earning, dates, member.currency) for earning in earnings]
         lines += late_changes[person.id].lines + item_lines[person.id]
         has_issue = {
-            PayslipIssue.unreviewed_time: record.count_reviews() + late_changes[person.id].review_count > 0,
-            PayslipIssue.still_clocked_in: PeriodStatus.running in record.uncounted_statuses,
+            PayslipIssue.unreviewed_time: record.count_reviews(dates) + late_changes[person.id].review_count
+            > 0,
+            PayslipIssue.still_clocked_in: record.has_running_period(),
             PayslipIssue.pending_leave: person.active and person.id in ids_with_pending_leave,
             # An owner has no pay by default.
             PayslipIssue.no_pay_rate: person.store_id is not None
