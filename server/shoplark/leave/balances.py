@@ -90,9 +90,11 @@ async def check_dates_are_free(session: AsyncSession, employee_id: UUID, dates: 
         raise ConflictError("leave_overlap", "Another leave request already covers some of these days.")
 
 
-def check_balances_cover(annual_costs: Iterable[YearCost]) -> None:
+def check_balances_cover(annual_costs: Iterable[YearCost], *, can_use_pending_days: bool = False) -> None:
     for cost in annual_costs:
-        remaining = max(cost.balance.remaining, Decimal(0))
+        remaining = max(
+            cost.balance.remaining + (cost.balance.pending if can_use_pending_days else 0), Decimal(0)
+        )
         if cost.days > remaining:
             raise ConflictError(
                 "insufficient_balance",

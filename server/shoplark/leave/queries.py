@@ -132,6 +132,7 @@ async def get_leave_detail(session: AsyncSession, member: Member, request_id: UU
             session,
             member.company_id,
             dates,
+            Membership.active,
             Membership.store_id == person.store_id,
             Employee.id != person.id,
         )

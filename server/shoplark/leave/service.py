@@ -93,8 +93,13 @@ async def decide_leave(
     if request.status is LeaveStatus.rejected:
         # A rejection released the dates and the balance, which another request may have taken since.
         await check_dates_are_free(session, person.id, DateRange(request.from_date, request.to_date))
+    if decision is LeaveStatus.approved:
+        # A pending request has reserved its days, but the allowance may have been lowered since.
         days_by_year = count_days_by_year(request.working_dates, half_day=request.half_day)
-        check_balances_cover(await list_annual_costs(session, person, request.type, days_by_year))
+        check_balances_cover(
+            await list_annual_costs(session, person, request.type, days_by_year),
+            can_use_pending_days=request.status is LeaveStatus.pending,
+        )
 
     request.status, request.decided_by = decision, member.user_id
     request.reject_reason = None if person.is_hidden else reject_reason
