@@ -655,6 +655,7 @@ def upgrade() -> None:
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("has_left_before_start", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("annual_leave_days", sa.Integer(), nullable=False),
         sa.Column("work_weekdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
         sa.Column("pay_changed_from", sa.Date(), nullable=True),
@@ -1243,6 +1244,7 @@ def upgrade() -> None:
         sa.Column("rate", sa.Numeric(precision=14, scale=2), nullable=True),
         sa.Column("multiplier", sa.Numeric(precision=4, scale=2), nullable=True),
         sa.Column("divisor", sa.Integer(), nullable=True),
+        sa.Column("adjusted_minutes", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id", "payslip_id"],
             ["payslips.company_id", "payslips.id"],

@@ -53,7 +53,7 @@ async def create_correction(session: AsyncSession, member: Member, request: Crea
             session.add(
                 ClockEvent(store_id=store_id, kind=kind, at=at, correction_id=request.id, **owner_columns)
             )
-    changed_times = [at for at in (request.start, period and period.at) if at is not None]
+    changed_times = [at for at in (request.start, period.at if period else None) if at is not None]
     await rebuild_work_periods(session, member, person, min(changed_times))
 
     record_action(

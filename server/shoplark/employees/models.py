@@ -2,7 +2,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Numeric, SmallInteger, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Numeric, SmallInteger, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shoplark.core.models import CompanyEntity, build_company_foreign_key
@@ -43,6 +43,8 @@ class Employee(CompanyEntity):
     membership_id: Mapped[UUID] = mapped_column(unique=True)
     start_date: Mapped[date]
     end_date: Mapped[date | None]
+    # `end_date` then equals `start_date`, but that date is not paid.
+    has_left_before_start: Mapped[bool] = mapped_column(default=False, server_default=false())
     annual_leave_days: Mapped[int] = mapped_column(default=0)
     work_weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=DEFAULT_WORK_WEEKDAYS)
     # The earliest date whose pay may have changed since a payroll run was last finalized.

@@ -86,10 +86,13 @@ async def update_employee(
     await check_employment_dates(session, employment, request)
     if request.role or request.store_id:
         await change_position(session, member, membership, request)
+    old_dates = (employee.start_date, employee.end_date)
     for name in request.model_fields_set - {"role", "store_id"}:
         setattr(employee, name, getattr(request, name))
     if session.is_modified(employee) or session.is_modified(membership):
-        await mark_pay_changed(session, [employee.id])
+        if (employee.start_date, employee.end_date) != old_dates:
+            employee.has_left_before_start = False
+            await mark_pay_changed(session, [employee.id])
         await report_change(session, member, employment, AuditAction.job_changed)
 
 
@@ -144,8 +147,13 @@ async def deactivate_employee(session: AsyncSession, member: Member, employee_id
     if employee.end_date is None:
         await check_owner_remains(session, membership)
         change_access(session, membership, role=membership.role, store_id=membership.store_id, active=False)
-        employee.end_date = max(member.get_today(), employee.start_date)
+        set_end_date(employee, member.get_today())
         await report_change(session, member, employment, AuditAction.member_deactivated)
+
+
+def set_end_date(employee: Employee, leaving_date: date) -> None:
+    employee.end_date = max(leaving_date, employee.start_date)
+    employee.has_left_before_start = leaving_date < employee.start_date
 
 
 async def reactivate_employee(session: AsyncSession, member: Member, employee_id: UUID) -> None:
@@ -162,7 +170,9 @@ async def reactivate_employee(session: AsyncSession, member: Member, employee_id
 
 async def resume_employment(session: AsyncSession, employee: Employee, start_date: date) -> None:
     """Employ a former member from `start_date`. Without a day's gap, the earlier employment continues."""
-    if employee.end_date is not None and start_date > employee.end_date + timedelta(days=1):
+    if employee.has_left_before_start:
+        employee.start_date = max(employee.start_date, start_date)
+    elif employee.end_date is not None and start_date > employee.end_date + timedelta(days=1):
         session.add(
             PastEmployment(
                 company_id=employee.company_id,
@@ -172,7 +182,7 @@ async def resume_employment(session: AsyncSession, employee: Employee, start_dat
             )
         )
         employee.start_date = start_date
-    employee.end_date = None
+    employee.end_date, employee.has_left_before_start = None, False
     await mark_pay_changed(session, [employee.id], start_date)
 
 

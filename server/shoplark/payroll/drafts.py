@@ -134,7 +134,7 @@ async def calculate_drafts(
     dates = period.dates
     records = await load_time_records(session, [person.id for person in staff], dates, member.timezone)
     inputs_by_employee = await load_pay_inputs(session, staff, map_work_days(records), dates, member.timezone)
-    late_changes = await find_late_changes(session, member, staff)
+    late_changes = await find_late_changes(session, member.company_id, staff)
     item_lines = await load_item_lines(session, member.company_id, dates)
     ids_with_pending_leave = set(
         await session.scalars(

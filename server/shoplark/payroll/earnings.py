@@ -45,7 +45,10 @@ class PayInputs:
         )
 
     def has_pay(self, local_date: date) -> bool:
-        return bool(self.rates and ((rate := self.get_rate(local_date)).hourly_rate or rate.monthly_salary))
+        return bool(self.rates and (self.get_rate(local_date).hourly_rate or self.has_salary(local_date)))
+
+    def has_salary(self, local_date: date) -> bool:
+        return bool(self.get_rate(local_date).monthly_salary) and self.is_employed(local_date)
 
     def is_employed(self, local_date: date) -> bool:
         return any(local_date in employment for employment in self.employments)
@@ -82,8 +85,10 @@ def calculate_earnings(inputs: PayInputs, period: PayrollPeriod, currency: str) 
     working_day_count = len(list_working_dates(period.cycle, inputs.work_weekdays))
     for day in period.dates.list_dates():
         rate = inputs.get_rate(day)
+        if rate.monthly_salary and not inputs.is_employed(day):
+            rate = rate._replace(monthly_salary=None)
         entries = list(iterate_hourly_pay(inputs, day, rate))
-        if rate.monthly_salary and inputs.is_employed(day):
+        if rate.monthly_salary:
             salary = calculate_cycle_salary(rate.monthly_salary, period.cycle, currency)
             entries += iterate_salaried_pay(
                 inputs, day, LineTerms(PayLineKind.salary, salary, ONE, working_day_count)
@@ -104,7 +109,7 @@ def calculate_cycle_salary(monthly_salary: Decimal, cycle: DateRange, currency: 
 
 
 def iterate_hourly_pay(inputs: PayInputs, day: date, rate: Rate) -> Iterator[tuple[LineTerms, Decimal]]:
-    """Clocked time is paid even outside the employment dates. With a salary, only its overtime is."""
+    """Clocked time is paid even outside the employment dates. A salary covers all but its overtime."""
     if not rate.hourly_rate:
         return
     if work_day := inputs.work_days.get(day):

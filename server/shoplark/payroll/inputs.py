@@ -75,7 +75,7 @@ async def load_employments(
     current_rows = await session.execute(
         select(Employee.id, Employee.start_date, Employee.end_date, suspended_at)
         .join(Membership, Membership.id == Employee.membership_id)
-        .where(Employee.id.in_(employee_ids))
+        .where(Employee.id.in_(employee_ids), ~Employee.has_left_before_start)
     )
     employments = defaultdict(list)
     for employee_id, start_date, end_date, access_ended_at in current_rows:

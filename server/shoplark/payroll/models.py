@@ -120,6 +120,7 @@ class PayslipLine(CompanyEntity):
     rate: Mapped[Decimal | None]
     multiplier: Mapped[Decimal | None] = mapped_column(Numeric(4, 2))
     divisor: Mapped[int | None]
+    adjusted_minutes: Mapped[int | None]
 
 
 class WageEntry(CompanyEntity):

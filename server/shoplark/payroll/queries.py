@@ -19,6 +19,7 @@ from shoplark.core.schemas import MAX_MONEY
 from shoplark.core.time import get_current_time, get_local_date
 from shoplark.employees.people import PEOPLE, mask_if_hidden
 from shoplark.employees.staff import get_staff_member, join_employee, list_staff
+from shoplark.payroll.adjustments import find_late_changes
 from shoplark.payroll.drafts import DraftPayslip, calculate_drafts
 from shoplark.payroll.inputs import find_first_pay_date, load_pay_calendar
 from shoplark.payroll.models import PayrollRun, Payslip, PayslipLine, RunStatus
@@ -125,7 +126,9 @@ async def get_run(session: AsyncSession, member: Member, run_id: UUID) -> RunRes
     summary = RunSummary.model_validate(run)
     if run.status is RunStatus.final:
         rows = await session.execute(
-            SELECT_PAYSLIPS.where(Payslip.run_id == run.id).order_by(func.lower(PEOPLE.c.full_name))
+            SELECT_PAYSLIPS.where(Payslip.run_id == run.id).order_by(
+                func.lower(PEOPLE.c.full_name), Payslip.employee_id
+            )
         )
         payslips, blockers = [PayslipSummary.model_validate(row._asdict()) for row in rows], []
     else:
@@ -181,19 +184,27 @@ async def get_payslip(
 
 
 async def count_unpaid_minutes(session: AsyncSession, company_id: UUID, user_id: UUID) -> int:
-    """Return the time that a user has worked on dates that no final run covers."""
+    """Return the clocked time of a user that no final run has paid, including time that awaits review."""
+    staff = await list_staff(session, company_id, Membership.user_id == user_id)
+    if not staff:
+        return 0
+    [person] = staff
     timezone = ZoneInfo((await session.get_one(Company, company_id)).timezone)
     final_periods = (await load_pay_calendar(session, company_id)).final_periods
+    final_dates = {day for period in final_periods for day in period.dates.list_dates()}
     dates = DateRange(
         await find_first_pay_date(session, company_id), get_local_date(get_current_time(), timezone)
     )
-    staff = await list_staff(session, company_id, Membership.user_id == user_id)
-    records = await load_time_records(
-        session, [person.id for person in staff], dates, timezone, counts_running_time=True
-    )
-    return sum(
-        work_day.count_worked_minutes()
-        for record in records.values()
-        for day, work_day in record.work_days.items()
-        if not any(day in period.dates for period in final_periods)
+    record = (await load_time_records(session, [person.id], dates, timezone, counts_running_time=True))[
+        person.id
+    ]
+    adjustments = (await find_late_changes(session, company_id, staff))[person.id].lines
+    return (
+        sum(
+            work_day.count_worked_minutes()
+            for day, work_day in record.work_days.items()
+            if day not in final_dates
+        )
+        + sum(period.minutes for period in record.uncounted_periods)
+        + sum(max(line.adjusted_minutes or 0, 0) for line in adjustments)
     )

@@ -4,14 +4,19 @@ from enum import StrEnum, auto
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field, PlainSerializer, computed_field
 
 from shoplark.core.schemas import LocalDate, Money, Name, PositiveMoneyInput, Schema, describe_decimal
 from shoplark.leave.models import LeaveType
 from shoplark.leave.schemas import Days
 from shoplark.payroll.models import PayLineKind, RunStatus
 
-Number = Annotated[Decimal, describe_decimal("7.50")]
+Number = Annotated[
+    Decimal,
+    PlainSerializer(lambda number: f"{number:.2f}", return_type=str, when_used="json"),
+    describe_decimal("7.50"),
+]
+Quantity = Days  # One decimal place, as in `PayslipLine.quantity`.
 
 
 def convert_to_hours(minutes: int) -> Decimal:
@@ -57,7 +62,9 @@ class PayLine(Schema):
         default=None, description="The period that an earning or adjustment is for."
     )
     period_end: datetime.date | None = None
-    quantity: Number | None = Field(default=None, description="Minutes of work, or days of salary or leave.")
+    quantity: Quantity | None = Field(
+        default=None, description="Minutes of work, or days of salary or leave."
+    )
     rate: Money | None = Field(default=None, description="The hourly rate, or the salary of a whole period.")
     multiplier: Number | None = Field(
         default=None, description="That of overtime, paid hours per leave day, or else 1 or -1."
@@ -65,6 +72,7 @@ class PayLine(Schema):
     divisor: int | None = Field(
         default=None, description="60 for work, the period's working days for a salary, or else 1."
     )
+    adjusted_minutes: int | None = Field(default=None, description="An adjustment's change in worked time.")
 
 
 class PayslipDay(Schema):

@@ -1,9 +1,11 @@
 """Opens and finalizes payroll runs, and changes a draft's pay items, all under the company's lock."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -72,13 +74,19 @@ async def open_draft_run(session: AsyncSession, member: Member, period_start: da
     return run
 
 
+async def find_item_payslip(session: AsyncSession, item_id: UUID) -> Payslip | None:
+    """Return the payslip that has paid a pay item, whose line keeps the item's id."""
+    statement = select(Payslip).where(Payslip.id == PayslipLine.payslip_id, PayslipLine.id == item_id)
+    return (await session.scalars(statement)).one_or_none()
+
+
 async def add_pay_item(
     session: AsyncSession, member: Member, run_id: UUID, request: CreatePayItemRequest
 ) -> None:
     await lock_company(session, member.company_id)
     run = await get_company_entity(session, PayrollRun, run_id, member.company_id)
     person = await get_staff_member(session, member.company_id, request.employee_id)
-    if stored_item := await session.get(PayItem, request.id):
+    if stored_item := await session.get(PayItem, request.id) or await find_item_payslip(session, request.id):
         if stored_item.employee_id != person.id:
             raise IdConflictError
         return
@@ -106,6 +114,8 @@ async def add_pay_item(
 
 async def delete_pay_item(session: AsyncSession, member: Member, item_id: UUID) -> None:
     await lock_company(session, member.company_id)
+    if (payslip := await find_item_payslip(session, item_id)) and payslip.company_id == member.company_id:
+        raise RunFinalError
     await session.delete(await get_company_entity(session, PayItem, item_id, member.company_id))
     publish_event(
         session,
@@ -118,7 +128,9 @@ async def finalize_payroll_run(
     session: AsyncSession, member: Member, run_id: UUID, expected_net: Decimal | None = None
 ) -> None:
     """Store the draft's payslips. Finalizing a final run changes nothing."""
-    await lock_company(session, member.company_id)
+    company = await lock_company(session, member.company_id)
+    # The settings may have changed while this request waited for the lock.
+    member = replace(member, currency=company.currency, timezone=ZoneInfo(company.timezone))
     run = await get_company_entity(session, PayrollRun, run_id, member.company_id)
     if run.status is RunStatus.final:
         return
@@ -175,6 +187,7 @@ async def store_payslips(
         )
         lines += [
             PayslipLine(
+                id=line.item_id or uuid4(),
                 company_id=member.company_id,
                 payslip_id=totals.id,
                 position=position,

@@ -9,12 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.accounts.models import AuthSession, PasswordReset, SocialIdentity
 from shoplark.accounts.service import lock_user
 from shoplark.audit.models import AuditAction, AuditEntry
-from shoplark.companies.models import Company
+from shoplark.companies.models import Company, Membership
 from shoplark.core.mail import Mail
 from shoplark.core.models import Base
 from shoplark.core.time import get_current_time, get_local_date
 from shoplark.employees.models import Profile
-from shoplark.employees.service import find_current_employment
+from shoplark.employees.service import find_current_employment, set_end_date
+from shoplark.employees.staff import list_staff
 from shoplark.files.service import delete_file, delete_unattached_id_photos
 from shoplark.hiring.applications import erase_application
 from shoplark.live.service import Audience, EventType, publish_event
@@ -43,6 +44,8 @@ async def erase_person(
         return None
 
     [company] = companies
+    # Corrections and leave decisions take this lock before they update the rows that are erased below.
+    await list_staff(session, company_id, Membership.user_id == user_id, lock=True)
     counts = await count_personal_data(session, company_id, user_id, only_hidden=True)
     await erase_hidden_profiles(session, company_id, user_id)
     await erase_staff_notes(session, company_id, user_id)
@@ -85,10 +88,7 @@ async def erase_hidden_profiles(session: AsyncSession, company_id: UUID, user_id
 
 async def end_employment(session: AsyncSession, company: Company, request: DeletionRequest) -> None:
     if employment := await find_current_employment(session, company.id, request.user_id):
-        employee = employment.employee
-        employee.end_date = max(
-            get_local_date(request.requested_at, ZoneInfo(company.timezone)), employee.start_date
-        )
+        set_end_date(employment.employee, get_local_date(request.requested_at, ZoneInfo(company.timezone)))
 
 
 async def erase_account_if_released(session: AsyncSession, user_id: UUID) -> Mail | None:

@@ -33,7 +33,7 @@ class KeptRecordCounts(Schema):
 class HeldData(Schema):
     erased: PersonalDataCounts
     kept: KeptRecordCounts
-    unpaid_minutes: int = Field(description="Worked time that no final payroll run covers.")
+    unpaid_minutes: int = Field(description="Clocked time that no final payroll run has paid.")
 
 
 class CompanyData(HeldData):
