@@ -5,7 +5,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import SQLColumnExpression, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.models import Membership
@@ -69,7 +69,7 @@ async def count_pending_leave(session: AsyncSession, member: Member) -> int:
 
 
 async def list_absences(
-    session: AsyncSession, company_id: UUID, dates: DateRange, *conditions: ColumnElement[bool]
+    session: AsyncSession, company_id: UUID, dates: DateRange, *conditions: SQLColumnExpression[bool]
 ) -> list[Absence]:
     """Return the pending and approved leave that touches `dates`."""
     rows = await session.execute(

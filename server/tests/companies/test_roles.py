@@ -9,9 +9,15 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     "manage_products",
     "view_costs",
     "adjust_stock",
+    "manage_time",
     "view_team",
 }
-OWNER_PERMISSIONS = MANAGER_PERMISSIONS | {"manage_activities", "manage_staff", "manage_company"}
+OWNER_PERMISSIONS = MANAGER_PERMISSIONS | {
+    "manage_activities",
+    "manage_staff",
+    "manage_payroll",
+    "manage_company",
+}
 
 
 @pytest.fixture

@@ -19,6 +19,7 @@ from shoplark.employees.models import Profile
 from shoplark.files.schemas import parse_file_path
 from shoplark.hiring.models import InviteCode
 from tests.openapi.operations import OPEN_INVITE_CODE
+from tests.openapi.staff_time import add_staff_time_rows
 from tests.support.api import Api, build_stand_ins, list_values, run_app
 from tests.support.images import upload_photo
 
@@ -114,6 +115,7 @@ async def tenants(isolated_settings):
         clients_by_role = {
             role: await sign_in_demo_user(api, role=role) for role in ("owner", "manager", "cashier")
         }
+        owner_only_ids = await add_staff_time_rows(clients_by_role["owner"])
         callers_by_name = {
             "owner": await create_caller(clients_by_role["owner"], "product"),
             "owner_with_cover": await create_caller(clients_by_role["owner"], "cover"),
@@ -135,6 +137,7 @@ async def tenants(isolated_settings):
         own_ids = await copy_all_rows(api)
         for caller in callers_by_name.values():
             caller.own_ids = own_ids | caller.own_ids
+        callers_by_name["owner"].own_ids |= owner_only_ids
         copied_ids = {str(get_copied_id(row_id)) for ids in own_ids.values() for row_id in ids}
 
         async def get_uncommitted_session():

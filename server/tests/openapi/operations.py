@@ -16,6 +16,7 @@ from shoplark.core.models import Base
 from shoplark.core.time import get_current_time
 from shoplark.files.schemas import PATH_PREFIX
 from shoplark.openapi import build_openapi_document
+from tests.openapi.staff_time import STAFF_TIME_TABLES, STAFF_TIME_VALUES
 from tests.support.images import encode_image
 
 DOCUMENT = build_openapi_document()
@@ -37,9 +38,10 @@ FIELD_VALUES = {
     },
     "submit_application": {"inviteCode": OPEN_INVITE_CODE},
     "transfer_ownership": {"password": DEMO_LOGINS["password"]},
+    **STAFF_TIME_VALUES,
 }
 # The table of an id field, where neither its name nor the operation's path implies it.
-FIELD_TABLES = {("adjust_stock", "id"): "stock_adjustments"}
+FIELD_TABLES = {("adjust_stock", "id"): "stock_adjustments", **STAFF_TIME_TABLES}
 
 TABLES_BY_FOREIGN_KEY = {
     key.parent.name: key.column.table.name
