@@ -9,7 +9,7 @@ from itertools import accumulate, pairwise
 from typing import NamedTuple
 
 from shoplark.attendance.hours import WorkDay, split_overtime
-from shoplark.core.date_range import DateRange
+from shoplark.core.date_range import DAY, DateRange
 from shoplark.core.money import round_money
 from shoplark.leave.models import LeaveType
 from shoplark.leave.working_days import LeaveDay, list_working_dates
@@ -20,6 +20,7 @@ MINUTES_PER_HOUR = 60
 MONTHS_PER_YEAR = 12
 FORTNIGHTS_PER_YEAR = 26
 ONE = Decimal(1)
+LINE_ORDER = list(PayLineKind)
 
 
 class Rate(NamedTuple):
@@ -43,6 +44,13 @@ class PayInputs:
         return next(
             (rate for rate in reversed(self.rates) if rate.effective_from <= local_date), self.rates[0]
         )
+
+    def split_dates_by_rate(self, dates: DateRange) -> Iterator[tuple[Rate, list[date]]]:
+        change_dates = [
+            rate.effective_from for rate in self.rates[1:] if dates.first < rate.effective_from <= dates.last
+        ]
+        for first, next_first in pairwise([dates.first, *change_dates, dates.last + DAY]):
+            yield self.get_rate(first), DateRange(first, next_first - DAY).list_dates()
 
     def has_pay(self, local_date: date) -> bool:
         return bool(self.rates and (self.get_rate(local_date).hourly_rate or self.has_salary(local_date)))
@@ -82,24 +90,16 @@ def calculate_earnings(inputs: PayInputs, period: PayrollPeriod, currency: str) 
     if not inputs.rates:
         return []
     quantities: defaultdict[LineTerms, dict[date, Decimal]] = defaultdict(dict)
-    working_day_count = len(list_working_dates(period.cycle, inputs.work_weekdays))
-    for day in period.dates.list_dates():
-        rate = inputs.get_rate(day)
-        if rate.monthly_salary and not inputs.is_employed(day):
-            rate = rate._replace(monthly_salary=None)
-        entries = list(iterate_hourly_pay(inputs, day, rate))
-        if rate.monthly_salary:
-            salary = calculate_cycle_salary(rate.monthly_salary, period.cycle, currency)
-            entries += iterate_salaried_pay(
-                inputs, day, LineTerms(PayLineKind.salary, salary, ONE, working_day_count)
-            )
-        for terms, quantity in entries:
-            quantities[terms][day] = quantity
+    for rate, dates in inputs.split_dates_by_rate(period.dates):
+        for terms, by_date in (
+            *calculate_hourly_pay(inputs, rate, dates),
+            *calculate_salaried_pay(inputs, rate, dates, period.cycle, currency),
+        ):
+            if by_date:
+                quantities[terms] |= by_date
 
     earnings = [Earning(terms, by_date) for terms, by_date in quantities.items()]
-    return sorted(
-        limit_unpaid_leave(earnings), key=lambda earning: list(PayLineKind).index(earning.terms.kind)
-    )
+    return sorted(limit_unpaid_leave(earnings), key=lambda earning: LINE_ORDER.index(earning.terms.kind))
 
 
 def calculate_cycle_salary(monthly_salary: Decimal, cycle: DateRange, currency: str) -> Decimal:
@@ -108,39 +108,47 @@ def calculate_cycle_salary(monthly_salary: Decimal, cycle: DateRange, currency: 
     return monthly_salary
 
 
-def iterate_hourly_pay(inputs: PayInputs, day: date, rate: Rate) -> Iterator[tuple[LineTerms, Decimal]]:
+def calculate_hourly_pay(inputs: PayInputs, rate: Rate, dates: Sequence[date]) -> list[Earning]:
     """Clocked time is paid even outside the employment dates. A salary covers all but its overtime."""
     if not rate.hourly_rate:
-        return
-    if work_day := inputs.work_days.get(day):
-        regular_minutes, overtime_minutes = split_overtime(work_day.count_worked_minutes())
-        if regular_minutes and not rate.monthly_salary:
-            yield (
-                LineTerms(PayLineKind.regular, rate.hourly_rate, ONE, MINUTES_PER_HOUR),
-                Decimal(regular_minutes),
-            )
-        if overtime_minutes:
-            yield (
-                LineTerms(PayLineKind.overtime, rate.hourly_rate, rate.overtime_multiplier, MINUTES_PER_HOUR),
-                Decimal(overtime_minutes),
-            )
+        return []
+    regular = Earning(LineTerms(PayLineKind.regular, rate.hourly_rate, ONE, MINUTES_PER_HOUR), {})
+    overtime = Earning(
+        LineTerms(PayLineKind.overtime, rate.hourly_rate, rate.overtime_multiplier, MINUTES_PER_HOUR), {}
+    )
+    paid_leave = Earning(
+        LineTerms(PayLineKind.paid_leave, rate.hourly_rate, rate.paid_leave_hours_per_day, 1), {}
+    )
+    for day in dates:
+        has_salary = rate.monthly_salary and inputs.is_employed(day)
+        if work_day := inputs.work_days.get(day):
+            regular_minutes, overtime_minutes = split_overtime(work_day.count_worked_minutes())
+            if regular_minutes and not has_salary:
+                regular.quantities[day] = Decimal(regular_minutes)
+            if overtime_minutes:
+                overtime.quantities[day] = Decimal(overtime_minutes)
+        leave = inputs.leave_days.get(day)
+        if leave and leave.type is not LeaveType.unpaid and not has_salary and inputs.is_employed(day):
+            paid_leave.quantities[day] = leave.days
+    return [regular, overtime, paid_leave]
 
-    leave = inputs.leave_days.get(day)
-    if leave and leave.type is not LeaveType.unpaid and not rate.monthly_salary and inputs.is_employed(day):
-        yield (
-            LineTerms(PayLineKind.paid_leave, rate.hourly_rate, rate.paid_leave_hours_per_day, 1),
-            leave.days,
-        )
 
-
-def iterate_salaried_pay(
-    inputs: PayInputs, day: date, salary_terms: LineTerms
-) -> Iterator[tuple[LineTerms, Decimal]]:
-    if day.isoweekday() in inputs.work_weekdays:
-        yield salary_terms, ONE
-    leave = inputs.leave_days.get(day)
-    if leave and leave.type is LeaveType.unpaid:
-        yield salary_terms._replace(kind=PayLineKind.unpaid_leave, multiplier=-ONE), leave.days
+def calculate_salaried_pay(
+    inputs: PayInputs, rate: Rate, dates: Sequence[date], cycle: DateRange, currency: str
+) -> list[Earning]:
+    if not rate.monthly_salary:
+        return []
+    cycle_salary = calculate_cycle_salary(rate.monthly_salary, cycle, currency)
+    working_day_count = len(list_working_dates(cycle, inputs.work_weekdays))
+    salary = Earning(LineTerms(PayLineKind.salary, cycle_salary, ONE, working_day_count), {})
+    unpaid_leave = Earning(LineTerms(PayLineKind.unpaid_leave, cycle_salary, -ONE, working_day_count), {})
+    for day in filter(inputs.is_employed, dates):
+        if day.isoweekday() in inputs.work_weekdays:
+            salary.quantities[day] = ONE
+        leave = inputs.leave_days.get(day)
+        if leave and leave.type is LeaveType.unpaid:
+            unpaid_leave.quantities[day] = leave.days
+    return [salary, unpaid_leave]
 
 
 def limit_unpaid_leave(earnings: Sequence[Earning]) -> Iterator[Earning]:

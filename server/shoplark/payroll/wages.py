@@ -22,7 +22,7 @@ from shoplark.payroll.inputs import find_first_pay_date, load_pay_calendar, load
 from shoplark.payroll.models import PayItem, WageEntry
 from shoplark.payroll.periods import PayrollPeriod
 from shoplark.scheduling.models import Shift
-from shoplark.scheduling.queries import load_shift_times
+from shoplark.scheduling.queries import load_shift_times, match_store_week
 
 
 class WageLedger:
@@ -37,13 +37,13 @@ class WageLedger:
     ) -> None:
         """Divide each date's pay between stores by clocked time. Without any, it goes to the person's own."""
         for day, amount in split_pay_by_date(earnings, self.currency).items():
-            if work_day := work_days.get(day):
-                minutes_by_store = work_day.clocked_minutes_by_store
+            minutes_by_store = work_days[day].clocked_minutes_by_store if day in work_days else {}
+            if len(minutes_by_store) > 1:
                 shares = allocate_amount(amount, list(map(Decimal, minutes_by_store.values())), self.currency)
                 for store_id, share in zip(minutes_by_store, shares, strict=True):
                     self.amounts[day, store_id] += share
             else:
-                self.amounts[day, person.store_id] += amount
+                self.amounts[day, next(iter(minutes_by_store), person.store_id)] += amount
 
     def add_periods(
         self,
@@ -127,7 +127,12 @@ async def sum_planned_wages(
     session: AsyncSession, member: Member, week: DateRange, store_id: UUID
 ) -> Decimal:
     """Return the store's wages if everyone works exactly their shifts of `week`, drafts included."""
-    staff = await list_staff(session, member.company_id)
+    scheduled_ids = select(Shift.employee_id).where(
+        Shift.company_id == member.company_id, match_store_week(store_id, week, member.timezone)
+    )
+    staff = await list_staff(
+        session, member.company_id, (Membership.store_id == store_id) | Employee.id.in_(scheduled_ids)
+    )
     shifts = await load_shift_times(
         session, [person.id for person in staff], week.match_instants(Shift.start, member.timezone)
     )
