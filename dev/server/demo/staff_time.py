@@ -53,8 +53,8 @@ async def simulate_staff_time(
 
 async def add_shifts(session: AsyncSession, owner: Member, person: StaffMember, first_date: date) -> None:
     """Extend the person's published shifts to the end of next week."""
-    if last_start := await session.scalar(select(func.max(Shift.start)).filter_by(employee_id=person.id)):
-        first_date = max(first_date, get_local_date(last_start, owner.timezone) + DAY)
+    if last_end := await session.scalar(select(func.max(Shift.end)).filter_by(employee_id=person.id)):
+        first_date = max(first_date, get_local_date(last_end, owner.timezone) + DAY)
     for day in DateRange(first_date, get_week(owner.get_today() + WEEK).last).list_dates():
         if hours := WEEKLY_SHIFTS[person.full_name].get(day.isoweekday()):
             start_hour, hour_count = hours
