@@ -10,6 +10,7 @@ PAST_LEAVE = {"type": "sick", "from": "2025-03-10", "to": "2025-03-16"}
 STAFF_TIME_VALUES = {
     # Any `periodId` that is not the employee's gets 409 `period_changed`, which has its own test.
     "create_clock_correction": PAST_INTERVAL | {"periodId": None},
+    "create_clock_event": {"isQueued": True},
     "create_leave": PAST_LEAVE,
     "create_shift": PAST_INTERVAL,
     "preview_leave": PAST_LEAVE,
