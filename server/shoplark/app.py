@@ -15,7 +15,9 @@ from shoplark.activities.channel_routes import router as channel_router
 from shoplark.activities.routes import router as activities_router
 from shoplark.attendance.routes import router as attendance_router
 from shoplark.audit.routes import router as audit_router
+from shoplark.cash_drawers.routes import router as drawers_router
 from shoplark.catalog.routes import router as catalog_router
+from shoplark.catalog.tax_routes import router as tax_router
 from shoplark.companies.routes import router as companies_router
 from shoplark.core.database import create_engine, create_session_factory
 from shoplark.core.error_handlers import add_error_handlers
@@ -59,6 +61,8 @@ ROUTERS = [
     scheduling_router,
     attendance_router,
     payroll_router,
+    tax_router,
+    drawers_router,
     finance_router,
     reports_router,
     imports_router,

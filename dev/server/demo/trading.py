@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.demo.company import PRODUCT_ROWS
 from shoplark.catalog.models import Product
+from shoplark.catalog.service import get_product_snapshots
 from shoplark.companies.models import Store
 from shoplark.core.money import round_money
 from shoplark.core.permissions import Member
@@ -21,7 +22,7 @@ from shoplark.inventory.schemas import AdjustmentLine, AdjustStockRequest
 from shoplark.inventory.service import list_stock_levels
 from shoplark.sales.schemas import CreateSaleRequest, PaymentRequest, SaleLineRequest
 from shoplark.sales.service import create_sale
-from shoplark.sales.totals import calculate_sale_total
+from shoplark.sales.totals import calculate_line_amounts
 from shoplark.sales.voids import void_sale
 
 ROWS_BY_SKU = {row["sku"]: row for row in PRODUCT_ROWS}
@@ -99,7 +100,7 @@ class StoreSimulation:
         lines = self.draw_lines()
         if not lines:
             return
-        payment = self.draw_payment(calculate_sale_total(lines))
+        payment = self.draw_payment(await self.calculate_total(lines))
         request = CreateSaleRequest(id=uuid4(), store_id=self.store.id, lines=lines, payments=[payment])
         sale = await create_sale(self.session, self.random.choice(self.staff), request, at=at)
         self.stock_qtys |= {level.product_id: level.qty for level in sale.stock_levels}
@@ -122,6 +123,14 @@ class StoreSimulation:
                 SaleLineRequest(product_id=product.id, qty=qty, unit_price=product.price, discount=discount)
             )
         return lines
+
+    async def calculate_total(self, lines: list[SaleLineRequest]) -> Decimal:
+        products = await get_product_snapshots(
+            self.session, self.owner.company_id, (line.product_id for line in lines)
+        )
+        for line in lines:
+            line.tax_rate = products[line.product_id].tax_rate
+        return sum((calculate_line_amounts(line, self.owner.currency)[0] for line in lines), Decimal(0))
 
     def draw_payment(self, total: Decimal) -> PaymentRequest:
         [method] = self.random.choices(["card", "cash", "other"], [62, 34, 4])

@@ -3,11 +3,13 @@
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import ROUND_HALF_UP, Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from shoplark.activities.models import Activity
 from shoplark.activities.schemas import BundleFigures, PublishBlocker
+from shoplark.catalog.tax import TaxTerms, calculate_tax, treat_as_included
+from shoplark.core.money import allocate_amount
 
 
 class BundleItem(NamedTuple):
@@ -20,14 +22,28 @@ class BundleItem(NamedTuple):
     archived: bool
     track_stock: bool
     stock_qty: int
+    tax_rate: dict[str, Any] | None
 
 
-def calculate_bundle_figures(items: Sequence[BundleItem], price: Decimal | None) -> BundleFigures:
+def calculate_bundle_tax(items: Sequence[BundleItem], price: Decimal, currency: str) -> Decimal:
+    shares = allocate_amount(price, [item.price * item.qty for item in items], currency)
+    taxes = (
+        calculate_tax(share, treat_as_included(TaxTerms(**item.tax_rate)), currency)
+        for item, share in zip(items, shares, strict=True)
+        if item.tax_rate
+    )
+    return sum(taxes, Decimal(0))
+
+
+def calculate_bundle_figures(
+    items: Sequence[BundleItem], price: Decimal | None, currency: str
+) -> BundleFigures:
     unit_cost = sum((item.cost * item.qty for item in items), Decimal(0))
     margin = margin_percent = None
     if price is not None and items:
-        margin = price - unit_cost
-        margin_percent = int((100 * margin / price).to_integral_value(ROUND_HALF_UP))
+        income = price - calculate_bundle_tax(items, price, currency)
+        margin = income - unit_cost
+        margin_percent = int((100 * margin / (income or price)).to_integral_value(ROUND_HALF_UP))
     return BundleFigures(
         list_price=sum(item.price * item.qty for item in items),
         unit_cost=unit_cost,

@@ -8,8 +8,11 @@ from fastapi import APIRouter, Query, Response
 from shoplark.activities import orders, queries
 from shoplark.activities.api_keys import ApiKeyCompany
 from shoplark.activities.models import Activity, ActivityStatus
+from shoplark.activities.order_refunds import refund_order
 from shoplark.activities.schemas import (
     ChannelActivity,
+    OrderRefundRequest,
+    OrderRefundResponse,
     OrderRequest,
     OrderResponse,
     SettlementRequest,
@@ -77,3 +80,11 @@ async def settle_orders(
     request: SettlementRequest, session: DatabaseSession, company: ApiKeyCompany
 ) -> SettlementResponse:
     return await orders.settle_orders(session, company, request)
+
+
+@router.post("/refunds", status_code=201)
+async def receive_refund(
+    request: OrderRefundRequest, session: DatabaseSession, company: ApiKeyCompany
+) -> OrderRefundResponse:
+    """Refund bundles of an order. A repeat of `refundRef` returns the first refund."""
+    return await refund_order(session, company, request, at=get_current_time())

@@ -11,6 +11,7 @@ from shoplark.activities.bundles import BundleItem, calculate_bundle_figures, li
 from shoplark.activities.models import RUNNING_STATUSES, Activity, ActivityItem, ActivityStatus
 from shoplark.activities.schemas import ActivityResponse, ChannelActivity
 from shoplark.catalog.models import Product
+from shoplark.catalog.tax_rates import PRODUCT_TAX_RATE
 from shoplark.companies.models import Company, Store
 from shoplark.core.pagination import PageQuery, fetch_page_rows
 from shoplark.core.time import get_current_time
@@ -42,6 +43,7 @@ async def load_bundles(session: AsyncSession, activities: Sequence[Activity]) ->
             Product.archived,
             Product.track_stock,
             func.coalesce(StockLevel.qty, 0),
+            PRODUCT_TAX_RATE,
         )
         .join_from(ActivityItem, Activity, Activity.id == ActivityItem.activity_id)
         .join(Store, Store.id == Activity.store_id)
@@ -59,9 +61,11 @@ async def load_bundles(session: AsyncSession, activities: Sequence[Activity]) ->
     return bundles
 
 
-def collect_activity_fields(activity: Activity, items: list[BundleItem]) -> dict[str, object]:
+def collect_activity_fields(
+    activity: Activity, items: list[BundleItem], company: Company
+) -> dict[str, object]:
     columns = {column.name: getattr(activity, column.name) for column in Activity.__table__.c}
-    return columns | dict(calculate_bundle_figures(items, activity.price), items=items)
+    return columns | dict(calculate_bundle_figures(items, activity.price, company.currency), items=items)
 
 
 async def build_activity_responses(
@@ -70,11 +74,12 @@ async def build_activity_responses(
     bundles = await load_bundles(session, activities)
     responses = []
     for activity in activities:
+        company = await session.get_one(Company, activity.company_id)
         items = bundles[activity.id]
         is_draft = activity.status is ActivityStatus.draft
         responses.append(
             ActivityResponse(
-                **collect_activity_fields(activity, items),
+                **collect_activity_fields(activity, items, company),
                 cover_path=build_file_path(activity.cover_id),
                 publish_blockers=list_publish_blockers(activity, items, get_current_time())
                 if is_draft
@@ -95,7 +100,7 @@ async def build_channel_activities(
     bundles = await load_bundles(session, activities)
     return [
         ChannelActivity.model_validate(
-            collect_activity_fields(activity, bundles[activity.id])
+            collect_activity_fields(activity, bundles[activity.id], company)
             | {
                 "status": "published" if activity.status in RUNNING_STATUSES else activity.status.value,
                 "currency": company.currency,

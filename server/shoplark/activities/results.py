@@ -8,10 +8,11 @@ from sqlalchemy import ARRAY, ColumnElement, DateTime, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.activities.models import Activity, OnlineOrder, RefusedOrder
+from shoplark.activities.order_refunds import select_receivable, sum_refunds
 from shoplark.activities.schemas import ActivityResults, OnlineOrderResponse, OrderBucket
 from shoplark.core.pagination import Page, PageQuery, fetch_page
 from shoplark.core.time import convert_to_utc, get_current_time
-from shoplark.sales.models import Sale
+from shoplark.sales.models import Refund, Sale
 
 MAX_BUCKETS = 16
 SHORT_BUCKET_HOURS = (1, 2, 4, 12)
@@ -22,9 +23,9 @@ IS_UNSETTLED = OnlineOrder.settled_at.is_(None)
 async def list_orders(
     session: AsyncSession, condition: ColumnElement[bool], query: PageQuery, *, descending: bool = True
 ) -> Page[OnlineOrderResponse]:
-    statement = select(OnlineOrder.__table__, Sale.id, Sale.external_ref, Sale.total, Sale.at).where(
-        IS_ORDER_SALE, condition
-    )
+    statement = select(
+        OnlineOrder.__table__, Sale.id, Sale.external_ref, select_receivable().label("total"), Sale.at
+    ).where(IS_ORDER_SALE, condition)
     return await fetch_page(
         session, statement, query, OnlineOrderResponse, sort_key=[Sale.at, Sale.id], descending=descending
     )
@@ -47,13 +48,15 @@ def plan_buckets(first: datetime, last: datetime, timezone: ZoneInfo) -> tuple[i
 
 async def calculate_results(session: AsyncSession, activity: Activity, timezone: ZoneInfo) -> ActivityResults:
     is_own_order = IS_ORDER_SALE & (OnlineOrder.activity_id == activity.id)
+    income = Sale.total - Sale.tax - sum_refunds(Refund.total - Refund.tax)
+    cost = Sale.cost - sum_refunds(Refund.cost)
     result = await session.execute(
         select(
             func.count().label("order_count"),
-            func.coalesce(func.sum(Sale.total), 0).label("income"),
-            func.coalesce(func.sum(Sale.total - Sale.cost), 0).label("gross_profit"),
+            func.coalesce(func.sum(income), 0).label("income"),
+            func.coalesce(func.sum(income - cost), 0).label("gross_profit"),
             func.coalesce(func.sum(OnlineOrder.fee), 0).label("fees"),
-            func.coalesce(func.sum(Sale.total).filter(IS_UNSETTLED), 0).label("unsettled_total"),
+            func.coalesce(func.sum(select_receivable()).filter(IS_UNSETTLED), 0).label("unsettled_total"),
             func.min(Sale.at).label("first_at"),
             func.max(Sale.at).label("last_at"),
         ).where(is_own_order)

@@ -7,7 +7,17 @@ from pydantic import Field, field_validator
 
 from shoplark.activities.models import ActivityStatus, RefusalCode
 from shoplark.core.pagination import PageQuery
-from shoplark.core.schemas import OMITTED, Instant, Money, MoneyInput, NormalizeText, Qty, Schema, limit_text
+from shoplark.core.schemas import (
+    OMITTED,
+    Instant,
+    Money,
+    MoneyInput,
+    NormalizeText,
+    Qty,
+    Reason,
+    Schema,
+    limit_text,
+)
 from shoplark.files.schemas import FilePath
 
 MAX_ITEMS = 50
@@ -121,7 +131,7 @@ class OnlineOrderResponse(Schema):
     activity_id: UUID
     external_ref: str
     qty: int
-    total: Money
+    total: Money = Field(description="Less the refunds before its settlement.")
     at: datetime
     is_outside_window: bool
     settled_at: datetime | None
@@ -167,6 +177,20 @@ class OrderResponse(Schema):
     code: Literal["order_booked", "duplicate_external_ref"]
     message: str
     sale_id: UUID
+
+
+class OrderRefundRequest(Schema):
+    external_ref: ExternalRef = Field(description="Of the order.")
+    refund_ref: ExternalRef = Field(description="The channel's own unique id of the refund.")
+    qty: Qty = Field(description="Bundles.")
+    reason: Reason = "Refunded by the online channel"
+    restock: bool = False
+
+
+class OrderRefundResponse(Schema):
+    refund_id: UUID
+    sale_id: UUID
+    total: Money
 
 
 class SettlementRequest(Schema):

@@ -30,6 +30,7 @@ class AuditAction(StrEnum):
     member_reactivated = auto()
     ownership_transferred = auto()
     company_changed = auto()
+    tax_changed = auto()
     store_changed = auto()
     warehouse_changed = auto()
     api_key_created = auto()

@@ -21,6 +21,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.catalog.codes import list_code_variants, list_scan_codes, normalize_code
 from shoplark.catalog.models import Product
 from shoplark.catalog.schemas import CatalogPage, CatalogQuery, ProductQuery, ProductResponse
+from shoplark.catalog.tax_rates import PRODUCT_TAX_RATE
 from shoplark.core.change_tracking import open_sync_window
 from shoplark.core.database import get_company_entity
 from shoplark.core.pagination import AnyRow, AnySelect, Page, fetch_page_rows
@@ -69,7 +70,7 @@ async def get_catalog_page(session: AsyncSession, member: Member, query: Catalog
 
 
 def select_products(member: Member) -> AnySelect:
-    return select(Product.__table__).where(Product.company_id == member.company_id)
+    return select(Product.__table__, PRODUCT_TAX_RATE).where(Product.company_id == member.company_id)
 
 
 def match_product_search(search: str) -> ColumnElement[bool]:

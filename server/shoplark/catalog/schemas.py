@@ -1,11 +1,12 @@
 from datetime import datetime
 from decimal import Decimal
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
 from shoplark.catalog.models import TileColor
+from shoplark.catalog.tax import TaxTerms
 from shoplark.core.change_tracking import SyncToken
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.core.schemas import (
@@ -37,6 +38,9 @@ class OptionalProductFields(Schema):
     icon: IconName | None = None
     color: TileColor | None = None
     photo_path: FilePath | None = None
+    tax_rate_id: UUID | None = Field(
+        default=None, description="Left out, a new product gets the default rate."
+    )
     track_stock: bool = True
     archived: bool = False
 
@@ -81,6 +85,8 @@ class ProductResponse(Schema):
     icon: str | None
     color: TileColor | None
     photo_path: str | None
+    tax_rate_id: UUID | None
+    tax_rate: TaxTerms | None
     track_stock: bool
     archived: bool
     stock_levels: list[StockLevelResponse]
@@ -110,3 +116,20 @@ class CategoryResponse(Schema):
 class RenameCategoryRequest(Schema):
     name: Name
     new_name: Name | None = Field(description="An existing name merges the two; null removes the category.")
+
+
+class TaxRateRequest(TaxTerms):
+    is_default: bool = Field(default=False, description="New products get this rate.")
+
+
+class CreateTaxRateRequest(TaxRateRequest):
+    id: UUID = Field(default_factory=uuid4)
+
+
+class AssignTaxRateRequest(Schema):
+    category: Name | None = Field(description="The products that get the rate. Null for all of them.")
+
+
+class TaxRateResponse(TaxRateRequest):
+    id: UUID
+    product_count: int

@@ -10,8 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.categories import resolve_category_name
 from shoplark.catalog.codes import list_code_variants, normalize_code
-from shoplark.catalog.models import Product
+from shoplark.catalog.models import Product, TaxRate
 from shoplark.catalog.schemas import CreateProductRequest, UpdateProductRequest
+from shoplark.catalog.tax import TaxTerms
+from shoplark.catalog.tax_rates import PRODUCT_TAX_RATE, find_default_tax_rate_id
 from shoplark.companies.service import lock_company
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError, IdConflictError, NotFoundError, WrongCompanyError
@@ -33,11 +35,12 @@ class ProductSnapshot(NamedTuple):
     low_stock_at: int
     track_stock: bool
     archived: bool
+    tax_rate: TaxTerms | None
 
 
-SELECT_SNAPSHOTS = select(*(Product.__table__.c[name] for name in ProductSnapshot._fields)).where(
-    Product.id == any_(bindparam("product_ids", type_=ARRAY(Uuid)))
-)
+SELECT_SNAPSHOTS = select(
+    *(Product.__table__.c[name] for name in ProductSnapshot._fields[:-1]), PRODUCT_TAX_RATE
+).where(Product.id == any_(bindparam("product_ids", type_=ARRAY(Uuid))))
 LOCK_SNAPSHOTS = SELECT_SNAPSHOTS.order_by(Product.id).with_for_update(key_share=True)
 
 
@@ -47,7 +50,9 @@ async def get_product_snapshots(
     """Return the products by id, or refuse if any is missing or another company's."""
     unique_ids = list(set(product_ids))
     rows = await session.execute(LOCK_SNAPSHOTS if lock else SELECT_SNAPSHOTS, {"product_ids": unique_ids})
-    products = {row.id: ProductSnapshot(*row) for row in rows}
+    products = {
+        row.id: ProductSnapshot._make([*row[:-1], row.tax_rate and TaxTerms(**row.tax_rate)]) for row in rows
+    }
     if any(product.company_id != company_id for product in products.values()):
         raise WrongCompanyError
     if len(products) < len(unique_ids):
@@ -68,6 +73,8 @@ async def create_product(
 
     values = request.model_dump(by_alias=False, exclude={"id", "opening_stock"})
     values["sku"] = request.sku or f"P-{product_id.hex[-8:].upper()}"
+    if "tax_rate_id" not in request.model_fields_set:
+        values["tax_rate_id"] = await find_default_tax_rate_id(session, member.company_id)
     product = Product(id=product_id, company_id=member.company_id)
     await save_product(session, member, product, values)
     return product, True
@@ -91,6 +98,8 @@ async def save_product(
         if values.get(field):
             await check_code_is_unused(session, product, values[field], field=field)
 
+    if values.get("tax_rate_id"):
+        await get_company_entity(session, TaxRate, values["tax_rate_id"], member.company_id)
     if "barcode" in values:
         values["barcode_key"] = values["barcode"] and normalize_code(values["barcode"])
     if "category" in values:

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.activities.models import Activity, ActivityStatus
 from shoplark.audit.models import AuditAction
+from shoplark.cash_drawers.models import CashDrawer, CashMovement
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Company, PayPeriod
 from shoplark.companies.schemas import UpdateCompanyRequest
@@ -28,6 +29,9 @@ AMOUNT_COLUMNS = [
     Payable.amount,
     PayablePayment.amount,
     Activity.price,
+    CashDrawer.opening_balance,
+    CashDrawer.counted,
+    CashMovement.amount,
 ]
 
 

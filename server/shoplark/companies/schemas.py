@@ -101,12 +101,14 @@ class UpdateStoreRequest(Schema):
 
     name: Name = OMITTED
     warehouse_id: UUID = OMITTED
+    uses_cash_drawer: bool = OMITTED
 
 
 class StoreResponse(Schema):
     id: UUID
     name: str
     warehouse_id: UUID
+    uses_cash_drawer: bool
 
 
 class MembershipResponse(Schema):

@@ -17,7 +17,7 @@ from shoplark.live.service import Audience, EventType, publish_event
 
 
 def select_stores(member: Member) -> AnySelect:
-    statement = select(Store.id, Store.name, Store.warehouse_id).where(Store.company_id == member.company_id)
+    statement = select(Store.__table__).where(Store.company_id == member.company_id)
     return statement if member.store_id is None else statement.where(Store.id == member.store_id)
 
 
@@ -70,6 +70,8 @@ async def update_store(
         publish_event(
             session, EventType.access_changed, Audience(company_id=member.company_id, store_id=store.id)
         )
+    if request.uses_cash_drawer is not None:
+        store.uses_cash_drawer = request.uses_cash_drawer
     store.name = request.name or store.name
     await flush_unique_names(session)
     return store

@@ -26,6 +26,7 @@ class Permission(StrEnum):
     manage_products = auto()
     adjust_stock = auto()
     void_sales = auto()
+    refund_sales = auto()
     view_team = auto()
     manage_time = auto()
     export_reports = auto()
@@ -45,6 +46,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.manage_products,
     Permission.adjust_stock,
     Permission.void_sales,
+    Permission.refund_sales,
     Permission.view_team,
     Permission.manage_time,
     Permission.export_reports,

@@ -37,7 +37,7 @@ async def summarize_sales(
     return SalesSummary(
         sales_total=sales_total,
         order_count=order_count,
-        average_sale=round_money(sales_total / max(order_count, 1), member.currency),
+        average_sale=round_money(current_totals.sales / max(order_count, 1), member.currency),
         gross_profit=sales_total - cost if member.has_permission(Permission.view_costs) else None,
         previous_sales_total=totals[previous_to_date].income,
         buckets=[
@@ -62,6 +62,7 @@ async def list_best_sellers(
     sums = select_income_by_product(sales_filter).subquery()
     top_sums = (
         select(sums.c.product_id, sums.c.qty, sums.c.income.label("total"))
+        .where(sums.c.qty > 0)
         .order_by(sums.c.income.desc(), sums.c.product_id)
         .limit(BEST_SELLER_COUNT)
         .subquery()

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.activities.models import OnlineOrder
+from shoplark.activities.order_refunds import select_receivable
 from shoplark.core.date_range import DAY
 from shoplark.core.time import get_day_start, get_local_date
 from shoplark.finance.ageing import AgeBracket, get_age_bracket
@@ -64,8 +65,9 @@ def summarize_balance(dated_amounts: Sequence[tuple[date, Decimal]], as_of: date
 
 async def get_balances(session: AsyncSession, scope: Scope) -> BalancesResponse:
     as_of = scope.dates.last
+    receivable = select_receivable(scope.dates.get_time_range(scope.member.timezone).end)
     orders = await session.execute(
-        select(Sale.at, Sale.total).where(match_orders_until(scope), match_unsettled_on(scope, as_of))
+        select(Sale.at, receivable).where(match_orders_until(scope), match_unsettled_on(scope, as_of))
     )
     outstanding = select_outstanding_on(as_of)
     payables = await session.execute(

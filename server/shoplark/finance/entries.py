@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from datetime import date
 
-from sqlalchemy import Text, cast, select
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.models import Product
@@ -15,7 +15,13 @@ from shoplark.finance.schemas import EntryKind, EntryQuery, StatementEntry
 from shoplark.finance.scope import Scope
 from shoplark.payroll.inputs import load_pay_calendar
 from shoplark.payroll.wages import load_wage_ledger
-from shoplark.sales.income import select_income_by_product, select_income_by_store, select_payments_by_method
+from shoplark.sales.income import (
+    select_income_by_product,
+    select_income_by_store,
+    select_payments_by_method,
+    select_tax_by_rate,
+)
+from shoplark.sales.models import Refund, Sale
 
 
 def select_payment_methods(scope: Scope) -> AnySelect:
@@ -43,11 +49,35 @@ def select_products(scope: Scope) -> AnySelect:
     ).join_from(sums, Product, Product.id == sums.c.product_id)
 
 
+def select_refunds(scope: Scope) -> AnySelect:
+    return select(
+        Refund.id,
+        Sale.receipt_code.label("name"),
+        (Refund.total - Refund.tax).label("amount"),
+        Sale.id.label("target_id"),
+        Refund.reason.label("note"),
+        Refund.at,
+    ).where(scope.get_sales_filter().match_rows(Refund), Sale.id == Refund.sale_id)
+
+
+def select_tax_rates(scope: Scope) -> AnySelect:
+    sums = select_tax_by_rate(scope.get_sales_filter()).subquery()
+    return select(
+        func.md5(cast(sums.c.tax_rate, Text), type_=Text).label("id"),
+        sums.c.tax_rate["name"].as_string().label("name"),
+        sums.c.tax.label("amount"),
+        sums.c.tax_rate,
+        sums.c.income.label("taxed_income"),
+    )
+
+
 # For each kind, its statement and the column that it is sorted by, descending.
 ENTRY_SOURCES: dict[EntryKind, tuple[Callable[[Scope], AnySelect], str]] = {
     EntryKind.payment_methods: (select_payment_methods, "amount"),
     EntryKind.stores: (select_stores, "amount"),
     EntryKind.products: (select_products, "amount"),
+    EntryKind.refunds: (select_refunds, "at"),
+    EntryKind.tax_rates: (select_tax_rates, "amount"),
     EntryKind.stock_losses: (select_stock_losses, "at"),
     EntryKind.expenses: (select_expenses, "date"),
     EntryKind.channel_fees: (select_channel_fees, "at"),

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from shoplark.catalog.tax import TaxTerms
 from shoplark.core.date_range import DateRangeQuery
 from shoplark.core.pagination import PageQuery
 from shoplark.core.schemas import (
@@ -126,6 +127,8 @@ class SalesFigures(Schema):
 class StatementFigures(SalesFigures):
     store_sales: Money
     online_sales: Money
+    refunds: Money
+    tax_collected: Money = Field(description="Less the tax refunded. No other figure contains tax.")
     stock_losses: Money
     wages: Money
     expenses: Money
@@ -146,6 +149,8 @@ class EntryKind(StrEnum):
     payment_methods = auto()
     stores = auto()
     products = auto()
+    refunds = auto()
+    tax_rates = auto()
     stock_losses = auto()
     wages = auto()
     expenses = auto()
@@ -165,6 +170,8 @@ class StatementEntry(Schema):
     target_id: UUID | None = Field(default=None, description="The store, product, payable or sale.")
     cost: Money | None = None
     qty: int | None = None
+    tax_rate: TaxTerms | None = None
+    taxed_income: Money | None = None
     note: str | None = None
     at: datetime.datetime | None = None
     date: datetime.date | None = None

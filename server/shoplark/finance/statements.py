@@ -54,8 +54,10 @@ async def build_figures(
     sales = build_sales_figures(scope.dates, totals)
     return StatementFigures(
         **dict(sales),
-        store_sales=totals.income - online_totals.income,
-        online_sales=online_totals.income,
+        store_sales=totals.sales - online_totals.sales,
+        online_sales=online_totals.sales,
+        refunds=totals.refunds,
+        tax_collected=totals.tax,
         stock_losses=stock_losses,
         wages=wages,
         expenses=expenses,

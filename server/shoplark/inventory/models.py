@@ -28,6 +28,10 @@ class MoveKind(StrEnum):
     transfer = auto()
     online = auto()
     void = auto()
+    refund = auto()
+
+
+SELLING_MOVE_KINDS = (MoveKind.sale, MoveKind.online, MoveKind.void, MoveKind.refund)
 
 
 class StockLevel(Base):

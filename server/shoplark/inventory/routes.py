@@ -12,13 +12,15 @@ from shoplark.core.time import get_current_time
 from shoplark.finance.models import PayableKind
 from shoplark.finance.payables import create_payable
 from shoplark.finance.schemas import CreatePayableRequest
-from shoplark.inventory import adjustments, queries
+from shoplark.inventory import adjustments, queries, reordering
 from shoplark.inventory.models import AdjustmentKind
 from shoplark.inventory.schemas import (
     AdjustmentResponse,
     AdjustStockRequest,
     MoveQuery,
     MoveResponse,
+    ReorderQuery,
+    ReorderSuggestion,
     StockValueResponse,
 )
 
@@ -60,3 +62,13 @@ async def get_stock_value(
     warehouse_id: Annotated[UUID | None, Query(alias="warehouseId")] = None,
 ) -> StockValueResponse:
     return await queries.get_stock_value(session, member, warehouse_id)
+
+
+@router.get("/reorder-list")
+async def list_reorder_suggestions(
+    query: Annotated[ReorderQuery, Query()],
+    session: DatabaseSession,
+    member: Annotated[Member, require_permission(Permission.adjust_stock)],
+) -> Page[ReorderSuggestion]:
+    """List the products that are low or will run out within `coverDays`, the most urgent first."""
+    return await reordering.list_reorder_suggestions(session, member, query)

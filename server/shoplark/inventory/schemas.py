@@ -99,3 +99,17 @@ class StockValueResponse(Schema):
     unit_count: int
     cost_value: Money
     retail_value: Money
+
+
+class ReorderQuery(PageQuery):
+    warehouse_id: UUID
+    cover_days: int = Field(default=14, ge=1, le=365, description="How long the stock should last.")
+
+
+class ReorderSuggestion(Schema):
+    id: UUID = Field(description="Of the product.")
+    name: str
+    sku: str
+    qty: int
+    days_left: int | None = Field(description="At the pace of the last 28 days. Null without sales.")
+    suggested_qty: int = Field(description="Enough for `coverDays`, on top of the low-stock level.")

@@ -19,6 +19,8 @@ NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL, func.unnest(bindparam("payload
 class EventType(StrEnum):
     sale_created = "sale.created"
     sale_voided = "sale.voided"
+    sale_refunded = "sale.refunded"
+    drawer_changed = "drawer.changed"
     sale_settled = "sale.settled"
     activity_changed = "activity.changed"
     stock_low = "stock.low"

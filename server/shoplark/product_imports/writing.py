@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.catalog.codes import normalize_code
 from shoplark.catalog.models import Product
 from shoplark.catalog.service import get_product_snapshots
+from shoplark.catalog.tax_rates import find_default_tax_rate_id
 from shoplark.core.batch_insert import build_batch_insert, encode_rows
 from shoplark.core.change_tracking import CURRENT_TRANSACTION_ID
 from shoplark.core.permissions import Member
@@ -57,6 +58,7 @@ async def write_plans(
     )
     shared_columns = {
         "company_id": member.company_id,
+        "tax_rate_id": await find_default_tax_rate_id(session, member.company_id),
         "change_xid": await session.scalar(select(CURRENT_TRANSACTION_ID)),
     }
     connection = await session.connection()

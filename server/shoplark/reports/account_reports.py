@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from sqlalchemy import select
 
+from shoplark.activities.order_refunds import select_receivable
 from shoplark.core.date_range import DAY
 from shoplark.core.pagination import AnyRow
 from shoplark.core.spreadsheet_text import escape_code, escape_text
@@ -70,7 +71,10 @@ def build_balances_report(scope: Scope) -> Report:
     as_of = min(scope.dates.last, scope.member.get_today())
     day_before = scope.dates.first - DAY
     orders = select(
-        Sale.external_ref, Sale.at, Sale.total, match_unsettled_on(scope, as_of).label("is_unsettled")
+        Sale.external_ref,
+        Sale.at,
+        select_receivable(scope.dates.get_time_range(scope.member.timezone).end).label("total"),
+        match_unsettled_on(scope, as_of).label("is_unsettled"),
     ).where(match_orders_until(scope), match_unsettled_on(scope, day_before))
     payables = select(Payable.__table__, select_outstanding_on(as_of).label("outstanding")).where(
         match_payables_until(scope),

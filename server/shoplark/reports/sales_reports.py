@@ -1,24 +1,29 @@
-"""The reports of sales and of their lines. A voided sale is listed, with no income or cost."""
+"""The reports of sales and of their lines. A voided sale has no income. Refunds follow as negative rows."""
 
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import literal, null, select
 
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Store
 from shoplark.core.pagination import AnyRow
 from shoplark.core.spreadsheet_text import escape_code, escape_text
-from shoplark.employees.people import PEOPLE
+from shoplark.employees.people import PEOPLE, select_person_name
 from shoplark.finance.scope import Scope
 from shoplark.reports.streaming import Cells, Report, ReportSection, format_date_and_time
-from shoplark.sales.models import Sale, SaleChannel, SaleLine, SaleStatus
+from shoplark.sales.models import Refund, RefundLine, Sale, SaleChannel, SaleLine, SaleStatus
 
-ZERO = Decimal("0.00")
+AMOUNT_HEADER = ["Total", "Tax", "Income", "Cost", "Gross profit"]
 CHANNEL_NAMES = {SaleChannel.offline: "store", SaleChannel.online: "online"}
+REFUND_STATUS = literal("refund")
+ZERO = Decimal("0.00")
 
 
-def build_profit_cells(status: SaleStatus, income: Decimal, cost: Decimal) -> Cells:
-    return (ZERO, ZERO, ZERO) if status is SaleStatus.voided else (income, cost, income - cost)
+def build_amount_cells(status: str, total: Decimal, tax: Decimal, cost: Decimal) -> Cells:
+    if status is SaleStatus.voided:
+        return total, ZERO, ZERO, ZERO, ZERO
+    income = total - tax
+    return total, tax, income, cost, income - cost
 
 
 def build_sales_report(scope: Scope) -> Report:
@@ -27,111 +32,115 @@ def build_sales_report(scope: Scope) -> Report:
         & (PEOPLE.c.user_id == Sale.cashier_id)
         & ~PEOPLE.c.is_applicant
     )
-    statement = (
-        select(
-            Sale.at,
-            Sale.receipt_code,
-            Sale.status,
-            Store.name,
-            Sale.channel,
-            PEOPLE.c.full_name,
-            Sale.payment,
-            Sale.total,
-            Sale.cost,
-            Sale.external_ref,
+    receipts = select(Sale.receipt_code, Sale.external_ref, Sale.channel, Store.name).join_from(
+        Sale, Store, Store.id == Sale.store_id
+    )
+    sales = (
+        receipts.add_columns(
+            Sale.at, Sale.status, PEOPLE.c.full_name, Sale.payment, Sale.total, Sale.tax, Sale.cost
         )
-        .join_from(Sale, Store, Store.id == Sale.store_id)
         .outerjoin(PEOPLE, is_cashier)
         .where(scope.get_sales_filter().match_rows(Sale))
     )
+    refunds = (
+        receipts.add_columns(
+            Refund.at,
+            REFUND_STATUS,
+            select_person_name(Refund.company_id, Refund.author_id),
+            Refund.method,
+            -Refund.total,
+            -Refund.tax,
+            -Refund.cost,
+        )
+        .join(Refund, Refund.sale_id == Sale.id)
+        .where(scope.get_sales_filter().match_rows(Refund))
+    )
 
     def build_cells(row: AnyRow) -> Cells:
+        receipt_code, external_ref, channel, store, at, status, cashier, payment, total, tax, cost, *_ = row
         return (
-            *format_date_and_time(row.at, scope.member.timezone),
-            row.receipt_code,
-            row.status,
-            escape_text(row.name),
-            CHANNEL_NAMES[row.channel],
-            escape_text(row.full_name),
-            row.payment,
-            row.total,
-            *build_profit_cells(row.status, row.total, row.cost),
-            escape_code(row.external_ref),
+            *format_date_and_time(at, scope.member.timezone),
+            receipt_code,
+            status,
+            escape_text(store),
+            CHANNEL_NAMES[channel],
+            escape_text(cashier),
+            payment,
+            *build_amount_cells(status, total, tax, cost),
+            escape_code(external_ref),
         )
 
-    header = [
-        "Date",
-        "Time",
-        "Receipt",
-        "Status",
-        "Store",
-        "Channel",
-        "Cashier",
-        "Payment",
-        "Total",
-        "Income",
-        "Cost",
-        "Gross profit",
-        "Order reference",
+    header = ["Date", "Time", "Receipt", "Status", "Store", "Channel", "Cashier", "Payment"]
+    sections = [
+        ReportSection(sales, [Sale.at, Sale.id], build_cells),
+        ReportSection(refunds, [Refund.at, Refund.id], build_cells),
     ]
-    return Report(header, [ReportSection(statement, [Sale.at, Sale.id], build_cells)])
+    return Report([*header, *AMOUNT_HEADER, "Order reference"], sections)
 
 
 def build_sale_lines_report(scope: Scope) -> Report:
-    statement = (
+    products = (
         select(
-            SaleLine.at,
             Sale.receipt_code,
-            Sale.status,
-            Store.name.label("store_name"),
+            Store.name,
             Product.sku,
             SaleLine.name,
             Product.category,
-            SaleLine.qty,
             SaleLine.unit_price,
-            SaleLine.discount,
-            SaleLine.total,
-            SaleLine.unit_cost,
+            SaleLine.tax_rate["percent"].as_string(),
         )
-        .join_from(SaleLine, Sale, Sale.id == SaleLine.sale_id, isouter=True)
+        .outerjoin_from(SaleLine, Sale, Sale.id == SaleLine.sale_id)
         .outerjoin(Store, Store.id == SaleLine.store_id)
         .outerjoin(Product, Product.id == SaleLine.product_id)
-        .where(scope.get_sales_filter().match_rows(SaleLine))
+    )
+    sold_lines = products.add_columns(
+        SaleLine.at,
+        Sale.status,
+        SaleLine.qty,
+        SaleLine.discount,
+        SaleLine.total,
+        SaleLine.tax,
+        SaleLine.unit_cost * SaleLine.qty,
+    ).where(scope.get_sales_filter().match_rows(SaleLine))
+    refunded_lines = (
+        products.add_columns(
+            RefundLine.at,
+            REFUND_STATUS,
+            -RefundLine.qty,
+            null(),
+            -RefundLine.total,
+            -RefundLine.tax,
+            -RefundLine.cost,
+        )
+        .join(
+            RefundLine, (RefundLine.sale_id == SaleLine.sale_id) & (RefundLine.position == SaleLine.position)
+        )
+        .where(scope.get_sales_filter().match_rows(RefundLine))
     )
 
     def build_cells(row: AnyRow) -> Cells:
+        receipt_code, store, sku, name, category, unit_price, tax_percent, *line_values = row
+        at, status, qty, discount, total, tax, cost, *_ = line_values
         return (
-            *format_date_and_time(row.at, scope.member.timezone),
-            row.receipt_code,
-            row.status,
-            escape_text(row.store_name),
-            escape_code(row.sku),
-            escape_text(row.name),
-            escape_text(row.category),
-            row.qty,
-            row.unit_price,
-            row.discount,
-            row.total,
-            *build_profit_cells(row.status, row.total, row.qty * row.unit_cost),
+            *format_date_and_time(at, scope.member.timezone),
+            receipt_code,
+            status,
+            escape_text(store),
+            escape_code(sku),
+            escape_text(name),
+            escape_text(category),
+            qty,
+            unit_price,
+            discount,
+            tax_percent,
+            *build_amount_cells(status, total, tax, cost),
         )
 
-    header = [
-        "Date",
-        "Time",
-        "Receipt",
-        "Status",
-        "Store",
-        "SKU",
-        "Product",
-        "Category",
-        "Quantity",
-        "Unit price",
-        "Discount",
-        "Total",
-        "Income",
-        "Cost",
-        "Gross profit",
+    header = ["Date", "Time", "Receipt", "Status", "Store", "SKU", "Product", "Category"]
+    sections = [
+        ReportSection(sold_lines, [SaleLine.at, SaleLine.sale_id, SaleLine.position], build_cells),
+        ReportSection(
+            refunded_lines, [RefundLine.at, RefundLine.refund_id, RefundLine.position], build_cells
+        ),
     ]
-    return Report(
-        header, [ReportSection(statement, [SaleLine.at, SaleLine.sale_id, SaleLine.position], build_cells)]
-    )
+    return Report([*header, "Quantity", "Unit price", "Discount", "Tax percent", *AMOUNT_HEADER], sections)

@@ -9,6 +9,7 @@ from shoplark.reports.streaming import Report
 LINE_NAMES = [
     "store_sales",
     "online_sales",
+    "refunds",
     "income",
     "cost_of_goods",
     "gross_profit",
@@ -17,6 +18,7 @@ LINE_NAMES = [
     "expenses",
     "channel_fees",
     "operating_profit",
+    "tax_collected",
 ]
 
 

@@ -6,7 +6,7 @@ from shoplark.catalog.models import Product
 from shoplark.core.pagination import AnyRow
 from shoplark.core.spreadsheet_text import escape_code, escape_text
 from shoplark.finance.scope import Scope
-from shoplark.inventory.models import MoveKind, StockLevel, StockMove
+from shoplark.inventory.models import SELLING_MOVE_KINDS, MoveKind, StockLevel, StockMove
 from shoplark.reports.streaming import Cells, Report, ReportSection
 
 PRODUCT_HEADER = [
@@ -21,7 +21,6 @@ PRODUCT_HEADER = [
     "Archived",
 ]
 STOCK_HEADER = ["Stock at start", "Received", "Sold", "Other changes", "Stock", "Value at current cost"]
-SOLD_KINDS = [MoveKind.sale, MoveKind.online, MoveKind.void]
 
 
 def sum_deltas(name: str, condition: ColumnElement[bool]) -> Label[int]:
@@ -66,7 +65,7 @@ def build_stock_report(scope: Scope) -> Report:
             sum_deltas("later_delta", ~is_in_range),
             sum_deltas("range_delta", is_in_range),
             sum_deltas("received_delta", is_in_range & (StockMove.kind == MoveKind.receive)),
-            sum_deltas("sold_delta", is_in_range & StockMove.kind.in_(SOLD_KINDS)),
+            sum_deltas("sold_delta", is_in_range & StockMove.kind.in_(SELLING_MOVE_KINDS)),
         )
         .where(
             StockMove.product_id == Product.id,

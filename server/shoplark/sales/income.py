@@ -1,4 +1,4 @@
-"""The one definition of income and its cost, for the dashboard and the statement."""
+"""The one definition of income and its cost: completed sales less refunds, without tax."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -7,18 +7,33 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, func, literal, select, true
+from sqlalchemy import ARRAY, ColumnElement, DateTime, func, literal, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.date_range import TimeRange
 from shoplark.core.pagination import AnySelect
-from shoplark.sales.models import PaymentMethod, Sale, SaleChannel, SaleLine, SalePayment, SaleStatus
+from shoplark.sales.models import (
+    PaymentMethod,
+    Refund,
+    RefundLine,
+    Sale,
+    SaleChannel,
+    SaleLine,
+    SalePayment,
+    SaleStatus,
+)
 
 
 class IncomeTotals(NamedTuple):
     income: Decimal
+    refunds: Decimal  # Without tax, and already subtracted from `income`.
+    tax: Decimal
     cost: Decimal
     order_count: int
+
+    @property
+    def sales(self) -> Decimal:
+        return self.income + self.refunds
 
 
 def add_totals(totals: Iterable[IncomeTotals]) -> IncomeTotals:
@@ -32,7 +47,9 @@ class SalesFilter:
     start: datetime | ColumnElement[datetime]
     end: datetime | ColumnElement[datetime]
 
-    def match_rows(self, model: type[Sale | SaleLine | SalePayment]) -> ColumnElement[bool]:
+    def match_rows(
+        self, model: type[Sale | SaleLine | SalePayment | Refund | RefundLine]
+    ) -> ColumnElement[bool]:
         condition = (model.company_id == self.company_id) & (model.at >= self.start) & (model.at < self.end)
         return condition if self.store_id is None else condition & (model.store_id == self.store_id)
 
@@ -43,6 +60,17 @@ class SalesFilter:
         """Voided sales are few, so excluding their ids is much faster than joining every sale."""
         voided_ids = select(Sale.id).where(self.match_rows(Sale), Sale.voided_at.is_not(None))
         return self.match_rows(model) & model.sale_id.not_in(voided_ids)
+
+
+def select_sums(model: type[Sale | Refund], channel: SaleChannel | None) -> AnySelect:
+    sums = select(
+        *(
+            func.coalesce(func.sum(column), 0).label(column.key)
+            for column in (model.total, model.tax, model.cost)
+        ),
+        func.count().label("row_count"),
+    )
+    return sums if channel is None else sums.where(model.channel == channel)
 
 
 async def sum_income_by_range(
@@ -63,41 +91,85 @@ async def sum_income_by_range(
         .render_derived()
     )
     sales_filter = SalesFilter(company_id, store_id, ranges.c.range_start, ranges.c.range_end)
-    sums = select(
-        func.coalesce(func.sum(Sale.total), 0), func.coalesce(func.sum(Sale.cost), 0), func.count()
-    ).where(sales_filter.match_completed_sales())
-    if channel is not None:
-        sums = sums.where(Sale.channel == channel)
-    range_sums = sums.lateral()
-    rows = await session.execute(select(*ranges.c, *range_sums.c).join_from(ranges, range_sums, true()))
+    sales = select_sums(Sale, channel).where(sales_filter.match_completed_sales()).lateral()
+    refunds = select_sums(Refund, channel).where(sales_filter.match_rows(Refund)).lateral()
+    net_refunds = refunds.c.total - refunds.c.tax
+    rows = await session.execute(
+        select(
+            *ranges.c,
+            sales.c.total - sales.c.tax - net_refunds,
+            net_refunds,
+            sales.c.tax - refunds.c.tax,
+            sales.c.cost - refunds.c.cost,
+            sales.c.row_count,
+        )
+        .join_from(ranges, sales, true())
+        .join(refunds, true())
+    )
     return {TimeRange(start, end): IncomeTotals(*values) for start, end, *values in rows}
 
 
+def subtract_refunds(sale_sums: AnySelect, refund_sums: AnySelect) -> AnySelect:
+    """Both statements select a key and then matching sums. Group them by that key, and subtract."""
+    refund_key, *refund_columns = refund_sums.selected_columns
+    key, *columns = (
+        union_all(
+            sale_sums.group_by(sale_sums.selected_columns[0]),
+            refund_sums.with_only_columns(refund_key, *(-column for column in refund_columns)).group_by(
+                refund_key
+            ),
+        )
+        .subquery()
+        .c
+    )
+    return select(key, *(func.sum(column).label(column.name) for column in columns)).group_by(key)
+
+
+def sum_income(model: type[Sale | SaleLine | Refund | RefundLine]) -> ColumnElement[Decimal]:
+    return (func.sum(model.total) - func.sum(model.tax)).label("income")
+
+
 def select_income_by_store(sales_filter: SalesFilter) -> AnySelect:
-    return (
-        select(Sale.store_id, func.sum(Sale.total).label("income"), func.sum(Sale.cost).label("cost"))
-        .where(sales_filter.match_completed_sales())
-        .group_by(Sale.store_id)
+    return subtract_refunds(
+        select(Sale.store_id, sum_income(Sale), func.sum(Sale.cost).label("cost")).where(
+            sales_filter.match_completed_sales()
+        ),
+        select(Refund.store_id, sum_income(Refund), func.sum(Refund.cost)).where(
+            sales_filter.match_rows(Refund)
+        ),
     )
 
 
 def select_income_by_product(sales_filter: SalesFilter) -> AnySelect:
-    return (
+    return subtract_refunds(
         select(
             SaleLine.product_id,
             func.sum(SaleLine.qty).label("qty"),
-            func.sum(SaleLine.total).label("income"),
+            sum_income(SaleLine),
             func.sum(SaleLine.unit_cost * SaleLine.qty).label("cost"),
-        )
-        .where(sales_filter.match_completed_parts(SaleLine))
-        .group_by(SaleLine.product_id)
+        ).where(sales_filter.match_completed_parts(SaleLine)),
+        select(
+            RefundLine.product_id, func.sum(RefundLine.qty), sum_income(RefundLine), func.sum(RefundLine.cost)
+        ).where(sales_filter.match_rows(RefundLine)),
+    )
+
+
+def select_tax_by_rate(sales_filter: SalesFilter) -> AnySelect:
+    return subtract_refunds(
+        select(SaleLine.tax_rate, sum_income(SaleLine), func.sum(SaleLine.tax).label("tax")).where(
+            sales_filter.match_completed_parts(SaleLine), SaleLine.tax_rate.is_not(None)
+        ),
+        select(RefundLine.tax_rate, sum_income(RefundLine), func.sum(RefundLine.tax)).where(
+            sales_filter.match_rows(RefundLine), RefundLine.tax_rate.is_not(None)
+        ),
     )
 
 
 def select_payments_by_method(sales_filter: SalesFilter) -> AnySelect:
+    """Select the money taken less the money refunded, which includes tax."""
     # Listing the methods lets PostgreSQL use the time range of the index, which starts with `method`.
-    return (
-        select(SalePayment.method, func.sum(SalePayment.amount).label("amount"))
-        .where(SalePayment.method.in_(PaymentMethod), sales_filter.match_completed_parts(SalePayment))
-        .group_by(SalePayment.method)
+    is_payment = SalePayment.method.in_(PaymentMethod) & sales_filter.match_completed_parts(SalePayment)
+    return subtract_refunds(
+        select(SalePayment.method, func.sum(SalePayment.amount).label("amount")).where(is_payment),
+        select(Refund.method, func.sum(Refund.total)).where(sales_filter.match_rows(Refund)),
     )

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import get_product_snapshots
+from shoplark.catalog.tax import treat_as_included
 from shoplark.companies.models import Company
 from shoplark.core.errors import InvalidInputError
 from shoplark.core.money import allocate_amount, round_money
@@ -42,7 +43,11 @@ def divide_total(
         check_storable(unit_price * qty)
         lines.append(
             SaleLineRequest(
-                product_id=product_id, qty=qty, unit_price=unit_price, discount=unit_price * qty - share
+                product_id=product_id,
+                qty=qty,
+                unit_price=unit_price,
+                discount=unit_price * qty - share,
+                tax_rate=treat_as_included(products[product_id].tax_rate),
             )
         )
     return lines
@@ -67,7 +72,7 @@ async def create_online_sale(
     content = SaleContent(
         id=uuid4(), store_id=store_id, lines=divide_total(total, qtys, products, company.currency)
     )
-    line_rows = build_line_rows(content, products, at)
+    line_rows = build_line_rows(content, products, company.currency, at)
     sale_row = build_sale_row(content, line_rows, company.id, at) | {
         "channel": SaleChannel.online,
         "payment": PaymentMethod.online,

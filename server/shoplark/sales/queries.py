@@ -14,7 +14,16 @@ from shoplark.core.pagination import AnyRow, AnySelect
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time, is_same_local_day
 from shoplark.employees.people import select_person_name
-from shoplark.sales.models import Sale, SaleChannel, SaleLine, SalePart, SalePayment, SaleStatus
+from shoplark.sales.models import (
+    Refund,
+    RefundLine,
+    Sale,
+    SaleChannel,
+    SaleLine,
+    SalePart,
+    SalePayment,
+    SaleStatus,
+)
 from shoplark.sales.schemas import SaleResponse
 
 Fields = dict[str, Any]
@@ -53,15 +62,37 @@ async def get_sale(session: AsyncSession, member: Member, sale_id: UUID) -> Sale
 
 
 async def load_sale_fields(session: AsyncSession, member: Member, sales: Sequence[AnyRow]) -> list[Fields]:
-    """Return the `SaleResponse` fields of each `SELECT_SALES` row, in two queries for any number."""
+    """Return the `SaleResponse` fields of each `SELECT_SALES` row, in a constant number of queries."""
     sale_ids = [sale.id for sale in sales]
     lines = await load_sale_parts(session, SaleLine, sale_ids)
     payments = await load_sale_parts(session, SalePayment, sale_ids)
-    return [build_sale_fields(member, sale, lines[sale.id], payments[sale.id]) for sale in sales]
+    refunds = await load_refunds(session, member, [sale.id for sale in sales if sale.has_refunds])
+    return [
+        build_sale_fields(member, sale, lines[sale.id], payments[sale.id]) | {"refunds": refunds[sale.id]}
+        for sale in sales
+    ]
+
+
+async def load_refunds(
+    session: AsyncSession, member: Member, sale_ids: list[UUID]
+) -> dict[UUID, list[Fields]]:
+    refunds_by_sale_id: dict[UUID, list[Fields]] = defaultdict(list)
+    if not sale_ids:
+        return refunds_by_sale_id
+    author_name = select_person_name(Refund.company_id, Refund.author_id).label("author_name")
+    refunds = await session.execute(
+        select(Refund.__table__, author_name).where(Refund.sale_id.in_(sale_ids)).order_by(Refund.at)
+    )
+    lines = await load_sale_parts(session, RefundLine, sale_ids)
+    hidden_fields = {} if member.has_permission(Permission.view_costs) else {"cost": None}
+    for refund in refunds:
+        own_lines = [line for line in lines[refund.sale_id] if line["refund_id"] == refund.id]
+        refunds_by_sale_id[refund.sale_id].append(refund._asdict() | {"lines": own_lines} | hidden_fields)
+    return refunds_by_sale_id
 
 
 async def load_sale_parts(
-    session: AsyncSession, model: type[SalePart], sale_ids: list[UUID]
+    session: AsyncSession, model: type[SalePart | RefundLine], sale_ids: list[UUID]
 ) -> dict[UUID, list[Fields]]:
     rows = await session.execute(
         select(model.__table__).where(model.sale_id.in_(sale_ids)).order_by(model.position)
@@ -76,6 +107,7 @@ def build_sale_fields(member: Member, sale: AnyRow, lines: list[Fields], payment
     can_void = (
         member.has_permission(Permission.void_sales)
         and sale.status is SaleStatus.completed
+        and not sale.has_refunds
         and sale.channel is SaleChannel.offline
         and is_same_local_day(sale.at, get_current_time(), member.timezone)
     )

@@ -3,16 +3,21 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Security
 
+from shoplark.activities.order_refunds import close_refunded_receivable
 from shoplark.companies.access import get_queue_sender, require_permission
-from shoplark.core.database import DatabaseSession
+from shoplark.core.database import DatabaseSession, get_company_entity
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time
-from shoplark.sales import history, queries, service, voids
+from shoplark.sales import history, queries, refunds, service, voids
+from shoplark.sales.models import Sale
 from shoplark.sales.schemas import (
     CashierResponse,
     CreatedSaleResponse,
+    CreateRefundRequest,
     CreateSaleRequest,
+    RefundPreview,
+    RefundSelection,
     SaleQuery,
     SaleResponse,
     VoidSaleRequest,
@@ -55,6 +60,38 @@ async def void_sale(
 ) -> SaleResponse:
     await voids.void_sale(session, member, sale_id, reason=request.reason, at=get_current_time())
     return await queries.get_sale(session, member, sale_id)
+
+
+@router.post("/sales/{sale_id}/refunds", status_code=201)
+async def refund_sale(
+    sale_id: UUID,
+    request: CreateRefundRequest,
+    session: DatabaseSession,
+    member: Annotated[Member, require_permission(Permission.refund_sales)],
+) -> SaleResponse:
+    """Refund units of the sale's lines, and return the sale. A repeat of `id` changes nothing."""
+    sale = await get_company_entity(session, Sale, sale_id, member.company_id, lock=True)
+    member.check_store_access(sale.store_id)
+    now = get_current_time()
+    await refunds.refund_sale(
+        session, sale, request, currency=member.currency, author_id=member.user_id, at=now
+    )
+    await close_refunded_receivable(session, sale, now)
+    return await queries.get_sale(session, member, sale_id)
+
+
+@router.post("/sales/{sale_id}/refund-preview")
+async def preview_refund(
+    sale_id: UUID,
+    request: RefundSelection,
+    session: DatabaseSession,
+    member: Annotated[Member, require_permission(Permission.refund_sales)],
+) -> RefundPreview:
+    """Return the amount that refunding these units would pay back now."""
+    sale = await get_company_entity(session, Sale, sale_id, member.company_id)
+    member.check_store_access(sale.store_id)
+    lines = await refunds.build_refund_lines(session, sale, request.sum_qtys_by_position(), member.currency)
+    return RefundPreview(total=sum(line.total for line in lines))
 
 
 @router.get("/cashiers")

@@ -1,3 +1,4 @@
+from collections import Counter
 from datetime import datetime
 from decimal import Decimal
 from typing import Annotated, Literal
@@ -5,6 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from shoplark.catalog.tax import TaxTerms
 from shoplark.core.pagination import PageQuery
 from shoplark.core.queued_items import QueuedItem
 from shoplark.core.schemas import (
@@ -29,6 +31,10 @@ class SaleLineRequest(Schema):
     qty: Qty
     unit_price: MoneyInput
     discount: MoneyInput = Field(default=Decimal("0.00"), description="Off the whole line.")
+    tax_rate: TaxTerms | None = Field(
+        default=None,
+        description="The tax that was charged. Left out, it is the product's, or none if queued.",
+    )
     name: OptionalName = Field(default=None, description="For a queued sale: the name on its receipt.")
 
 
@@ -52,6 +58,32 @@ class VoidSaleRequest(Schema):
     reason: Reason
 
 
+class RefundLineRequest(Schema):
+    position: int = Field(strict=True, ge=0, lt=MAX_SALE_LINES, description="The index of the sale's line.")
+    qty: Qty
+
+
+class RefundSelection(Schema):
+    lines: list[RefundLineRequest] = Field(min_length=1, max_length=MAX_SALE_LINES)
+
+    def sum_qtys_by_position(self) -> Counter[int]:
+        qtys: Counter[int] = Counter()
+        for line in self.lines:
+            qtys[line.position] += line.qty
+        return qtys
+
+
+class RefundPreview(Schema):
+    total: Money
+
+
+class CreateRefundRequest(RefundSelection):
+    id: UUID
+    reason: Reason
+    method: PaymentMethod | None = Field(default=None, description="By default the sale's `payment`.")
+    restock: bool = False
+
+
 class SaleQuery(PageQuery):
     search: OptionalName = Field(default=None, description="A receipt code, or a product's name or code.")
     from_date: LocalDate | None = Field(default=None, alias="from")
@@ -72,6 +104,8 @@ class SaleLineResponse(Schema):
     list_price: Money
     discount: Money
     total: Money
+    tax: Money
+    tax_rate: TaxTerms | None
     unit_cost: Annotated[Money | None, AbsentIfNone] = None
 
 
@@ -79,6 +113,25 @@ class PaymentResponse(Schema):
     method: PaymentMethod
     amount: Money
     tendered: Money | None
+
+
+class RefundLineResponse(Schema):
+    position: int
+    qty: int
+    total: Money
+
+
+class RefundResponse(Schema):
+    id: UUID
+    at: datetime
+    author_name: str | None
+    method: PaymentMethod
+    reason: str
+    restock: bool
+    total: Money
+    tax: Money
+    cost: Annotated[Money | None, AbsentIfNone] = None
+    lines: list[RefundLineResponse]
 
 
 class SaleResponse(Schema):
@@ -93,6 +146,7 @@ class SaleResponse(Schema):
     paid_status: PaidStatus
     payment: PaymentMethod
     total: Money
+    tax: Money
     cost: Annotated[Money | None, AbsentIfNone] = None
     at: datetime
     received_at: datetime
@@ -107,6 +161,7 @@ class SaleResponse(Schema):
     void_reason: str | None
     lines: list[SaleLineResponse]
     payments: list[PaymentResponse]
+    refunds: list[RefundResponse] = Field(default_factory=list)
 
 
 class CreatedSaleResponse(SaleResponse):

@@ -56,7 +56,8 @@ async def create_sale(
         products = await get_product_snapshots(
             session, sender.company_id, (line.product_id for line in request.lines)
         )
-        line_rows = build_line_rows(request, products, at)
+        fill_omitted_tax_rates(request, products)
+        line_rows = build_line_rows(request, products, sender.currency, at)
         payment_rows = build_payment_rows(request, map(dict, request.payments), sender.company_id, at)
         sale_row = build_store_sale_row(request, line_rows, author_id, sender, at)
     except ApiError:
@@ -101,6 +102,12 @@ def publish_sale_event(session: AsyncSession, event_type: EventType, sale: Sale 
     publish_event(session, event_type, audience, data)
 
 
+def fill_omitted_tax_rates(request: CreateSaleRequest, products: Products) -> None:
+    for line in request.lines:
+        if "tax_rate" not in line.model_fields_set and not request.is_queued:
+            line.tax_rate = products[line.product_id].tax_rate
+
+
 def check_products_are_current(request: CreateSaleRequest, products: Products) -> None:
     for product in products.values():
         if product.archived:
@@ -109,11 +116,19 @@ def check_products_are_current(request: CreateSaleRequest, products: Products) -
                 f"{product.name} is no longer for sale.",
                 details={"productId": product.id},
             )
+    lines = [(line, products[line.product_id]) for line in request.lines]
     new_prices = {
-        str(line.product_id): products[line.product_id].price
-        for line in request.lines
-        if line.unit_price != products[line.product_id].price
+        str(product.id): product.price for line, product in lines if line.unit_price != product.price
     }
+    new_rates = {
+        str(product.id): product.tax_rate for line, product in lines if line.tax_rate != product.tax_rate
+    }
+    if new_rates:
+        raise ConflictError(
+            "price_changed",
+            "A tax rate has changed. Check the new total.",
+            details={"prices": new_prices, "taxRates": new_rates},
+        )
     if new_prices:
         raise ConflictError(
             "price_changed", "A price has changed. Check the new total.", details={"prices": new_prices}
@@ -122,7 +137,7 @@ def check_products_are_current(request: CreateSaleRequest, products: Products) -
 
 def build_sale_row(content: SaleContent, line_rows: list[Fields], company_id: UUID, at: datetime) -> Fields:
     """Return the columns that store and online sales share."""
-    total = totals.calculate_sale_total(content.lines)
+    total = sum((line["total"] for line in line_rows), Decimal(0))
     cost = sum((line["qty"] * line["unit_cost"] for line in line_rows), Decimal(0))
     totals.check_storable(max(total, cost))
     return {
@@ -131,7 +146,9 @@ def build_sale_row(content: SaleContent, line_rows: list[Fields], company_id: UU
         "store_id": content.store_id,
         "receipt_code": derive_receipt_code(content.id),
         "total": total,
+        "tax": sum(line["tax"] for line in line_rows),
         "cost": cost,
+        "has_refunds": False,
         "status": SaleStatus.completed,
         "at": at,
         "received_at": get_current_time() if content.is_queued else at,
@@ -157,10 +174,11 @@ def build_store_sale_row(
     }
 
 
-def build_line_rows(request: SaleContent, products: Products, at: datetime) -> list[Fields]:
+def build_line_rows(request: SaleContent, products: Products, currency: str, at: datetime) -> list[Fields]:
     rows = []
     for position, line in enumerate(request.lines):
         product = products[line.product_id]
+        total, tax = totals.calculate_line_amounts(line, currency)
         rows.append(
             {
                 "company_id": product.company_id,
@@ -172,7 +190,9 @@ def build_line_rows(request: SaleContent, products: Products, at: datetime) -> l
                 "unit_price": line.unit_price,
                 "list_price": product.price,
                 "discount": line.discount,
-                "total": totals.calculate_line_total(line),
+                "total": total,
+                "tax": tax,
+                "tax_rate": line.tax_rate,
                 "unit_cost": product.cost,
                 "store_id": request.store_id,
                 "at": at,

@@ -3,25 +3,25 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
+from shoplark.catalog.tax import calculate_tax
 from shoplark.core.errors import InvalidInputError
-from shoplark.core.money import check_minor_unit
+from shoplark.core.money import check_minor_unit, round_money
 from shoplark.core.schemas import MAX_MONEY
 from shoplark.sales.schemas import PaymentRequest, SaleLineRequest
 
 
-def calculate_line_total(line: SaleLineRequest) -> Decimal:
-    return line.qty * line.unit_price - line.discount
-
-
-def calculate_sale_total(lines: Sequence[SaleLineRequest]) -> Decimal:
-    return sum(map(calculate_line_total, lines), Decimal(0))
+def calculate_line_amounts(line: SaleLineRequest, currency: str) -> tuple[Decimal, Decimal]:
+    """Return what the customer pays for `line`, and the tax in that."""
+    amount = line.qty * line.unit_price - line.discount
+    tax = calculate_tax(amount, line.tax_rate, currency)
+    return amount if line.tax_rate is None or line.tax_rate.is_included else amount + tax, tax
 
 
 def check_lines(lines: Sequence[SaleLineRequest], currency: str) -> None:
     for index, line in enumerate(lines):
         check_minor_unit(line.unit_price, currency, field=f"lines.{index}.unitPrice")
         check_minor_unit(line.discount, currency, field=f"lines.{index}.discount")
-        if calculate_line_total(line) < 0:
+        if line.discount > line.qty * line.unit_price:
             raise InvalidInputError(
                 "discount_too_large",
                 "A discount can’t be more than its line.",
@@ -53,3 +53,12 @@ def check_storable(amount: Decimal) -> None:
         raise InvalidInputError(
             "total_too_large", "That sale is too large. Check the quantities.", field="lines"
         )
+
+
+def calculate_refund_share(
+    amount: Decimal, *, sold_qty: int, refunded_qty: int, qty: int, currency: str
+) -> Decimal:
+    """Return the part of a line's `amount` for `qty` more units. The parts of all units add up exactly."""
+    return round_money(amount * (refunded_qty + qty) / sold_qty, currency) - round_money(
+        amount * refunded_qty / sold_qty, currency
+    )

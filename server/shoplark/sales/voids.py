@@ -28,6 +28,10 @@ async def void_sale(
         return
     if sale.channel is SaleChannel.online:
         raise ConflictError("online_sale", "An online order has been paid elsewhere, so it can’t be voided.")
+    if sale.has_refunds:
+        raise ConflictError(
+            "sale_refunded", "This sale has a refund, so it can’t be voided. Refund the rest instead."
+        )
     if not is_same_local_day(sale.at, at, member.timezone):
         raise ConflictError("void_window_closed", "A sale can only be voided on the day it was made.")
 
