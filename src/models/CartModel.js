@@ -2,7 +2,7 @@ import {applySnapshot, flow, getEnv, getSnapshot, onSnapshot, types} from 'mobx-
 import {v7 as createUuid} from 'uuid';
 
 import {ignoreStorageError} from '../services/deviceStorage';
-import {subtractAmounts} from '../utils/money';
+import {isPositive, subtractAmounts, sumAmounts} from '../utils/money';
 import {MAX_QTY} from '../utils/numberInput';
 import {calculateDiscount, calculateTotals} from '../utils/saleTotals';
 
@@ -11,6 +11,7 @@ import {calculateDiscount, calculateTotals} from '../utils/saleTotals';
  * @property {string} productId
  * @property {string} name
  * @property {string} unitPrice
+ * @property {import('../utils/tax').TaxTerms | null} [taxRate]
  * @property {number} qty
  * @property {{kind: 'amount' | 'percent', value: string} | null} discountRule
  */
@@ -21,6 +22,8 @@ export const CartModel = types
     saleId: types.maybeNull(types.string),
     /** @type {Map<string, CartLine>} */
     linesByProductId: types.map(types.frozen()),
+    /** `{method, amount, tendered}` of a split. `paymentMethod` and `tendered` pay the rest. */
+    partPayments: types.array(types.frozen()),
     paymentMethod: types.optional(types.enumeration(['cash', 'card', 'other']), 'cash'),
     // The cash that the customer handed over; null for the exact amount.
     tendered: types.maybeNull(types.string),
@@ -40,10 +43,20 @@ export const CartModel = types
       return self.lines.reduce((count, line) => count + line.qty, 0);
     },
     get totals() {
-      return calculateTotals(self.lines);
+      return calculateTotals(self.lines, getEnv(self).currencyDigits);
+    },
+    /** Negative if the cart has shrunk below what has already been paid. */
+    get amountDue() {
+      return subtractAmounts(self.totals.total, sumAmounts(self.partPayments.map(payment => payment.amount)));
     },
     get changeDue() {
-      return subtractAmounts(self.tendered ?? self.totals.total, self.totals.total);
+      return subtractAmounts(self.tendered ?? self.amountDue, self.amountDue);
+    },
+    get payments() {
+      const lastPayment = {method: self.paymentMethod, amount: self.amountDue, tendered: self.tendered};
+      return self.partPayments.length === 0 || isPositive(self.amountDue)
+        ? [...self.partPayments, lastPayment]
+        : [...self.partPayments];
     },
     getQty(productId) {
       return self.linesByProductId.get(productId)?.qty ?? 0;
@@ -52,14 +65,15 @@ export const CartModel = types
       return {
         id: self.saleId,
         storeId,
-        lines: self.lines.map(({productId, name, qty, unitPrice, discount}) => ({
+        lines: self.lines.map(({productId, name, qty, unitPrice, discount, taxRate = null}) => ({
           productId,
           name,
           qty,
           unitPrice,
           discount,
+          taxRate,
         })),
-        payments: [{method: self.paymentMethod, amount: self.totals.total, tendered: self.tendered}],
+        payments: self.payments,
       };
     },
   }))
@@ -81,11 +95,19 @@ export const CartModel = types
       self.setPayment(self.paymentMethod);
     }
 
+    function setPartPayments(payments) {
+      if (!self.isLocked) {
+        self.partPayments = payments;
+        self.setPayment(self.paymentMethod);
+      }
+    }
+
     return {
       addProduct(product) {
         updateLine(product.id, {
           name: product.name,
           unitPrice: product.price,
+          taxRate: product.taxRate ?? null,
           qty: self.getQty(product.id) + 1,
         });
       },
@@ -93,6 +115,11 @@ export const CartModel = types
       setDiscountRule: (productId, discountRule) => updateLine(productId, {discountRule}),
       setUnitPrice: (productId, unitPrice) => updateLine(productId, {unitPrice}),
 
+      setTaxRate: (productId, taxRate) => updateLine(productId, {taxRate}),
+
+      addPartPayment: payment => setPartPayments([...self.partPayments, payment]),
+      removePartPayment: removedIndex =>
+        setPartPayments(self.partPayments.filter((_, index) => index !== removedIndex)),
       setPayment(paymentMethod, tendered = null) {
         if (!self.isLocked) {
           self.paymentMethod = paymentMethod;
@@ -104,6 +131,7 @@ export const CartModel = types
         self.isLocked = isLocked;
       },
       clearCart: () => applySnapshot(self, {}),
+      replaceCart: snapshot => applySnapshot(self, {...snapshot, saleId: createUuid()}),
 
       saveCart: () =>
         storage.runExclusive(storageKey, () => storage.writeValue(storageKey, getSnapshot(self))),

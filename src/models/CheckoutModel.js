@@ -6,9 +6,14 @@ import {getSale} from '../services/api/sales';
 import {findProduct} from '../services/catalog/catalog';
 import {ignoreStorageError} from '../services/deviceStorage';
 import {raceTimeout} from '../utils/async';
+import {compareAmounts} from '../utils/money';
 import {describeShortage, getStockQty} from '../utils/stock';
 
 const STOCK_REFRESH_TIMEOUT_MS = 2000;
+const OVERPAYMENT_FAILURE = {
+  message: 'The payments are more than the total',
+  detail: 'Remove one, and enter it again.',
+};
 const STORAGE_FAILURE = {
   message: 'This sale wasn’t completed',
   detail: 'It couldn’t be saved on this device. Free up some storage space, then try again.',
@@ -84,6 +89,9 @@ export const CheckoutModel = types
 
     /** Resolve to null once the cart is sold, or else to the failure. */
     async function submitCart(store) {
+      if (compareAmounts(cart.amountDue, 0) < 0) {
+        return OVERPAYMENT_FAILURE;
+      }
       const request = cart.buildSaleRequest(store.id);
       try {
         // After a crash, the stored cart's id shows whether this sale was queued.
@@ -99,7 +107,7 @@ export const CheckoutModel = types
     function describeRefusal({message, details}) {
       catalogSync.refreshCatalog();
       const detail = details.productName && `Lower the quantity of ${details.productName}.`;
-      return {message, detail, newPrices: details.prices};
+      return {message, detail, newPrices: details.prices, newTaxRates: details.taxRates};
     }
 
     return {
@@ -115,6 +123,9 @@ export const CheckoutModel = types
         if (failure !== null) {
           Object.entries(failure.newPrices ?? {}).forEach(([productId, price]) =>
             cart.setUnitPrice(productId, price),
+          );
+          Object.entries(failure.newTaxRates ?? {}).forEach(([productId, taxRate]) =>
+            cart.setTaxRate(productId, taxRate),
           );
           self.lastFailure = {...failure, saleId: cart.saleId};
         }

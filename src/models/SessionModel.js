@@ -17,6 +17,11 @@ export const SessionModel = types
     const {http, queryClient, storage} = getEnv(self);
     let stopPersistingAccount = null;
 
+    /** Offline, the revocation fails; no copy of the refresh token remains, and it expires by itself. */
+    function revokeTokens(tokens) {
+      authApi.signOut(http.anonymous, {refreshToken: tokens?.refreshToken}).catch(() => {});
+    }
+
     const openSession = flow(function* openSession(userId) {
       queryClient.clear();
       stopPersistingAccount = yield persistQueries({
@@ -61,15 +66,17 @@ export const SessionModel = types
       async renewSession(tokens) {
         const isSameUser = jwtDecode(tokens.accessToken).sub === self.userId;
         if (isSameUser) {
+          const replacedTokens = http.tokenManager.getTokens();
           await http.tokenManager.saveTokens(tokens);
+          revokeTokens(replacedTokens);
+        } else {
+          revokeTokens(tokens);
         }
         return isSameUser;
       },
 
       signOut: flow(function* () {
-        const tokens = yield http.tokenManager.clearTokens();
-        // Offline, the revocation fails; no copy of the refresh token remains, and it expires by itself.
-        authApi.signOut(http.anonymous, {refreshToken: tokens?.refreshToken}).catch(() => {});
+        revokeTokens(yield http.tokenManager.clearTokens());
         yield closeSession({hasExpired: false});
       }),
 

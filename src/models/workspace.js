@@ -1,6 +1,7 @@
 import {CartModel} from './CartModel';
 import {CheckoutModel} from './CheckoutModel';
 import {createClockHandler} from './clockQueueHandler';
+import {HeldCartsModel} from './HeldCartsModel';
 import {startLiveUpdates} from './liveUpdates';
 import {SyncQueueModel} from './SyncQueueModel';
 import {openQueryCache, WORKSPACE_CACHE_PREFIX} from './workspaceCache';
@@ -71,7 +72,9 @@ export async function openWorkspace(services, {membership, userId, connection}) 
   );
   const checkout = CheckoutModel.create({}, {cart, catalogSync, connection, http, queue});
 
-  await Promise.all([queue.restoreQueue(), cart.restoreCart()]);
+  const heldCarts = HeldCartsModel.create({}, {storage, keyPrefix: `held:${company.id}:`, cart, catalogSync});
+
+  await Promise.all([queue.restoreQueue(), cart.restoreCart(), heldCarts.loadEntries()]);
   await checkout.recoverInterruptedSale();
   const liveUpdates = startLiveUpdates(services, {
     companyId: company.id,
@@ -89,5 +92,16 @@ export async function openWorkspace(services, {membership, userId, connection}) 
     queryCache.stopPersisting();
   }
 
-  return {scope, http, catalogSync, cart, checkout, queue, queryCache, liveUpdates, close: closeWorkspace};
+  return {
+    scope,
+    http,
+    catalogSync,
+    cart,
+    checkout,
+    heldCarts,
+    queue,
+    queryCache,
+    liveUpdates,
+    close: closeWorkspace,
+  };
 }

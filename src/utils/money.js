@@ -17,6 +17,10 @@ export function subtractAmounts(minuend, subtrahend) {
   return toAmount(new Big(minuend).minus(subtrahend));
 }
 
+export function negateAmount(amount) {
+  return subtractAmounts(ZERO_AMOUNT, amount);
+}
+
 export function multiplyAmount(amount, qty) {
   return toAmount(new Big(amount).times(qty));
 }

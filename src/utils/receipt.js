@@ -1,5 +1,13 @@
 import {formatInstant} from './dates';
-import {formatMoney, isPositive, multiplyAmount, subtractAmounts, sumAmounts} from './money';
+import {
+  compareAmounts,
+  negateAmount,
+  formatMoney,
+  isPositive,
+  multiplyAmount,
+  subtractAmounts,
+  sumAmounts,
+} from './money';
 import {deriveReceiptCode} from './receiptCode';
 import {calculateTotals} from './saleTotals';
 import {formatCount} from './text';
@@ -25,7 +33,7 @@ export function summarizeLines([firstLine, ...otherLines]) {
 }
 
 /** Return a sync queue item in the shape of the API's sale, with the status 'pending' or 'refused'. */
-export function buildQueuedSale({payload, authorId, occurredAt, refusal}, {stores, account}) {
+export function buildQueuedSale({payload, authorId, occurredAt, refusal}, {company, stores, account}) {
   return {
     ...payload,
     receiptCode: deriveReceiptCode(payload.id),
@@ -33,8 +41,10 @@ export function buildQueuedSale({payload, authorId, occurredAt, refusal}, {store
     channel: 'offline',
     status: refusal?.senderId === account.id ? 'refused' : 'pending',
     refusalMessage: refusal?.message,
-    payment: payload.payments[0].method,
-    total: calculateTotals(payload.lines).total,
+    payment: payload.payments.reduce((largest, payment) =>
+      compareAmounts(payment.amount, largest.amount) > 0 ? payment : largest,
+    ).method,
+    total: calculateTotals(payload.lines, company.currencyDigits).total,
     at: occurredAt,
     cashierId: authorId,
     cashierName: authorId === account.id ? account.fullName : null,
@@ -50,8 +60,20 @@ export function buildReceipt(sale, company) {
     buildRow(`${formatCount(line.qty)} × ${line.name}`, multiplyAmount(line.unitPrice, line.qty)),
     isPositive(line.discount) && buildRow('Discount', `-${line.discount}`, 'minor'),
   ]);
+  const {addedTaxes, includedTaxes} = calculateTotals(sale.lines, company.currencyDigits);
+  const refundSections = (sale.refunds ?? []).map(refund => [
+    buildRow(
+      `Refund · ${PAYMENT_LABELS[refund.method]} · ${formatInstant(refund.at, 'day', company)}`,
+      negateAmount(refund.total),
+    ),
+    ...refund.lines.map(({qty, position, total}) =>
+      buildRow(`${formatCount(qty)} × ${sale.lines[position].name}`, negateAmount(total), 'minor'),
+    ),
+  ]);
   const totalRows = [
+    ...addedTaxes.map(({label, amount}) => buildRow(label, amount)),
     buildRow('Total', sale.total, 'total'),
+    ...includedTaxes.map(({label, amount}) => buildRow(label, amount, 'minor')),
     ...sale.payments.map(payment =>
       buildRow(PAYMENT_LABELS[payment.method], payment.tendered ?? payment.amount, 'minor'),
     ),
@@ -63,7 +85,7 @@ export function buildReceipt(sale, company) {
       `${sale.storeName} · ${formatInstant(sale.at, 'dateAndTime', company)}`,
       `Receipt ${sale.receiptCode}${sale.status === 'voided' ? ' · VOIDED' : ''}`,
     ],
-    sections: [lineRows.filter(Boolean), totalRows.filter(Boolean)],
+    sections: [lineRows.filter(Boolean), totalRows.filter(Boolean), ...refundSections],
   };
 }
 

@@ -9,6 +9,7 @@ import {
   toAmount,
   ZERO_AMOUNT,
 } from './money';
+import {calculateTax, formatTaxRate} from './tax';
 
 const BANKNOTE_FACTORS = [1, 5, 10, 20];
 const QUICK_CASH_COUNT = 2;
@@ -27,11 +28,31 @@ export function calculateDiscount({qty, unitPrice}, discount, currencyDigits) {
   return compareAmounts(amount, subtotal) > 0 ? subtotal : amount;
 }
 
-/** @param {{qty: number, unitPrice: string, discount: string}[]} lines */
-export function calculateTotals(lines) {
+/** Return `{taxRate, label, amount}` for each rate of `lines`. Tax is rounded once for each line. */
+function sumTaxesByRate(lines, currencyDigits) {
+  const taxes = new Map();
+  for (const {qty, unitPrice, discount, taxRate} of lines.filter(line => line.taxRate)) {
+    const label = `${taxRate.isIncluded ? 'Includes ' : ''}${formatTaxRate(taxRate)}`;
+    const key = `${taxRate.isIncluded}:${label}`;
+    const tax = calculateTax(
+      subtractAmounts(multiplyAmount(unitPrice, qty), discount),
+      taxRate,
+      currencyDigits,
+    );
+    taxes.set(key, {taxRate, label, amount: sumAmounts([taxes.get(key)?.amount ?? ZERO_AMOUNT, tax])});
+  }
+  return [...taxes.values()];
+}
+
+/** @param {{qty: number, unitPrice: string, discount: string, taxRate?: object | null}[]} lines */
+export function calculateTotals(lines, currencyDigits) {
   const subtotal = sumAmounts(lines.map(line => multiplyAmount(line.unitPrice, line.qty)));
   const discount = sumAmounts(lines.map(line => line.discount));
-  return {subtotal, discount, total: subtractAmounts(subtotal, discount)};
+  const taxes = sumTaxesByRate(lines, currencyDigits);
+  const addedTaxes = taxes.filter(tax => !tax.taxRate.isIncluded);
+  const includedTaxes = taxes.filter(tax => tax.taxRate.isIncluded);
+  const total = sumAmounts([subtractAmounts(subtotal, discount), ...addedTaxes.map(tax => tax.amount)]);
+  return {subtotal, discount, addedTaxes, includedTaxes, total};
 }
 
 /** Return the round amounts above `total` that a customer is likely to hand over: 19.00 → 20, 50. */

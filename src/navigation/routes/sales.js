@@ -2,6 +2,8 @@ import {ActivityBuilderScreen} from '../../screens/sales/activities/builder/Acti
 import {NewActivityScreen} from '../../screens/sales/activities/builder/NewActivityScreen';
 import {ActivityScreen} from '../../screens/sales/activities/detail/ActivityScreen';
 import {CheckoutScreen} from '../../screens/sales/checkout/CheckoutScreen';
+import {DayEndScreen} from '../../screens/sales/drawer/DayEndScreen';
+import {DrawerScreen} from '../../screens/sales/drawer/DrawerScreen';
 import {ReceiptScreen} from '../../screens/sales/receipt/ReceiptScreen';
 import {SyncScreen} from '../../screens/sync/SyncScreen';
 
@@ -17,6 +19,8 @@ const ACTIVITY_ROUTES = [
 ];
 
 export const SALES_ROUTES = [
+  {name: 'DayEnd', path: 'cash-up/:view?', title: 'Cash up', component: DayEndScreen},
+  {name: 'CashDrawer', path: 'drawers/:drawerId', title: 'Cash drawer', component: DrawerScreen},
   {name: 'Checkout', path: 'checkout', title: 'Check out', component: CheckoutScreen},
   {name: 'Receipt', path: 'receipts/:saleId', title: 'Receipt', component: ReceiptScreen},
   {name: 'Sync', path: 'sync', title: 'Sync', component: SyncScreen},

@@ -3,8 +3,16 @@ import {CompanySettingsScreen} from '../../screens/settings/CompanySettingsScree
 import {LocationsScreen} from '../../screens/settings/LocationsScreen';
 import {OnlineChannelScreen} from '../../screens/settings/OnlineChannelScreen';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+import {TaxRatesScreen} from '../../screens/settings/tax/TaxRatesScreen';
 
 export const SETTINGS_ROUTES = [
+  {
+    name: 'TaxRates',
+    path: 'settings/tax',
+    title: 'Tax rates',
+    permission: 'manage_company',
+    component: TaxRatesScreen,
+  },
   {name: 'Settings', path: 'settings', title: 'Settings', component: SettingsScreen},
   {
     name: 'OnlineChannel',

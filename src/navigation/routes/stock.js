@@ -3,9 +3,11 @@ import {CategoriesScreen} from '../../screens/stock/CategoriesScreen';
 import {ImportScreen} from '../../screens/stock/import/ImportScreen';
 import {ProductFormScreen} from '../../screens/stock/product/ProductFormScreen';
 import {ProductOverviewScreen} from '../../screens/stock/product/ProductOverviewScreen';
+import {ReorderScreen} from '../../screens/stock/ReorderScreen';
 import {StockHistoryScreen} from '../../screens/stock/StockHistoryScreen';
 
 export const STOCK_ROUTES = [
+  {name: 'Reorder', path: 'reorder', title: 'Reorder', permission: 'adjust_stock', component: ReorderScreen},
   {
     name: 'ProductImport',
     path: 'import',

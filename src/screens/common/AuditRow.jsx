@@ -34,6 +34,7 @@ const AUDIT_ACTIONS = {
   company_deletion_scheduled: {...DELETION, text: 'scheduled the company’s deletion'},
   company_deletion_cancelled: {...COMPANY, text: 'cancelled the company’s deletion'},
   company_changed: {...COMPANY, text: 'changed the company’s settings'},
+  tax_changed: {...COMPANY, text: 'changed the tax rates'},
   store_changed: {...COMPANY, text: 'added or changed a store'},
   api_key_created: {icon: 'key-outline', tone: 'teal', text: 'created an API key'},
   warehouse_changed: {...COMPANY, text: 'added or changed a warehouse'},

@@ -5,6 +5,7 @@ import {IconTile, ListRow, Stack, StatusBadge, Text} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useMembership, usePermission} from '../../hooks/useWorkspace';
 import {summarizeLines} from '../../utils/receipt';
+import {listRefundableQtys} from '../../utils/refunds';
 
 const STATUS_BADGES = {
   voided: {label: 'Voided', tone: 'danger'},
@@ -17,6 +18,14 @@ export function SaleStatusBadge({sale, fallback = null}) {
   const isFlagged = usePermission('void_sales') && Boolean(sale.hasPriceMismatch || sale.senderName);
   if (sale.status !== 'completed') {
     return <StatusBadge {...STATUS_BADGES[sale.status]} />;
+  }
+  if (sale.refunds?.length > 0) {
+    return (
+      <StatusBadge
+        label={listRefundableQtys(sale).some(qty => qty > 0) ? 'Part refunded' : 'Refunded'}
+        tone="rose"
+      />
+    );
   }
   return isFlagged ? <StatusBadge label="Flagged" tone="indigo" icon="flag-outline" /> : fallback;
 }

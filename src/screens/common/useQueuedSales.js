@@ -5,9 +5,9 @@ import {buildQueuedSale} from '../../utils/receipt';
 /** Return the sales in the sync queue, oldest first. Call it from an `observer` component. */
 export function useQueuedSales() {
   const {queue} = useWorkspace();
-  const {stores} = useMembership();
+  const {company, stores} = useMembership();
   const account = useAccount().data;
   return queue.items
     .filter(item => item.kind === 'sale')
-    .map(item => buildQueuedSale(item, {stores, account}));
+    .map(item => buildQueuedSale(item, {company, stores, account}));
 }

@@ -37,6 +37,7 @@ const OWNER_LINKS = [
     routeName: 'CompanySettings',
   },
   {title: 'Stores and warehouses', icon: 'storefront-outline', tone: 'primary', routeName: 'Locations'},
+  {title: 'Tax rates', icon: 'percent-outline', tone: 'warning', routeName: 'TaxRates'},
   {title: 'Members and roles', icon: 'account-group-outline', tone: 'success', routeName: 'Team'},
   {title: 'Invite codes', icon: 'ticket-confirmation-outline', tone: 'teal', routeName: 'Invites'},
   {title: 'Online channel', icon: 'web', tone: 'rose', routeName: 'OnlineChannel'},

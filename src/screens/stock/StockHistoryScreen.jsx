@@ -7,7 +7,7 @@ import {useStockMoves} from '../../services/api/stock';
 
 const KIND_OPTIONS = [
   {value: null, label: 'All'},
-  ...['receive', 'count', 'transfer', 'damage', 'sale', 'void'].map(kind => ({
+  ...['receive', 'count', 'transfer', 'damage', 'sale', 'refund', 'void'].map(kind => ({
     value: kind,
     label: MOVE_KINDS[kind].label,
   })),

@@ -1,11 +1,12 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 
-import {Card, FigureRow} from '../../components';
+import {Card, FigureRow, Row, TextButton} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useStockValue} from '../../services/api/stock';
 import {formatCount} from '../../utils/text';
 
 export function StockValueCard({warehouseId}) {
+  const navigation = useNavigation();
   const {formatMoney} = useFormatters();
   const {data, error} = useStockValue({warehouseId}, {enabled: useIsFocused()});
   const figures = [
@@ -14,8 +15,14 @@ export function StockValueCard({warehouseId}) {
     {label: 'Units', text: data && formatCount(data.unitCount), flex: 2},
   ];
   return (
-    <Card justify="center" style={{flexGrow: 1}}>
+    <Card gap="md" justify="center" style={{flexGrow: 1}}>
       <FigureRow figures={figures} hasFailed={Boolean(error)} />
+      <Row>
+        <TextButton
+          label="See what to reorder"
+          onPress={() => navigation.navigate('Reorder', {warehouseId})}
+        />
+      </Row>
     </Card>
   );
 }

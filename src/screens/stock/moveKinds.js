@@ -5,6 +5,7 @@ export const MOVE_KINDS = {
   damage: {label: 'Damaged', icon: 'package-variant-closed-remove', tone: 'rose'},
   sale: {label: 'Sold', icon: 'cart-outline', tone: 'success', hasReceipt: true},
   online: {label: 'Sold online', icon: 'web', tone: 'success', hasReceipt: true},
+  refund: {label: 'Returned', icon: 'cash-refund', tone: 'rose', hasReceipt: true},
   void: {label: 'Sale voided', icon: 'cancel', tone: 'warning', hasReceipt: true},
 };
 

@@ -11,14 +11,14 @@ import {SaleRow} from '../common/SaleRows';
 /** A snapshot of a queued sale or clock event. Its `refusal` is null unless it needs attention. */
 export function QueueItemRow({item}) {
   const navigation = useNavigation();
-  const {stores} = useMembership();
+  const {company, stores} = useMembership();
   const account = useAccount().data;
   const {formatInstant} = useFormatters();
   const time = formatInstant(item.payload.leftAt ?? item.occurredAt, 'dayAndTime');
   if (item.kind === 'sale') {
     return (
       <SaleRow
-        sale={buildQueuedSale(item, {stores, account})}
+        sale={buildQueuedSale(item, {company, stores, account})}
         subtitle={time}
         onPress={() => navigation.navigate('Receipt', {saleId: item.id})}
       />

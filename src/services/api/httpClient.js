@@ -10,6 +10,7 @@ function createMethods(sendRequest) {
   return {
     get: (url, params, config) => sendRequest({method: 'get', url, params, ...config}),
     post: (url, data, config) => sendRequest({method: 'post', url, data, ...config}),
+    put: (url, data) => sendRequest({method: 'put', url, data}),
     patch: (url, data) => sendRequest({method: 'patch', url, data}),
     delete: url => sendRequest({method: 'delete', url}),
   };

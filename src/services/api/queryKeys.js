@@ -7,10 +7,12 @@ export const QUERY_ROOTS = {
   audit: 'audit',
   authOptions: 'authOptions',
   badges: 'badges',
+  cashDrawers: 'cashDrawers',
   cashiers: 'cashiers',
   catalog: 'catalog',
   clock: 'clock',
   dashboard: 'dashboard',
+  drawerState: 'drawerState',
   employees: 'employees',
   files: 'files',
   finance: 'finance',
@@ -27,6 +29,7 @@ export const QUERY_ROOTS = {
   sales: 'sales',
   schedule: 'schedule',
   stock: 'stock',
+  taxRates: 'taxRates',
   timesheets: 'timesheets',
 };
 
@@ -47,7 +50,7 @@ const {
   stock,
 } = QUERY_ROOTS;
 
-export const SALE_QUERY_ROOTS = [sales, dashboard, finance];
+export const SALE_QUERY_ROOTS = [sales, dashboard, finance, QUERY_ROOTS.cashDrawers];
 export const STOCK_QUERY_ROOTS = [catalog, stock, dashboard, finance, QUERY_ROOTS.activities];
 export const TIME_QUERY_ROOTS = [QUERY_ROOTS.clock, QUERY_ROOTS.timesheets, QUERY_ROOTS.payroll, finance];
 export const SCHEDULE_QUERY_ROOTS = [QUERY_ROOTS.schedule, QUERY_ROOTS.leave, ...TIME_QUERY_ROOTS];
@@ -62,12 +65,14 @@ export const QUERY_ROOTS_BY_EVENT = {
   ready: Object.values(QUERY_ROOTS),
   'sale.created': SALE_QUERY_ROOTS,
   'sale.voided': SALE_QUERY_ROOTS,
+  'sale.refunded': [...SALE_QUERY_ROOTS, QUERY_ROOTS.activities],
+  'drawer.changed': [QUERY_ROOTS.cashDrawers, QUERY_ROOTS.drawerState],
   'sale.settled': [sales, finance, QUERY_ROOTS.activities],
   'payable.changed': [finance, QUERY_ROOTS.payables],
   'activity.changed': [QUERY_ROOTS.activities],
   'stock.changed': STOCK_QUERY_ROOTS,
   'stock.low': STOCK_QUERY_ROOTS,
-  'product.changed': STOCK_QUERY_ROOTS,
+  'product.changed': [...STOCK_QUERY_ROOTS, QUERY_ROOTS.taxRates],
   'approval.pending': HIRING_QUERY_ROOTS,
   'approval.resolved': HIRING_QUERY_ROOTS,
   'clock.changed': TIME_QUERY_ROOTS,

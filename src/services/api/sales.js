@@ -3,6 +3,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useHttpClient} from './httpClient';
 import {QUERY_ROOTS, SALE_QUERY_ROOTS, STOCK_QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
+import {useApiQuery} from './useApiQuery';
 import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -75,4 +76,25 @@ export function useVoidSale() {
 
 export function useCashiers() {
   return usePagedQuery([QUERY_ROOTS.cashiers], listCashiers, {limit: 200});
+}
+
+/**
+ * @param {{saleId: string} & Schemas['CreateRefundRequest']} refund
+ * @returns {Promise<Schemas['SaleResponse']>}
+ */
+export function refundSale(http, {saleId, ...body}) {
+  return http.post(`/sales/${saleId}/refunds`, body);
+}
+
+/** @returns {Promise<Schemas['RefundPreview']>} */
+export function previewRefund(http, {saleId, lines}) {
+  return http.post(`/sales/${saleId}/refund-preview`, {lines});
+}
+
+export function useRefundSale() {
+  return useApiMutation(refundSale, [...SALE_QUERY_ROOTS, ...STOCK_QUERY_ROOTS]);
+}
+
+export function useRefundPreview(params, options) {
+  return useApiQuery([QUERY_ROOTS.sales, 'refundPreview'], previewRefund, params, {gcTime: 0, ...options});
 }

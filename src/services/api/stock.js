@@ -41,3 +41,12 @@ export function useStockValue(params, options) {
     ...options,
   });
 }
+
+/** @returns {Promise<Schemas['Page_ReorderSuggestion_']>} */
+export function listReorderSuggestions(http, params) {
+  return http.get('/reorder-list', params);
+}
+
+export function useReorderList(params) {
+  return usePagedQuery([QUERY_ROOTS.stock, 'reorder'], listReorderSuggestions, {...params, limit: 200});
+}

@@ -74,6 +74,7 @@ export function createTokenManager({tokenStorage, exchangeRefreshToken, onSessio
   return {
     refreshAccessToken,
     rejectSession,
+    getTokens: () => tokens,
 
     async getAccessToken() {
       if (tokens === null) {

@@ -5,7 +5,7 @@ import {Icon, RowFrame, RowGroup, Stack, Text} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../theme';
 import {formatRange} from '../../../utils/dateRanges';
-import {subtractAmounts, ZERO_AMOUNT} from '../../../utils/money';
+import {negateAmount} from '../../../utils/money';
 
 const ICON_SIZE = 18;
 const linkToSales = channel => ['SaleList', {channel, status: 'completed'}];
@@ -14,6 +14,7 @@ const linkToEntries = kind => ['StatementEntries', {kind}];
 const LINES = [
   {name: 'storeSales', label: 'Store sales', link: linkToSales('offline')},
   {name: 'onlineSales', label: 'Online sales', link: linkToSales('online')},
+  {name: 'refunds', label: 'Refunds', isCost: true, link: linkToEntries('refunds')},
   {name: 'income', label: 'Income', isTotal: true, link: linkToEntries('products')},
   {name: 'costOfGoods', label: 'Cost of goods', isCost: true, link: linkToEntries('products')},
   {name: 'grossProfit', label: 'Gross profit', isTotal: true},
@@ -31,8 +32,7 @@ export function StatementLines({statement, scope}) {
   const {formatMoney} = useFormatters();
 
   function renderLine({name, label, isCost, isTotal, link}) {
-    const formatFigure = figures =>
-      formatMoney(isCost ? subtractAmounts(ZERO_AMOUNT, figures[name]) : figures[name]);
+    const formatFigure = figures => formatMoney(isCost ? negateAmount(figures[name]) : figures[name]);
     return (
       <RowFrame
         key={name}

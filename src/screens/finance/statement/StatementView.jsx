@@ -65,6 +65,7 @@ export function StatementView({segments}) {
         />
       </RowGroup>
       <Breakdown kind="payment_methods" scope={scope} />
+      {Number(query.data.taxCollected) !== 0 && <Breakdown kind="tax_rates" scope={scope} />}
       {storeId === undefined && stores.length > 1 && <Breakdown kind="stores" scope={scope} />}
       <Breakdown kind="products" scope={scope} />
     </>

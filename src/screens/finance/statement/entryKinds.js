@@ -1,4 +1,5 @@
 import {formatDateRange, formatLocalDate} from '../../../utils/dates';
+import {formatTaxRate} from '../../../utils/tax';
 import {formatCount, formatSignedCount, joinParts} from '../../../utils/text';
 import {PAYMENT_METHODS} from '../../common/labels';
 
@@ -26,6 +27,23 @@ export const ENTRY_KINDS = {
       subtitle: `${formatCount(qty)} sold · ${formatMoney(cost)} cost`,
     }),
     getTarget: ({targetId}) => ['Product', {productId: targetId}],
+  },
+  refunds: {
+    title: 'Refunds',
+    icon: 'cash-refund',
+    tone: 'rose',
+    describe: ({at, note}, {formatInstant}) => ({subtitle: `${formatInstant(at, 'day')} · ${note}`}),
+    getTarget: ({targetId}) => ['Receipt', {saleId: targetId}],
+  },
+  tax_rates: {
+    title: 'Tax collected',
+    icon: 'percent-outline',
+    tone: 'warning',
+    describe: ({taxRate, taxedIncome}, {formatMoney}) => ({
+      title: formatTaxRate(taxRate),
+      subtitle: `${taxRate.isIncluded ? 'Included' : 'Added'} · on ${formatMoney(taxedIncome)}`,
+    }),
+    getTarget: (_, scope) => ['Reports', {...scope, type: 'sale_lines'}],
   },
   stock_losses: {
     title: 'Stock losses',

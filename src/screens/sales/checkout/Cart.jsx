@@ -61,12 +61,13 @@ export const CartContents = observer(function CartContents() {
           ))}
         </RowGroup>
         <Card gap="xs">
-          {isPositive(totals.discount) && (
-            <>
-              <AmountRow label="Subtotal" amount={totals.subtotal} />
-              <AmountRow label="Discounts" amount={`-${totals.discount}`} />
-            </>
+          {(isPositive(totals.discount) || totals.addedTaxes.length > 0) && (
+            <AmountRow label="Subtotal" amount={totals.subtotal} />
           )}
+          {isPositive(totals.discount) && <AmountRow label="Discounts" amount={`-${totals.discount}`} />}
+          {totals.addedTaxes.map(({label, amount}) => (
+            <AmountRow key={label} label={label} amount={amount} />
+          ))}
           <Row gap="md">
             <Text variant="title">Total</Text>
             <Stack flex={1}>
@@ -75,6 +76,9 @@ export const CartContents = observer(function CartContents() {
               </Figure>
             </Stack>
           </Row>
+          {totals.includedTaxes.map(({label, amount}) => (
+            <AmountRow key={label} label={label} amount={amount} />
+          ))}
         </Card>
       </Stack>
       <PaymentSection />

@@ -4,7 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CartContents, ClearCartButton, CompleteSaleButton, EmptyCartView} from './Cart';
 import {CompletedSale, CompletedSaleActions} from './CompletedSale';
-import {Section, Stack} from '../../../components';
+import {HoldCartButton} from './HoldCartButton';
+import {Row, Section, Stack} from '../../../components';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 import {createStyles, spacing, useLayout} from '../../../theme';
 import {formatPlural} from '../../../utils/text';
@@ -37,7 +38,12 @@ export const CartPanel = observer(function CartPanel() {
           <>
             <Section
               title={cart.isEmpty ? 'Cart' : `Cart · ${formatPlural(cart.itemCount, 'item')}`}
-              action={<ClearCartButton />}
+              action={
+                <Row gap="xl">
+                  <HoldCartButton />
+                  <ClearCartButton />
+                </Row>
+              }
             />
             {cart.isEmpty ? <EmptyCartView /> : <CartContents />}
           </>

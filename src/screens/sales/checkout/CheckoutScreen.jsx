@@ -3,7 +3,8 @@ import {useEffect} from 'react';
 
 import {CartContents, ClearCartButton, CompleteSaleButton, EmptyCartView} from './Cart';
 import {CompletedSale, CompletedSaleActions} from './CompletedSale';
-import {Button, Screen, ScreenHeader} from '../../../components';
+import {HoldCartButton} from './HoldCartButton';
+import {Button, Row, Screen, ScreenHeader} from '../../../components';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 
 /** The phone's cart, which turns into the receipt once it is sold. */
@@ -27,7 +28,10 @@ export const CheckoutScreen = observer(function CheckoutScreen({navigation}) {
   }
   const header = (
     <ScreenHeader title="Check out">
-      <ClearCartButton />
+      <Row gap="xl">
+        <HoldCartButton onHeld={navigation.goBack} />
+        <ClearCartButton />
+      </Row>
     </ScreenHeader>
   );
   return (

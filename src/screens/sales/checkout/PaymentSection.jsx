@@ -6,7 +6,8 @@ import {
   BottomSheet,
   Button,
   ChipGroup,
-  ChoiceTile,
+  SheetButton,
+  TextButton,
   FormTextField,
   Row,
   Section,
@@ -14,13 +15,15 @@ import {
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useMembership, useWorkspace} from '../../../hooks/useWorkspace';
-import {compareAmounts} from '../../../utils/money';
+import {compareAmounts, isPositive} from '../../../utils/money';
 import {parseAmount} from '../../../utils/numberInput';
 import {suggestCashAmounts} from '../../../utils/saleTotals';
-import {PAYMENT_METHODS} from '../../common/labels';
+import {PaymentMethodField} from '../PaymentMethodField';
+import {PartPaymentList, PartPaymentSheet} from './PartPayments';
 import {AmountField} from '../../common/NumberFields';
 
-const STORE_PAYMENT_METHODS = ['cash', 'card', 'other'];
+// The server takes 10 payments, and the last one pays the rest.
+const MAX_PART_PAYMENTS = 9;
 const CUSTOM_AMOUNT = 'custom';
 
 function CashReceivedSheet({total, onChange, onClose}) {
@@ -64,7 +67,7 @@ const CashAmounts = observer(function CashAmounts() {
   const {formatMoney, formatShortMoney} = useFormatters();
   const {cart} = useWorkspace();
   const [isEnteringAmount, setIsEnteringAmount] = useState(false);
-  const suggestions = suggestCashAmounts(cart.totals.total);
+  const suggestions = suggestCashAmounts(cart.amountDue);
   const isCustom = cart.tendered !== null && !suggestions.includes(cart.tendered);
   const setTendered = amount => cart.setPayment('cash', amount);
 
@@ -94,7 +97,7 @@ const CashAmounts = observer(function CashAmounts() {
       </Row>
       {isEnteringAmount && (
         <CashReceivedSheet
-          total={cart.totals.total}
+          total={cart.amountDue}
           onChange={setTendered}
           onClose={() => setIsEnteringAmount(false)}
         />
@@ -105,18 +108,21 @@ const CashAmounts = observer(function CashAmounts() {
 
 export const PaymentSection = observer(function PaymentSection() {
   const {cart} = useWorkspace();
+  const canSplit = isPositive(cart.amountDue) && cart.partPayments.length < MAX_PART_PAYMENTS;
   return (
-    <Section title="Payment">
-      <Row gap="sm" align="stretch" role="radiogroup" aria-label="Payment method">
-        {STORE_PAYMENT_METHODS.map(method => (
-          <ChoiceTile
-            key={method}
-            {...PAYMENT_METHODS[method]}
-            isSelected={cart.paymentMethod === method}
-            onPress={() => cart.setPayment(method)}
+    <Section
+      title="Payment"
+      action={
+        canSplit && (
+          <SheetButton
+            component={TextButton}
+            label="Split"
+            renderSheet={closeSheet => <PartPaymentSheet onClose={closeSheet} />}
           />
-        ))}
-      </Row>
+        )
+      }>
+      {cart.partPayments.length > 0 && <PartPaymentList />}
+      <PaymentMethodField value={cart.paymentMethod} onChange={method => cart.setPayment(method)} />
       {cart.paymentMethod === 'cash' ? (
         <CashAmounts />
       ) : (

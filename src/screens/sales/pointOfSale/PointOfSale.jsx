@@ -3,9 +3,11 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 
 import {CartBar} from './CartBar';
+import {HeldCartsNotice} from './HeldCarts';
 import {GridSkeleton, ProductGrid} from './ProductGrid';
 import {
   ChipGroup,
+  IconButton,
   NoResultsView,
   QueryFallback,
   Row,
@@ -24,6 +26,7 @@ import {buildEntityOptions} from '../../common/labels';
 import {NoProductsView} from '../../common/NoProductsView';
 import {ProductFinder} from '../../common/scanning/ProductFinder';
 import {CartPanel} from '../checkout/CartPanel';
+import {DrawerNotice} from '../drawer/DrawerNotice';
 
 // Longer than a scanner's pause between keys, so that a scan into the search field leaves the grid as it is.
 const GRID_SEARCH_DELAY_MS = 40;
@@ -42,6 +45,7 @@ const ReceiptRedirect = observer(function ReceiptRedirect() {
 });
 
 export const PointOfSale = observer(function PointOfSale({segments}) {
+  const navigation = useNavigation();
   const {isPhone} = useLayout();
   const {preferences} = useAppStore();
   const {stores} = useMembership();
@@ -102,9 +106,12 @@ export const PointOfSale = observer(function PointOfSale({segments}) {
             onChange={preferences.selectSellingStore}
           />
         }
-        segments={segments}
-      />
+        segments={segments}>
+        <IconButton icon="cash-register" label="Cash up" onPress={() => navigation.navigate('DayEnd')} />
+      </TabHeader>
       <ConnectionBanner />
+      <DrawerNotice store={store} />
+      <HeldCartsNotice />
       {allProducts && (
         <ProductFinder
           catalog={catalogQuery.data}

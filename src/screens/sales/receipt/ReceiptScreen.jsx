@@ -3,6 +3,7 @@ import {useState} from 'react';
 
 import {ReceiptActions} from './ReceiptActions';
 import {ReceiptCard} from './ReceiptCard';
+import {RefundSheet} from './RefundSheet';
 import {SaleNotices} from './SaleNotices';
 import {useReceiptSale} from './useReceiptSale';
 import {VoidSheet} from './VoidSheet';
@@ -21,13 +22,18 @@ import {
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePermission} from '../../../hooks/useWorkspace';
-import {subtractAmounts} from '../../../utils/money';
+import {calculateSaleProfit, listRefundableQtys} from '../../../utils/refunds';
 import {SaleStatusBadge} from '../../common/SaleRows';
 
 function SaleDetails({sale}) {
   const {formatInstant, formatMoney} = useFormatters();
   const isCompleted = sale.status === 'completed';
-  const isTooOldToVoid = usePermission('void_sales') && isCompleted && !sale.canVoid;
+  const isTooOldToVoid =
+    usePermission('void_sales') &&
+    isCompleted &&
+    !sale.canVoid &&
+    sale.channel === 'offline' &&
+    !sale.refunds?.length;
   return (
     <>
       <RowGroup>
@@ -39,7 +45,7 @@ function SaleDetails({sale}) {
         {sale.cashierName && <DetailRow label="Cashier" value={sale.cashierName} />}
         {sale.isQueued && <DetailRow label="Synced" value={formatInstant(sale.receivedAt, 'dayAndTime')} />}
         {isCompleted && sale.cost && (
-          <DetailRow label="Gross profit" value={formatMoney(subtractAmounts(sale.total, sale.cost))} />
+          <DetailRow label="Gross profit" value={formatMoney(calculateSaleProfit(sale))} />
         )}
       </RowGroup>
       {isTooOldToVoid && (
@@ -54,6 +60,11 @@ function SaleDetails({sale}) {
 export const ReceiptScreen = observer(function ReceiptScreen({route}) {
   const {sale, query} = useReceiptSale(route.params.saleId);
   const [isVoiding, setIsVoiding] = useState(false);
+  const [isRefunding, setIsRefunding] = useState(false);
+  const canRefund =
+    usePermission('refund_sales') &&
+    sale?.status === 'completed' &&
+    listRefundableQtys(sale).some(qty => qty > 0);
 
   const header = (
     <ScreenHeader title="Receipt">
@@ -88,6 +99,15 @@ export const ReceiptScreen = observer(function ReceiptScreen({route}) {
           <SaleNotices sale={sale} />
           <ReceiptCard sale={sale} />
           <SaleDetails sale={sale} />
+          {canRefund && (
+            <Button
+              label="Refund"
+              icon="cash-refund"
+              variant="secondary"
+              onPress={() => setIsRefunding(true)}
+            />
+          )}
+          {isRefunding && <RefundSheet sale={sale} onClose={() => setIsRefunding(false)} />}
           {isVoiding && <VoidSheet sale={sale} onClose={() => setIsVoiding(false)} />}
         </>
       ) : (

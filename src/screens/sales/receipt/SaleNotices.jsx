@@ -2,7 +2,7 @@ import {Notice} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePermission} from '../../../hooks/useWorkspace';
 
-/** What is unusual about `sale`: a void, a refusal, and for managers the flags of a queued sale. */
+/** What is unusual about `sale`: a void, refunds, a refusal, and for managers the flags of a queued sale. */
 export function SaleNotices({sale}) {
   const {formatInstant, formatMoney} = useFormatters();
   const canSeeFlags = usePermission('void_sales');
@@ -27,6 +27,15 @@ export function SaleNotices({sale}) {
           detail={sale.voidReason}
         />
       )}
+      {sale.refunds?.map(({id, total, authorName, reason, restock}) => (
+        <Notice
+          key={id}
+          tone="rose"
+          icon="cash-refund"
+          message={`${formatMoney(total)} refunded by ${authorName ?? 'the online shop'}`}
+          detail={`${reason} · ${restock ? 'back in stock' : 'not restocked'}`}
+        />
+      ))}
       {sale.status === 'refused' && (
         <Notice tone="danger" message="The server didn’t accept this sale" detail={sale.refusalMessage} />
       )}

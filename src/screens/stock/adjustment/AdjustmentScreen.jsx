@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 
 import {BillFields} from './BillFields';
+import {decodeLinesParam} from './linesParam';
 import {
   Button,
   Card,
@@ -84,14 +85,17 @@ function EarlierAttemptScreen({title}) {
   );
 }
 
-function AdjustmentForm({catalog, params: {kind, productId, warehouseId}}) {
+function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}) {
   const labels = ADJUSTMENT_KINDS[kind];
   const canAddBill = usePermission('manage_finance');
   const adjustStock = useAdjustStock();
-  const linkedProduct = findProduct(catalog, productId);
+  const linkedLines = decodeLinesParam(lines ?? productId).map(line => ({
+    ...line,
+    product: findProduct(catalog, line.productId),
+  }));
   const adjustment = useAdjustmentForm({
     kind,
-    initialProduct: linkedProduct?.trackStock ? linkedProduct : undefined,
+    initialLines: linkedLines.filter(line => line.product?.trackStock),
     initialWarehouseId: warehouseId,
   });
   const {form} = adjustment;

@@ -13,7 +13,7 @@ import {ADJUSTMENT_KINDS} from '../moveKinds';
 import {useOwnWarehouses, useStockQty} from '../useWarehouses';
 
 /** The values and lines of one stock adjustment. `kind` is a key of `ADJUSTMENT_KINDS`. */
-export function useAdjustmentForm({kind, initialProduct, initialWarehouseId}) {
+export function useAdjustmentForm({kind, initialLines, initialWarehouseId}) {
   const {currencyDigits} = useMembership().company;
   const warehouses = useOwnWarehouses();
   const sellingStore = useSellingStore();
@@ -39,7 +39,7 @@ export function useAdjustmentForm({kind, initialProduct, initialWarehouseId}) {
     hasBill: false,
     payable: {supplier: '', amount: '', dueDate: addDays(today, DEFAULT_PAYMENT_TERM_DAYS)},
     reason: ADJUSTMENT_KINDS[kind].reasons[0],
-    lines: initialProduct ? [buildLine(initialProduct, '')] : [],
+    lines: initialLines.map(({product, qty}) => buildLine(product, qty)),
   }));
   const form = useForm({defaultValues});
   const {fields, prepend, remove} = useFieldArray({control: form.control, name: 'lines'});

@@ -1,5 +1,6 @@
 import {useWatch} from 'react-hook-form';
 
+import {TaxRateField, useFormTaxRate} from './TaxRateField';
 import {
   Card,
   Columns,
@@ -11,7 +12,6 @@ import {
   SelectField,
   SwitchField,
 } from '../../../components';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {compareAmounts} from '../../../utils/money';
 import {parseAmount, parseQty} from '../../../utils/numberInput';
@@ -37,10 +37,10 @@ function validateOptionalQty(text) {
 }
 
 function MarginNotice({form}) {
-  const {currencyDigits} = useMembership().company;
-  const {formatMoney} = useFormatters();
+  const {company} = useMembership();
+  const {taxRate} = useFormTaxRate(form);
   const texts = useWatch({control: form.control, name: ['price', 'cost']});
-  const [price, cost] = texts.map(text => parseAmount(text, currencyDigits).value);
+  const [price, cost] = texts.map(text => parseAmount(text, company.currencyDigits).value);
   if (price === undefined || cost === undefined) {
     return null;
   }
@@ -50,7 +50,7 @@ function MarginNotice({form}) {
     <Notice
       tone="success"
       icon="trending-up"
-      message={`You keep ${describeMargin({price, cost}, formatMoney)} of each sale.`}
+      message={`You keep ${describeMargin({price, cost, taxRate}, company)} of each sale.`}
     />
   );
 }
@@ -87,6 +87,7 @@ export function BasicFields({form, categories}) {
           validate={text => parseAmount(text || '0', currencyDigits).error}
         />
       </Columns>
+      <TaxRateField form={form} />
       <MarginNotice form={form} />
       <SuggestionField
         form={form}

@@ -1,4 +1,5 @@
 import {ProductFallback} from './ProductFallback';
+import {describeMargin} from './productFormValues';
 import {
   Button,
   Card,
@@ -14,17 +15,18 @@ import {
   Text,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useCatalog, usePermission} from '../../../hooks/useWorkspace';
+import {useCatalog, useMembership, usePermission} from '../../../hooks/useWorkspace';
 import {useStockMoves} from '../../../services/api/stock';
 import {findProduct} from '../../../services/catalog/catalog';
+import {formatTaxRate} from '../../../utils/tax';
 import {ProductImage} from '../../common/ProductImage';
 import {AdjustmentShortcuts} from '../AdjustmentShortcuts';
 import {MoveList} from '../MoveList';
 import {StockQty} from '../StockQty';
 import {useOwnWarehouses} from '../useWarehouses';
-import {describeMargin} from './productFormValues';
 
 function ProductSummary({product}) {
+  const {company} = useMembership();
   const {formatMoney} = useFormatters();
   const warehouses = useOwnWarehouses();
   return (
@@ -59,7 +61,13 @@ function ProductSummary({product}) {
               value={formatMoney(product.cost)}
             />
           )}
-          {product.cost && <DetailRow label="Margin" value={describeMargin(product, formatMoney)} />}
+          {product.cost && <DetailRow label="Margin" value={describeMargin(product, company)} />}
+          {product.taxRate && (
+            <DetailRow
+              label={product.taxRate.isIncluded ? 'Tax included' : 'Tax added'}
+              value={formatTaxRate(product.taxRate)}
+            />
+          )}
           <DetailRow label="SKU" value={product.sku} />
           {product.barcode && <DetailRow label="Barcode" value={product.barcode} />}
           {product.category && <DetailRow label="Category" value={product.category} />}

@@ -1,5 +1,6 @@
-import {calculatePercent, subtractAmounts} from '../../../utils/money';
+import {calculatePercent, formatMoney, subtractAmounts} from '../../../utils/money';
 import {formatAmountInput, parseAmount, parseQty} from '../../../utils/numberInput';
+import {calculateTax} from '../../../utils/tax';
 import {formatCount} from '../../../utils/text';
 
 /** Return the form's initial values: those of `product`, or blank ones if it is undefined. */
@@ -12,6 +13,7 @@ export function buildFormValues(product, currencyDigits) {
     sku: product?.sku ?? '',
     barcode: product?.barcode ?? '',
     category: product?.category ?? '',
+    taxRateId: product?.taxRateId,
     trackStock: product?.trackStock ?? true,
     lowStockAt: String(product?.lowStockAt ?? ''),
     icon: product?.icon ?? null,
@@ -32,9 +34,12 @@ export function buildProductFields({openingQty, warehouseId, ...values}, currenc
   };
 }
 
-/** Return "$7.80 (56%)": what is left of `price` after `cost`. */
-export function describeMargin({price, cost}, formatMoney) {
-  const margin = subtractAmounts(price, cost);
-  const percent = calculatePercent(margin, price);
-  return percent === null ? formatMoney(margin) : `${formatMoney(margin)} (${formatCount(percent)}%)`;
+/** Return "$7.80 (56%)": what is left of `price` after `cost` and any included tax. */
+export function describeMargin({price, cost, taxRate}, company) {
+  const income = taxRate?.isIncluded
+    ? subtractAmounts(price, calculateTax(price, taxRate, company.currencyDigits))
+    : price;
+  const margin = subtractAmounts(income, cost);
+  const percent = calculatePercent(margin, income);
+  return `${formatMoney(margin, company)}${percent === null ? '' : ` (${formatCount(percent)}%)`}`;
 }

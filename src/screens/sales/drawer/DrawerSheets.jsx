@@ -1,0 +1,124 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {v4 as createUuid} from 'uuid';
+
+import {FormField, FormSheet, FormTextField, SegmentedControl, showToast, Text} from '../../../components';
+import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {
+  addCashMovement,
+  closeCashDrawer,
+  openCashDrawer,
+  useDrawerMutation,
+} from '../../../services/api/cashDrawers';
+import {parseAmount} from '../../../utils/numberInput';
+import {OfflineNotice} from '../../common/ConnectionBanner';
+import {AmountField} from '../../common/NumberFields';
+import {ReasonField} from '../../common/SuggestionField';
+
+const DIRECTION_OPTIONS = [
+  {value: 'out', label: 'Take out'},
+  {value: 'in', label: 'Put in'},
+];
+const COMMON_REASONS = ['Bank deposit', 'Supplies', 'More change'];
+
+/** A form with the amount `amountName`, which sends its values and `fixedValues` through `sendRequest`. */
+function DrawerSheet({
+  sendRequest,
+  fixedValues,
+  defaultValues,
+  amountName,
+  amountLabel,
+  successMessage,
+  renderFields,
+  onClose,
+  ...sheetProps
+}) {
+  const {currencyDigits} = useMembership().company;
+  const [id] = useState(() => createUuid());
+  const mutation = useDrawerMutation(sendRequest);
+  const form = useForm({defaultValues: {[amountName]: '', ...defaultValues}});
+  const submission = useFormSubmit(form, async values => {
+    await mutation.mutateAsync({
+      id,
+      ...fixedValues,
+      ...values,
+      [amountName]: parseAmount(values[amountName], currencyDigits).value,
+    });
+    onClose();
+    showToast(successMessage);
+  });
+  return (
+    <FormSheet form={form} submission={submission} onClose={onClose} {...sheetProps}>
+      <OfflineNotice activity="Changing the drawer" />
+      <FormTextField
+        form={form}
+        name={amountName}
+        component={AmountField}
+        label={amountLabel}
+        autoFocus
+        validate={text => parseAmount(text, currencyDigits).error}
+      />
+      {renderFields?.(form)}
+    </FormSheet>
+  );
+}
+
+export function OpenDrawerSheet({storeId, onClose}) {
+  return (
+    <DrawerSheet
+      title="Open the drawer"
+      submitLabel="Start with this"
+      sendRequest={openCashDrawer}
+      fixedValues={{storeId}}
+      amountName="openingBalance"
+      amountLabel="Cash in the drawer now"
+      successMessage="Drawer opened"
+      onClose={onClose}
+    />
+  );
+}
+
+export function CashMovementSheet({drawerId, onClose}) {
+  const renderFields = form => (
+    <>
+      <FormField
+        form={form}
+        name="direction"
+        component={SegmentedControl}
+        label="Direction"
+        options={DIRECTION_OPTIONS}
+      />
+      <ReasonField form={form} suggestions={COMMON_REASONS} />
+    </>
+  );
+  return (
+    <DrawerSheet
+      title="Cash in or out"
+      sendRequest={addCashMovement}
+      fixedValues={{drawerId}}
+      defaultValues={{direction: 'out', reason: ''}}
+      amountName="amount"
+      amountLabel="Amount"
+      successMessage="Recorded"
+      renderFields={renderFields}
+      onClose={onClose}
+    />
+  );
+}
+
+export function CloseDrawerSheet({drawerId, onClose}) {
+  return (
+    <DrawerSheet
+      title="Count the drawer"
+      submitLabel="Close drawer"
+      sendRequest={closeCashDrawer}
+      fixedValues={{drawerId}}
+      amountName="counted"
+      amountLabel="Cash counted"
+      successMessage="Drawer closed"
+      renderFields={() => <Text variant="caption">A closed drawer’s count can’t be changed.</Text>}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import {useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {v4 as createUuid} from 'uuid';
+
+import {
+  ErrorNotice,
+  Field,
+  FormField,
+  FormSheet,
+  ListRow,
+  RowGroup,
+  Section,
+  showToast,
+  Stepper,
+  SwitchField,
+  Text,
+  TextButton,
+} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useRefundPreview, useRefundSale} from '../../../services/api/sales';
+import {listRefundableQtys} from '../../../utils/refunds';
+import {formatCount} from '../../../utils/text';
+import {OfflineNotice} from '../../common/ConnectionBanner';
+import {ReasonField} from '../../common/SuggestionField';
+import {PaymentMethodField} from '../PaymentMethodField';
+
+const COMMON_REASONS = ['Changed their mind', 'Faulty', 'Wrong item'];
+
+function RefundLinesField({lines, maxQtys, value: qtys, onChange, error}) {
+  const changeQty = (position, qty) =>
+    onChange(qtys.map((oldQty, index) => (index === position ? qty : oldQty)));
+  return (
+    <Field error={error}>
+      <Section title="Items" action={<TextButton label="Select all" onPress={() => onChange(maxQtys)} />}>
+        <RowGroup>
+          {lines.map(
+            ({name}, position) =>
+              maxQtys[position] > 0 && (
+                <ListRow
+                  key={position}
+                  title={name}
+                  subtitle={`Up to ${formatCount(maxQtys[position])}`}
+                  trailing={
+                    <Stepper
+                      name={name}
+                      value={qtys[position]}
+                      max={maxQtys[position]}
+                      onChange={qty => changeQty(position, qty)}
+                    />
+                  }
+                />
+              ),
+          )}
+        </RowGroup>
+      </Section>
+    </Field>
+  );
+}
+
+export function RefundSheet({sale, onClose}) {
+  const {formatMoney} = useFormatters();
+  const [id] = useState(() => createUuid());
+  const [maxQtys] = useState(() => listRefundableQtys(sale));
+  const refundSale = useRefundSale();
+  const form = useForm({
+    defaultValues: {qtys: maxQtys.map(() => 0), method: sale.payment, restock: true, reason: ''},
+  });
+  const lines = useWatch({control: form.control, name: 'qtys'})
+    .map((qty, position) => ({position, qty}))
+    .filter(line => line.qty > 0);
+  const submission = useFormSubmit(form, async ({method, restock, reason}) => {
+    const {refunds} = await refundSale.mutateAsync({id, saleId: sale.id, lines, method, restock, reason});
+    onClose();
+    showToast(`${formatMoney(refunds.find(refund => refund.id === id).total)} refunded`);
+  });
+  const preview = useRefundPreview(
+    {saleId: sale.id, lines},
+    {enabled: lines.length > 0 && !submission.isSubmitting},
+  );
+
+  return (
+    <FormSheet
+      title="Refund"
+      form={form}
+      submission={submission}
+      submitLabel={preview.data ? `Refund ${formatMoney(preview.data.total)}` : 'Refund items'}
+      variant="danger"
+      onClose={onClose}>
+      <OfflineNotice activity="A refund" />
+      <FormField
+        form={form}
+        name="qtys"
+        component={RefundLinesField}
+        lines={sale.lines}
+        maxQtys={maxQtys}
+        validate={qtys => (qtys.some(qty => qty > 0) ? undefined : 'Choose what to refund.')}
+      />
+      {!submission.submitError && <ErrorNotice error={preview.error} onRetry={preview.refetch} />}
+      <FormField
+        form={form}
+        name="restock"
+        component={SwitchField}
+        label="Put back into stock"
+        hint="Turn this off if it can’t be sold again."
+      />
+      {sale.channel === 'online' ? (
+        <Text variant="caption">Shoplark only records this. Return the money through your online shop.</Text>
+      ) : (
+        <FormField form={form} name="method" component={PaymentMethodField} label="Refund method" />
+      )}
+      <ReasonField form={form} suggestions={COMMON_REASONS} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,140 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+
+import {encodeLinesParam} from './adjustment/linesParam';
+import {useOwnWarehouses} from './useWarehouses';
+import {
+  Button,
+  CardList,
+  Columns,
+  EmptyView,
+  Field,
+  Icon,
+  ListRow,
+  QueryFallback,
+  ScopePicker,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  Text,
+} from '../../components';
+import {useSellingStore} from '../../hooks/useSellingStore';
+import {useMembership} from '../../hooks/useWorkspace';
+import {useReorderList} from '../../services/api/stock';
+import {formatCount, formatPlural} from '../../utils/text';
+import {ConnectionBanner} from '../common/ConnectionBanner';
+import {buildEntityOptions} from '../common/labels';
+import {useShareText} from '../common/useShareText';
+
+const COVER_OPTIONS = [7, 14, 30].map(days => ({value: days, label: formatPlural(days, 'day')}));
+
+function describeStock({qty, daysLeft}) {
+  if (qty <= 0) {
+    return 'Out of stock';
+  }
+  const duration = daysLeft === 0 ? 'less than a day' : `about ${formatPlural(daysLeft ?? 0, 'day')}`;
+  return `${formatCount(qty)} left · ${daysLeft === null ? 'no recent sales' : duration}`;
+}
+
+export const ReorderScreen = observer(function ReorderScreen({navigation, route}) {
+  const {company} = useMembership();
+  const warehouses = useOwnWarehouses();
+  const sellingStore = useSellingStore();
+  const shareText = useShareText('Order');
+  const warehouseId =
+    warehouses.find(({id}) => id === route.params?.warehouseId)?.id ?? sellingStore.warehouseId;
+  const [coverDays, setCoverDays] = useState(14);
+  const [excludedIds, setExcludedIds] = useState([]);
+  const query = useReorderList({warehouseId, coverDays});
+  const chosenItems = query.data?.filter(item => !excludedIds.includes(item.id)) ?? [];
+
+  function shareOrder() {
+    const title = `Order for ${company.name}`;
+    shareText({
+      title,
+      text: [
+        title,
+        '',
+        ...chosenItems.map(({suggestedQty, name, sku}) => `${suggestedQty} × ${name} (${sku})`),
+      ].join('\n'),
+    });
+  }
+
+  function renderRow(item) {
+    const isChosen = !excludedIds.includes(item.id);
+    return (
+      <ListRow
+        role="checkbox"
+        aria-checked={isChosen}
+        leading={
+          isChosen ? (
+            <Icon name="checkbox-marked" color="primary" />
+          ) : (
+            <Icon name="checkbox-blank-outline" color="textMuted" />
+          )
+        }
+        title={item.name}
+        subtitle={describeStock(item)}
+        trailing={<Text variant="strong" isTabular>{`Order ${formatCount(item.suggestedQty)}`}</Text>}
+        onPress={() =>
+          setExcludedIds(isChosen ? [...excludedIds, item.id] : excludedIds.filter(id => id !== item.id))
+        }
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <ScreenHeader title="Reorder">
+        <ScopePicker
+          label="Warehouse"
+          options={buildEntityOptions(warehouses)}
+          value={warehouseId}
+          onChange={id => navigation.setParams({warehouseId: id})}
+        />
+      </ScreenHeader>
+      <Field label="Order enough for">
+        <SegmentedControl
+          label="Order enough for"
+          options={COVER_OPTIONS}
+          value={coverDays}
+          onChange={setCoverDays}
+        />
+      </Field>
+      <ConnectionBanner />
+    </>
+  );
+  const lines = encodeLinesParam(
+    chosenItems.map(({id, suggestedQty}) => ({productId: id, qty: suggestedQty})),
+  );
+  const footer = chosenItems.length > 0 && (
+    <Columns>
+      <Button label="Share list" icon="share-variant-outline" variant="secondary" onPress={shareOrder} />
+      <Button
+        label={`Receive ${formatCount(chosenItems.length)}`}
+        icon="truck-outline"
+        onPress={() => navigation.navigate('Adjustment', {kind: 'receive', warehouseId, lines})}
+      />
+    </Columns>
+  );
+  const emptyView = (
+    <EmptyView
+      icon="check-circle-outline"
+      tone="success"
+      title="Nothing to reorder"
+      message={`At the pace of the last four weeks, your stock lasts ${formatPlural(coverDays, 'day')}.`}
+    />
+  );
+
+  return (
+    <Screen isNarrow hasOwnList header={header} footer={footer}>
+      <CardList
+        items={query.data ?? []}
+        renderRow={renderRow}
+        emptyView={query.data ? emptyView : <QueryFallback query={query} />}
+        onRefresh={query.refetch}
+        pagedQuery={query}
+      />
+    </Screen>
+  );
+});
