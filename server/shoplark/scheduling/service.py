@@ -14,9 +14,15 @@ from shoplark.core.database import get_company_entity, insert_entity
 from shoplark.core.date_range import WEEK, DateRange, get_week
 from shoplark.core.errors import ApiError, IdConflictError
 from shoplark.core.permissions import Member
-from shoplark.core.time import get_local_date
+from shoplark.core.time import get_current_time, get_local_date
 from shoplark.employees.models import Employee
-from shoplark.employees.staff import get_staff_member, list_staff, mark_time_changed
+from shoplark.employees.staff import (
+    StaffMember,
+    check_can_supervise,
+    get_staff_member,
+    list_staff,
+    mark_time_changed,
+)
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
 from shoplark.notifications.service import notify_members
@@ -39,12 +45,19 @@ async def lock_schedule(session: AsyncSession, member: Member) -> None:
     publish_event(session, EventType.schedule_changed, Audience(company_id=member.company_id))
 
 
+def check_is_not_own_past_shift(member: Member, person: StaffMember, start: datetime) -> None:
+    """A shift sets the break of the time that it covers, so changing it afterwards corrects that time."""
+    if person.user_id == member.user_id and start <= get_current_time():
+        check_can_supervise(member, person)
+
+
 async def check_assignment(
     session: AsyncSession, member: Member, employee_id: UUID, times: ShiftTimes, shift_id: UUID
 ) -> None:
     person = await get_staff_member(session, member.company_id, employee_id, lock=True)
     if person.store_id is not None:
         member.check_store_access(person.store_id)
+    check_is_not_own_past_shift(member, person, times.start)
     local_date = get_local_date(times.start, member.timezone)
     availability = await load_availability(session, member, [employee_id], DateRange(local_date, local_date))
     availability.check_shift(person, times, replaced_id=shift_id)
@@ -81,6 +94,10 @@ async def lock_shift(session: AsyncSession, member: Member, shift_id: UUID) -> S
     await lock_schedule(session, member)
     shift = await get_company_entity(session, Shift, shift_id, member.company_id)
     member.check_store_access(shift.store_id)
+    if shift.published:
+        check_is_not_own_past_shift(
+            member, await get_staff_member(session, member.company_id, shift.employee_id), shift.start
+        )
     return shift
 
 
@@ -148,6 +165,7 @@ async def copy_previous_week(session: AsyncSession, member: Member, request: Sto
         person = staff[source_shift.employee_id]
         times = postpone_shift(get_shift_times(source_shift), WEEK, member.timezone)
         try:
+            check_is_not_own_past_shift(member, person, times.start)
             availability.check_shift(person, times)
         except ApiError as error:
             skipped.append(

@@ -152,3 +152,15 @@ async def test_date_filter_includes_a_shift_from_the_night_before(shop, owner, c
     shift_ids = await list_values(owner, "/shifts", "id", to="2027-04-12", **{"from": "2027-04-12"})
 
     assert shift_ids == [night_shift["id"]]
+
+
+async def test_manager_cannot_change_their_own_past_shifts(shop, manager):
+    shift = await publish_shift(shop, manager, "2027-03-01 09:00-17:00", breakMin=30)
+
+    responses = [
+        await request_shift(shop, manager, "2027-03-02 06:00-21:00", scheduler=manager),
+        await manager.patch(f"/shifts/{shift['id']}", json={"breakMin": 0}),
+        await manager.delete(f"/shifts/{shift['id']}"),
+    ]
+
+    assert set(map(read_refusal, responses)) == {(403, "own_record")}
