@@ -28,17 +28,18 @@ export function calculateDiscount({qty, unitPrice}, discount, currencyDigits) {
   return compareAmounts(amount, subtotal) > 0 ? subtotal : amount;
 }
 
+/** Return a line's amount after its discount and before any added tax. */
+export function calculateLineAmount({qty, unitPrice, discount}) {
+  return subtractAmounts(multiplyAmount(unitPrice, qty), discount);
+}
+
 /** Return `{taxRate, label, amount}` for each rate of `lines`. Tax is rounded once for each line. */
 function sumTaxesByRate(lines, currencyDigits) {
   const taxes = new Map();
-  for (const {qty, unitPrice, discount, taxRate} of lines.filter(line => line.taxRate)) {
+  for (const {taxRate, ...amounts} of lines.filter(line => line.taxRate)) {
     const label = `${taxRate.isIncluded ? 'Includes ' : ''}${formatTaxRate(taxRate)}`;
     const key = `${taxRate.isIncluded}:${label}`;
-    const tax = calculateTax(
-      subtractAmounts(multiplyAmount(unitPrice, qty), discount),
-      taxRate,
-      currencyDigits,
-    );
+    const tax = calculateTax(calculateLineAmount(amounts), taxRate, currencyDigits);
     taxes.set(key, {taxRate, label, amount: sumAmounts([taxes.get(key)?.amount ?? ZERO_AMOUNT, tax])});
   }
   return [...taxes.values()];

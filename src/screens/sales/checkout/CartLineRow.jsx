@@ -8,7 +8,7 @@ import {useCatalog, useWorkspace} from '../../../hooks/useWorkspace';
 import {findProduct} from '../../../services/catalog/catalog';
 import {sizes, spacing} from '../../../theme';
 import {isPositive} from '../../../utils/money';
-import {calculateTotals} from '../../../utils/saleTotals';
+import {calculateLineAmount} from '../../../utils/saleTotals';
 import {formatCount} from '../../../utils/text';
 
 /** Takes the line's fields as separate props, so that a change to another line does not render it again. */
@@ -45,7 +45,7 @@ export const CartLineRow = observer(function CartLineRow({onEdit, ...line}) {
       <Row gap="sm" canWrap justify="flex-end" style={styles.amounts}>
         <Stepper name={line.name} value={line.qty} onChange={qty => cart.setQty(line.productId, qty)} />
         <Text variant="strong" align="right" isTabular style={styles.total}>
-          {formatMoney(calculateTotals([line]).total)}
+          {formatMoney(calculateLineAmount(line))}
         </Text>
       </Row>
     </RowFrame>
