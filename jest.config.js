@@ -21,4 +21,6 @@ module.exports = {
   globalTeardown: '<rootDir>/src/testing/globalTeardown.js',
   // The first test of a run also compiles the React Native modules that load lazily.
   testTimeout: 180_000,
+  // A worker retains memory from each test file that it has run.
+  workerIdleMemoryLimit: '1200MB',
 };

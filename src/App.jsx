@@ -4,7 +4,7 @@ import {useEffect, useState} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
-import {ToastHost} from './components';
+import {ErrorBoundary, ToastHost} from './components';
 import {AppStoreContext} from './hooks/useAppStore';
 import {createAppStore} from './models/appStore';
 import {SessionNavigator} from './navigation/SessionNavigator';
@@ -36,7 +36,9 @@ export const App = observer(function App({platform, apiUrl}) {
             <ThemeContext value={theme}>
               <SafeAreaProvider style={{backgroundColor: theme.colors.background}}>
                 <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-                <SessionNavigator />
+                <ErrorBoundary>
+                  <SessionNavigator />
+                </ErrorBoundary>
                 <ToastHost />
               </SafeAreaProvider>
             </ThemeContext>

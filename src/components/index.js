@@ -9,6 +9,7 @@ export * from './ComparisonChart';
 export * from './DateField';
 export * from './DatePicker';
 export * from './EmptyView';
+export * from './ErrorBoundary';
 export * from './Field';
 export * from './Figure';
 export * from './FigureRow';

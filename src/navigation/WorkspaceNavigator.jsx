@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useNavigationState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
-import {HasTabBarContext, Row, Stack as Column} from '../components';
+import {ErrorBoundary, HasTabBarContext, Row, ScreenHeader, Stack as Column} from '../components';
 import {usePermittedRoutes} from './usePermittedRoutes';
 import {useLowStockToasts} from '../screens/stock/useLowStockToasts';
 import {useClockState} from '../services/api/attendance';
@@ -22,7 +22,7 @@ function TabScene({routeKey, children}) {
   const isSelected = useNavigationState(state => state.routes[state.index].key === routeKey);
   return (
     <Column flex={1} style={{visibility: isSelected ? 'visible' : 'hidden'}}>
-      {children}
+      <ErrorBoundary>{children}</ErrorBoundary>
     </Column>
   );
 }
@@ -58,6 +58,11 @@ function SidebarLayout({state, navigation, children}) {
   );
 }
 
+function renderInnerScreen({route, children}) {
+  const {title} = INNER_ROUTES.find(({name}) => name === route.name);
+  return <ErrorBoundary header={<ScreenHeader title={title} />}>{children}</ErrorBoundary>;
+}
+
 export function WorkspaceNavigator() {
   const innerRoutes = usePermittedRoutes(INNER_ROUTES);
   useLowStockToasts();
@@ -70,7 +75,13 @@ export function WorkspaceNavigator() {
       <Stack.Navigator screenOptions={{headerShown: false}} layout={props => <SidebarLayout {...props} />}>
         <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
         {innerRoutes.map(({name, title, component}) => (
-          <Stack.Screen key={name} name={name} component={component} options={{title}} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{title}}
+            layout={renderInnerScreen}
+          />
         ))}
       </Stack.Navigator>
     </NavigationRoot>
