@@ -24,9 +24,11 @@ from shoplark.core.error_handlers import add_error_handlers
 from shoplark.core.errors import ErrorResponse
 from shoplark.core.health import router as health_router
 from shoplark.core.job_context import JobContext
+from shoplark.core.logs import RequestLogMiddleware
 from shoplark.core.mail import Mailer, SmtpMailer
 from shoplark.core.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware, RequireHttpsMiddleware
 from shoplark.core.rate_limits import RateLimiter
+from shoplark.core.schema_revision import check_schema_revision
 from shoplark.dashboard.routes import router as dashboard_router
 from shoplark.employees.routes import router as employees_router
 from shoplark.files.routes import router as files_router
@@ -99,6 +101,7 @@ def create_app(
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        await check_schema_revision(settings.database_url)
         # Otherwise each full garbage collection traverses every imported module, stalling all requests.
         gc.freeze()
         async with http_client, event_broker.run_listener():
@@ -136,4 +139,5 @@ def create_app(
     if settings.require_https:
         app.add_middleware(RequireHttpsMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     return app
