@@ -72,5 +72,5 @@ async def check_currency_can_change(session: AsyncSession, company: Company, cur
         for column in AMOUNT_COLUMNS
     ]
     if await session.scalar(select(or_(*fractions_exist))):
-        message = f"{currency} has no cents. Change your prices, costs and pay to whole amounts first."
+        message = f"{currency} has no cents. Change your prices, costs, pay and bills to whole amounts first."
         raise ConflictError("amounts_have_decimals", message, field="currency")

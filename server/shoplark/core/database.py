@@ -14,6 +14,7 @@ from shoplark.core.errors import ApiError, IdConflictError, NotFoundError, Unava
 from shoplark.core.models import CompanyEntity
 
 CONNECT_TIMEOUT_SECONDS = 3
+READING_POST_PATHS = {"/reports"}
 # A generic plan, which a prepared statement may get after five executions, cannot tell a rare filter
 # value from a common one. JIT compilation and parallel workers take longer to start than a read runs.
 SET_READ_PLANNING = text("""
@@ -68,11 +69,17 @@ async def begin_transaction(session_factory: SessionFactory) -> AsyncIterator[As
         raise
 
 
+async def start_snapshot(session: AsyncSession) -> None:
+    """Give all queries of `session` one view of the data, so that figures from several of them agree."""
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    await session.execute(SET_READ_PLANNING)
+
+
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield the request's one transaction."""
     async with begin_transaction(request.app.state.session_factory) as session:
-        if request.method == "GET":
-            await session.execute(SET_READ_PLANNING)
+        if request.method == "GET" or request.scope["route"].path in READING_POST_PATHS:
+            await start_snapshot(session)
         yield session
 
 

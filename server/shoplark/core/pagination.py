@@ -3,6 +3,7 @@
 import base64
 from collections.abc import Sequence
 from datetime import UTC, date, datetime
+from decimal import Decimal
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
@@ -12,7 +13,7 @@ from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.errors import InvalidInputError
-from shoplark.core.schemas import NormalizeText, Schema
+from shoplark.core.schemas import NormalizeText, Schema, TwoPlaces
 
 ItemT = TypeVar("ItemT", bound=Schema)
 AnySelect = Select[*tuple[Any, ...]]
@@ -23,6 +24,7 @@ CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     bool: TypeAdapter(bool),
     UUID: TypeAdapter(UUID),
     str: TypeAdapter(Annotated[str, NormalizeText]),
+    Decimal: TypeAdapter(Annotated[Decimal, Field(gt=-(10**24), lt=10**24), TwoPlaces]),
     date: TypeAdapter(date),
     datetime: TypeAdapter(
         Annotated[

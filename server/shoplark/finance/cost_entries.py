@@ -20,6 +20,7 @@ def select_stock_losses(scope: Scope) -> AnySelect:
         earlier_move.warehouse_id == StockMove.warehouse_id,
         earlier_move.at < StockMove.at,
         earlier_move.delta > 0,
+        earlier_move.kind.in_([MoveKind.receive, MoveKind.count_, MoveKind.transfer]),
     )
     return select(
         StockMove.id,

@@ -8,13 +8,14 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shoplark.companies.models import Store
 from shoplark.companies.stores import find_store_scope
 from shoplark.core.database import get_company_entity, insert_entity
 from shoplark.core.errors import ConflictError, IdConflictError, InvalidInputError
-from shoplark.core.money import check_minor_unit
+from shoplark.core.money import check_minor_unit, round_money
 from shoplark.core.pagination import Page, fetch_page
 from shoplark.core.permissions import Member, Permission
-from shoplark.finance.models import Payable, PayablePayment, PayableStatus
+from shoplark.finance.models import Payable, PayableKind, PayablePayment, PayableStatus
 from shoplark.finance.schemas import (
     CreatePayablePaymentRequest,
     CreatePayableRequest,
@@ -25,6 +26,8 @@ from shoplark.finance.schemas import (
     SupplierResponse,
     UpdatePayableRequest,
 )
+from shoplark.inventory.models import AdjustmentKind
+from shoplark.inventory.schemas import AdjustStockRequest, SupplierBill
 from shoplark.live.service import Audience, EventType, publish_event
 
 SELECT_PAYABLES = select(Payable.__table__, (Payable.amount - Payable.paid_amount).label("outstanding"))
@@ -123,15 +126,35 @@ async def create_payable(session: AsyncSession, member: Member, request: CreateP
         raise IdConflictError
 
 
+async def create_stock_payable(
+    session: AsyncSession, member: Member, adjustment: AdjustStockRequest, bill: SupplierBill
+) -> None:
+    """Record the bill for received stock. It is a store's if no other store sells from that warehouse."""
+    member.check_permission(Permission.manage_finance)
+    if adjustment.kind is not AdjustmentKind.receive:
+        raise InvalidInputError("invalid_input", "Only received stock has a bill.", field="payable")
+    check_minor_unit(bill.amount, member.currency, field="payable.amount")
+    store_ids = list(await session.scalars(select(Store.id).filter_by(warehouse_id=adjustment.warehouse_id)))
+    request = CreatePayableRequest(
+        id=adjustment.id,
+        kind=PayableKind.stock,
+        store_id=store_ids[0] if len(store_ids) == 1 else None,
+        note=adjustment.reason,
+        **dict(bill),
+    )
+    await create_payable(session, member, request)
+
+
 async def update_payable(
     session: AsyncSession, member: Member, payable_id: UUID, request: UpdatePayableRequest
 ) -> None:
     payable = await lock_payable(session, member, payable_id)
     await check_payable_fields(session, member, request)
     if (request.amount or payable.amount) < payable.paid_amount:
+        paid_amount = round_money(payable.paid_amount, member.currency)
         raise ConflictError(
             "amount_below_paid",
-            f"{payable.paid_amount} has already been paid. Undo a payment first.",
+            f"{paid_amount} has already been paid. Undo a payment first.",
             field="amount",
         )
     for name in request.model_fields_set:
@@ -161,7 +184,8 @@ async def add_payment(
     outstanding = payable.amount - payable.paid_amount
     amount = request.amount or outstanding
     if amount > outstanding:
-        raise ConflictError("payment_too_large", f"Only {outstanding} is still owed.", field="amount")
+        message = f"Only {round_money(outstanding, member.currency)} is still owed."
+        raise ConflictError("payment_too_large", message, field="amount")
 
     set_paid_amount(payable, payable.paid_amount + amount)
     await insert_entity(

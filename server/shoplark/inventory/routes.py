@@ -5,15 +5,12 @@ from fastapi import APIRouter, Query
 
 from shoplark.companies.access import require_permission
 from shoplark.core.database import DatabaseSession
-from shoplark.core.errors import InvalidInputError
 from shoplark.core.pagination import Page
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time
-from shoplark.finance.models import PayableKind
-from shoplark.finance.payables import create_payable
-from shoplark.finance.schemas import CreatePayableRequest
+from shoplark.finance.payables import create_stock_payable
 from shoplark.inventory import adjustments, queries, reordering
-from shoplark.inventory.models import AdjustmentKind
+from shoplark.inventory.models import StockAdjustment
 from shoplark.inventory.schemas import (
     AdjustmentResponse,
     AdjustStockRequest,
@@ -34,15 +31,10 @@ async def adjust_stock(
     member: Annotated[Member, require_permission(Permission.adjust_stock)],
 ) -> AdjustmentResponse:
     """Receive, count, write off or transfer stock. A repeat of `id` returns the first result."""
+    is_repeat = await session.get(StockAdjustment, request.id) is not None
     adjustment = await adjustments.adjust_stock(session, member, request, at=get_current_time())
-    if request.payable is not None:
-        member.check_permission(Permission.manage_finance)
-        if adjustment.kind is not AdjustmentKind.receive:
-            raise InvalidInputError("invalid_input", "Only received stock has a bill.", field="payable")
-        payable = CreatePayableRequest(
-            id=request.id, kind=PayableKind.stock, note=request.reason, **dict(request.payable)
-        )
-        await create_payable(session, member, payable)
+    if request.payable is not None and not is_repeat:
+        await create_stock_payable(session, member, request, request.payable)
     return AdjustmentResponse.model_validate(adjustment)
 
 
