@@ -3,8 +3,8 @@
 import re
 
 FORMULA_START = re.compile(r"'*[=+\-@\t\r\n\uff1d\uff0b\uff0d\uff20]")
-# A spreadsheet would drop the leading zeros or the last digits of these, or read them as an exponent.
-FRAGILE_CODE = re.compile(r"'*(0[0-9]+|[0-9]{12,}|[0-9]+[eE][0-9]+)|'+[0-9]+")
+# A spreadsheet would drop the leading zeros or the last digits of these, or read them as a date or a number.
+FRAGILE_CODE = re.compile(r"'*(0[0-9]+|[0-9]{12,}|[0-9]+(([-/:.,]|[eE][-+]?)[0-9]+)+)|'+[0-9]+")
 
 
 def escape_text(text: str | None) -> str | None:

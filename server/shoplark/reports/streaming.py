@@ -2,12 +2,14 @@
 
 import csv
 import io
+from collections import namedtuple
 from collections.abc import AsyncIterator, Callable, Iterable, Sequence
 from datetime import datetime
+from functools import cache
 from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Label, func, select, tuple_
+from sqlalchemy import Label, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.database import SET_READ_PLANNING, SessionFactory, begin_transaction
@@ -21,7 +23,7 @@ Cells = Sequence[object]
 
 class ReportSection(NamedTuple):
     statement: AnySelect
-    sort_key: SortKey  # Must be unique.
+    sort_key: SortKey  # Its first column must not be null.
     build_cells: Callable[[AnyRow], Cells]
 
 
@@ -31,8 +33,9 @@ class Report(NamedTuple):
     calculated_rows: Sequence[Cells] = ()
 
 
-def format_date_and_time(instant: datetime, timezone: ZoneInfo) -> list[str]:
-    return instant.astimezone(timezone).replace(tzinfo=None).isoformat(timespec="seconds").split("T")
+def format_date_and_time(instant: datetime, timezone: ZoneInfo) -> tuple[str, str]:
+    local_time = instant.astimezone(timezone)
+    return local_time.date().isoformat(), local_time.time().isoformat("seconds")
 
 
 def format_csv(rows: Iterable[Cells]) -> str:
@@ -46,19 +49,35 @@ async def count_report_rows(session: AsyncSession, report: Report) -> int:
     return len(report.calculated_rows) + sum([(await session.scalars(count)).one() for count in counts])
 
 
+def select_batch(statement: AnySelect, sort_key: SortKey) -> AnySelect:
+    """Select the first rows, each followed by its `sort_key[0]`. Rows that share that value stay together."""
+    key_columns: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+    ]
+    batch = statement.add_columns(*key_columns).order_by(sort_key[0]).fetch(BATCH_ROW_COUNT, with_ties=True)
+    columns = list(batch.subquery().c)
+    key_index = len(statement.selected_columns)
+    return select(*columns[: key_index + 1]).order_by(*columns[key_index:])
+
+
 async def stream_report(session_factory: SessionFactory, report: Report) -> AsyncIterator[str]:
+    """Each batch has its own transaction, so a slow download holds no database connection."""
     yield BYTE_ORDER_MARK + format_csv([report.header, *report.calculated_rows])
     for statement, sort_key, build_cells in report.sections:
-        key_columns: list[Label[Any]] = [
-            column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
-        ]
-        first_batch = batch = statement.add_columns(*key_columns).order_by(*sort_key).limit(BATCH_ROW_COUNT)
-        while rows := await fetch_batch(session_factory, batch):
+        remaining = statement
+        while rows := await fetch_batch(session_factory, select_batch(remaining, sort_key)):
             yield format_csv(map(build_cells, rows))
-            batch = first_batch.where(tuple_(*sort_key) > tuple(rows[-1][-len(sort_key) :]))
+            remaining = statement.where(sort_key[0] > rows[-1][-1])
 
 
 async def fetch_batch(session_factory: SessionFactory, statement: AnySelect) -> Sequence[AnyRow]:
     async with begin_transaction(session_factory) as session:
         await session.execute(SET_READ_PLANNING)
-        return (await (await session.connection()).execute(statement)).all()
+        result = await (await session.connection()).execute(statement)
+    return list(map(build_row_type(tuple(result.keys()))._make, result.all()))
+
+
+@cache
+def build_row_type(column_names: tuple[str, ...]) -> Any:
+    """Return a named tuple type, whose fields are read several times faster than those of a Row."""
+    return namedtuple("BatchRow", column_names)
