@@ -325,7 +325,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_products_company_id_low_stock_at"), "products", ["company_id", "low_stock_at"], unique=False
     )
-    op.create_index("uq_products_barcode", "products", ["company_id", "barcode_key"], unique=True)
+    op.create_index(
+        "uq_products_barcode",
+        "products",
+        ["company_id", "barcode_key"],
+        unique=True,
+        postgresql_where=sa.text("barcode_key IS NOT NULL"),
+    )
     op.create_index(
         "uq_products_sku", "products", ["company_id", sa.literal_column("lower(sku)")], unique=True
     )

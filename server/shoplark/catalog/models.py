@@ -39,8 +39,15 @@ class Product(CompanyEntity):
     __table_args__ = (
         UniqueConstraint("company_id", "id"),
         Index("uq_products_sku", "company_id", text("lower(sku)"), unique=True),
-        Index("uq_products_barcode", "company_id", "barcode_key", unique=True),
         build_company_foreign_key("tax_rate_id", "tax_rates"),
+        # Partial, because updating a column of a full unique index blocks the foreign key checks of sales.
+        Index(
+            "uq_products_barcode",
+            "company_id",
+            "barcode_key",
+            unique=True,
+            postgresql_where=text("barcode_key IS NOT NULL"),
+        ),
         Index(None, "company_id", "change_xid"),
         Index(None, "company_id", "low_stock_at"),
         CheckConstraint("price >= 0 AND cost >= 0 AND low_stock_at >= 0", "not_negative"),

@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Uuid, column, func, select, update, values
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,7 @@ from shoplark.catalog.models import Product
 from shoplark.catalog.schemas import OpeningStock
 from shoplark.catalog.service import ProductSnapshot, get_product_snapshots
 from shoplark.companies.models import Warehouse
+from shoplark.core.batch_insert import build_row_table, encode_rows
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError, IdConflictError, InvalidInputError
 from shoplark.core.money import check_minor_unit
@@ -214,13 +215,12 @@ async def record_counts(
 async def sum_later_moves(
     session: AsyncSession, warehouse_id: UUID, counts: Sequence[Move]
 ) -> dict[UUID, int]:
-    count_times = values(
-        column("product_id", Uuid), column("at", DateTime(timezone=True)), name="counts"
-    ).data([(count.product.id, count.at) for count in counts])
+    count_times = build_row_table(StockMove, "counts")
     rows = await session.execute(
         select(StockMove.product_id, func.sum(StockMove.delta))
         .join(count_times, count_times.c.product_id == StockMove.product_id)
         .where(StockMove.warehouse_id == warehouse_id, StockMove.at > count_times.c.at)
-        .group_by(StockMove.product_id)
+        .group_by(StockMove.product_id),
+        {"counts": encode_rows([{"product_id": count.product.id, "at": count.at} for count in counts])},
     )
     return {product_id: int(delta) for product_id, delta in rows}

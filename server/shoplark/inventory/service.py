@@ -17,7 +17,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import ProductSnapshot
-from shoplark.core.batch_insert import build_batch_insert, encode_rows
+from shoplark.core.batch_insert import build_batch_insert, build_row_table, encode_rows
 from shoplark.core.errors import ConflictError
 from shoplark.core.pagination import AnyRow
 from shoplark.inventory.models import MoveKind, StockLevel, StockMove
@@ -90,11 +90,17 @@ RECORD_MOVES = INSERT_LEVELS.on_conflict_do_update(
 
 async def lock_stock_levels(session: AsyncSession, company_id: UUID, keys: Iterable[LevelKey]) -> Levels:
     """Lock the levels of the distinct `keys`. Unlike SELECT FOR UPDATE, an upsert also covers new ones."""
-    rows = await session.execute(
+    key_table = build_row_table(StockLevel, "keys")
+    sorted_keys = select(key_table.c.company_id, key_table.c.product_id, key_table.c.warehouse_id).order_by(
+        key_table.c.product_id, key_table.c.warehouse_id
+    )
+    connection = await session.connection()
+    rows = await connection.execute(
         insert(StockLevel)
-        .values([{"company_id": company_id, **key._asdict()} for key in sorted(keys)])
+        .from_select(sorted_keys.selected_columns.keys(), sorted_keys)
         .on_conflict_do_update(constraint="pk_stock_levels", set_={"version": StockLevel.version})
-        .returning(*LEVEL_COLUMNS)
+        .returning(*LEVEL_COLUMNS),
+        {"keys": encode_rows([{"company_id": company_id, **key._asdict()} for key in keys])},
     )
     return index_levels(rows)
 

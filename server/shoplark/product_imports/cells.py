@@ -9,12 +9,16 @@ from decimal import Decimal
 from shoplark.core.money import round_money
 from shoplark.core.schemas import CONTROL_CHARACTER, MAX_MONEY, MAX_QTY
 from shoplark.core.spreadsheet_text import unescape_code, unescape_text
-from shoplark.product_imports.tables import Cell
+from shoplark.product_imports.tables import Cell, InvalidCell, format_cell
 
 MAX_NAME_LENGTH = 120
 MAX_CODE_LENGTH = 64
 MAX_EXACT_DIGITS = 15
-NUMBER = re.compile(r"(?P<sign>[-+]?)(?P<digits>[0-9.,]{1,30})")
+NUMBER = re.compile(r"'? *(?P<sign>[-+]?) *(?P<digits>[0-9.,]+) *")
+MAX_NUMBER_LENGTH = 40
+ASCII_BY_FULLWIDTH = {code + 0xFEE0: code for code in range(0x21, 0x7F)}
+GROUP_SPACE = re.compile(r"(?<=[0-9])[\s'’](?=[0-9]{3}(?![0-9]))")
+FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!", "#ERROR!"}
 EXPONENT_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
 OTHER_SEPARATOR = {".": ",", ",": "."}
 # By decimal separator. Groups of two digits are Indian.
@@ -31,8 +35,12 @@ class CellError(Exception):
     """The message completes a sentence that starts with the field and its value."""
 
 
+def collapse_spaces(text: str) -> str:
+    return " ".join(text.split())
+
+
 def clean_text(text: str, max_length: int) -> str:
-    cleaned_text = unicodedata.normalize("NFC", " ".join(text.split()))
+    cleaned_text = unicodedata.normalize("NFC", text)
     if CONTROL_CHARACTER.search(cleaned_text):
         raise CellError("has invisible control characters.")
     if len(cleaned_text) > max_length:
@@ -40,12 +48,15 @@ def clean_text(text: str, max_length: int) -> str:
     return cleaned_text
 
 
-def format_cell(cell: Cell) -> str:
-    return cell if isinstance(cell, str) else f"{cell:f}"
+def check_cell(cell: Cell) -> None:
+    if isinstance(cell, InvalidCell):
+        raise CellError(cell.cause)
+    if cell in FORMULA_ERRORS:
+        raise CellError("is the error of a spreadsheet formula.")
 
 
 def read_text(cell: Cell) -> str:
-    return clean_text(unescape_text(format_cell(cell)), MAX_NAME_LENGTH)
+    return clean_text(collapse_spaces(unescape_text(format_cell(cell))), MAX_NAME_LENGTH)
 
 
 def read_code(cell: Cell) -> str:
@@ -63,13 +74,15 @@ def read_flag(cell: Cell) -> bool:
 
 def list_readings(text: str, currency: str) -> dict[str, Decimal]:
     """Return the value of `text` under each decimal separator with which it is a well-formed number."""
-    characters = text.upper().replace(currency, "").replace("\N{MINUS SIGN}", "-")
-    # Currency symbols, and spaces or apostrophes between groups of digits, carry no value.
+    if len(text) > MAX_NUMBER_LENGTH:
+        return {}
+    ungrouped_text = GROUP_SPACE.sub("", text.translate(ASCII_BY_FULLWIDTH))
+    characters = ungrouped_text.upper().replace(currency, " ").replace("\N{MINUS SIGN}", "-")
+    # A currency symbol becomes a space, so "12€50" is no number. The cent sign would change the value.
     match = NUMBER.fullmatch(
         "".join(
-            character
+            " " if unicodedata.category(character) in ("Sc", "Zs") and character != "¢" else character
             for character in characters
-            if unicodedata.category(character) not in ("Sc", "Zs") and character not in "'’"
         )
     )
     if match is None:
@@ -98,7 +111,7 @@ class NumberReader:
     def read_number(self, cell: Cell) -> Decimal:
         if isinstance(cell, Decimal):
             return cell
-        readings = list_readings(cell, self.currency)
+        readings = list_readings(format_cell(cell), self.currency)
         if not readings:
             raise CellError("isn’t a number.")
         if len(set(readings.values())) == 1:

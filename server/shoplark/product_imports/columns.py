@@ -7,13 +7,14 @@ from shoplark.product_imports.schemas import ImportField
 
 # In order of preference, as `normalize_header` returns them.
 HEADER_ALIASES = {
-    ImportField.name_: ["name", "item name", "product name", "title", "product", "item"],
-    ImportField.sku: ["sku", "variant sku", "item code", "product code", "code"],
+    ImportField.name_: ["name", "item name", "product name", "title", "product title", "product", "item"],
+    ImportField.sku: ["sku", "variant sku", "item code", "product code", "item number", "code"],
     ImportField.price: [
         "price",
         "variant price",
         "default price",
         "selling price",
+        "sales price",
         "retail price",
         "unit price",
     ],
@@ -31,11 +32,14 @@ HEADER_ALIASES = {
         "inventory quantity",
         "current quantity",
         "in stock",
+        "stock quantity",
+        "stock qty",
+        "quantity on hand",
         "on hand",
         "quantity",
         "qty",
     ],
-    ImportField.barcode: ["barcode", "variant barcode", "gtin", "ean", "upc"],
+    ImportField.barcode: ["barcode", "variant barcode", "bar code", "gtin", "ean", "ean13", "ean 13", "upc"],
     ImportField.category: ["category", "categories", "custom product type", "product type", "type"],
     ImportField.low_stock_at: ["low stock at", "low stock", "stock alert count", "reorder point"],
     ImportField.track_stock: ["track stock", "track inventory"],
@@ -57,6 +61,11 @@ def normalize_header(header: str) -> str:
     return " ".join(re.findall(r"[^\W_]+", spaced_header.casefold()))
 
 
+def remove_unit(header: str) -> str:
+    """Return "Cost " for "Cost (USD)"."""
+    return header.partition("(")[0]
+
+
 def find_candidate_columns(
     headers: Sequence[str], field: ImportField, location_names: Collection[str] = ()
 ) -> list[int]:
@@ -65,7 +74,8 @@ def find_candidate_columns(
     location_aliases = [
         f"{prefix} {normalize_header(name)}" for prefix in prefixes for name in location_names
     ]
-    for alias in location_aliases + HEADER_ALIASES[field]:
+    # Square leaves a location's price empty unless it differs from the general one.
+    for alias in HEADER_ALIASES[field] + location_aliases:
         if alias in headers:
             return [index for index, header in enumerate(headers) if header == alias]
     return [
@@ -76,7 +86,7 @@ def find_candidate_columns(
 
 
 def count_known_headers(cells: Iterable[str]) -> int:
-    headers = set(map(normalize_header, cells))
+    headers = {normalize_header(remove_unit(cell)) for cell in cells}
     return sum(not headers.isdisjoint(aliases) for aliases in HEADER_ALIASES.values())
 
 

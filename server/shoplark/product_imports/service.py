@@ -16,17 +16,19 @@ from shoplark.companies.service import lock_company
 from shoplark.core.database import get_company_entity
 from shoplark.core.permissions import Member
 from shoplark.inventory.models import StockLevel
-from shoplark.product_imports.parsing import parse_rows, resolve_layout
+from shoplark.product_imports.csv_files import read_csv
+from shoplark.product_imports.parsing import ParsedRow, parse_rows, resolve_layout
 from shoplark.product_imports.planning import CatalogEntry, ImportPlanner, RowPlan
 from shoplark.product_imports.schemas import (
     ColumnMapping,
     FieldChange,
     ImportField,
+    ImportLayout,
     ImportResponse,
     ImportRow,
     RowAction,
 )
-from shoplark.product_imports.tables import read_table
+from shoplark.product_imports.workbooks import ZIP_SIGNATURE, read_workbook
 from shoplark.product_imports.writing import PRODUCT_COLUMNS, write_plans
 
 MAX_LISTED_ROWS = 500
@@ -42,6 +44,14 @@ async def load_catalog(session: AsyncSession, company_id: UUID, warehouse_id: UU
     )
     fields = [ImportField.stock, *PRODUCT_COLUMNS]
     return [CatalogEntry(product_id, dict(zip(fields, values, strict=True))) for product_id, *values in rows]
+
+
+def parse_file(
+    content: bytes, mapping: ColumnMapping, location_names: Sequence[str], currency: str
+) -> tuple[ImportLayout, list[ParsedRow]]:
+    table = read_workbook(content) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
+    layout = resolve_layout(table, mapping, location_names)
+    return layout, parse_rows(table, layout.mapping, currency)
 
 
 async def import_products(
@@ -60,9 +70,7 @@ async def import_products(
         warehouse.name,
         *await session.scalars(select(Store.name).filter_by(warehouse_id=warehouse_id)),
     ]
-    table = await run_in_threadpool(read_table, content)
-    layout = resolve_layout(table, mapping, location_names)
-    rows = await run_in_threadpool(parse_rows, table, layout.mapping, member.currency)
+    layout, rows = await run_in_threadpool(parse_file, content, mapping, location_names, member.currency)
 
     if not dry_run:
         await lock_company(session, member.company_id)

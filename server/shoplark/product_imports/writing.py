@@ -4,20 +4,19 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.codes import normalize_code
 from shoplark.catalog.models import Product
 from shoplark.catalog.service import get_product_snapshots
 from shoplark.catalog.tax_rates import find_default_tax_rate_id
-from shoplark.core.batch_insert import build_batch_insert, encode_rows
+from shoplark.core.batch_insert import build_batch_insert, build_row_table, encode_rows
 from shoplark.core.change_tracking import CURRENT_TRANSACTION_ID
 from shoplark.core.permissions import Member
 from shoplark.core.time import get_current_time
 from shoplark.inventory.adjustments import record_counts
 from shoplark.inventory.models import MoveKind
-from shoplark.inventory.schemas import MAX_ADJUSTMENT_LINES
 from shoplark.inventory.service import Move, apply_moves
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.product_imports.planning import RowPlan
@@ -35,6 +34,19 @@ PRODUCT_COLUMNS = {
     ImportField.archived: Product.archived,
 }
 INSERT_PRODUCTS = build_batch_insert(Product, "products")
+CHANGES = build_row_table(Product, "products")
+# An import never clears a value, so NULL means unchanged.
+UPDATE_PRODUCTS = (
+    update(Product)
+    .where(Product.id == CHANGES.c.id)
+    .values(
+        {
+            column: func.coalesce(CHANGES.c[column.key], column)
+            for column in (*PRODUCT_COLUMNS.values(), Product.barcode_key)
+        }
+    )
+)
+BATCH_ROW_COUNT = 2000
 MOVE_REASON = "Product import"
 
 
@@ -49,43 +61,48 @@ def build_product_row(plan: RowPlan) -> dict[str, Any]:
     return row | {"id": plan.product_id}
 
 
+def split_batches(plans: Sequence[RowPlan]) -> list[Sequence[RowPlan]]:
+    return [plans[offset : offset + BATCH_ROW_COUNT] for offset in range(0, len(plans), BATCH_ROW_COUNT)]
+
+
 async def write_plans(
     session: AsyncSession, member: Member, warehouse_id: UUID, plans: Sequence[RowPlan]
 ) -> None:
-    creations = [plan for plan in plans if plan.action is RowAction.new]
+    for batch in split_batches([plan for plan in plans if plan.action is RowAction.new]):
+        await create_products(session, member, warehouse_id, batch)
+
+    # Existing rows come last, to be locked briefly, and in the stock ledger's lock order.
     changes = sorted(
         (plan for plan in plans if plan.action is RowAction.changed), key=lambda plan: plan.product_id
     )
+    for batch in split_batches(changes):
+        await update_products(session, member, batch)
+    for batch in split_batches([plan for plan in changes if ImportField.stock in plan.new_values]):
+        counts = await build_moves(session, member, warehouse_id, batch, MoveKind.count_)
+        await record_counts(session, member, warehouse_id, counts)
+    publish_event(session, EventType.product_changed, Audience(company_id=member.company_id))
+
+
+async def create_products(
+    session: AsyncSession, member: Member, warehouse_id: UUID, plans: Sequence[RowPlan]
+) -> None:
     shared_columns = {
         "company_id": member.company_id,
         "tax_rate_id": await find_default_tax_rate_id(session, member.company_id),
         "change_xid": await session.scalar(select(CURRENT_TRANSACTION_ID)),
     }
-    connection = await session.connection()
-    await connection.execute(
-        INSERT_PRODUCTS,
-        {"products": encode_rows([build_product_row(plan) | shared_columns for plan in creations])},
-    )
-    stocked_creations = [plan for plan in creations if plan.new_values[ImportField.stock]]
+    rows = [build_product_row(plan) | shared_columns for plan in plans]
+    await (await session.connection()).execute(INSERT_PRODUCTS, {"products": encode_rows(rows)})
+    stocked_plans = [plan for plan in plans if plan.new_values[ImportField.stock]]
     await apply_moves(
-        session, await build_moves(session, member, warehouse_id, stocked_creations, MoveKind.receive)
+        session, await build_moves(session, member, warehouse_id, stocked_plans, MoveKind.receive)
     )
 
-    # Existing products come last, because sales wait for their locks.
-    await get_product_snapshots(session, member.company_id, (plan.product_id for plan in changes), lock=True)
-    if changed_rows := [row for row in map(build_product_row, changes) if row.keys() != {"id"}]:
-        # Consecutive rows with the same columns are sent as one batch.
-        await session.execute(update(Product), sorted(changed_rows, key=list))
-    counts = await build_moves(
-        session,
-        member,
-        warehouse_id,
-        [plan for plan in changes if ImportField.stock in plan.new_values],
-        MoveKind.count_,
-    )
-    for offset in range(0, len(counts), MAX_ADJUSTMENT_LINES):
-        await record_counts(session, member, warehouse_id, counts[offset : offset + MAX_ADJUSTMENT_LINES])
-    publish_event(session, EventType.product_changed, Audience(company_id=member.company_id))
+
+async def update_products(session: AsyncSession, member: Member, plans: Sequence[RowPlan]) -> None:
+    await get_product_snapshots(session, member.company_id, (plan.product_id for plan in plans), lock=True)
+    rows = [row for row in map(build_product_row, plans) if row.keys() != {"id"}]
+    await (await session.connection()).execute(UPDATE_PRODUCTS, {"products": encode_rows(rows)})
 
 
 async def build_moves(
