@@ -21,6 +21,7 @@ from shoplark.hiring.models import InviteCode
 from tests.openapi.operations import OPEN_INVITE_CODE
 from tests.openapi.staff_time import add_staff_time_rows
 from tests.support.api import Api, build_stand_ins, list_values, run_app
+from tests.support.finance import create_payable, pay_payable
 from tests.support.images import upload_photo
 
 # Who may call an operation, where that is not the owner with a product photo.
@@ -133,6 +134,9 @@ async def tenants(isolated_settings):
         )
         callers_by_name["owner"].own_ids |= await find_row_ids(
             api, Profile, Profile.encrypted_id_number.is_not(None) & ~Profile.is_hidden
+        )
+        await pay_payable(
+            clients_by_role["owner"], await create_payable(clients_by_role["owner"]), amount="1.00"
         )
         own_ids = await copy_all_rows(api)
         for caller in callers_by_name.values():

@@ -26,8 +26,13 @@ OPEN_INVITE_CODE = "ACDE3467"
 FIELD_VALUES = {
     "adjust_stock": {"kind": "transfer"},
     "change_password": {"password": DEMO_LOGINS["password"]},
+    "create_report": {"from": "2000-01-01"},
     "create_sale": {"isQueued": True},
+    "download_report": {"from": "2000-01-01"},
+    "import_products": {"file": b"Name,Price,Stock\nTea Scoop,4.50,3\n"},
+    "list_statement_entries": {"from": "2000-01-01"},
     "look_up_invite": {"inviteCode": OPEN_INVITE_CODE},
+    "preview_leave": {"type": "sick", "from": "2025-03-10", "to": "2025-03-16"},
     "request_account_deletion": {"password": DEMO_LOGINS["password"]},
     "schedule_company_deletion": {"name": "Corner Tea", "password": DEMO_LOGINS["password"]},
     "sign_in_with_provider": {"provider": PROVIDER_SETTINGS.id},
@@ -41,7 +46,11 @@ FIELD_VALUES = {
     **STAFF_TIME_VALUES,
 }
 # The table of an id field, where neither its name nor the operation's path implies it.
-FIELD_TABLES = {("adjust_stock", "id"): "stock_adjustments", **STAFF_TIME_TABLES}
+FIELD_TABLES = {
+    ("add_payable_payment", "id"): "payable_payments",
+    ("adjust_stock", "id"): "stock_adjustments",
+    **STAFF_TIME_TABLES,
+}
 
 TABLES_BY_FOREIGN_KEY = {
     key.parent.name: key.column.table.name

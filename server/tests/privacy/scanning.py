@@ -3,6 +3,7 @@
 import asyncio
 from collections import defaultdict
 from contextlib import asynccontextmanager, suppress
+from itertools import product
 
 from cryptography.fernet import InvalidToken
 
@@ -42,13 +43,16 @@ async def list_ids_by_table(api):
 
 
 def generate_requests(operation, ids_by_table):
-    """Yield the request without filters, then one for every id and every enum value of each field."""
+    """Yield the request without filters, then one for every id, combination of path ids and enum value."""
     request = build_request(operation, ids_by_table)
     request["query"] = {name: request["query"][name] for name in operation.schemas["query"]["required"]}
     yield request
     for location, reference in find_references(operation.build_template()):
         for row_id in ids_by_table[reference.table_name]:
             yield replace_value(request, location, f"{reference.prefix}{row_id}")
+    if len(references := operation.build_template()["path"]) > 1:
+        for row_ids in product(*(ids_by_table[reference.table_name] for reference in references.values())):
+            yield request | {"path": dict(zip(references, row_ids, strict=True))}
     for location, schema in walk_schema({"properties": operation.schemas}):
         for value in schema.get("enum", []):
             yield replace_value(request, location, value)

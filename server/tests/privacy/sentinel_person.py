@@ -3,14 +3,16 @@
 To cover a new feature, add its personal text to `SENTINELS` and a step to `FEATURE_STEPS`.
 """
 
-from datetime import timedelta
-from uuid import UUID
+from datetime import date, timedelta
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
 from shoplark.accounts.models import PasswordReset, User
+from shoplark.core.date_range import DAY, get_month
 from shoplark.core.time import get_current_time
-from tests.support.api import PASSWORD, check_no_content, read_json
+from tests.support.api import PASSWORD, check_no_content, get_json, read_json
+from tests.support.finance import create_payable, pay_payable
 from tests.support.hiring import (
     approve_applicant,
     create_applicant,
@@ -37,6 +39,12 @@ SENTINELS = {
     "bank_account": "ZULI",
     "changed_bank_account": "ZILU",
     "reject_reason": "sentinel-reject-reason",
+    "device_id": "sentinel-device-id",
+    "correction_reason": "sentinel-correction-reason",
+    "leave_reason": "sentinel-leave-reason",
+    "leave_reject_reason": "sentinel-leave-reject-reason",
+    "paid_item_label": "sentinel-paid-item-label",
+    "draft_item_label": "sentinel-draft-item-label",
 }
 
 
@@ -81,6 +89,60 @@ async def sell_products(shop, person):
     read_json(await request_void(person, await shop.create_sale(product, client=person)))
 
 
+async def get_employee_id(person):
+    return (await get_json(person, "/me/employee"))["id"]
+
+
+async def get_today(shop):
+    return date.fromisoformat((await shop.get_dashboard())["today"])
+
+
+async def work_shift(shop, person):
+    now = get_current_time()
+    period = {
+        "storeId": shop.store["id"],
+        "employeeId": await get_employee_id(person),
+        "start": (now - timedelta(minutes=30)).isoformat(),
+        "end": (now - timedelta(minutes=10)).isoformat(),
+    }
+    read_json(await shop.owner.post("/shifts", json=period))
+    week = {"storeId": shop.store["id"], "weekStart": str(await get_today(shop))}
+    read_json(await shop.owner.post("/schedule/publish", json=week))
+    correction = period | {"id": str(uuid4()), "reason": SENTINELS["correction_reason"]}
+    check_no_content(await shop.owner.post("/clock-corrections", json=correction))
+    for kind in ("in", "out"):
+        event = {"id": str(uuid4()), "storeId": shop.store["id"], "kind": kind}
+        read_json(await person.post("/clock-events", json=event | {"deviceId": SENTINELS["device_id"]}))
+
+
+async def request_leave(shop, person):
+    today = await get_today(shop)
+    request = {
+        "type": "sick",
+        "from": str(today + 7 * DAY),
+        "to": str(today + 13 * DAY),
+        "reason": SENTINELS["leave_reason"],
+    }
+    leave = read_json(await person.post("/leave", json=request))
+    rejection = {"reason": SENTINELS["leave_reject_reason"]}
+    read_json(await shop.owner.post(f"/leave/{leave['id']}/reject", json=rejection))
+
+
+async def add_bonus(shop, person, day, label):
+    """Return the path of the draft run that contains `day`."""
+    run = read_json(await shop.owner.post("/payroll-runs", json={"periodStart": str(get_month(day).first)}))
+    item = {"id": str(uuid4()), "employeeId": await get_employee_id(person), "kind": "bonus", "amount": "50"}
+    check_no_content(await shop.owner.post(f"/payroll-runs/{run['id']}/items", json=item | {"label": label}))
+    return f"/payroll-runs/{run['id']}"
+
+
+async def receive_pay(shop, person):
+    month_start = get_month(await get_today(shop)).first
+    run_path = await add_bonus(shop, person, month_start - DAY, SENTINELS["paid_item_label"])
+    read_json(await shop.owner.post(f"{run_path}/finalize"))
+    await add_bonus(shop, person, month_start, SENTINELS["draft_item_label"])
+
+
 async def transfer_ownership(shop, owner, new_owner):
     request = {"storeId": shop.store["id"], "password": PASSWORD}
     check_no_content(await owner.post(f"{new_owner.employee_path}/transfer-ownership", json=request))
@@ -113,11 +175,21 @@ async def act_as_owner(shop, person):
     await submit_deletion_by_owner(own_shop, applicant)
     await erase_open_request(own_shop)
     await publish_activity(own_shop)
+    await pay_payable(person, await create_payable(person))
     await transfer_ownership(shop, person, shop.owner)
 
 
 # Each step is called with the shop and the person, who is a manager of its first store.
-FEATURE_STEPS = [change_own_details, receive_new_terms, manage_stock, sell_products, act_as_owner]
+FEATURE_STEPS = [
+    change_own_details,
+    receive_new_terms,
+    manage_stock,
+    sell_products,
+    work_shift,
+    request_leave,
+    receive_pay,
+    act_as_owner,
+]
 
 
 async def create_account(api, provider):

@@ -18,7 +18,18 @@ from tests.support.privacy import (
 )
 
 # Erasure changes no row of these.
-LEDGER_TABLES = ["pay_rates", "sale_lines", "sale_payments", "sales", "stock_levels", "stock_moves"]
+LEDGER_TABLES = [
+    "pay_rates",
+    "payables",
+    "payslips",
+    "sale_lines",
+    "sale_payments",
+    "sales",
+    "stock_levels",
+    "stock_moves",
+    "wage_entries",
+    "work_periods",
+]
 
 
 @pytest.fixture
@@ -56,6 +67,13 @@ async def test_every_route_shows_the_same_sentinels_after_cancelling(api, person
 
     visible_names = set().union(*expected_sentinels.values())
     assert visible_names >= {"changed_name", "email", "phone", "id_number", "photo", "reject_reason"}
+    assert visible_names >= {
+        "device_id",
+        "leave_reason",
+        "leave_reject_reason",
+        "paid_item_label",
+        "draft_item_label",
+    }
     assert find_sentinels(person.sentinels, await read_every_route(api, readers)) == expected_sentinels
 
 
