@@ -6,6 +6,9 @@ import {isPositive, subtractAmounts, sumAmounts} from '../utils/money';
 import {MAX_QTY} from '../utils/numberInput';
 import {calculateDiscount, calculateTotals} from '../utils/saleTotals';
 
+// The server refuses a sale with more lines.
+export const MAX_CART_LINES = 500;
+
 /**
  * @typedef {object} CartLine
  * @property {string} productId
@@ -61,6 +64,9 @@ export const CartModel = types
     getQty(productId) {
       return self.linesByProductId.get(productId)?.qty ?? 0;
     },
+    canAddProduct(productId) {
+      return self.linesByProductId.has(productId) || self.linesByProductId.size < MAX_CART_LINES;
+    },
     buildSaleRequest(storeId) {
       return {
         id: self.saleId,
@@ -80,9 +86,9 @@ export const CartModel = types
   .actions(self => {
     const {storage, storageKey} = getEnv(self);
 
-    /** Apply `changes` to a line, and remove the line at quantity 0. A locked cart ignores edits. */
+    /** Apply `changes` to a line, and remove it at quantity 0. Ignored while locked or beyond the line limit. */
     function updateLine(productId, changes) {
-      if (self.isLocked) {
+      if (self.isLocked || !self.canAddProduct(productId)) {
         return;
       }
       const line = {discountRule: null, ...self.linesByProductId.get(productId), productId, ...changes};

@@ -1,6 +1,7 @@
 import {when} from 'mobx';
 import {flow, getEnv, types} from 'mobx-state-tree';
 
+import {MAX_CART_LINES} from './CartModel';
 import {ApiError} from '../services/api/ApiError';
 import {getSale} from '../services/api/sales';
 import {findProduct} from '../services/catalog/catalog';
@@ -18,6 +19,7 @@ const STORAGE_FAILURE = {
   message: 'This sale wasn’t completed',
   detail: 'It couldn’t be saved on this device. Free up some storage space, then try again.',
 };
+const CART_FULL_MESSAGE = `A sale holds up to ${MAX_CART_LINES} different products. Complete this one, then sell the rest.`;
 
 /** Turns the cart into a sale. */
 export const CheckoutModel = types
@@ -160,9 +162,13 @@ export const CheckoutModel = types
       /**
        * Add one unit. During the submission of a sale this waits, and then starts the next sale. If that
        * submission fails, the unit is not added, because an edit of the cart would withdraw the failure.
+       * Returns a message for the user if the cart is full, and else null.
        */
       addToCart(product) {
         const isForNextSale = cart.isLocked;
+        if (!isForNextSale && !cart.canAddProduct(product.id)) {
+          return CART_FULL_MESSAGE;
+        }
         when(
           () => !cart.isLocked,
           () => {
@@ -172,6 +178,7 @@ export const CheckoutModel = types
             }
           },
         );
+        return null;
       },
 
       dismissReceipt() {

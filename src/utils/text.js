@@ -13,10 +13,19 @@ export function formatPlural(count, singular, plural = `${singular}s`) {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
+function joinInitials(words) {
+  return words.map(word => [...word][0]?.toUpperCase()).join('');
+}
+
+/** Return the initials of a person's first and last name. */
 export function getInitials(fullName) {
   const words = fullName.trim().split(/\s+/);
-  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return outerWords.map(word => [...word][0]?.toUpperCase()).join('');
+  return joinInitials(words.length > 1 ? [words[0], words.at(-1)] : words);
+}
+
+/** Return the initials of the first two words, because a product's name often ends in a size. */
+export function getProductInitials(name) {
+  return joinInitials(name.trim().split(/\s+/, 2));
 }
 
 /** Return `text` in lowercase without accents, so that "creme" finds "Crème". */

@@ -3,7 +3,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {Icon, selectTone, Text} from '../../components';
 import {usePhotoUri} from '../../services/api/files';
 import {radii, useTint} from '../../theme';
-import {getInitials} from '../../utils/text';
+import {getProductInitials} from '../../utils/text';
 
 export const TONES_BY_TILE_COLOR = {
   blue: 'primary',
@@ -33,7 +33,7 @@ export function ProductImage({product, height = 40, width = height}) {
           color={tone}
           allowFontScaling={false}
           style={{fontSize: height * 0.36, lineHeight: height * 0.5}}>
-          {getInitials(product.name)}
+          {getProductInitials(product.name)}
         </Text>
       )}
       {product.photoPath && <Photo path={product.photoPath} />}

@@ -79,7 +79,10 @@ export const PointOfSale = observer(function PointOfSale({segments}) {
     if (product.archived) {
       return {tone: 'warning', message: `${product.name} is no longer for sale`};
     }
-    checkout.addToCart(product);
+    const refusalMessage = checkout.addToCart(product);
+    if (refusalMessage) {
+      return {tone: 'warning', message: refusalMessage};
+    }
     return {
       tone: 'success',
       message: `Added ${product.name}`,

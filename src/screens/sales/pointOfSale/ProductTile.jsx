@@ -1,7 +1,8 @@
 import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
+import {useWindowDimensions} from 'react-native';
 
-import {CountBadge, Row, Stack, StatusBadge, Text, Touchable} from '../../../components';
+import {CountBadge, Figure, Row, showToast, Stack, StatusBadge, Text, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 import {createStyles, radii, spacing} from '../../../theme';
@@ -9,6 +10,8 @@ import {formatCount} from '../../../utils/text';
 import {ProductImage} from '../../common/ProductImage';
 
 export const TILE_MARGIN = 6;
+// The characters of a price that fit the narrowest tile at the default font size.
+const FITTING_PRICE_LENGTH = 11;
 
 function describeStock(product, availableQty) {
   if (!product.trackStock) {
@@ -23,6 +26,18 @@ function describeStock(product, availableQty) {
   };
 }
 
+/** A long price gets a line of its own, and shrinks to fit it. */
+function Price({text}) {
+  if (text.length * useWindowDimensions().fontScale <= FITTING_PRICE_LENGTH) {
+    return <Text isTabular>{text}</Text>;
+  }
+  return (
+    <Stack style={{width: '100%'}}>
+      <Figure variant="body">{text}</Figure>
+    </Stack>
+  );
+}
+
 /** Observes only its own cart line, so a cart change renders one tile again and not the grid. */
 export const ProductTile = observer(function ProductTile({product, store}) {
   const styles = useStyles();
@@ -33,10 +48,17 @@ export const ProductTile = observer(function ProductTile({product, store}) {
   const stock = describeStock(product, computed(() => checkout.getAvailableQty(product, store)).get());
   const labelParts = [`Add ${product.name}`, price, stock?.label, cartQty > 0 && `${cartQty} in the cart`];
 
+  function addToCart() {
+    const refusalMessage = checkout.addToCart(product);
+    if (refusalMessage) {
+      showToast(refusalMessage, 'warning');
+    }
+  }
+
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => checkout.addToCart(product)}
+      onPress={addToCart}
       style={[styles.tile, cartQty > 0 && styles.selectedTile]}>
       <ProductImage product={product} height={88} width="100%" />
       <Stack justify="space-between" style={styles.texts}>
@@ -44,7 +66,7 @@ export const ProductTile = observer(function ProductTile({product, store}) {
           {product.name}
         </Text>
         <Row canWrap justify="space-between" style={styles.priceRow}>
-          <Text isTabular>{price}</Text>
+          <Price text={price} />
           {stock?.tone ? <StatusBadge {...stock} /> : <Text variant="caption">{stock?.label}</Text>}
         </Row>
       </Stack>
