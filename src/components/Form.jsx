@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useController} from 'react-hook-form';
 
 import {ConfirmSheet} from './BottomSheet';
@@ -77,17 +77,18 @@ export function DiscardSheet(props) {
   );
 }
 
-/** While `hasEdits`, asks before the screen is left. Once `isSaved`, leaves the screen without asking. */
-export function DiscardGuard({hasEdits, isSaved = false}) {
+/** While `hasEdits`, asks before the screen is left. Once `isSaved`, calls `onLeave`, which by default goes back. */
+export function DiscardGuard({hasEdits, isSaved = false, onLeave}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasEdits && !isSaved, ({data}) => setBlockedAction(data.action));
   const isFocused = useIsFocused();
+  const leaveScreen = useEffectEvent(() => (onLeave ? onLeave() : navigation.goBack()));
   useEffect(() => {
     if (isSaved && isFocused) {
-      navigation.goBack();
+      leaveScreen();
     }
-  }, [isFocused, isSaved, navigation]);
+  }, [isFocused, isSaved]);
 
   return (
     blockedAction && (

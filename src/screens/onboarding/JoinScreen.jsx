@@ -51,10 +51,11 @@ export function JoinScreen({navigation, route}) {
     return <InviteCodeForm form={form} submission={submission} onBack={() => navigation.goBack()} />;
   }
 
-  async function sendApplication(values) {
-    const {companyId} = await submitApplication.mutateAsync({inviteCode: position.inviteCode, ...values});
-    navigation.replace('ApplicationStatus', {companyId});
-  }
-
-  return <ApplicationForm position={position} onSubmit={sendApplication} />;
+  return (
+    <ApplicationForm
+      position={position}
+      onSubmit={values => submitApplication.mutateAsync({inviteCode: position.inviteCode, ...values})}
+      onSent={({companyId}) => navigation.replace('ApplicationStatus', {companyId})}
+    />
+  );
 }

@@ -23,10 +23,12 @@ export function ApplicationCorrectionScreen({navigation, route}) {
     );
   }
 
-  async function sendCorrection(values) {
-    await resubmitApplication.mutateAsync({applicationId: application.id, ...values});
-    navigation.popTo('ApplicationStatus', {companyId});
-  }
-
-  return <ApplicationForm position={application} rejected={application} onSubmit={sendCorrection} />;
+  return (
+    <ApplicationForm
+      position={application}
+      rejected={application}
+      onSubmit={values => resubmitApplication.mutateAsync({applicationId: application.id, ...values})}
+      onSent={() => navigation.popTo('ApplicationStatus', {companyId})}
+    />
+  );
 }

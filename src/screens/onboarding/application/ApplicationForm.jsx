@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 
@@ -27,11 +28,13 @@ const STEPS = [
   {title: 'Check and send', fieldNames: [], Component: ReviewStep},
 ];
 
-/** The entry application for `position`. With `rejected`, it corrects that application. */
-export function ApplicationForm({position, rejected, onSubmit}) {
+/** The entry application for `position`. With `rejected`, it corrects that one. `onSent` leaves the screen. */
+export function ApplicationForm({position, rejected, onSubmit, onSent}) {
+  const navigation = useNavigation();
   const account = useAccount().data;
   const platform = usePlatform();
   const [stepIndex, setStepIndex] = useState(0);
+  const [sentApplication, setSentApplication] = useState(null);
   const form = useForm({
     // A step is checked with `trigger`, after which only this mode withdraws an error as the user types.
     mode: 'onChange',
@@ -56,11 +59,12 @@ export function ApplicationForm({position, rejected, onSubmit}) {
 
   const submission = useFormSubmit(form, async values => {
     try {
-      await onSubmit({
+      const application = await onSubmit({
         ...values,
         idNumber: values.idNumber.trim() || null,
         bankAccount: values.bankAccount.trim() || null,
       });
+      setSentApplication(application);
     } catch (error) {
       const invalidIndex = STEPS.findIndex(({fieldNames}) => fieldNames.some(name => error.fields?.[name]));
       setStepIndex(invalidIndex === -1 ? stepIndex : invalidIndex);
@@ -81,7 +85,8 @@ export function ApplicationForm({position, rejected, onSubmit}) {
       title={`Join ${position.companyName}`}
       stepIndex={stepIndex}
       stepCount={STEPS.length}
-      onStepChange={setStepIndex}
+      // While the application is being sent, an edit on an earlier step would not be part of it.
+      onStepChange={submission.isSubmitting ? () => navigation.goBack() : setStepIndex}
     />
   );
   const footer =
@@ -114,9 +119,13 @@ export function ApplicationForm({position, rejected, onSubmit}) {
         rejected={rejected}
         photoUpload={photoUpload}
         onDone={goToNextStep}
-        onEditStep={setStepIndex}
+        onEditStep={index => !submission.isSubmitting && setStepIndex(index)}
       />
-      <DiscardGuard hasEdits={form.formState.isDirty && !submission.isSubmitting} />
+      <DiscardGuard
+        hasEdits={form.formState.isDirty}
+        isSaved={sentApplication !== null}
+        onLeave={() => onSent(sentApplication)}
+      />
     </Screen>
   );
 }

@@ -51,6 +51,17 @@ test('leaving with input asks first', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
+test('leaving while the application is being sent asks first', async () => {
+  network.interceptRoute('POST /entry-applications', stallRequest);
+  await advanceToReviewStep();
+  await pressButton('Send application');
+  await screen.findByRole('button', {name: 'Send application', busy: true});
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('the review shows the input and who sees it', async () => {
   await advanceToReviewStep();
 

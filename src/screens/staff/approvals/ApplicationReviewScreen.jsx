@@ -164,10 +164,7 @@ function ApplicationReview({application, onRefresh}) {
     <Screen header={header} footer={!isDesktop && decisionButtons} onRefresh={onRefresh}>
       <OfflineNotice activity="Deciding on an application" />
       <SplitView start={<ApplicantSummary application={application} />} end={decision} />
-      <DiscardGuard
-        hasEdits={form.formState.isDirty && isPending && !isSubmitting}
-        isSaved={approveApplication.isSuccess}
-      />
+      <DiscardGuard hasEdits={form.formState.isDirty && isPending} isSaved={approveApplication.isSuccess} />
     </Screen>
   );
 }

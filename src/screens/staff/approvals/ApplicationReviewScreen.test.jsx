@@ -4,7 +4,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 // Compiling this on demand could outlast a query's timeout.
 import '../../../components/ZoomableImage';
-import {failConnection, network} from '../../../testing/network';
+import {failConnection, network, stallRequest} from '../../../testing/network';
 import {pickOption} from '../../../testing/pickers';
 import {
   fillField,
@@ -45,6 +45,18 @@ async function submitApproval() {
   await screen.findByText('Nothing to approve');
   return applicant.callApi('GET /me/employee');
 }
+
+test('leaving while the approval is being saved asks first', async () => {
+  network.interceptRoute(`POST /entry-applications/${applicant.application.id}/approve`, stallRequest);
+  await renderReview();
+  await fillField('Hourly rate', '17.50');
+  await pressButton('Approve');
+  await screen.findByRole('button', {name: 'Approve', busy: true});
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
 
 describe('personal data', () => {
   test('is masked, and nothing is revealed by opening the application', async () => {
