@@ -18,6 +18,8 @@ describe.each([
   ['team', 'GET /employees', 'Sam Patel'],
   ['notifications', 'GET /notifications', 'Nia Bello applied to join'],
   ['settings/audit-log', 'GET /audit-entries', 'Sam Patel created an invite'],
+  ['leave', 'GET /leave', 'No leave yet'],
+  ['payroll', 'GET /payroll-periods', 'In progress'],
 ])('the list at %s', (path, route, rowText) => {
   test('loads on Retry after a server error', async () => {
     const restoreRoute = network.interceptRoute(route, () => createRefusal(500));

@@ -53,11 +53,11 @@ test('Decided lists approvals and rejections, and nothing that waits', async () 
   expect(screen.queryByText('Nia Bello')).not.toBeOnTheScreen();
 });
 
-test('a manager’s link to Approvals opens the Staff tab without them', async () => {
+test('a manager’s Approvals hold no applications', async () => {
   const [manager] = await Promise.all([hireMember(shop, {role: 'manager'}), createApplicant(shop)]);
 
   await renderApp({account: manager, path: 'approvals'});
 
-  expect(await screen.findByText('Your profile')).toBeOnTheScreen();
-  expect(screen.queryByText('Approvals')).not.toBeOnTheScreen();
+  expect(await screen.findByText('Your team’s leave requests arrive here.')).toBeOnTheScreen();
+  expect(screen.queryByText('Nia Bello')).not.toBeOnTheScreen();
 });

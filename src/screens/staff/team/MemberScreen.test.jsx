@@ -122,7 +122,7 @@ describe('a manager', () => {
   test('sees only the team of their own store', async () => {
     await hireMember(shop, {store: await shop.addStore(), fullName: 'Jon Kim'});
 
-    await renderApp({account: manager, path: 'staff'});
+    await renderApp({account: manager, path: 'team'});
 
     expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
     expect(screen.queryByText('Jon Kim')).not.toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe('a cashier', () => {
   let platform;
 
   beforeEach(async () => {
-    platform = await renderApp({account: cashier, path: 'staff'});
+    platform = await renderApp({account: cashier, path: 'profile'});
     await screen.findByText('Personal details');
   });
 
