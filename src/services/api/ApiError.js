@@ -16,3 +16,10 @@ export class ApiError extends Error {
     return this.status >= 400 && this.status < 500 && !RETRYABLE_STATUSES.includes(this.status);
   }
 }
+
+/** For the `catch` of a request that removes something, whose goal is also met if that thing is missing. */
+export function ignoreNotFound(error) {
+  if (error.status !== 404) {
+    throw error;
+  }
+}

@@ -1,9 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
 
+import {ApiError} from './ApiError';
 import {useHttpClient} from './httpClient';
 import {QUERY_ROOTS, TIME_QUERY_ROOTS} from './queryKeys';
-import {useApiMutation} from './useApiMutation';
 import {useApiQuery} from './useApiQuery';
+import {useCreateMutation} from './useCreateMutation';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -58,6 +59,11 @@ export function useClockState(options) {
   });
 }
 
+/** Return how far the server's clock was ahead of this device's at the last contact. */
+export function useServerOffsetMs() {
+  return useClockState({enabled: false}).data?.serverOffsetMs ?? 0;
+}
+
 export function useAttendance(storeId) {
   return useApiQuery(
     [QUERY_ROOTS.timesheets, 'attendance'],
@@ -75,6 +81,20 @@ export function useTimesheet(params) {
   return useApiQuery([QUERY_ROOTS.timesheets, 'detail'], getTimesheet, params);
 }
 
+/** A correction is part of the history, so one that was stored cannot be withdrawn. */
+async function checkCorrectionIsNotStored(http, {id, body: {employeeId}, date}) {
+  const {corrections} = await getTimesheet(http, {employeeId, weekStart: date});
+  if (corrections.some(correction => correction.id === id)) {
+    throw new ApiError({
+      status: 409,
+      code: 'already_saved',
+      message: 'Your first try was saved, without these changes. Close this, then correct that entry.',
+    });
+  }
+}
+
+/** The variables are the request's `body` without its id, and the local `date` of the entry. */
 export function useCreateClockCorrection() {
-  return useApiMutation(createClockCorrection, TIME_QUERY_ROOTS);
+  const sendRequest = (http, {id, body}) => createClockCorrection(http, {id, ...body});
+  return useCreateMutation({sendRequest, withdrawAttempt: checkCorrectionIsNotStored}, TIME_QUERY_ROOTS);
 }

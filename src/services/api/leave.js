@@ -1,6 +1,8 @@
+import {ignoreNotFound} from './ApiError';
 import {LEAVE_QUERY_ROOTS, QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {useApiQuery} from './useApiQuery';
+import {useCreateMutation} from './useCreateMutation';
 import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -62,6 +64,11 @@ export function useLeaveBalance() {
 
 export function useLeavePreview(params, {enabled}) {
   return useApiQuery([QUERY_ROOTS.leave, 'preview'], previewLeave, params, {enabled, gcTime: 0});
+}
+
+export function useCreateLeave() {
+  const withdrawAttempt = (http, {id}) => cancelLeave(http, {leaveId: id}).catch(ignoreNotFound);
+  return useCreateMutation({sendRequest: createLeave, withdrawAttempt}, LEAVE_QUERY_ROOTS);
 }
 
 /** Return the mutation of `sendRequest`, any function of this module that changes a request. */

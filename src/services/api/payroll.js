@@ -1,6 +1,8 @@
+import {ignoreNotFound} from './ApiError';
 import {QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {useApiQuery} from './useApiQuery';
+import {useCreateMutation} from './useCreateMutation';
 import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -37,7 +39,7 @@ export function addPayItem(http, {runId, ...body}) {
 }
 
 export function deletePayItem(http, {itemId}) {
-  return http.delete(`/pay-items/${itemId}`);
+  return http.delete(`/pay-items/${itemId}`).catch(ignoreNotFound);
 }
 
 /** @returns {Promise<Schemas['PayslipResponse']>} */
@@ -75,6 +77,11 @@ export function useWages(params) {
   return useApiQuery([QUERY_ROOTS.payroll, 'wages'], getWages, params, {
     refetchInterval: WAGES_REFETCH_INTERVAL_MS,
   });
+}
+
+export function useAddPayItem() {
+  const withdrawAttempt = (http, {id}) => deletePayItem(http, {itemId: id});
+  return useCreateMutation({sendRequest: addPayItem, withdrawAttempt}, [QUERY_ROOTS.payroll]);
 }
 
 /** Return the mutation of `sendRequest`, any function of this module that changes a run. */

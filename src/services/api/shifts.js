@@ -1,6 +1,8 @@
+import {ignoreNotFound} from './ApiError';
 import {QUERY_ROOTS, SCHEDULE_QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {useApiQuery} from './useApiQuery';
+import {useCreateMutation} from './useCreateMutation';
 import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -27,7 +29,7 @@ export function updateShift(http, {id, ...body}) {
 }
 
 export function deleteShift(http, {id}) {
-  return http.delete(`/shifts/${id}`);
+  return http.delete(`/shifts/${id}`).catch(ignoreNotFound);
 }
 
 /** @returns {Promise<Schemas['ScheduleResponse']>} */
@@ -57,6 +59,10 @@ export function useShifts(params) {
 
 export function useSchedule(params) {
   return useApiQuery([QUERY_ROOTS.schedule, 'week'], getSchedule, params);
+}
+
+export function useCreateShift() {
+  return useCreateMutation({sendRequest: createShift, withdrawAttempt: deleteShift}, SCHEDULE_QUERY_ROOTS);
 }
 
 /** Return the mutation of `sendRequest`, any function of this module that changes the schedule. */

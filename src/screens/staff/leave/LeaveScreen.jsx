@@ -4,6 +4,7 @@ import {
   Button,
   CardList,
   EmptyView,
+  ErrorNotice,
   Notice,
   QueryFallback,
   Screen,
@@ -45,6 +46,9 @@ export function LeaveScreen({navigation}) {
         <BalanceCard balance={balanceQuery.data} />
       ) : (
         !balanceQuery.error && <Skeleton height={164} />
+      )}
+      {query.data && !balanceQuery.data && (
+        <ErrorNotice error={balanceQuery.error} onRetry={balanceQuery.refetch} />
       )}
     </>
   );

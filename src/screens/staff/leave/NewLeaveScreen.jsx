@@ -1,6 +1,4 @@
-import {useState} from 'react';
 import {useController, useForm, useWatch} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
 
 import {formatDays, LEAVE_TYPES} from './leaveLabels';
 import {
@@ -20,7 +18,7 @@ import {
 } from '../../../components';
 import {useToday} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
-import {createLeave, useLeaveMutation, useLeavePreview} from '../../../services/api/leave';
+import {useCreateLeave, useLeavePreview} from '../../../services/api/leave';
 import {spacing} from '../../../theme';
 import {formatShortDateRange} from '../../../utils/dates';
 import {OfflineNotice} from '../../common/ConnectionBanner';
@@ -38,7 +36,7 @@ function CostNotice({dates, previewQuery: {data, error}}) {
   }
   const balances =
     data?.annualCosts.map(
-      ({days, balance}) => `${formatDays(balance.remaining - days)} of ${balance.year}`,
+      ({days, balance}) => `${formatDays(balance.remaining - days)} for ${balance.year}`,
     ) ?? [];
   return (
     <Notice
@@ -50,8 +48,7 @@ function CostNotice({dates, previewQuery: {data, error}}) {
 }
 
 export function NewLeaveScreen() {
-  const [id] = useState(() => createUuid());
-  const requestLeave = useLeaveMutation(createLeave);
+  const requestLeave = useCreateLeave();
   const form = useForm({defaultValues: {type: 'annual', dates: null, halfDay: false, reason: ''}});
   const {field, fieldState} = useController({
     control: form.control,
@@ -61,13 +58,12 @@ export function NewLeaveScreen() {
   const dates = field.value;
   const leaveDates = buildLeaveDates(useWatch({control: form.control}));
   const submission = useFormSubmit(form, async values => {
-    await requestLeave.mutateAsync({id, reason: values.reason, ...buildLeaveDates(values)});
+    await requestLeave.mutateAsync({reason: values.reason, ...buildLeaveDates(values)});
     showToast('Leave requested');
   });
-  // Once the request exists, its own dates would make the preview report an overlap.
-  const previewQuery = useLeavePreview(leaveDates, {
-    enabled: dates !== null && !submission.isSubmitting && !requestLeave.isSuccess,
-  });
+  // Once the request may exist, the preview would count it as other leave.
+  const mayExist = !requestLeave.isIdle && !requestLeave.error?.isRefusal;
+  const previewQuery = useLeavePreview(leaveDates, {enabled: dates !== null && !mayExist});
   const isRefusalCurrent = Object.entries(leaveDates).every(
     ([name, value]) => requestLeave.variables?.[name] === value,
   );

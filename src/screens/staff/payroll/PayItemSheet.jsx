@@ -1,6 +1,4 @@
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
 
 import {
   FormField,
@@ -12,7 +10,7 @@ import {
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {addPayItem, usePayrollMutation} from '../../../services/api/payroll';
+import {useAddPayItem} from '../../../services/api/payroll';
 import {parsePositiveAmount} from '../../../utils/numberInput';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {AmountField} from '../../common/NumberFields';
@@ -24,12 +22,10 @@ const KIND_OPTIONS = [
 
 export function PayItemSheet({payslip: {runId, employeeId}, onClose}) {
   const {currencyDigits} = useMembership().company;
-  const [id] = useState(() => createUuid());
-  const addItem = usePayrollMutation(addPayItem);
+  const addItem = useAddPayItem();
   const form = useForm({defaultValues: {kind: 'bonus', label: '', amount: ''}});
   const submission = useFormSubmit(form, async values => {
     await addItem.mutateAsync({
-      id,
       runId,
       employeeId,
       ...values,

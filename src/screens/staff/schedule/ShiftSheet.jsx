@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
 
 import {
   Button,
@@ -17,7 +16,7 @@ import {
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {createShift, deleteShift, updateShift, useScheduleMutation} from '../../../services/api/shifts';
+import {deleteShift, updateShift, useCreateShift, useScheduleMutation} from '../../../services/api/shifts';
 import {countMinutes, formatMinutes} from '../../../utils/dates';
 import {buildShiftTimes, getShiftClockTimes} from '../../../utils/shifts';
 import {joinParts} from '../../../utils/text';
@@ -26,12 +25,6 @@ import {TimeField} from '../../common/DateTimeField';
 
 const DEFAULT_TIMES = {startMinutes: 9 * 60, endMinutes: 17 * 60, breakMin: 30};
 const COMMON_BREAK_MINUTES = [0, 15, 30, 45, 60];
-
-/** Create the shift `id`. If an earlier attempt did so and its answer was lost, the update applies the edits since. */
-async function saveNewShift(http, {storeId, ...shift}) {
-  await createShift(http, {storeId, ...shift});
-  return updateShift(http, shift);
-}
 
 function BreakField({value, onChange}) {
   const options = [...new Set([...COMMON_BREAK_MINUTES, value])].map(minutes => ({
@@ -78,10 +71,10 @@ function RemoveShiftButton({shift, onRemoved}) {
 }
 
 /** Edits `shift`, or else adds one for `row` on `date`, at the times of that person's latest shift. */
-export function ShiftSheet({schedule, row, date, shift, onClose}) {
+export function ShiftSheet({schedule, row, date, shift, onSaved, onClose}) {
   const {company} = useMembership();
-  const [id] = useState(() => shift?.id ?? createUuid());
-  const saveShift = useScheduleMutation(shift ? updateShift : saveNewShift);
+  const createMutation = useCreateShift();
+  const updateMutation = useScheduleMutation(updateShift);
   const template = shift ?? row?.shifts.at(-1);
   const times = template
     ? {...getShiftClockTimes(template, company), breakMin: template.breakMin}
@@ -96,15 +89,16 @@ export function ShiftSheet({schedule, row, date, shift, onClose}) {
   }
 
   const submission = useFormSubmit(form, async ({employeeId, breakMin}) => {
-    await saveShift.mutateAsync({
-      id,
+    const target = shift ? {id: shift.id} : {storeId: schedule.storeId};
+    await (shift ? updateMutation : createMutation).mutateAsync({
+      ...target,
       employeeId,
       start,
       end,
       breakMin,
-      ...(!shift && {storeId: schedule.storeId}),
     });
     finish(shift ? 'Shift saved' : 'Shift added as a draft');
+    onSaved?.(values.date);
   });
   const personOptions = schedule.rows
     .filter(entry => entry.canTakeShifts || entry.employeeId === row?.employeeId)

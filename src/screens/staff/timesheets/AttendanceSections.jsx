@@ -5,7 +5,7 @@ import {Avatar, IconTile, ListRow, RowGroup, Section, StatusBadge, Text} from '.
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useNow} from '../../../hooks/useNow';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {useAttendance, useClockState} from '../../../services/api/attendance';
+import {useAttendance, useServerOffsetMs} from '../../../services/api/attendance';
 import {countMinutes, formatMinutes, getLocalDate} from '../../../utils/dates';
 import {joinParts} from '../../../utils/text';
 import {ListPreview} from '../ListPreview';
@@ -26,7 +26,7 @@ function StaffPeriodRow({period: {employeeId, employeeName, at}, ...rowProps}) {
 export function WorkingNow() {
   const {stores} = useMembership();
   const {formatInstant} = useFormatters();
-  const nowMs = useNow() + (useClockState().data?.serverOffsetMs ?? 0);
+  const nowMs = useNow() + useServerOffsetMs();
   const query = useAttendance();
   return (
     <ListPreview

@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
 
+import {suggestTimes} from './suggestedTimes';
 import {
   FormField,
   FormSheet,
@@ -12,9 +11,10 @@ import {
   Text,
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useNow} from '../../../hooks/useNow';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {useCreateClockCorrection} from '../../../services/api/attendance';
-import {buildShiftTimes} from '../../../utils/shifts';
+import {useCreateClockCorrection, useServerOffsetMs} from '../../../services/api/attendance';
+import {getLocalDate} from '../../../utils/dates';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {DateTimeField} from '../../common/DateTimeField';
 import {buildEntityOptions} from '../../common/labels';
@@ -27,24 +27,17 @@ const ACTION_OPTIONS = [
 const COMMON_REASONS = ['Forgot to clock out', 'Forgot to clock in', 'The times are right'];
 const REMOVAL_REASONS = ['Clocked twice', 'Clocked by mistake'];
 
-/** A missing time is prefilled from the day's shift, or else from an ordinary working day. */
-function suggestTimes(period, day, company) {
-  const {start, end} =
-    day.shifts[0] ?? buildShiftTimes({date: day.date, startMinutes: 9 * 60, endMinutes: 17 * 60}, company);
-  return {start: period?.start ?? start, end: period?.end ?? end};
-}
-
 /** Corrects, confirms or removes `period`. Without one, it adds time on `day`. */
 export function CorrectionSheet({timesheet, day, period, onClose}) {
   const {company, stores} = useMembership();
-  const [id] = useState(() => createUuid());
+  const nowMs = useNow() + useServerOffsetMs();
   const createCorrection = useCreateClockCorrection();
   const isRunning = period?.status === 'running';
   const needsStore = !period && timesheet.storeId === null;
   const form = useForm({
     defaultValues: {
       action: 'save',
-      ...suggestTimes(period, day, company),
+      ...suggestTimes({period, day, nowMs}, company),
       isStillAtWork: isRunning,
       storeId: needsStore ? stores[0].id : null,
       reason: '',
@@ -54,14 +47,17 @@ export function CorrectionSheet({timesheet, day, period, onClose}) {
   const isRemoval = action === 'remove';
   const submission = useFormSubmit(form, async ({start, end, storeId, reason}) => {
     const times = isRemoval ? {} : {start, end: isStillAtWork ? null : end};
-    await createCorrection.mutateAsync({
-      id,
-      employeeId: timesheet.employeeId,
-      periodId: period?.id,
-      storeId,
-      reason,
-      ...times,
-    });
+    const date = isRemoval ? day.date : getLocalDate(start, company);
+    const body = {employeeId: timesheet.employeeId, periodId: period?.id, storeId, reason, ...times};
+    try {
+      await createCorrection.mutateAsync({date, body});
+    } catch (error) {
+      if (isStillAtWork) {
+        // That field is hidden, so its message must appear above the button.
+        delete error.fields?.end;
+      }
+      throw error;
+    }
     onClose();
     showToast(isRemoval ? 'Entry removed' : 'Times saved');
   });

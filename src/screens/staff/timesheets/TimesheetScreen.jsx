@@ -48,7 +48,7 @@ function CorrectionRow({correction: {authorName, createdAt, reason, oldStart, ol
   );
 }
 
-function Timesheet({timesheet}) {
+function Timesheet({timesheet, onRefresh}) {
   const today = useToday();
   const [sheetProps, setSheetProps] = useState(null);
   const {workedMinutes, scheduledMinutes, overtimeMinutes, reviewCount, canCorrect, days, corrections} =
@@ -58,6 +58,13 @@ function Timesheet({timesheet}) {
     Scheduled: scheduledMinutes,
     Overtime: overtimeMinutes,
   }).map(([label, minutes]) => ({label, text: formatMinutes(minutes)}));
+
+  function closeSheet() {
+    setSheetProps(null);
+    // After a refusal or a lost answer, the entries on screen may be out of date.
+    onRefresh();
+  }
+
   return (
     <>
       <Card>
@@ -96,9 +103,7 @@ function Timesheet({timesheet}) {
           </RowGroup>
         </Section>
       )}
-      {sheetProps && (
-        <CorrectionSheet timesheet={timesheet} {...sheetProps} onClose={() => setSheetProps(null)} />
-      )}
+      {sheetProps && <CorrectionSheet timesheet={timesheet} {...sheetProps} onClose={closeSheet} />}
     </>
   );
 }
@@ -120,7 +125,11 @@ export function TimesheetScreen({route}) {
   );
   return (
     <Screen isNarrow header={header} onRefresh={query.refetch}>
-      {query.data ? <Timesheet timesheet={query.data} /> : <QueryFallback query={query} />}
+      {query.data ? (
+        <Timesheet timesheet={query.data} onRefresh={query.refetch} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </Screen>
   );
 }
