@@ -9,7 +9,7 @@ const STORAGE_KEY = 'preferences';
 export const PreferencesModel = types
   .model('Preferences', {
     // Tells this device's clock events from those of others.
-    deviceId: types.optional(types.string, () => createUuid()),
+    deviceId: types.maybeNull(types.string),
     appearance: types.optional(types.enumeration(['system', 'light', 'dark']), 'system'),
     companyId: types.maybeNull(types.string),
     sellingStoreId: types.maybeNull(types.string),
@@ -22,6 +22,11 @@ export const PreferencesModel = types
       applySnapshot(self, (yield storage.readValue(STORAGE_KEY).catch(ignoreStorageError)) ?? {});
       onSnapshot(self, snapshot => storage.writeValue(STORAGE_KEY, snapshot).catch(ignoreStorageError));
     }),
+    /** Return the device's id. The first call creates and stores it. */
+    ensureDeviceId() {
+      self.deviceId ??= createUuid();
+      return self.deviceId;
+    },
     setAppearance(appearance) {
       self.appearance = appearance;
     },

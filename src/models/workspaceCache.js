@@ -47,6 +47,8 @@ export async function openQueryCache({queryClient, storage}, {scope, peopleRevis
     queryClient.removeQueries({predicate, type: 'inactive'});
     // A response in transit may still hold the name.
     queryClient.cancelQueries({predicate}).then(() => queryClient.invalidateQueries({predicate}));
+    // The clock must work offline, and is stored again only by a fetch.
+    queryClient.invalidateQueries({queryKey: [QUERY_ROOTS.clock]});
   }
 
   return {applyPeopleRevision, stopPersisting};

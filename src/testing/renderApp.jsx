@@ -3,6 +3,7 @@ import {Dimensions, Linking} from 'react-native';
 
 import {App} from '../App';
 import {createFakePlatform, createMemoryStorage} from './fakePlatform';
+import {loseResponse, network} from './network';
 import {createSession, PASSWORD} from './shop';
 import {createLockManager} from '../utils/async';
 
@@ -47,6 +48,14 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+/** Press the button `name`, whose request to `route` is applied but not answered, and wait for Retry. */
+export async function pressWithLostResponse(name, route) {
+  const restoreRoute = network.interceptRoute(route, loseResponse);
+  await pressButton(name);
+  await screen.findByText('Retry');
+  restoreRoute();
 }
 
 /** Replace the text of the input labeled `label`. */

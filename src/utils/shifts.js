@@ -1,10 +1,14 @@
 import {addDays, formatInstant, formatMinutes, getClockMinutes, getLocalDate, toInstant} from './dates';
 import {joinParts} from './text';
 
-/** Return "9:00 AM – 5:00 PM". An end on another date has its weekday. */
+/** Return "9:00 AM – 5:00 PM" or "12:00 – 8:00 PM". An end on another date has its weekday. */
 export function formatTimeRange({start, end}, company) {
   const isOvernight = getLocalDate(start, company) !== getLocalDate(end, company);
-  return `${formatInstant(start, 'time', company)} – ${formatInstant(end, isOvernight ? 'weekdayAndTime' : 'time', company)}`;
+  const startText = formatInstant(start, 'time', company);
+  const endText = formatInstant(end, isOvernight ? 'weekdayAndTime' : 'time', company);
+  const dayPeriod = startText.match(/\s[AP]\.?M\.?$/i)?.[0];
+  const isDayPeriodRepeated = !isOvernight && dayPeriod !== undefined && endText.endsWith(dayPeriod);
+  return `${isDayPeriodRepeated ? startText.replace(dayPeriod, '') : startText} – ${endText}`;
 }
 
 export function describeShift(shift, company) {

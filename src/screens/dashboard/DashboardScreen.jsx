@@ -147,7 +147,10 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
           canSeeWages={canSeeWages}
         />
       ) : (
-        <QueryFallback query={query} skeleton={<DashboardSkeleton />} />
+        <>
+          {query.isError && <ClockCard isCompact />}
+          <QueryFallback query={query} skeleton={<DashboardSkeleton />} />
+        </>
       )}
     </Screen>
   );

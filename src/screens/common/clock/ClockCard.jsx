@@ -1,9 +1,9 @@
-import {useMutation} from '@tanstack/react-query';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
 import {MissedClockOutSheet} from './MissedClockOutSheet';
 import {useClock} from './useClock';
+import {useClockToggle} from './useClockToggle';
 import {
   Button,
   Card,
@@ -36,7 +36,7 @@ function describeClock(
       figure: todayMinutes > 0 ? `${formatMinutes(todayMinutes)} today` : 'Off the clock',
     };
   }
-  const state = `Clocked in at ${formatRecentInstant(openPeriod.start, today, company)}`;
+  const state = `Clocked in ${formatRecentInstant(openPeriod.start, today, company)}`;
   return {shift, state, tone: isOverdue ? 'warning' : 'success', figure: formatMinutes(runningMinutes)};
 }
 
@@ -79,11 +79,7 @@ export const ClockCard = observer(function ClockCard({isCompact = false}) {
   const {company} = useMembership();
   const {query, clock} = useClock();
   const [missedStart, setMissedStart] = useState(null);
-  // After a refusal, the state on this device is out of date.
-  const submitEvent = useMutation({
-    mutationFn: kind => clock.submitEvent({kind}),
-    onError: () => query.refetch(),
-  });
+  const {toggleClock, isPending, error} = useClockToggle({query, clock});
   if (clock === null) {
     return query.error ? (
       <Notice
@@ -103,8 +99,8 @@ export const ClockCard = observer(function ClockCard({isCompact = false}) {
       icon={isCompact ? undefined : 'clock-outline'}
       variant={isCompact || clock.isOverdue ? 'secondary' : 'primary'}
       isSmall={isCompact}
-      isLoading={submitEvent.isPending}
-      onPress={() => submitEvent.mutate(clock.openPeriod ? 'out' : 'in')}
+      isLoading={isPending}
+      onPress={toggleClock}
     />
   );
 
@@ -122,7 +118,7 @@ export const ClockCard = observer(function ClockCard({isCompact = false}) {
           <StatusBadge label="Pending sync" tone="warning" icon="cloud-sync-outline" />
         </Row>
       )}
-      <ErrorNotice error={submitEvent.error} onRetry={() => submitEvent.mutate(submitEvent.variables)} />
+      <ErrorNotice error={error} onRetry={toggleClock} />
       {clock.isOverdue && (
         <>
           <Notice

@@ -15,7 +15,7 @@ export function MissedClockOutSheet({clock, start, onClose}) {
   const submission = useFormSubmit(form, async ({leftAt}) => {
     await clock.submitEvent({kind: 'out', leftAt});
     onClose();
-    showToast('Sent for a manager to confirm');
+    showToast('Saved for a manager to confirm');
   });
   const validateTime = leftAt =>
     Date.parse(start) < Date.parse(leftAt) && Date.parse(leftAt) <= clock.nowMs

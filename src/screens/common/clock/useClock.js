@@ -44,7 +44,7 @@ export function useClock() {
       queue.submitItem('clock', {
         id: createUuid(),
         storeId: openPeriod?.storeId ?? store.id,
-        deviceId: preferences.deviceId,
+        deviceId: preferences.ensureDeviceId(),
         ...fields,
       }),
   };
