@@ -74,12 +74,12 @@ export function WorkspaceNavigator() {
     <NavigationRoot linking={WORKSPACE_LINKING} homeRouteName={TABS_ROUTE_NAME}>
       <Stack.Navigator screenOptions={{headerShown: false}} layout={props => <SidebarLayout {...props} />}>
         <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
-        {innerRoutes.map(({name, title, component}) => (
+        {innerRoutes.map(({name, title, component, options}) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            options={{title}}
+            options={{title, ...options}}
             layout={renderInnerScreen}
           />
         ))}

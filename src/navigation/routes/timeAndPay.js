@@ -17,6 +17,8 @@ export const TIME_AND_PAY_ROUTES = [
     title: 'Schedule',
     permission: 'manage_time',
     component: ScheduleScreen,
+    // From iOS 26, a swipe to the right goes back from anywhere on a screen. Here it shows the previous week.
+    options: {fullScreenGestureEnabled: false},
   },
   {name: 'OwnShifts', path: 'shifts', title: 'Your shifts', component: OwnShiftsScreen},
   {

@@ -47,9 +47,25 @@ function SkippedShiftsSheet({result: {copiedCount, skipped}, onClose}) {
   );
 }
 
-export function ScheduleActions({schedule: {storeId, weekStart, unpublishedCount}}) {
-  const copyWeek = useScheduleMutation(copyPreviousWeek);
+function PublishSheet({schedule: {storeId, weekStart, unpublishedCount}, onClose}) {
   const publish = useScheduleMutation(publishWeek);
+  // The schedule's count becomes 0 before the sheet closes.
+  const [shiftCount] = useState(unpublishedCount);
+  return (
+    <ActionSheet
+      title={`Publish ${formatPlural(shiftCount, 'shift')}?`}
+      message="The people on them are notified, and see them in their app."
+      confirmLabel="Publish shifts"
+      variant="primary"
+      onConfirm={() => publish.mutateAsync({storeId, weekStart}).then(() => showToast('Schedule published'))}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ScheduleActions({schedule}) {
+  const {storeId, weekStart, unpublishedCount} = schedule;
+  const copyWeek = useScheduleMutation(copyPreviousWeek);
   const [copyResult, setCopyResult] = useState(null);
 
   function reportCopy(result) {
@@ -63,16 +79,7 @@ export function ScheduleActions({schedule: {storeId, weekStart, unpublishedCount
   }
 
   const startCopy = () => copyWeek.mutate({storeId, weekStart}, {onSuccess: reportCopy});
-  const renderPublishSheet = closeSheet => (
-    <ActionSheet
-      title={`Publish ${formatPlural(unpublishedCount, 'shift')}?`}
-      message="The people on them are notified, and see them in their app."
-      confirmLabel="Publish shifts"
-      variant="primary"
-      onConfirm={() => publish.mutateAsync({storeId, weekStart}).then(() => showToast('Schedule published'))}
-      onClose={closeSheet}
-    />
-  );
+  const renderPublishSheet = closeSheet => <PublishSheet schedule={schedule} onClose={closeSheet} />;
 
   return (
     <>

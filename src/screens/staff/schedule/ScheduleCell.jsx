@@ -1,8 +1,6 @@
-import {useState} from 'react';
-import {Pressable} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import {Pressable, useWindowDimensions} from 'react-native';
 
+import {DraggableShift, LONG_PRESS_MS} from './DraggableShift';
 import {describeAbsence} from './scheduleCells';
 import {Icon, selectTone, Stack, Text} from '../../../components';
 import {useMembership} from '../../../hooks/useWorkspace';
@@ -10,8 +8,9 @@ import {createStyles, useLayout, useTheme} from '../../../theme';
 import {formatInstant, formatLocalDate} from '../../../utils/dates';
 import {formatCompactTime, formatTimeRange} from '../../../utils/shifts';
 
-const LONG_PRESS_MS = 250;
-const NO_OFFSET = {x: 0, y: 0};
+const CELL_MARGIN = 2;
+// In a narrower window, "10:30a" fits a cell only without its letter.
+const DAY_PERIOD_MIN_WINDOW_WIDTH = 375;
 
 function describeCell({row, date, shifts, absence}, company) {
   const entries = [
@@ -24,6 +23,7 @@ function describeCell({row, date, shifts, absence}, company) {
 function CellContent({cell: {row, shifts, absence}, tone}) {
   const {company} = useMembership();
   const {isPhone} = useLayout();
+  const fitsDayPeriod = useWindowDimensions().width >= DAY_PERIOD_MIN_WINDOW_WIDTH;
   const styles = useStyles();
   const absenceIcon = absence?.status === 'pending' ? 'timer-sand' : 'beach';
   if (shifts.length === 0) {
@@ -49,7 +49,7 @@ function CellContent({cell: {row, shifts, absence}, tone}) {
           numberOfLines={1}
           allowFontScaling={false}
           style={isPhone && line.length > 4 && styles.longTime}>
-          {line}
+          {fitsDayPeriod ? line : line.replace(/(:\d\d)[ap]$/, '$1')}
         </Text>
       ))}
       {absence && (
@@ -61,74 +61,58 @@ function CellContent({cell: {row, shifts, absence}, tone}) {
   );
 }
 
-/** One person's day. Holding a shift picks it up, and `onDrop` gets how many columns and rows it has moved. */
-export function ScheduleCell({cell, onPress, onDragChange, onDrop}) {
+function CellButton({cell, isDragging = false, ...pressableProps}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {company} = useMembership();
-  const [size, setSize] = useState(null);
-  const [isDragging, setIsDragging] = useState(false);
-  const offset = useSharedValue(NO_OFFSET);
-  const dragStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: offset.get().x}, {translateY: offset.get().y}],
-  }));
-
-  function changeDragging(isActive) {
-    offset.set(NO_OFFSET);
-    setIsDragging(isActive);
-    onDragChange(isActive);
-  }
-
-  const canDrag = cell.shifts.length === 1;
-  const drag = usePanGesture({
-    enabled: canDrag,
-    runOnJS: true,
-    activateAfterLongPress: LONG_PRESS_MS,
-    onActivate: () => changeDragging(true),
-    onUpdate: ({translationX, translationY}) => offset.set({x: translationX, y: translationY}),
-    async onDeactivate({translationX, translationY, canceled}) {
-      if (!canceled) {
-        await onDrop(Math.round(translationX / size.width), Math.round(translationY / size.height));
-      }
-      changeDragging(false);
-    },
-  });
-
   const tone = selectTone(cell.row.employeeName);
   const hasDraft = cell.shifts.some(shift => !shift.published);
   return (
-    <Stack
-      flex={1}
-      style={[styles.slot, isDragging && styles.draggedSlot]}
-      onLayout={event => setSize(event.nativeEvent.layout)}>
-      <GestureDetector gesture={drag} touchAction={canDrag ? 'none' : 'pan-y'}>
-        <Animated.View style={dragStyle}>
-          <Pressable
-            role="button"
-            aria-label={describeCell(cell, company)}
-            onPress={onPress}
-            // With a long-press handler, releasing a dragged shift is not also a press.
-            delayLongPress={LONG_PRESS_MS}
-            onLongPress={canDrag ? () => {} : undefined}
-            style={({pressed, hovered}) => [
-              styles.cell,
-              cell.shifts.length > 0 && {backgroundColor: colors[`${tone}Tint`]},
-              hasDraft && {borderColor: colors[tone], borderStyle: 'dashed'},
-              isDragging ? styles.draggedCell : (pressed || hovered) && styles.highlightedCell,
-            ]}>
-            <CellContent cell={cell} tone={tone} />
-          </Pressable>
-        </Animated.View>
-      </GestureDetector>
-    </Stack>
+    <Pressable
+      role="button"
+      aria-label={describeCell(cell, company)}
+      hitSlop={CELL_MARGIN}
+      style={({pressed, hovered}) => [
+        styles.cell,
+        cell.shifts.length > 0 && {backgroundColor: colors[`${tone}Tint`]},
+        hasDraft && {borderColor: colors[tone], borderStyle: 'dashed'},
+        isDragging ? styles.draggedCell : (pressed || hovered) && styles.highlightedCell,
+      ]}
+      {...pressableProps}>
+      <CellContent cell={cell} tone={tone} />
+    </Pressable>
+  );
+}
+
+/** One person's day. If it has exactly one shift, `dragProps` are those of its DraggableShift. */
+export function ScheduleCell({cell, onPress, ...dragProps}) {
+  if (cell.shifts.length !== 1) {
+    return (
+      <Stack flex={1}>
+        <CellButton cell={cell} onPress={onPress} />
+      </Stack>
+    );
+  }
+  return (
+    <DraggableShift shiftId={cell.shifts[0].id} {...dragProps}>
+      {isDragging => (
+        <CellButton
+          cell={cell}
+          isDragging={isDragging}
+          onPress={onPress}
+          // With a long-press handler, releasing a dragged shift is not also a press.
+          delayLongPress={LONG_PRESS_MS}
+          onLongPress={() => {}}
+        />
+      )}
+    </DraggableShift>
   );
 }
 
 const useStyles = createStyles(({colors, shadows}) => ({
-  slot: {padding: 2},
-  draggedSlot: {zIndex: 1},
   cell: {
     height: 50,
+    margin: CELL_MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 8,

@@ -1,5 +1,6 @@
-import {lazy, Suspense, useState} from 'react';
+import {lazy, Suspense, useCallback, useState} from 'react';
 
+import {CellShiftsSheet} from './CellShiftsSheet';
 import {ScheduleActions} from './ScheduleActions';
 import {DayShifts, WeekTotals} from './ScheduleSummaries';
 import {ShiftSheet} from './ShiftSheet';
@@ -36,25 +37,36 @@ export function ScheduleScreen({navigation, route}) {
   const storeId = (stores.find(({id}) => id === route.params?.storeId) ?? stores[0]).id;
   const {date, weekStart, stepperProps} = useWeekParam();
   const query = useSchedule({storeId, weekStart});
-  const moveMutation = useScheduleMutation(updateShift);
+  const {mutateAsync: saveShift} = useScheduleMutation(updateShift);
   const [sheetProps, setSheetProps] = useState(null);
+  const [cellSheetProps, setCellSheetProps] = useState(null);
   const schedule = query.data;
+  const selectDate = value => navigation.setParams({date: value});
 
-  function openCell({row, date: cellDate, shifts, absence}) {
-    navigation.setParams({date: cellDate});
-    const isAway = absence?.status === 'approved' && !absence.halfDay;
-    if (shifts.length === 1 || (shifts.length === 0 && row.canTakeShifts && !isAway)) {
-      setSheetProps({row, date: cellDate, shift: shifts[0]});
-    }
-  }
-
-  function moveShift(shift, target) {
-    const times = buildShiftTimes({date: target.date, ...getShiftClockTimes(shift, company)}, company);
-    return moveMutation.mutateAsync({id: shift.id, employeeId: target.row.employeeId, ...times}).then(
-      () => showToast('Shift moved'),
-      error => showToast(describeError(error), 'danger'),
-    );
-  }
+  // With stable handlers, the grid's rows render only when the schedule changes.
+  const openCell = useCallback(
+    ({row, date: cellDate, shifts, absence}) => {
+      navigation.setParams({date: cellDate});
+      if (shifts.length > 1) {
+        setCellSheetProps({employeeId: row.employeeId, date: cellDate});
+      } else if (shifts.length === 0 && absence?.status === 'approved' && !absence.halfDay) {
+        navigation.navigate('LeaveRequest', {leaveId: absence.id});
+      } else if (shifts.length === 1 || row.canTakeShifts) {
+        setSheetProps({row, date: cellDate, shift: shifts[0]});
+      }
+    },
+    [navigation],
+  );
+  const moveShift = useCallback(
+    (shift, target) => {
+      const times = buildShiftTimes({date: target.date, ...getShiftClockTimes(shift, company)}, company);
+      return saveShift({id: shift.id, employeeId: target.row.employeeId, ...times}).then(
+        () => showToast('Shift moved'),
+        error => showToast(describeError(error), 'danger'),
+      );
+    },
+    [company, saveShift],
+  );
 
   const stepper = (
     <RangeStepper
@@ -91,7 +103,7 @@ export function ScheduleScreen({navigation, route}) {
               <WeekGrid
                 schedule={schedule}
                 selectedDate={date}
-                onSelectDate={value => navigation.setParams({date: value})}
+                onSelectDate={selectDate}
                 onPressCell={openCell}
                 onMoveShift={moveShift}
                 onStepWeek={stepperProps.onStep}
@@ -106,7 +118,19 @@ export function ScheduleScreen({navigation, route}) {
             end={<WeekTotals schedule={schedule} />}
           />
           {sheetProps && (
-            <ShiftSheet schedule={schedule} {...sheetProps} onClose={() => setSheetProps(null)} />
+            <ShiftSheet
+              schedule={schedule}
+              {...sheetProps}
+              onSaved={selectDate}
+              onClose={() => setSheetProps(null)}
+            />
+          )}
+          {cellSheetProps && (
+            <CellShiftsSheet
+              schedule={schedule}
+              {...cellSheetProps}
+              onClose={() => setCellSheetProps(null)}
+            />
           )}
         </>
       ) : (

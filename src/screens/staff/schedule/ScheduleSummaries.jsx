@@ -16,6 +16,19 @@ import {useMembership} from '../../../hooks/useWorkspace';
 import {formatLocalDate, formatMinutes} from '../../../utils/dates';
 import {describeShift} from '../../../utils/shifts';
 
+export function ShiftRow({row, shift, onPress}) {
+  const {company} = useMembership();
+  return (
+    <ListRow
+      leading={<Avatar name={row.employeeName} />}
+      title={row.employeeName}
+      subtitle={describeShift(shift, company)}
+      trailing={shift.published ? undefined : <StatusBadge label="Draft" tone="warning" />}
+      onPress={onPress}
+    />
+  );
+}
+
 /** The shifts and leave of one date. `onEdit` gets the props of a ShiftSheet. */
 export function DayShifts({schedule, date, onEdit}) {
   const navigation = useNavigation();
@@ -25,14 +38,7 @@ export function DayShifts({schedule, date, onEdit}) {
     .flatMap(({row, shifts}) => shifts.map(shift => ({row, shift})))
     .sort((first, second) => Date.parse(first.shift.start) - Date.parse(second.shift.start))
     .map(({row, shift}) => (
-      <ListRow
-        key={shift.id}
-        leading={<Avatar name={row.employeeName} />}
-        title={row.employeeName}
-        subtitle={describeShift(shift, company)}
-        trailing={shift.published ? undefined : <StatusBadge label="Draft" tone="warning" />}
-        onPress={() => onEdit({row, date, shift})}
-      />
+      <ShiftRow key={shift.id} row={row} shift={shift} onPress={() => onEdit({row, date, shift})} />
     ));
   const absenceRows = cells
     .filter(cell => cell.absence)

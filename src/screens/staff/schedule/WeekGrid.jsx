@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {Fragment, memo, useState} from 'react';
 import {Pressable} from 'react-native';
 import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-native-gesture-handler';
 
@@ -12,6 +12,8 @@ import {formatLocalDate, formatMinutes, listWeekDates} from '../../../utils/date
 
 const SWIPE_START_DISTANCE = 20;
 const SWIPE_DISTANCE = 60;
+// The days are repeated, so that they are always in view while a large team scrolls.
+const ROWS_PER_HEADER = 8;
 
 function DayHeader({date, isSelected, onPress}) {
   const styles = useStyles();
@@ -36,10 +38,11 @@ function DayHeader({date, isSelected, onPress}) {
   );
 }
 
-function PersonCell({row: {employeeName, scheduledMinutes}, style}) {
+function PersonCell({row: {employeeName, scheduledMinutes}}) {
+  const styles = useStyles();
   if (useLayout().isPhone) {
     return (
-      <Stack aria-hidden align="center" style={style}>
+      <Stack aria-hidden align="center" style={styles.phonePerson}>
         <Avatar name={employeeName} size={30} />
         <Text variant="axis" numberOfLines={1} allowFontScaling={false}>
           {employeeName.split(' ')[0]}
@@ -48,7 +51,7 @@ function PersonCell({row: {employeeName, scheduledMinutes}, style}) {
     );
   }
   return (
-    <Row gap="sm" style={style}>
+    <Row gap="sm" style={styles.widePerson}>
       <Avatar name={employeeName} size={36} />
       <Stack flex={1}>
         <Text variant="strong" numberOfLines={1}>
@@ -60,27 +63,48 @@ function PersonCell({row: {employeeName, scheduledMinutes}, style}) {
   );
 }
 
-/** People by weekday. A swipe calls `onStepWeek`, and a dropped shift calls `onMoveShift(shift, targetCell)`. */
-export function WeekGrid({
-  schedule: {rows, weekStart},
-  selectedDate,
-  onSelectDate,
-  onPressCell,
-  onMoveShift,
-  onStepWeek,
-}) {
+/** Memoized, so that selecting a day or opening a sheet does not render a large team's cells again. */
+const PersonRow = memo(function PersonRow({rows, rowIndex, weekStart, onPressCell, onMoveShift}) {
   const styles = useStyles();
   const {company} = useMembership();
-  const {isPhone, isDesktop} = useLayout();
-  const [draggedRowIndex, setDraggedRowIndex] = useState(null);
+  const [isDragging, setIsDragging] = useState(false);
   const dates = listWeekDates(weekStart);
-  const cells = rows.map(row => dates.map(date => getCell(row, date, company)));
-  const personStyle = isPhone ? styles.phonePerson : styles.widePerson;
+  const cells = dates.map(date => getCell(rows[rowIndex], date, company));
+
+  async function dropShift(cell, {row, date}) {
+    if (row !== undefined && date !== undefined && (row !== cell.row || date !== cell.date)) {
+      await onMoveShift(cell.shifts[0], {row, date});
+    }
+  }
+
+  return (
+    <Row style={isDragging && styles.draggedRow}>
+      <PersonCell row={rows[rowIndex]} />
+      {cells.map((cell, columnIndex) => (
+        <ScheduleCell
+          key={cell.date}
+          cell={cell}
+          onPress={() => onPressCell(cell)}
+          onDragChange={setIsDragging}
+          onDrop={(columnOffset, rowOffset) =>
+            dropShift(cell, {row: rows[rowIndex + rowOffset], date: dates[columnIndex + columnOffset]})
+          }
+        />
+      ))}
+    </Row>
+  );
+});
+
+/** People by weekday. A swipe calls `onStepWeek`, and a dropped shift calls `onMoveShift(shift, {row, date})`. */
+export function WeekGrid({schedule: {rows, weekStart}, selectedDate, onSelectDate, onStepWeek, ...rowProps}) {
+  const styles = useStyles();
+  const {isPhone, isDesktop} = useLayout();
 
   const swipe = usePanGesture({
+    testID: 'week-swipe',
     // With a mouse, a drag that starts too early must not change the week.
     enabled: !isDesktop,
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
     failOffsetY: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
     onDeactivate({translationX, canceled}) {
@@ -90,42 +114,29 @@ export function WeekGrid({
     },
   });
 
-  async function dropShift(cell, targetCell) {
-    if (targetCell !== undefined && targetCell !== cell) {
-      await onMoveShift(cell.shifts[0], targetCell);
-    }
-  }
+  const dayHeaders = (
+    <Row role="radiogroup" aria-label="Day">
+      <Stack style={isPhone ? styles.phonePerson : styles.widePerson} />
+      {listWeekDates(weekStart).map(date => (
+        <DayHeader
+          key={date}
+          date={date}
+          isSelected={date === selectedDate}
+          onPress={() => onSelectDate(date)}
+        />
+      ))}
+    </Row>
+  );
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Card collapsable={false} style={isPhone && styles.phoneCard}>
-          <Row role="radiogroup" aria-label="Day">
-            <Stack style={personStyle} />
-            {dates.map(date => (
-              <DayHeader
-                key={date}
-                date={date}
-                isSelected={date === selectedDate}
-                onPress={() => onSelectDate(date)}
-              />
-            ))}
-          </Row>
           {rows.map((row, rowIndex) => (
-            <Row key={row.employeeId} style={rowIndex === draggedRowIndex && styles.draggedRow}>
-              <PersonCell row={row} style={personStyle} />
-              {cells[rowIndex].map((cell, columnIndex) => (
-                <ScheduleCell
-                  key={cell.date}
-                  cell={cell}
-                  onPress={() => onPressCell(cell)}
-                  onDragChange={isDragging => setDraggedRowIndex(isDragging ? rowIndex : null)}
-                  onDrop={(columnOffset, rowOffset) =>
-                    dropShift(cell, cells[rowIndex + rowOffset]?.[columnIndex + columnOffset])
-                  }
-                />
-              ))}
-            </Row>
+            <Fragment key={row.employeeId}>
+              {rowIndex % ROWS_PER_HEADER === 0 && dayHeaders}
+              <PersonRow rows={rows} rowIndex={rowIndex} weekStart={weekStart} {...rowProps} />
+            </Fragment>
           ))}
         </Card>
       </GestureDetector>
