@@ -7,7 +7,7 @@ import {useOpenTab} from '../../hooks/useOpenTab';
 import {usePermission} from '../../hooks/useWorkspace';
 import {radii, spacing, useLayout} from '../../theme';
 import {calculatePercent} from '../../utils/money';
-import {formatCount, joinCounts} from '../../utils/text';
+import {formatCount, formatPlural, joinCounts} from '../../utils/text';
 
 function StatCard({label, value, detail, icon, tone, onPress}) {
   const {isDesktop} = useLayout();
@@ -44,6 +44,15 @@ function StatCard({label, value, detail, icon, tone, onPress}) {
   );
 }
 
+function describeApprovals({pendingApprovalCount, pendingLeaveCount}) {
+  const hireCount = pendingApprovalCount - pendingLeaveCount;
+  // Both in full would not fit on one line.
+  if (hireCount > 0 && pendingLeaveCount > 0) {
+    return `${formatPlural(hireCount, 'new hire')}, ${formatCount(pendingLeaveCount)} leave`;
+  }
+  return joinCounts({'new hire': hireCount, 'leave request': pendingLeaveCount}) || 'Nothing waiting';
+}
+
 /** The row of key figures for `store`, or for all stores. On the desktop, `children` come first. */
 export function StatCards({dashboard, store, children}) {
   const {isDesktop} = useLayout();
@@ -51,15 +60,7 @@ export function StatCards({dashboard, store, children}) {
   const openTab = useOpenTab();
   const navigation = useNavigation();
   const canApprove = usePermission('manage_time');
-  const {
-    averageSale,
-    grossProfit,
-    lowStockCount,
-    orderCount,
-    pendingApprovalCount,
-    pendingLeaveCount,
-    salesTotal,
-  } = dashboard;
+  const {averageSale, grossProfit, lowStockCount, orderCount, pendingApprovalCount, salesTotal} = dashboard;
   const marginPercent = grossProfit && calculatePercent(grossProfit, salesTotal);
 
   return (
@@ -85,12 +86,7 @@ export function StatCards({dashboard, store, children}) {
         <StatCard
           label="To approve"
           value={formatCount(pendingApprovalCount)}
-          detail={
-            joinCounts({
-              'new hire': pendingApprovalCount - pendingLeaveCount,
-              'leave request': pendingLeaveCount,
-            }) || 'Nothing waiting'
-          }
+          detail={describeApprovals(dashboard)}
           icon="account-check-outline"
           tone="indigo"
           onPress={() => navigation.navigate('Approvals')}

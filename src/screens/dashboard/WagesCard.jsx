@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {IconTile, ListRow, RowGroup, Skeleton, Text} from '../../components';
-import {useFormatters} from '../../hooks/useFormatters';
+import {IconTile, RowGroup, Skeleton} from '../../components';
 import {useWages} from '../../services/api/payroll';
 import {calculatePercent} from '../../utils/money';
 import {formatCount} from '../../utils/text';
+import {AmountRow} from '../common/Amount';
 
 const CARD_HEIGHT = 78;
 
 /** The wages of the dashboard's period so far, as a share of its sales. */
 export function WagesCard({dashboard, store}) {
   const navigation = useNavigation();
-  const {formatMoney} = useFormatters();
   const {data, error} = useWages({from: dashboard.buckets[0].date, to: dashboard.today, storeId: store?.id});
   if (data === undefined && error === null) {
     return <Skeleton height={CARD_HEIGHT} />;
@@ -20,17 +19,11 @@ export function WagesCard({dashboard, store}) {
   const share = percent === null ? 'No sales to compare with yet' : `${formatCount(percent ?? 0)}% of sales`;
   return (
     <RowGroup>
-      <ListRow
+      <AmountRow
         leading={<IconTile icon="cash-multiple" tone="teal" />}
         title="Wages so far"
         subtitle={error ? 'Not available right now' : share}
-        trailing={
-          error ? undefined : (
-            <Text variant="heading" isTabular>
-              {formatMoney(data.wages)}
-            </Text>
-          )
-        }
+        amount={error ? undefined : data.wages}
         style={{minHeight: CARD_HEIGHT - 2}}
         onPress={() => navigation.navigate('Payroll')}
       />

@@ -1,25 +1,17 @@
 import {describeHours} from './payrollLabels';
-import {
-  CardList,
-  EmptyView,
-  IconTile,
-  ListRow,
-  QueryFallback,
-  Screen,
-  ScreenHeader,
-} from '../../../components';
+import {CardList, EmptyView, IconTile, QueryFallback, Screen, ScreenHeader} from '../../../components';
 import {useOwnPayslips} from '../../../services/api/payroll';
 import {formatPeriod} from '../../../utils/dates';
-import {Amount} from '../../common/Amount';
+import {AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 function renderRow(payslip, onPress) {
   return (
-    <ListRow
+    <AmountRow
       leading={<IconTile icon="cash-multiple" tone="success" />}
       title={formatPeriod(payslip.periodStart, payslip.periodEnd)}
       subtitle={describeHours(payslip)}
-      trailing={<Amount value={payslip.net} />}
+      amount={payslip.net}
       onPress={onPress}
     />
   );

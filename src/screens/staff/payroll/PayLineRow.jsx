@@ -1,9 +1,9 @@
-import {ActionSheet, IconButton, ListRow, Row, SheetButton} from '../../../components';
+import {ActionSheet, SheetButton, TextButton} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {deletePayItem, usePayrollMutation} from '../../../services/api/payroll';
 import {formatMinutes, formatPeriod} from '../../../utils/dates';
 import {formatCount} from '../../../utils/text';
-import {Amount} from '../../common/Amount';
+import {AmountRow} from '../../common/Amount';
 import {formatDays} from '../leave/leaveLabels';
 
 const LINE_TITLES = {
@@ -50,25 +50,21 @@ export function PayLineRow({line}) {
       onClose={closeSheet}
     />
   );
-  const trailing = (
-    <Row gap="xs">
-      {line.itemId && (
-        <SheetButton
-          component={IconButton}
-          icon="trash-can-outline"
-          variant="plain"
-          label={`Remove ${line.label ?? line.kind}`}
-          renderSheet={renderRemovalSheet}
-        />
-      )}
-      <Amount value={line.amount} />
-    </Row>
+  const removeButton = line.itemId && (
+    <SheetButton
+      component={TextButton}
+      label="Remove"
+      color="danger"
+      aria-label={`Remove ${line.label ?? line.kind}`}
+      renderSheet={renderRemovalSheet}
+    />
   );
   return (
-    <ListRow
+    <AmountRow
       title={LINE_TITLES[line.kind]}
+      amount={line.amount}
       subtitle={describeArithmetic(line, formatMoney)}
-      trailing={trailing}
+      trailing={removeButton}
     />
   );
 }

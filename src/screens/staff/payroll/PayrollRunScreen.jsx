@@ -1,26 +1,30 @@
+import {useWindowDimensions} from 'react-native';
+
+import {FinalizeSheet} from './FinalizeSheet';
 import {NetPayCard} from './NetPayCard';
 import {describeHours, PAYSLIP_ISSUES, RUN_BADGES, TAX_NOTE} from './payrollLabels';
 import {
-  ActionSheet,
   Avatar,
   CardList,
   EmptyView,
-  ListRow,
+  Figure,
   Notice,
   QueryFallback,
   Row,
   Screen,
   ScreenHeader,
   SheetButton,
-  showToast,
+  Stack,
   StatusBadge,
+  Text,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {finalizePayrollRun, usePayrollMutation, usePayrollRun} from '../../../services/api/payroll';
+import {usePayrollRun} from '../../../services/api/payroll';
 import {useLayout} from '../../../theme';
 import {formatMinutes, formatPeriod} from '../../../utils/dates';
+import {isPositive} from '../../../utils/money';
 import {formatPlural} from '../../../utils/text';
-import {Amount} from '../../common/Amount';
+import {AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {PERSON_COLUMN} from '../personColumn';
 
@@ -34,6 +38,18 @@ function renderIssues({issues}) {
   );
 }
 
+function AmountCell({value, variant}) {
+  return (
+    <Stack flex={1}>
+      <Figure variant={variant} align="right" isTabular>
+        {useFormatters().formatMoney(value)}
+      </Figure>
+    </Stack>
+  );
+}
+
+// A narrower window has no room for the nine columns.
+const TABLE_MIN_WINDOW_WIDTH = 1280;
 const AMOUNT_TITLES = {
   base: 'Base pay',
   overtime: 'Overtime pay',
@@ -59,54 +75,47 @@ const COLUMNS = [
   ...Object.entries(AMOUNT_TITLES).map(([name, title]) => ({
     title,
     isNumeric: true,
-    renderCell: payslip => <Amount value={payslip[name]} variant={name === 'net' ? 'strong' : 'body'} />,
+    renderCell: payslip => <AmountCell value={payslip[name]} variant={name === 'net' ? 'strong' : 'body'} />,
   })),
 ];
 
-function renderRow(payslip, onPress) {
+function PayslipRow({payslip, onPress}) {
+  const {formatMoney} = useFormatters();
+  const amountTexts = Object.entries(AMOUNT_TITLES)
+    .filter(([name]) => name !== 'net' && isPositive(payslip[name]))
+    .map(([name, title]) => `${title} ${formatMoney(payslip[name])}`);
   return (
-    <ListRow
+    <AmountRow
       leading={<Avatar name={payslip.employeeName} />}
       title={payslip.employeeName}
       subtitle={describeHours(payslip)}
-      trailing={<Amount value={payslip.net} />}
+      amount={payslip.net}
       onPress={onPress}>
+      {amountTexts.length > 1 &&
+        amountTexts.map(text => (
+          <Text key={text} variant="caption">
+            {text}
+          </Text>
+        ))}
       {renderIssues(payslip)}
-    </ListRow>
-  );
-}
-
-function FinalizeButton({run, isSmall}) {
-  const {formatMoney} = useFormatters();
-  const finalize = usePayrollMutation(finalizePayrollRun);
-  const renderSheet = closeSheet => (
-    <ActionSheet
-      title={`Finalize ${formatMoney(run.net)}?`}
-      message="The payslips are locked and your staff are notified. Any later correction is settled in the next run."
-      confirmLabel="Finalize"
-      variant="primary"
-      onConfirm={() =>
-        finalize.mutateAsync({runId: run.id, expectedNet: run.net}).then(() => showToast('Payroll finalized'))
-      }
-      onClose={closeSheet}
-    />
-  );
-  return (
-    <SheetButton
-      label="Finalize payroll"
-      icon="lock-outline"
-      isSmall={isSmall}
-      disabled={run.blockers.length > 0}
-      renderSheet={renderSheet}
-    />
+    </AmountRow>
   );
 }
 
 export function PayrollRunScreen({navigation, route}) {
   const {isDesktop} = useLayout();
+  const fitsTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
   const query = usePayrollRun(route.params.runId);
   const run = query.error?.isRefusal ? undefined : query.data;
-  const finalizeButton = run?.status === 'draft' && <FinalizeButton run={run} isSmall={isDesktop} />;
+  const finalizeButton = run?.status === 'draft' && (
+    <SheetButton
+      label="Finalize payroll"
+      icon="lock-outline"
+      isSmall={isDesktop}
+      disabled={run.blockers.length > 0}
+      renderSheet={closeSheet => <FinalizeSheet run={run} onRefresh={query.refetch} onClose={closeSheet} />}
+    />
+  );
 
   const header = (
     <>
@@ -142,8 +151,8 @@ export function PayrollRunScreen({navigation, route}) {
       <CardList
         header={summary}
         items={run?.payslips ?? []}
-        columns={COLUMNS}
-        renderRow={renderRow}
+        columns={fitsTable ? COLUMNS : undefined}
+        renderRow={(payslip, onPress) => <PayslipRow payslip={payslip} onPress={onPress} />}
         onPressItem={({runId, employeeId}) => navigation.navigate('Payslip', {runId, employeeId})}
         emptyView={
           run ? (

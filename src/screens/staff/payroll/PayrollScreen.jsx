@@ -10,7 +10,7 @@ import {
 import {createPayrollRun, usePayrollPeriods} from '../../../services/api/payroll';
 import {useApiMutation} from '../../../services/api/useApiMutation';
 import {formatPeriod} from '../../../utils/dates';
-import {Amount} from '../../common/Amount';
+import {AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 const PERIOD_STATES = {
@@ -35,12 +35,13 @@ export function PayrollScreen({navigation}) {
   function renderRow({periodStart, periodEnd, status, net}, onPress) {
     const {subtitle, icon, tone} = PERIOD_STATES[status];
     const isOpening = openDraft.isPending && openDraft.variables.periodStart === periodStart;
+    const PeriodRow = net ? AmountRow : ListRow;
     return (
-      <ListRow
+      <PeriodRow
         leading={<IconTile icon={icon} tone={tone} />}
         title={formatPeriod(periodStart, periodEnd)}
         subtitle={isOpening ? 'Calculating…' : subtitle}
-        trailing={net ? <Amount value={net} /> : undefined}
+        {...(net && {amount: net})}
         onPress={onPress}
       />
     );

@@ -22,7 +22,7 @@ import {useMembership} from '../../../hooks/useWorkspace';
 import {usePayslip} from '../../../services/api/payroll';
 import {formatLocalDate, formatMinutes, formatPeriod} from '../../../utils/dates';
 import {joinParts} from '../../../utils/text';
-import {Amount} from '../../common/Amount';
+import {Amount, AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {LEAVE_TYPES} from '../leave/leaveLabels';
 
@@ -33,7 +33,7 @@ function describeDay(day) {
     day.leaveType &&
       `${LEAVE_TYPES[day.leaveType].label} leave${Number(day.leaveDays) < 1 ? ', half a day' : ''}`,
   ]);
-  return description || 'No clocked time';
+  return description || describeHours(day);
 }
 
 function Payslip({payslip}) {
@@ -73,11 +73,11 @@ function Payslip({payslip}) {
     <Section title="Day by day">
       <RowGroup>
         {days.map(day => (
-          <ListRow
+          <AmountRow
             key={day.date}
             title={formatLocalDate(day.date, 'weekdayAndDay')}
             subtitle={describeDay(day)}
-            trailing={<Amount value={day.amount} />}
+            amount={day.amount}
             onPress={() => navigation.navigate('Timesheet', {employeeId, date: day.date})}
           />
         ))}

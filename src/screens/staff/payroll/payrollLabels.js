@@ -29,5 +29,8 @@ export const TAX_NOTE = 'Income tax and contributions aren’t calculated.';
 
 /** Return "8 h regular + 2 h overtime". */
 export function describeHours({regularMinutes, overtimeMinutes}) {
+  if (regularMinutes === 0) {
+    return 'No clocked time';
+  }
   return `${formatMinutes(regularMinutes)} regular${overtimeMinutes > 0 ? ` + ${formatMinutes(overtimeMinutes)} overtime` : ''}`;
 }

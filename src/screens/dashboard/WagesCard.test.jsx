@@ -1,0 +1,52 @@
+import {screen} from '@testing-library/react-native';
+
+import {createRefusal, network} from '../../testing/network';
+import {renderApp} from '../../testing/renderApp';
+import {createNoonShop, createWorkPeriod, getToday, hireHourlyMember} from '../../testing/timeAndPay';
+
+let shop;
+let manager;
+
+beforeAll(async () => {
+  shop = await createNoonShop();
+  manager = await hireHourlyMember(shop, {role: 'manager'});
+  await createWorkPeriod(shop, manager, {date: getToday(shop), endHour: 11});
+  await shop.createSale(await shop.createProduct({price: '80.00'}));
+});
+
+function findWagesCard() {
+  return screen.findByRole('button', {name: /Wages so far/});
+}
+
+test.each(['today', 'week', 'month'])(
+  'shows the owner wages as a share of sales for the period %s',
+  async period => {
+    await renderApp({account: shop.owner, path: `dashboard?period=${period}`});
+
+    expect(await findWagesCard()).toHaveTextContent(/\$20\.0025% of sales$/);
+  },
+);
+
+test('covers only the selected store', async () => {
+  const store = await shop.addStore();
+
+  await renderApp({account: shop.owner, path: `dashboard?storeId=${store.id}`});
+
+  expect(await findWagesCard()).toHaveTextContent(/\$0\.00No sales to compare with yet$/);
+});
+
+test('shows no amount if the wages cannot be loaded', async () => {
+  network.interceptRoute('GET /wages', () => createRefusal(500));
+
+  await renderApp({account: shop.owner});
+
+  expect(await findWagesCard()).toHaveTextContent(/so farNot available right now$/);
+});
+
+test('is absent for a manager', async () => {
+  await renderApp({account: manager});
+
+  await screen.findByLabelText('Orders: 1');
+  expect(screen.queryByText('Wages so far')).not.toBeOnTheScreen();
+  expect(network.countRequests('GET /wages')).toBe(0);
+});

@@ -1,0 +1,28 @@
+import {useState} from 'react';
+
+import {ActionSheet, showToast} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {finalizePayrollRun, usePayrollMutation} from '../../../services/api/payroll';
+
+/** Finalizes `run` at the total that it had when the sheet opened, which is the one that the user reviewed. */
+export function FinalizeSheet({run, onRefresh, onClose}) {
+  const {formatMoney} = useFormatters();
+  const finalize = usePayrollMutation(finalizePayrollRun);
+  const [expectedNet] = useState(run.net);
+
+  async function finalizeRun() {
+    await finalize.mutateAsync({runId: run.id, expectedNet}, {onError: () => onRefresh()});
+    showToast('Payroll finalized');
+  }
+
+  return (
+    <ActionSheet
+      title={`Finalize ${formatMoney(expectedNet)}?`}
+      message="The payslips are locked and your staff are notified. Any later correction is settled in the next run."
+      confirmLabel="Finalize"
+      variant="primary"
+      onConfirm={finalizeRun}
+      onClose={onClose}
+    />
+  );
+}
