@@ -1,8 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
+import {directFetch, network} from '../../../testing/network';
 import {pressButton, pressControl, renderApp} from '../../../testing/renderApp';
 import {createShop} from '../../../testing/shop';
 import {createApplicant, hireMember, rejectApplicant} from '../../../testing/staff';
+import {createApprovedLeave, createLeave} from '../../../testing/timeAndPay';
 
 let shop;
 
@@ -51,6 +53,18 @@ test('Decided lists approvals and rejections, and nothing that waits', async () 
   expect(await screen.findByRole('button', {name: /Ana Ruiz/})).toHaveTextContent(/Approved/);
   expect(screen.getByRole('button', {name: /Luis Ortega/})).toHaveTextContent(/Rejected/);
   expect(screen.queryByText('Nia Bello')).not.toBeOnTheScreen();
+});
+
+test('Decided finds leave behind a full page of pending requests', async () => {
+  const cashier = await hireMember(shop);
+  await createLeave(cashier, {from: '2027-03-01'});
+  await createApprovedLeave(shop, cashier, {type: 'sick', from: '2027-03-02'});
+  network.interceptRoute('GET /leave', ({url, headers}) => directFetch(`${url}&limit=1`, {headers}));
+  await renderApp({account: await hireMember(shop, {role: 'manager'}), path: 'approvals'});
+
+  await pressControl('radio', 'Decided');
+
+  expect(await screen.findByText(/^Sick · Mar 2/)).toBeOnTheScreen();
 });
 
 test('a manager’s Approvals hold no applications', async () => {

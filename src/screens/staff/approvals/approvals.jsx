@@ -1,3 +1,5 @@
+import {useEffect} from 'react';
+
 import {ApplicationRow} from './ApplicationRow';
 import {usePermission} from '../../../hooks/useWorkspace';
 import {useApplications} from '../../../services/api/applications';
@@ -18,11 +20,22 @@ export function useApprovals({isDecided}) {
   const leave = (leaveQuery.data ?? [])
     .filter(({status}) => leaveStatuses.includes(status))
     .map(leaveRequest => ({id: leaveRequest.id, leaveRequest}));
+
+  // Pending requests come first, so the first decided one can be on a later page.
+  const {data: loadedLeave, hasNextPage, fetchNextPage} = leaveQuery;
+  const needsNextPage = leave.length === 0 && hasNextPage;
+  useEffect(() => {
+    if (needsNextPage) {
+      fetchNextPage();
+    }
+  }, [needsNextPage, fetchNextPage, loadedLeave]);
+
   return {
     ...(queries.find(query => query.error) ?? queries.find(query => query.hasNextPage) ?? leaveQuery),
-    data: queries.every(query => query.data)
-      ? [...applications, ...(applicationsQuery.hasNextPage ? [] : leave)]
-      : undefined,
+    data:
+      queries.every(query => query.data) && !needsNextPage
+        ? [...applications, ...(applicationsQuery.hasNextPage ? [] : leave)]
+        : undefined,
     refetch: () => Promise.all(queries.map(query => query.refetch())),
   };
 }
