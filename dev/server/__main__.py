@@ -51,7 +51,10 @@ def serve_temporary_database(host: str, port: int) -> None:
     signal.signal(signal.SIGTERM, lambda _signal_number, _frame: sys.exit())
     with create_temporary_database() as database_url:
         os.environ.update(DATABASE_URL=database_url, PUBLIC_URL=f"http://{host}:{port}")
-        uvicorn.run(APP_FACTORY, factory=True, host=host, port=port, log_level="warning")
+        # A busy test process can miss the closing of an idle connection, and then fails on reusing it.
+        uvicorn.run(
+            APP_FACTORY, factory=True, host=host, port=port, log_level="warning", timeout_keep_alive=600
+        )
 
 
 def main() -> None:
