@@ -11,7 +11,7 @@ import {
   waitUntilTextIsGone,
 } from '../../testing/renderApp';
 import {callApi, createShop, PASSWORD} from '../../testing/shop';
-import {hireMember} from '../../testing/staff';
+import {createApplicant, hireMember} from '../../testing/staff';
 import {darkTheme} from '../../theme';
 
 let shop;
@@ -158,7 +158,10 @@ describe('switching company', () => {
   let platform;
 
   beforeEach(async () => {
-    await Promise.all([shop.createSale(await shop.createProduct()), hireMember(shop)]);
+    await Promise.all([
+      shop.createSale(await shop.createProduct()),
+      createApplicant(shop, {fullName: 'Ana Ruiz'}),
+    ]);
     const otherShop = await createShop({name: 'Harbor Books'});
     await otherShop.createProduct({name: 'Atlas'});
     await hireMember(otherShop, {account: shop.owner, role: 'manager', fullName: 'Sam Patel'});
