@@ -45,7 +45,7 @@ export function PayLineRow({line}) {
     <ActionSheet
       title={`Remove this ${line.kind}?`}
       message="The net pay is calculated again without it."
-      confirmLabel="Remove"
+      confirmLabel={`Remove ${line.kind}`}
       onConfirm={() => removeItem.mutateAsync(line)}
       onClose={closeSheet}
     />

@@ -95,7 +95,7 @@ test('a bonus is removed', async () => {
   await renderPayslip();
 
   await pressButton('Remove Holiday bonus');
-  await pressButton('Remove');
+  await pressButton('Remove bonus');
 
   await waitUntilTextIsGone('Holiday bonus');
   expect(await getNet()).toBe('110.00');
