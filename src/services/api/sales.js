@@ -53,7 +53,9 @@ export function useSales(filters, options) {
 
 /** Return `saleId` from a cached list or dashboard, so that its receipt opens at once, and offline. */
 function findCachedSale(queryClient, saleId) {
-  return SALE_QUERY_ROOTS.flatMap(root => queryClient.getQueriesData({queryKey: [root]}))
+  // Receivables and statement entries have the id of their sale too, but not its fields.
+  return [SALE_QUERY_KEYS.unfilteredList, SALE_QUERY_KEYS.filteredList, [QUERY_ROOTS.dashboard]]
+    .flatMap(queryKey => queryClient.getQueriesData({queryKey}))
     .flatMap(([, data]) => data?.latestSales ?? data?.pages?.flatMap(page => page.items) ?? [])
     .find(sale => sale.id === saleId);
 }
