@@ -69,6 +69,7 @@ const HERMES_RULES = {
 };
 // The globals that both React Native and browsers have. Any other, such as `window` or `URL`, is undefined.
 const APP_GLOBALS = [
+  'AbortController',
   'clearInterval',
   'clearTimeout',
   'console',

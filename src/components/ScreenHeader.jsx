@@ -13,15 +13,16 @@ import {Touchable} from './Touchable';
 
 const DESKTOP_SEGMENT_WIDTH = 110;
 
-/** The header of an inner screen: Back, the title, and `children` at the end. */
-export function ScreenHeader({title, onBack, children}) {
+/** The header of an inner screen: Back, the title under any `eyebrow`, and `children` at the end. */
+export function ScreenHeader({title, eyebrow, onBack, children}) {
   const navigation = useNavigation();
   const {isDesktop} = useLayout();
   return (
     <Row gap="md">
       <IconButton icon="arrow-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
-      <Stack flex={1}>
-        <Text variant={isDesktop ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+      <Stack flex={1} align="flex-start" justify="center" style={styles.innerTitles}>
+        {eyebrow}
+        <Text variant={isDesktop ? 'title' : 'heading'} role="heading" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
       </Stack>
@@ -90,6 +91,7 @@ export function ScopePicker({label, prefix = '', options, value, onChange}) {
 
 const styles = StyleSheet.create({
   titles: {minWidth: 120},
+  innerTitles: {minHeight: sizes.touchTarget},
   // The scope button's touch target reaches down over the title.
   title: {maxWidth: '100%', pointerEvents: 'none'},
   scopeButton: {

@@ -5,7 +5,9 @@ import {createContext, useContext} from 'react';
  * @typedef {{file: Blob | object, previewUri: string}} PickedPhoto
  * @typedef {{code: string, codeVerifier: string}} Grant
  * @typedef {{fileName: string, mimeType: string, content: ArrayBuffer}} ExportedFile
- * @typedef {{url: string, headers: object, fileName: string, mimeType: string, onProgress: Function}} Download
+ * @typedef {{url: string, headers: object, fileName: string, mimeType: string, signal: AbortSignal,
+ *   onProgress: (byteCount: number) => void}} Download
+ * @typedef {{name: string, size: number | null, copyFile: () => Promise<Blob | object>}} PickedDocument
  *
  * How the app reaches the device. Each entry point builds one; a member is null where the device lacks it.
  * @typedef {object} Platform
@@ -21,9 +23,12 @@ import {createContext, useContext} from 'react';
  * @property {(content: {title: string, text: string}) => Promise<'shared' | 'copied' | 'canceled'>} shareText
  * @property {(file: ExportedFile) => Promise<'shared' | 'downloaded' | 'canceled'>} shareFile
  *   iOS presents the share sheet over the top Modal, so a BottomSheet must stay open until this settles.
- * @property {(download: Download) => Promise<{status: number, outcome?: string}>} downloadAndShareFile
- *   Shares the file like `shareFile` if the status is 200. On a phone it never passes through memory.
- * @property {() => Promise<{name: string, file: Blob | object} | null>} pickSpreadsheet
+ * @property {(download: Download) => Promise<{status: number, contentType?: string, file?: object}>} downloadFile
+ *   Rejects if the transfer is incomplete or aborted. On a phone, the content never passes through memory.
+ * @property {(file: object) => Promise<'shared' | 'downloaded' | 'canceled'>} shareDownloadedFile
+ *   Like `shareFile`, for the `file` of a download with status 200.
+ * @property {() => Promise<PickedDocument | null>} pickSpreadsheet
+ *   `copyFile` resolves to what FormData uploads, which later changes to the original do not affect.
  * @property {((receipt: import('../utils/receipt').Receipt) => void) | null} printReceipt
  * @property {{requestPermission: () => Promise<boolean>, CameraView: Function} | null} cameraScanner
  *   `CameraView` takes `isTorchOn`, `onReady({hasTorch})`, `onCodesInView(codes)` and `onError`.

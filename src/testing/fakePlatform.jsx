@@ -38,6 +38,13 @@ function FakeTimePicker({renderSheet, ...props}) {
   return renderSheet(<View testID="time-picker" {...props} />);
 }
 
+/** The result's `file` holds the content as `text`. */
+async function downloadFile({url, headers, fileName, mimeType, signal}) {
+  const response = await fetch(new Request(url, {headers, signal}));
+  const file = {fileName, mimeType, text: await response.text()};
+  return {status: response.status, contentType: response.headers.get('Content-Type'), file};
+}
+
 /**
  * A phone whose storage outlives the app, so that a test can restart the app on it.
  * @returns {import('../platform').Platform}
@@ -55,6 +62,9 @@ export function createFakePlatform() {
     removeTemporaryFiles: jest.fn(async () => {}),
     shareText: jest.fn(async () => 'shared'),
     shareFile: jest.fn(async () => 'shared'),
+    downloadFile: jest.fn(downloadFile),
+    shareDownloadedFile: jest.fn(async () => 'shared'),
+    pickSpreadsheet: jest.fn(async () => null),
     printReceipt: null,
     cameraScanner: {requestPermission: jest.fn(async () => true), CameraView: FakeCameraView},
     KeyboardScanner,

@@ -13,5 +13,6 @@ export function chooseFile(accept) {
 export async function pickSpreadsheet() {
   const file = await chooseFile('.csv,.tsv,.txt,.xlsx');
   // A copy in memory stays readable if the user saves the spreadsheet again during the preview.
-  return file && {name: file.name, file: new File([await file.arrayBuffer()], file.name)};
+  const copyFile = async () => new File([await file.arrayBuffer()], file.name);
+  return file && {name: file.name, size: file.size, copyFile};
 }

@@ -4,7 +4,7 @@ import {pickSpreadsheet} from './filePicker';
 import {KeyboardScanner} from './KeyboardScanner';
 import {createPhotoPicker} from './photoPicker';
 import {printReceipt} from './printReceipt';
-import {downloadAndShareFile, shareFile, shareText} from './sharing';
+import {downloadFile, shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
 
 const TOKENS_KEY = 'shoplark.tokens';
@@ -40,7 +40,8 @@ export function createBrowserPlatform() {
     removeTemporaryFiles: revokePreviews,
     shareText,
     shareFile,
-    downloadAndShareFile,
+    downloadFile,
+    shareDownloadedFile: shareFile,
     pickSpreadsheet,
     printReceipt,
     cameraScanner: null,

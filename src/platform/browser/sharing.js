@@ -14,8 +14,8 @@ export async function shareFile({fileName, mimeType, content}) {
   return 'downloaded';
 }
 
-export async function downloadAndShareFile({url, headers, fileName, mimeType, onProgress}) {
-  const {status, body} = await fetch(url, {headers});
+export async function downloadFile({url, headers, fileName, mimeType, signal, onProgress}) {
+  const {status, headers: responseHeaders, body} = await fetch(url, {headers, signal});
   if (status !== 200) {
     return {status};
   }
@@ -28,5 +28,5 @@ export async function downloadAndShareFile({url, headers, fileName, mimeType, on
     },
   });
   const content = await new Response(body.pipeThrough(byteCounter)).blob();
-  return {status, outcome: await shareFile({fileName, mimeType, content})};
+  return {status, contentType: responseHeaders.get('Content-Type'), file: {fileName, mimeType, content}};
 }

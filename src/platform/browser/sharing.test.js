@@ -1,6 +1,6 @@
 import {resolveObjectURL} from 'node:buffer';
 
-import {shareFile} from './sharing';
+import {downloadFile, shareFile} from './sharing';
 
 const BYTES = [0, 128, 255];
 const FILE = {fileName: 'export.zip', mimeType: 'application/zip', content: Uint8Array.from(BYTES).buffer};
@@ -39,4 +39,25 @@ test('releases the content after the download', async () => {
   jest.runOnlyPendingTimers();
 
   expect(resolveObjectURL(link.href)).toBeUndefined();
+});
+
+describe('downloadFile', () => {
+  const REQUEST = {url: 'https://shop.example/reports', fileName: 'sales.csv', mimeType: 'text/csv'};
+
+  test('joins the chunks, and reports the bytes received so far', async () => {
+    const body = ReadableStream.from([Uint8Array.of(0, 128), Uint8Array.of(255)]);
+    globalThis.fetch = async () => new Response(body, {headers: {'Content-Type': 'text/csv'}});
+    const onProgress = jest.fn();
+
+    const {file} = await downloadFile({...REQUEST, onProgress});
+
+    expect([...new Uint8Array(await file.content.arrayBuffer())]).toEqual(BYTES);
+    expect(onProgress.mock.calls).toEqual([[2], [3]]);
+  });
+
+  test('resolves to only the status of a refusal', async () => {
+    globalThis.fetch = async () => Response.json({}, {status: 401});
+
+    expect(await downloadFile(REQUEST)).toEqual({status: 401});
+  });
 });

@@ -5,9 +5,10 @@ import BootSplash from 'react-native-bootsplash';
 import {cameraScanner} from './cameraScanner';
 import {subscribeToConnectivity} from './connectivity';
 import {pickSpreadsheet} from './documentPicker';
+import {downloadFile} from './download';
 import {KeyboardScanner} from './KeyboardScanner';
 import {photoPicker, removePickedPhotos} from './photoPicker';
-import {downloadAndShareFile, removeSharedFiles, shareFile, shareText} from './sharing';
+import {removeSharedFiles, shareDownloadedFile, shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
 import {TimePicker} from './TimePicker';
 import {tokenStorage} from './tokenStorage';
@@ -28,7 +29,8 @@ export function createNativePlatform() {
     removeTemporaryFiles,
     shareText,
     shareFile,
-    downloadAndShareFile,
+    downloadFile,
+    shareDownloadedFile,
     pickSpreadsheet,
     printReceipt: null,
     cameraScanner,

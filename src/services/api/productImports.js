@@ -5,6 +5,8 @@ import {useApiQuery} from './useApiQuery';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const IMPORT_TIMEOUT_MS = 180_000;
+// The server refuses a larger body in mid-upload, which a device may report as a lost connection.
+export const MAX_IMPORT_MEGABYTES = 15;
 
 /** @returns {Promise<Schemas['ImportResponse']>} */
 export function importProducts(http, {file, warehouseId, mapping, replacesStock, dryRun}) {

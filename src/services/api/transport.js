@@ -5,17 +5,20 @@ import {ApiError} from './ApiError';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const UNREACHABLE_ERROR = {code: 'unreachable', message: "Can't reach server"};
+const INTERRUPTED_ERROR = {code: 'download_interrupted', message: 'The download didn’t finish'};
 const DOWNLOAD_ERRORS = {
   401: {code: 'invalid_token', message: 'Sign in again to continue.'},
   429: {code: 'rate_limited', message: 'That’s too many downloads for now. Try again later.'},
 };
 
+function isApiContentType(contentType) {
+  return !/^text\/(html|plain)/.test(contentType ?? 'text/plain');
+}
+
 /** A captive portal or a proxy can answer in the API's place, with any status. */
 function isApiResponse(response) {
   if (response.ok) {
-    return (
-      response.status === 204 || !/^text\/(html|plain)/.test(response.headers['content-type'] ?? 'text/plain')
-    );
+    return response.status === 204 || isApiContentType(response.headers['content-type']);
   }
   return typeof response.data?.code === 'string' && typeof response.data.message === 'string';
 }
@@ -28,18 +31,27 @@ function buildDownloadError(status) {
   return new ApiError(status in DOWNLOAD_ERRORS ? {...DOWNLOAD_ERRORS[status], status} : UNREACHABLE_ERROR);
 }
 
+async function runTransfer(transfer, request) {
+  const {status, contentType, file} = await transfer(request).catch(() =>
+    Promise.reject(new ApiError(INTERRUPTED_ERROR)),
+  );
+  if (status !== 200 || !isApiContentType(contentType)) {
+    throw buildDownloadError(status);
+  }
+  return file;
+}
+
 /**
  * Return `sendRequest(config)`, which resolves to the response body or rejects with an ApiError.
  * With `stampsSentAt`, the body gets the device's time as `sentAt` here, after any token refresh.
- * With `transfer({url, headers})`, that function makes the request and resolves to `{status}` and its result.
+ * With `transfer({url, headers})`, that function makes the request as the platform's `downloadFile` does.
  */
 export function createTransport({baseUrl, onReachabilityChange}) {
   const client = create({baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, paramsSerializer: {indexes: null}});
 
   return async function sendRequest({stampsSentAt = false, transfer, ...config}) {
     if (transfer) {
-      const result = await transfer({url: client.axiosInstance.getUri(config), headers: config.headers});
-      return result.status === 200 ? result : Promise.reject(buildDownloadError(result.status));
+      return runTransfer(transfer, {url: client.axiosInstance.getUri(config), headers: config.headers});
     }
     const data = stampsSentAt ? {...config.data, sentAt: new Date().toISOString()} : config.data;
     const response = await client.any({...config, data});

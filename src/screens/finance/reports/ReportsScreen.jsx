@@ -67,6 +67,12 @@ const REPORTS = [
   },
 ];
 
+function describeProgress(receivedBytes) {
+  return receivedBytes > 0
+    ? `Downloading… ${formatCount(Math.ceil(receivedBytes / 1000))} kB`
+    : 'Preparing the file…';
+}
+
 function ExportResult({result: {fileName, rowCount, outcome}}) {
   if (rowCount === 0) {
     return (
@@ -84,30 +90,31 @@ function ExportResult({result: {fileName, rowCount, outcome}}) {
 export function ReportsScreen({navigation, route, isTab = false}) {
   const {permissions} = useMembership();
   const {range, storeId, rangePickerProps, storePickerProps} = useFinanceParams();
-  const {exportReport, receivedBytes} = useReportExport();
+  const reportExport = useReportExport();
   const reports = REPORTS.filter(({permission}) => !permission || permissions.includes(permission));
   const selectedType = (reports.find(({type}) => type === route.params?.type) ?? reports[0]).type;
   const params = {type: selectedType, ...range, storeId};
   const isResultCurrent = Object.entries(params).every(
-    ([name, value]) => exportReport.variables?.[name] === value,
+    ([name, value]) => reportExport.params?.[name] === value,
   );
-  const startExport = () => exportReport.mutate(params);
+  const startExport = () => reportExport.startExport(params);
 
   const storePicker = <ScopePicker {...storePickerProps} />;
   const footer = (
     <>
-      {exportReport.isPending && receivedBytes > 0 && (
+      {reportExport.isPending && (
         <Notice
           icon="progress-download"
-          message={`Downloading… ${formatCount(Math.ceil(receivedBytes / 1000))} kB`}
+          message={describeProgress(reportExport.receivedBytes)}
+          action={{label: 'Cancel', onPress: reportExport.cancelExport}}
         />
       )}
-      {isResultCurrent && exportReport.data && <ExportResult result={exportReport.data} />}
-      {isResultCurrent && <ErrorNotice error={exportReport.error} onRetry={startExport} />}
+      {isResultCurrent && reportExport.result && <ExportResult result={reportExport.result} />}
+      {isResultCurrent && <ErrorNotice error={reportExport.error} onRetry={startExport} />}
       <Button
         label="Export CSV"
         icon="export-variant"
-        isLoading={exportReport.isPending}
+        isLoading={reportExport.isPending}
         onPress={startExport}
       />
     </>
@@ -120,7 +127,7 @@ export function ReportsScreen({navigation, route, isTab = false}) {
         isTab ? (
           <TabHeader title="Reports" eyebrow={storePicker} />
         ) : (
-          <ScreenHeader title="Reports">{storePicker}</ScreenHeader>
+          <ScreenHeader title="Reports" eyebrow={storePicker} />
         )
       }
       footer={footer}>

@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   CardList,
+  Columns,
   ErrorNotice,
   FigureRow,
   IconTile,
@@ -23,16 +24,19 @@ import {
 } from '../../../components';
 import {useImportPreview, useImportProducts} from '../../../services/api/productImports';
 import {formatCount, formatPlural} from '../../../utils/text';
+import {OfflineNotice} from '../../common/ConnectionBanner';
 import {buildEntityOptions} from '../../common/labels';
 import {useOwnWarehouses} from '../useWarehouses';
 
 function ImportCounts({result: {newCount, changedCount, unchangedCount, refusedCount, rows}}) {
   const counts = {New: newCount, Changed: changedCount, Same: unchangedCount, 'Left out': refusedCount};
+  const figures = Object.entries(counts).map(([label, count]) => ({label, text: formatCount(count)}));
   return (
     <Card gap="md">
-      <FigureRow
-        figures={Object.entries(counts).map(([label, count]) => ({label, text: formatCount(count)}))}
-      />
+      <Columns>
+        <FigureRow figures={figures.slice(0, 2)} />
+        <FigureRow figures={figures.slice(2)} />
+      </Columns>
       {rows.length < newCount + changedCount + refusedCount && (
         <Text variant="caption">Only the first rows of each kind are listed.</Text>
       )}
@@ -45,6 +49,13 @@ function describeMapping(mapping) {
     mapping[field] === null ? [] : [label],
   );
   return labels.join(', ') || 'None chosen yet';
+}
+
+/** An import changes nothing if an earlier attempt succeeded and its response was lost. */
+function describeImport(productCount) {
+  return productCount > 0
+    ? `${formatPlural(productCount, 'product')} imported`
+    : 'These products have already been imported';
 }
 
 /** Shows what importing `document` would do, then does it. */
@@ -62,11 +73,16 @@ export function ImportPreview({document, initialWarehouseId, pickError, onPickFi
   const result = importFile.data ?? preview.data;
   const layout = preview.error?.code === 'column_required' ? preview.error.details : preview.data;
   const productCount = result ? result.newCount + result.changedCount : 0;
-  const changeOption = name => value => setOptions({...options, [name]: value});
+  const changeOption = name => value => {
+    // Retry must not import with options that have had no preview.
+    importFile.reset();
+    setOptions({...options, [name]: value});
+  };
   const startImport = () => importFile.mutate({file: document.file, ...options, dryRun: false});
 
   const settings = (
     <>
+      <OfflineNotice activity="Importing products" />
       <RowGroup>
         <ListRow
           leading={<IconTile icon="file-table-outline" tone="success" />}
@@ -83,7 +99,7 @@ export function ImportPreview({document, initialWarehouseId, pickError, onPickFi
           />
         )}
       </RowGroup>
-      <ErrorNotice error={pickError} />
+      {pickError && <Notice tone="danger" message={pickError} />}
       {warehouses.length > 1 && (
         <SelectField
           label="Warehouse for the stock"
@@ -103,13 +119,14 @@ export function ImportPreview({document, initialWarehouseId, pickError, onPickFi
       <ErrorNotice error={preview.error} onRetry={preview.refetch} />
     </>
   );
+  const disabledLabel = preview.isFetching ? 'Checking the file…' : 'Nothing to import';
   const footer = importFile.isSuccess ? (
     <Button label="Done" onPress={navigation.goBack} />
   ) : (
     <>
       <ErrorNotice error={importFile.error} onRetry={startImport} />
       <Button
-        label={productCount > 0 ? `Import ${formatPlural(productCount, 'product')}` : 'Nothing to import yet'}
+        label={productCount > 0 ? `Import ${formatPlural(productCount, 'product')}` : disabledLabel}
         disabled={productCount === 0}
         isLoading={importFile.isPending}
         onPress={startImport}
@@ -122,11 +139,9 @@ export function ImportPreview({document, initialWarehouseId, pickError, onPickFi
       <CardList
         header={
           <>
-            {importFile.isSuccess ? (
-              <Notice tone="success" message={`${formatPlural(productCount, 'product')} imported`} />
-            ) : (
-              settings
-            )}
+            {importFile.isSuccess && <Notice tone="success" message={describeImport(productCount)} />}
+            {importFile.isPending && <Notice message="Importing…" detail={document.name} />}
+            {(importFile.isIdle || importFile.isError) && settings}
             {result && <ImportCounts result={result} />}
           </>
         }
@@ -138,7 +153,7 @@ export function ImportPreview({document, initialWarehouseId, pickError, onPickFi
       {isMapping && layout && (
         <MappingSheet
           layout={layout}
-          onChange={changeOption('mapping')}
+          onChange={overrides => changeOption('mapping')({...options.mapping, ...overrides})}
           onClose={() => setIsMapping(false)}
         />
       )}

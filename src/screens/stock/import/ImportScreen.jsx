@@ -1,41 +1,34 @@
-import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
-import {v4 as createUuid} from 'uuid';
-
 import {ImportPreview} from './ImportPreview';
-import {Button, EmptyView, ErrorNotice, Screen, ScreenHeader} from '../../../components';
-import {usePlatform} from '../../../platform';
+import {useDocumentPicker} from './useDocumentPicker';
+import {Button, EmptyView, Notice, Screen, ScreenHeader, Text} from '../../../components';
+import {MAX_IMPORT_MEGABYTES} from '../../../services/api/productImports';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 
 export function ImportScreen({route}) {
-  const {pickSpreadsheet} = usePlatform();
-  const [document, setDocument] = useState(null);
-  const pickFile = useMutation({
-    mutationFn: () => pickSpreadsheet(),
-    onSuccess: picked => picked && setDocument({...picked, id: createUuid()}),
-  });
+  const {document, pickError, pickDocument} = useDocumentPicker();
   if (document !== null) {
     return (
       <ImportPreview
         key={document.id}
         document={document}
         initialWarehouseId={route.params?.warehouseId}
-        pickError={pickFile.error}
-        onPickFile={() => pickFile.mutate()}
+        pickError={pickError}
+        onPickFile={pickDocument}
       />
     );
   }
   return (
     <Screen isNarrow header={<ScreenHeader title="Import products" />}>
       <OfflineNotice activity="Importing products" />
-      <ErrorNotice error={pickFile.error} />
+      {pickError && <Notice tone="danger" message={pickError} />}
       <EmptyView
         icon="file-table-outline"
         tone="success"
         sideIcons={['tag-outline', 'barcode']}
         title="Bring your products along"
         message="Use a CSV or Excel file with names and prices, or an export from Square, Loyverse or Shopify. You see a preview first.">
-        <Button label="Choose a file" icon="tray-arrow-up" onPress={() => pickFile.mutate()} />
+        <Button label="Choose a file" icon="tray-arrow-up" onPress={pickDocument} />
+        <Text variant="caption" align="center">{`Up to ${MAX_IMPORT_MEGABYTES} MB`}</Text>
       </EmptyView>
     </Screen>
   );
