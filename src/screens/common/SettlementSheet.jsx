@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
+import {OfflineNotice} from './ConnectionBanner';
 import {AmountField} from './NumberFields';
 import {
   DateField,
@@ -24,7 +25,7 @@ import {useSettleOrders} from '../../services/api/activities';
 import {toInstant} from '../../utils/dates';
 import {sumAmounts} from '../../utils/money';
 import {parseAmount} from '../../utils/numberInput';
-import {formatPlural} from '../../utils/text';
+import {formatCount, formatPlural} from '../../utils/text';
 
 const NOON_MINUTES = 12 * 60;
 
@@ -85,13 +86,21 @@ export function SettlementSheet({orders: initialOrders, hasMore, onClose}) {
   const settle = useSettleOrders();
   const form = useForm({defaultValues: {date: today, fee: '', externalRefs: listReferences(orders)}});
   const submission = useFormSubmit(form, async ({date, fee, externalRefs}) => {
-    const {settledCount} = await settle.mutateAsync({
+    const {settledCount, alreadySettledCount} = await settle.mutateAsync({
       externalRefs,
       settledAt: date === today ? null : toInstant(date, NOON_MINUTES, company),
       fee: parseAmount(fee || '0', currencyDigits).value,
     });
     onClose();
-    showToast(`${formatPlural(settledCount, 'order')} settled`);
+    // The channel, or an attempt whose response was lost, may have settled some of the orders first.
+    if (alreadySettledCount > 0) {
+      showToast(
+        `${formatPlural(alreadySettledCount, 'order was', 'orders were')} already settled. The earlier date and fee stay.`,
+        'warning',
+      );
+    } else {
+      showToast(`${formatPlural(settledCount, 'order')} settled`);
+    }
   });
   return (
     <FormSheet
@@ -100,10 +109,11 @@ export function SettlementSheet({orders: initialOrders, hasMore, onClose}) {
       submission={submission}
       submitLabel="Mark as settled"
       onClose={onClose}>
+      <OfflineNotice activity="Recording a payout" />
       <Text>Choose the orders that your online shop has paid out to you. This can’t be undone.</Text>
       {hasMore && (
         <Notice
-          message={`These are the ${orders.length} oldest orders. The rest follow once they are settled.`}
+          message={`These are the ${formatCount(orders.length)} oldest orders. The rest follow once they are settled.`}
         />
       )}
       <FormField form={form} name="date" component={DateField} label="Paid out on" maxDate={today} />

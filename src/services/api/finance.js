@@ -5,7 +5,12 @@ import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const SUPPLIER_SUGGESTION_COUNT = 4;
+const SUPPLIER_SUGGESTION_COUNT = 3;
+
+/** The retry of a deletion whose response was lost finds no record. */
+function ignoreNotFound(error) {
+  return error.status === 404 ? null : Promise.reject(error);
+}
 
 /** @returns {Promise<Schemas['StatementResponse']>} */
 export function getStatement(http, params) {
@@ -54,7 +59,7 @@ export function updatePayable(http, {id, ...body}) {
 }
 
 export function deletePayable(http, {id}) {
-  return http.delete(`/payables/${id}`);
+  return http.delete(`/payables/${id}`).catch(ignoreNotFound);
 }
 
 /**
@@ -66,7 +71,7 @@ export function addPayablePayment(http, {payableId, ...body}) {
 }
 
 export function undoPayablePayment(http, {id}) {
-  return http.delete(`/payable-payments/${id}`);
+  return http.delete(`/payable-payments/${id}`).catch(ignoreNotFound);
 }
 
 /** @returns {Promise<Schemas['Page_SupplierResponse_']>} */
@@ -107,7 +112,7 @@ export function useSuppliers(search) {
   );
 }
 
-/** Return the mutation of `sendRequest`, any function of this module that changes a payable. */
+/** Return the mutation of `sendRequest`, a function that changes a payable. */
 export function usePayableMutation(sendRequest) {
   return useApiMutation(sendRequest, [QUERY_ROOTS.payables, QUERY_ROOTS.finance]);
 }

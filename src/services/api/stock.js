@@ -26,7 +26,7 @@ export function getStockValue(http, params) {
 }
 
 export function useAdjustStock() {
-  return useApiMutation(adjustStock, STOCK_QUERY_ROOTS);
+  return useApiMutation(adjustStock, [...STOCK_QUERY_ROOTS, QUERY_ROOTS.payables]);
 }
 
 export function useStockMoves(params) {

@@ -8,6 +8,7 @@ import {
   Card,
   Columns,
   DetailRow,
+  EmptyView,
   Figure,
   IconButton,
   IconTile,
@@ -35,6 +36,7 @@ import {
 } from '../../../services/api/finance';
 import {formatLocalDate} from '../../../utils/dates';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {StaleDataNotice} from '../StaleDataNotice';
 
 function PaymentRow({payment}) {
   const amount = useFormatters().formatMoney(payment.amount);
@@ -72,7 +74,9 @@ function DeletePayableButton({payable}) {
   async function confirmDeletion() {
     await removePayable.mutateAsync(payable);
     showToast('Bill deleted');
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   const renderSheet = closeSheet => (
@@ -144,6 +148,18 @@ function PayableDetails({payable}) {
   );
 }
 
+function PayableFallback({query}) {
+  return query.error?.status === 404 ? (
+    <EmptyView
+      icon="file-document-remove-outline"
+      title="This bill was deleted"
+      message="It no longer counts toward what you owe."
+    />
+  ) : (
+    <QueryFallback query={query} />
+  );
+}
+
 export function PayableScreen({route}) {
   const today = useToday();
   const query = usePayable(route.params.payableId);
@@ -179,7 +195,8 @@ export function PayableScreen({route}) {
   );
   return (
     <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
-      {payable ? <PayableDetails payable={payable} /> : <QueryFallback query={query} />}
+      {payable && <StaleDataNotice query={query} />}
+      {payable ? <PayableDetails payable={payable} /> : <PayableFallback query={query} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 
 import {PAYABLE_KINDS} from './payableLabels';
+import {saveNewPayable} from './payableRequests';
 import {
   Columns,
   DateField,
@@ -17,7 +18,7 @@ import {
 import {useToday} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {createPayable, updatePayable, usePayableMutation} from '../../../services/api/finance';
+import {updatePayable, usePayableMutation} from '../../../services/api/finance';
 import {addDays} from '../../../utils/dates';
 import {formatAmountInput, parsePositiveAmount} from '../../../utils/numberInput';
 import {OfflineNotice} from '../../common/ConnectionBanner';
@@ -26,12 +27,6 @@ import {AmountField} from '../../common/NumberFields';
 import {DEFAULT_PAYMENT_TERM_DAYS, SupplierField} from '../../common/SupplierField';
 
 const KIND_OPTIONS = Object.entries(PAYABLE_KINDS).map(([value, {label}]) => ({value, label}));
-
-/** If an earlier attempt created the bill and its answer was lost, the update applies the edits since. */
-async function saveNewPayable(http, payable) {
-  await createPayable(http, payable);
-  return updatePayable(http, payable);
-}
 
 /** Edits `payable`, or else adds a bill. */
 export function PayableSheet({payable, onClose}) {
@@ -64,6 +59,8 @@ export function PayableSheet({payable, onClose}) {
     await savePayable.mutateAsync({
       id,
       ...values,
+      supplier: values.supplier.trim(),
+      note: values.note.trim() || null,
       amount: parsePositiveAmount(values.amount, currencyDigits).value,
     });
     onClose();

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 
+import {saveNewPayment} from './payableRequests';
 import {DateField, FormField, FormSheet, FormTextField, showToast} from '../../../components';
-import {useToday} from '../../../hooks/useFormatters';
+import {useFormatters, useToday} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {addPayablePayment, usePayableMutation} from '../../../services/api/finance';
+import {usePayableMutation} from '../../../services/api/finance';
 import {formatAmountInput, parsePositiveAmount} from '../../../utils/numberInput';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {AmountField} from '../../common/NumberFields';
@@ -14,9 +15,10 @@ import {AmountField} from '../../common/NumberFields';
 /** Records a payment of `payable`. With `isInFull`, the amount is prefilled. */
 export function PaymentSheet({payable, isInFull, onClose}) {
   const {currencyDigits} = useMembership().company;
+  const {formatMoney} = useFormatters();
   const today = useToday();
   const [id] = useState(() => createUuid());
-  const addPayment = usePayableMutation(addPayablePayment);
+  const addPayment = usePayableMutation(saveNewPayment);
   const form = useForm({
     defaultValues: {
       amount: isInFull ? formatAmountInput(payable.outstanding, currencyDigits) : '',
@@ -46,6 +48,7 @@ export function PaymentSheet({payable, isInFull, onClose}) {
         name="amount"
         component={AmountField}
         label="Amount paid"
+        hint={`${formatMoney(payable.outstanding)} left to pay`}
         validate={text => parsePositiveAmount(text, currencyDigits).error}
       />
       <FormField form={form} name="date" component={DateField} label="Paid on" maxDate={today} />

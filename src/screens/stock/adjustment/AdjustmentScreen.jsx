@@ -21,7 +21,6 @@ import {
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useCatalog, useMembership, usePermission} from '../../../hooks/useWorkspace';
-import {useAdjustStock} from '../../../services/api/stock';
 import {findProduct} from '../../../services/catalog/catalog';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {buildEntityOptions} from '../../common/labels';
@@ -31,7 +30,8 @@ import {ADJUSTMENT_KINDS} from '../moveKinds';
 import {useOwnWarehouses} from '../useWarehouses';
 import {AdjustmentLines} from './AdjustmentLines';
 import {CountReviewSheet} from './CountReviewSheet';
-import {isSameAdjustment, useAdjustmentForm} from './useAdjustmentForm';
+import {useAdjustmentForm} from './useAdjustmentForm';
+import {useSaveAdjustment} from './useSaveAdjustment';
 
 function WarehouseFields({form, isTransfer}) {
   const ownWarehouses = useOwnWarehouses();
@@ -88,7 +88,7 @@ function EarlierAttemptScreen({title}) {
 function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}) {
   const labels = ADJUSTMENT_KINDS[kind];
   const canAddBill = usePermission('manage_finance');
-  const adjustStock = useAdjustStock();
+  const saveAdjustment = useSaveAdjustment();
   const linkedLines = decodeLinesParam(lines ?? productId).map(line => ({
     ...line,
     product: findProduct(catalog, line.productId),
@@ -102,12 +102,10 @@ function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}
   const [step, setStep] = useState('editing');
 
   const submission = useFormSubmit(form, async values => {
-    const request = adjustment.buildRequest(values);
-    const saved = await adjustStock
-      .mutateAsync(request)
+    const isSaved = await saveAdjustment(adjustment.buildRequest(values))
       .catch(error => Promise.reject(attachErrorToLine(error, values.lines)))
       .finally(() => setStep('editing'));
-    if (isSameAdjustment(saved, request)) {
+    if (isSaved) {
       showToast(labels.successMessage);
       setStep('saved');
     } else {

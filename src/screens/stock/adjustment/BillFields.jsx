@@ -39,7 +39,7 @@ export function BillFields({form}) {
       />
       {hasBill && (
         <>
-          <SupplierField form={form} name="payable.supplier" />
+          <SupplierField form={form} name="payable.supplier" nextName="payable.amount" />
           <Columns>
             <FormTextField
               form={form}

@@ -89,14 +89,3 @@ export function useAdjustmentForm({kind, initialLines, initialWarehouseId}) {
     }),
   };
 }
-
-/** Return whether the stored `adjustment` is `request`, and not an earlier attempt with other values. */
-export function isSameAdjustment(adjustment, request) {
-  const describeMoves = ({warehouseId, toWarehouseId, lines}) =>
-    JSON.stringify([
-      warehouseId,
-      toWarehouseId,
-      lines.map(line => [line.productId, line.qty, line.unitCost]),
-    ]);
-  return describeMoves(adjustment) === describeMoves(request);
-}
