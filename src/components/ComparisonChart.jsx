@@ -4,24 +4,20 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {spacing, useTheme} from '../theme';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
+import {listAxisTicks} from '../utils/chartAxis';
 
-const AXIS_STEPS = [1, 2, 3, 4, 6, 8, 10];
 const AXIS_LABEL_WIDTH = 56;
 const PALETTES = {
   surface: {current: 'chartBar', previous: 'chartComparison', text: 'textMuted'},
   fill: {current: 'onFill', previous: 'onFillFaint', text: 'onFill'},
 };
 
-/** Return a round number at or above `maxValue` whose half is also whole. */
-function calculateAxisMax(maxValue) {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(maxValue, 10)));
-  return AXIS_STEPS.map(step => step * magnitude).find(axisMax => axisMax >= maxValue);
-}
-
-function Bar({value, axisMax, color}) {
+/** A negative `value` extends downward from the zero line. */
+function Bar({value, axis: {min, max}, color}) {
   const {colors} = useTheme();
-  const height = `${(100 * value) / axisMax}%`;
-  return <View style={[styles.bar, {height, backgroundColor: colors[color]}]} />;
+  const toPercent = length => `${(100 * Math.abs(length)) / (max - min)}%`;
+  const anchor = Number(value) < 0 ? {top: toPercent(max)} : {bottom: toPercent(min)};
+  return <View style={[styles.bar, anchor, {height: toPercent(value), backgroundColor: colors[color]}]} />;
 }
 
 function LegendEntry({text, swatchColor, textColor}) {
@@ -58,11 +54,11 @@ export function ComparisonChart({
   const [selectedName, setSelectedName] = useState(null);
   const palette = PALETTES[background];
   const hasValueAxis = background === 'surface';
-  const maxValue = Math.max(
-    1,
-    ...points.flatMap(point => [Number(point.value), Number(point.previousValue)]),
-  );
-  const axisMax = hasValueAxis ? calculateAxisMax(maxValue) : maxValue;
+  const values = points.flatMap(point => [Number(point.value), Number(point.previousValue)]);
+  const extent = {min: Math.min(0, ...values), max: Math.max(1, ...values)};
+  const ticks = listAxisTicks(extent);
+  const axis = hasValueAxis ? {min: ticks.at(-1), max: ticks[0]} : extent;
+  const gridLineTops = ticks.slice(1).map((_, index) => (index * height) / (ticks.length - 1));
   const labelInterval = points.length <= 7 && !hasValueAxis ? 1 : Math.ceil(points.length / maxAxisLabels);
   const selectedPoint = points.find(point => point.name === selectedName);
   const series = [
@@ -80,7 +76,7 @@ export function ComparisonChart({
             align="flex-end"
             justify="space-between"
             style={[styles.valueAxis, {height: height + 16}]}>
-            {[axisMax, axisMax / 2, 0].map(tick => (
+            {ticks.map(tick => (
               <Text key={tick} variant="axis" allowFontScaling={false}>
                 {formatAxisValue(tick)}
               </Text>
@@ -89,7 +85,7 @@ export function ComparisonChart({
         )}
         <Row flex={1} align="flex-start">
           {hasValueAxis &&
-            [0, height / 2].map(top => (
+            gridLineTops.map(top => (
               <View key={top} style={[styles.gridLine, {top, backgroundColor: colors.border}]} />
             ))}
           {points.map((point, index) => (
@@ -104,10 +100,8 @@ export function ComparisonChart({
               style={styles.column}>
               <View
                 style={[styles.bars, {height}, selectedPoint && point !== selectedPoint && styles.dimmed]}>
-                <Bar value={point.previousValue} axisMax={axisMax} color={palette.previous} />
-                {Number(point.value) > 0 && (
-                  <Bar value={point.value} axisMax={axisMax} color={palette.current} />
-                )}
+                <Bar value={point.previousValue} axis={axis} color={palette.previous} />
+                {Number(point.value) !== 0 && <Bar value={point.value} axis={axis} color={palette.current} />}
               </View>
               <Text
                 variant="axis"
@@ -145,7 +139,7 @@ const styles = StyleSheet.create({
   gridLine: {position: 'absolute', left: 0, right: 0, height: 1},
   column: {flex: 1, minWidth: 0, alignItems: 'center', gap: 6},
   bars: {width: '76%', maxWidth: 64},
-  bar: {position: 'absolute', left: 0, right: 0, bottom: 0, minHeight: 3, borderRadius: 6},
+  bar: {position: 'absolute', left: 0, right: 0, minHeight: 3, borderRadius: 6},
   dimmed: {opacity: 0.55},
   axisLabel: {width: AXIS_LABEL_WIDTH, pointerEvents: 'none'},
   legend: {columnGap: spacing.md},

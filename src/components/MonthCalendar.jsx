@@ -20,13 +20,13 @@ function markRange(from, to, colors) {
 }
 
 /** A calendar with the dates `from` to `to` highlighted. Use it through DatePicker, which loads it on demand. */
-export function MonthCalendar({from, to, minDate, maxDate, onPressDate}) {
+export function MonthCalendar({from, to, initialDate, minDate, maxDate, onPressDate}) {
   const {colors, isDark} = useTheme();
   return (
     <Calendar
       // The calendar reads its theme only when it mounts.
       key={isDark}
-      current={from ?? undefined}
+      current={from ?? initialDate}
       minDate={minDate}
       maxDate={maxDate}
       firstDay={1}

@@ -6,9 +6,9 @@ import {Screen} from './Screen';
 
 /**
  * A screen of one record and its long list. On the desktop, `summary` has its own column. Elsewhere it
- * is passed to `renderList(inlineSummary)`, to be shown in the list's header.
+ * is passed to `renderList(inlineSummary)`, to be shown in the list's header. `listFlex` widens a table.
  */
-export function SummaryBesideList({header, summary, renderList}) {
+export function SummaryBesideList({header, summary, renderList, listFlex = 1}) {
   const {isDesktop} = useLayout();
   return (
     <Screen hasOwnList isNarrow={!isDesktop} header={header}>
@@ -18,7 +18,7 @@ export function SummaryBesideList({header, summary, renderList}) {
             <ScrollView contentContainerStyle={styles.summaryColumn}>{summary}</ScrollView>
           </Stack>
         )}
-        <Stack flex={1}>{renderList(isDesktop ? null : summary)}</Stack>
+        <Stack flex={listFlex}>{renderList(isDesktop ? null : summary)}</Stack>
       </Row>
     </Screen>
   );

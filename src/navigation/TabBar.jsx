@@ -39,7 +39,14 @@ export function TabBar({state, navigation, insets}) {
 
 const useStyles = createStyles(({colors}) => ({
   bar: {flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm, outlineOffset: -2},
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    outlineOffset: -2,
+  },
   iconFrame: {
     width: 56,
     height: 30,

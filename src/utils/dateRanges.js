@@ -1,8 +1,8 @@
-import {addDays, formatDateRange, formatPeriod, getWeekStart} from './dates';
+import {addDays, formatDateRange, formatPeriod, getWeekStart, parseLocalDate} from './dates';
 
 const DAY_MS = 24 * 60 * 60_000;
 
-export const RANGE_UNITS = ['day', 'week', 'month', 'year'];
+const RANGE_UNITS = ['day', 'week', 'month', 'year'];
 
 /** Return the `{from, to}` of the day, week, month or year that contains `date`. */
 export function getRange(unit, date) {
@@ -20,10 +20,19 @@ export function getRange(unit, date) {
   }
 }
 
+/** Return the range in route params, or null if it is missing, invalid or reversed. */
+export function parseRange({from, to}) {
+  return parseLocalDate(from) && parseLocalDate(to) && from <= to ? {from, to} : null;
+}
+
 export function findRangeUnit({from, to}) {
   return (
     RANGE_UNITS.find(unit => getRange(unit, from).from === from && getRange(unit, from).to === to) ?? 'custom'
   );
+}
+
+export function countDaysBetween(from, to) {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 /** Return the range of the same kind after `range`, or before it if `step` is -1. */
@@ -32,7 +41,7 @@ export function stepRange(range, step) {
   if (unit !== 'custom') {
     return getRange(unit, addDays(step > 0 ? range.to : range.from, step));
   }
-  const dayCount = (Date.parse(range.to) - Date.parse(range.from)) / DAY_MS + 1;
+  const dayCount = countDaysBetween(range.from, range.to) + 1;
   return {from: addDays(range.from, step * dayCount), to: addDays(range.to, step * dayCount)};
 }
 

@@ -3,7 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {ChipGroup, FormTextField, requireText, Stack} from '../../components';
 
 /** A text field of `form` with `suggestions` under it that fill it in one tap. */
-export function SuggestionField({form, name, suggestions, ...fieldProps}) {
+export function SuggestionField({form, name, suggestions, suggestionLayout, ...fieldProps}) {
   const value = useWatch({control: form.control, name});
   return (
     <Stack gap="md">
@@ -11,6 +11,7 @@ export function SuggestionField({form, name, suggestions, ...fieldProps}) {
       {suggestions.length > 0 && (
         <ChipGroup
           label="Suggestions"
+          layout={suggestionLayout}
           options={suggestions.map(suggestion => ({value: suggestion, label: suggestion}))}
           value={value}
           onChange={suggestion => form.setValue(name, suggestion, {shouldDirty: true, shouldValidate: true})}

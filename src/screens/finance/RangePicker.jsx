@@ -22,6 +22,7 @@ const UNIT_OPTIONS = [
 function RangeSheet({range, onChange, onClose}) {
   const today = useToday();
   const [customRange, setCustomRange] = useState(null);
+  const anchorDate = range.to < today ? range.to : today;
 
   function applyRange(newRange) {
     onChange(newRange);
@@ -42,9 +43,14 @@ function RangeSheet({range, onChange, onClose}) {
         layout="stretch"
         options={UNIT_OPTIONS}
         value={customRange ? null : findRangeUnit(range)}
-        onChange={unit => applyRange(getRange(unit, range.to < today ? range.to : today))}
+        onChange={unit => applyRange(getRange(unit, anchorDate))}
       />
-      <DateRangePicker from={customRange?.from ?? null} to={customRange?.to} onChange={setCustomRange} />
+      <DateRangePicker
+        initialDate={anchorDate}
+        from={customRange?.from ?? null}
+        to={customRange?.to}
+        onChange={setCustomRange}
+      />
     </BottomSheet>
   );
 }

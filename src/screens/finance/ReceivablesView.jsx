@@ -2,36 +2,63 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
 import {AgeingCard} from './AgeingCard';
+import {AmountRow} from './AmountRow';
 import {FinanceHeader} from './FinanceHeader';
 import {
   Button,
   CardList,
   EmptyView,
   IconTile,
-  ListRow,
   QueryFallback,
   SummaryBesideList,
+  Text,
 } from '../../components';
 import {useFormatters, useToday} from '../../hooks/useFormatters';
+import {useMembership} from '../../hooks/useWorkspace';
 import {useBalances, useReceivables} from '../../services/api/finance';
+import {countDaysBetween} from '../../utils/dateRanges';
+import {getLocalDate} from '../../utils/dates';
+import {formatPlural} from '../../utils/text';
 import {Amount} from '../common/Amount';
 import {SettlementSheet} from '../common/SettlementSheet';
 
+// The payout sheet's list is not virtualized, and the server limits the size of a settlement.
+const MAX_PAYOUT_ORDERS = 1000;
+
 export function ReceivablesView({segments}) {
   const navigation = useNavigation();
+  const {company} = useMembership();
   const {formatInstant} = useFormatters();
   const today = useToday();
   const queryOptions = {enabled: useIsFocused()};
   const balancesQuery = useBalances(queryOptions);
   const query = useReceivables(queryOptions);
   const [isSettling, setIsSettling] = useState(false);
-  const balance = balancesQuery.data?.receivables;
+  const formatAge = order => {
+    const dayCount = countDaysBetween(getLocalDate(order.at, company), today);
+    return dayCount > 0 ? formatPlural(dayCount, 'day') : 'Today';
+  };
+  const columns = [
+    {
+      title: 'Order',
+      flex: 2,
+      renderCell: order => (
+        <Text variant="strong" numberOfLines={2}>
+          {order.externalRef}
+        </Text>
+      ),
+    },
+    {title: 'Ordered', flex: 2, renderCell: order => formatInstant(order.at, 'dateAndTime')},
+    {title: 'Age', renderCell: formatAge},
+    {title: 'Amount', flex: 1.6, isNumeric: true, renderCell: order => <Amount value={order.total} />},
+  ];
 
-  const summary = balance && (
+  const summary = (
     <>
       <AgeingCard
         title="Owed to you"
-        balance={balance}
+        query={balancesQuery}
+        name="receivables"
         describeBracket={bracket =>
           bracket === 'current' ? 'From today' : `${bracket.replace('over', 'Over')} days old`
         }
@@ -55,12 +82,13 @@ export function ReceivablesView({segments}) {
       <CardList
         header={inlineSummary}
         items={query.data ?? []}
+        columns={columns}
         renderRow={(order, onPress) => (
-          <ListRow
+          <AmountRow
             leading={<IconTile icon="web" tone="indigo" />}
             title={order.externalRef}
             subtitle={formatInstant(order.at, 'dateAndTime')}
-            trailing={<Amount value={order.total} />}
+            amount={<Amount value={order.total} />}
             onPress={onPress}
           />
         )}
@@ -71,8 +99,8 @@ export function ReceivablesView({segments}) {
       />
       {isSettling && (
         <SettlementSheet
-          orders={query.data}
-          hasMore={query.hasNextPage}
+          orders={query.data.slice(0, MAX_PAYOUT_ORDERS)}
+          hasMore={query.hasNextPage || query.data.length > MAX_PAYOUT_ORDERS}
           onClose={() => setIsSettling(false)}
         />
       )}
@@ -86,7 +114,8 @@ export function ReceivablesView({segments}) {
           reportParams={{type: 'receivable_payable', from: today, to: today}}
         />
       }
-      summary={summary}
+      summary={!query.isLoadingError && summary}
+      listFlex={2}
       renderList={renderList}
     />
   );

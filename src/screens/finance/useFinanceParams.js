@@ -2,8 +2,7 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 
 import {useToday} from '../../hooks/useFormatters';
 import {useMembership} from '../../hooks/useWorkspace';
-import {getRange} from '../../utils/dateRanges';
-import {parseLocalDate} from '../../utils/dates';
+import {getRange, parseRange} from '../../utils/dateRanges';
 import {buildEntityOptions} from '../common/labels';
 
 /** Return the route's `range`, by default this month, its `storeId`, and the props of their pickers. */
@@ -12,8 +11,7 @@ export function useFinanceParams() {
   const params = useRoute().params ?? {};
   const {stores} = useMembership();
   const today = useToday();
-  const [from, to] = [params.from, params.to].map(parseLocalDate);
-  const range = from && to && from <= to ? {from, to} : getRange('month', today);
+  const range = parseRange(params) ?? getRange('month', today);
   const storeId = stores.find(({id}) => id === params.storeId)?.id;
   return {
     range,

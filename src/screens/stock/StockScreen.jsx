@@ -76,7 +76,7 @@ function StockOverview({warehouseId}) {
 }
 
 export const StockScreen = observer(function StockScreen({navigation, route}) {
-  const {isDesktop} = useLayout();
+  const {isCompact, isDesktop} = useLayout();
   const {formatMoney} = useFormatters();
   const canManageProducts = usePermission('manage_products');
   const canViewCosts = usePermission('view_costs');
@@ -96,6 +96,8 @@ export const StockScreen = observer(function StockScreen({navigation, route}) {
     label: 'New product',
     onPress: () => navigation.navigate('ProductForm'),
   };
+  const openCategories = () => navigation.navigate('Categories');
+  const openImport = () => navigation.navigate('ProductImport', {warehouseId});
 
   function showAllProducts() {
     setSearch('');
@@ -131,19 +133,11 @@ export const StockScreen = observer(function StockScreen({navigation, route}) {
           label="Stock history"
           onPress={() => navigation.navigate('StockHistory', {warehouseId})}
         />
-        {canManageProducts && (
-          <IconButton
-            icon="shape-outline"
-            label="Categories"
-            onPress={() => navigation.navigate('Categories')}
-          />
-        )}
-        {canManageProducts && (
-          <IconButton
-            icon="tray-arrow-down"
-            label="Import products"
-            onPress={() => navigation.navigate('ProductImport', {warehouseId})}
-          />
+        {canManageProducts && !isCompact && (
+          <>
+            <IconButton icon="shape-outline" label="Categories" onPress={openCategories} />
+            <IconButton icon="tray-arrow-down" label="Import products" onPress={openImport} />
+          </>
         )}
         {canManageProducts &&
           (isDesktop ? <Button isSmall {...addProductProps} /> : <IconButton {...addProductProps} />)}
@@ -163,6 +157,12 @@ export const StockScreen = observer(function StockScreen({navigation, route}) {
   const listHeader = hasProducts ? (
     <>
       {canViewCosts && search === '' && <StockOverview warehouseId={warehouseId} />}
+      {canManageProducts && isCompact && search === '' && (
+        <Row canWrap gap="sm">
+          <Button isSmall flex={1} variant="secondary" label="Categories" onPress={openCategories} />
+          <Button isSmall flex={1} variant="secondary" label="Import products" onPress={openImport} />
+        </Row>
+      )}
       <ChipGroup
         label="Show"
         layout="scroll"

@@ -1,7 +1,8 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {PAYABLE_KINDS, selectPayableBadge} from './payableLabels';
+import {selectPayableBadge} from './payableLabels';
+import {PayableRow, usePayableColumns} from './PayableRows';
 import {PayableSheet} from './PayableSheet';
 import {
   Button,
@@ -9,18 +10,12 @@ import {
   ChipGroup,
   EmptyView,
   IconButton,
-  IconTile,
-  ListRow,
   QueryFallback,
   SummaryBesideList,
 } from '../../../components';
 import {useToday} from '../../../hooks/useFormatters';
 import {useBalances, usePayables} from '../../../services/api/finance';
 import {useLayout} from '../../../theme';
-import {formatShortDateRange} from '../../../utils/dates';
-import {isPositive} from '../../../utils/money';
-import {joinParts} from '../../../utils/text';
-import {Amount} from '../../common/Amount';
 import {AgeingCard} from '../AgeingCard';
 import {FinanceHeader} from '../FinanceHeader';
 
@@ -28,31 +23,6 @@ const STATUS_OPTIONS = [
   {value: 'open', label: 'Open'},
   {value: 'paid', label: 'Paid'},
 ];
-
-function PayableRow({
-  payable: {supplier, kind, status, dueDate, amount, paidAmount, outstanding},
-  today,
-  onPress,
-}) {
-  const isOpen = status === 'open';
-  return (
-    <ListRow
-      leading={<IconTile icon={PAYABLE_KINDS[kind].icon} tone={PAYABLE_KINDS[kind].tone} />}
-      title={supplier}
-      subtitle={joinParts([
-        `Due ${formatShortDateRange(dueDate, dueDate, today)}`,
-        isOpen && isPositive(paidAmount) && 'part paid',
-      ])}
-      trailing={
-        <Amount
-          value={isOpen ? outstanding : amount}
-          color={isOpen && dueDate < today ? 'danger' : undefined}
-        />
-      }
-      onPress={onPress}
-    />
-  );
-}
 
 export function PayablesView({segments}) {
   const navigation = useNavigation();
@@ -62,6 +32,7 @@ export function PayablesView({segments}) {
   const [isAdding, setIsAdding] = useState(false);
   const balancesQuery = useBalances({enabled: useIsFocused()});
   const query = usePayables(status);
+  const columns = usePayableColumns(status, today);
   const addProps = {label: 'Add bill', icon: 'plus', onPress: () => setIsAdding(true)};
 
   const header = (
@@ -69,10 +40,11 @@ export function PayablesView({segments}) {
       {isDesktop ? <Button isSmall {...addProps} /> : <IconButton {...addProps} />}
     </FinanceHeader>
   );
-  const summary = balancesQuery.data && (
+  const summary = !query.isLoadingError && (
     <AgeingCard
       title="You owe"
-      balance={balancesQuery.data.payables}
+      query={balancesQuery}
+      name="payables"
       describeBracket={bracket =>
         bracket === 'current' ? 'Not overdue' : `${bracket.replace('over', 'Over')} days overdue`
       }
@@ -97,6 +69,7 @@ export function PayablesView({segments}) {
           </>
         }
         items={query.data ?? []}
+        columns={columns}
         renderRow={(payable, onPress) => <PayableRow payable={payable} today={today} onPress={onPress} />}
         getSectionTitle={payable => selectPayableBadge(payable, today).label}
         onPressItem={payable => navigation.navigate('Payable', {payableId: payable.id})}
@@ -107,5 +80,5 @@ export function PayablesView({segments}) {
       {isAdding && <PayableSheet onClose={() => setIsAdding(false)} />}
     </>
   );
-  return <SummaryBesideList header={header} summary={summary} renderList={renderList} />;
+  return <SummaryBesideList header={header} summary={summary} renderList={renderList} listFlex={2} />;
 }

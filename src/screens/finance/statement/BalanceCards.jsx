@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 
-import {Card, Columns, Figure, Text, Touchable} from '../../../components';
+import {Card, Columns, ErrorNotice, Figure, Skeleton, Text, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useBalances} from '../../../services/api/finance';
 import {formatPlural} from '../../../utils/text';
@@ -22,9 +22,9 @@ function BalanceCard({label, total, detail, isUrgent, onPress}) {
 
 /** What the company is owed and owes today. `onOpen` gets the name of the view with the details. */
 export function BalanceCards({onOpen}) {
-  const {data} = useBalances({enabled: useIsFocused()});
+  const {data, error, refetch} = useBalances({enabled: useIsFocused()});
   if (data === undefined) {
-    return null;
+    return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton height={92} />;
   }
   const {receivables, payables} = data;
   const overdueCount = payables.count - payables.ageing.find(({bracket}) => bracket === 'current').count;

@@ -17,7 +17,7 @@ function formatAxisLabel({from}, trend) {
 
 function ChangeBadge({value, previousValue}) {
   const percent = calculatePercent(subtractAmounts(value, previousValue), previousValue);
-  if (percent === null) {
+  if (percent === null || percent === 0) {
     return null;
   }
   const isLower = percent < 0;
@@ -34,7 +34,7 @@ export function ProfitCard({statement: {income, grossProfit, previous, trend}}) 
   const {isDesktop} = useLayout();
   const {formatMoney, formatShortMoney} = useFormatters();
   return (
-    <Card gap="md">
+    <Card gap="xl">
       <Stack>
         <Row canWrap gap="sm" justify="space-between">
           <Text variant="caption">Gross profit</Text>

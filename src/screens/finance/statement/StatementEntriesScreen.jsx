@@ -16,9 +16,7 @@ export function StatementEntriesScreen({route}) {
   const {title, icon, tone} = ENTRY_KINDS[kind];
   const header = (
     <>
-      <ScreenHeader title={title}>
-        <ScopePicker {...storePickerProps} />
-      </ScreenHeader>
+      <ScreenHeader title={title} eyebrow={<ScopePicker {...storePickerProps} />} />
       <RangePicker {...rangePickerProps} />
       <ConnectionBanner />
     </>

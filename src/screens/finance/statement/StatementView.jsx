@@ -22,6 +22,7 @@ import {QUERY_ROOTS} from '../../../services/api/queryKeys';
 import {refetchQueryRoots} from '../../../services/queryClient';
 import {FinanceHeader} from '../FinanceHeader';
 import {RangePicker} from '../RangePicker';
+import {StaleDataNotice} from '../StaleDataNotice';
 import {useFinanceParams} from '../useFinanceParams';
 
 const SKELETON = (
@@ -45,6 +46,7 @@ export function StatementView({segments}) {
       <RangePicker {...rangePickerProps} />
       {query.data ? (
         <>
+          <StaleDataNotice query={query} />
           <ProfitCard key={`${range.from}:${range.to}`} statement={query.data} />
           <StatementLines statement={query.data} scope={scope} />
         </>

@@ -1,15 +1,24 @@
 import {NO_FILTERS} from './saleFilters';
 import {SalesHistory} from './SalesHistory';
-import {parseLocalDate} from '../../../utils/dates';
+import {useMembership} from '../../../hooks/useWorkspace';
+import {parseRange} from '../../../utils/dateRanges';
+import {PAYMENT_METHODS} from '../../common/labels';
 
 /** The sales behind a figure: the history as an inner screen, starting from the filters in the route. */
-export function SaleListScreen({route}) {
-  const {from, to, storeId = null, payment = null, channel = null, status = null} = route.params ?? {};
-  const dates = parseLocalDate(from) && parseLocalDate(to) ? {from, to} : {};
+export function SaleListScreen({route: {params = {}}}) {
+  const storeIds = useMembership().stores.map(store => store.id);
+  const parseParam = (name, allowedValues) => (allowedValues.includes(params[name]) ? params[name] : null);
   return (
     <SalesHistory
-      initialStoreId={storeId}
-      initialFilters={{...NO_FILTERS, ...dates, payment, channel, status}}
+      key={JSON.stringify(params)}
+      initialStoreId={parseParam('storeId', storeIds)}
+      initialFilters={{
+        ...NO_FILTERS,
+        ...parseRange(params),
+        payment: parseParam('payment', Object.keys(PAYMENT_METHODS)),
+        channel: parseParam('channel', ['offline', 'online']),
+        status: parseParam('status', ['completed', 'voided']),
+      }}
     />
   );
 }

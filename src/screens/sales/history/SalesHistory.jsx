@@ -96,7 +96,7 @@ export const SalesHistory = observer(function SalesHistory({
       {segments ? (
         <TabHeader title="Sales" eyebrow={storePicker} segments={segments} />
       ) : (
-        <ScreenHeader title="Sales">{storePicker}</ScreenHeader>
+        <ScreenHeader title="Sales" eyebrow={storePicker} />
       )}
       <ConnectionBanner />
       <Row gap="sm">

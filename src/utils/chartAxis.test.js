@@ -1,0 +1,11 @@
+import {listAxisTicks} from './chartAxis';
+
+test.each([
+  [0, 1, [10, 5, 0]],
+  [0, 530, [600, 300, 0]],
+  [-0.01, 530, [600, 300, 0, -300]],
+  [-301, 530, [600, 300, 0, -300, -600]],
+  [-75, 1, [40, 0, -40, -80]],
+])('values from %d to %d get the ticks %j', (min, max, expectedTicks) => {
+  expect(listAxisTicks({min, max})).toEqual(expectedTicks);
+});
