@@ -29,3 +29,12 @@ export async function pickTime(label, hour, minute = 0) {
   fireEvent(await screen.findByTestId('time-picker'), 'change', hour * 60 + minute);
   await pressButton('Done');
 }
+
+/** In the DateField `label`, choose `day` of the month before the one that opens. */
+export async function pickDayOfPreviousMonth(label, day) {
+  await pressButton(new RegExp(`^${label}: `));
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'decrement'},
+  });
+  await pressButton(new RegExp(`day ${day} `));
+}
