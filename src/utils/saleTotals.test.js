@@ -1,17 +1,23 @@
+import {sumAmounts} from './money';
 import {calculateDiscount, calculateTotals, suggestCashAmounts} from './saleTotals';
 import saleCases from '../../fixtures/sale-cases.json';
 
-test.each(saleCases.totals)('$name', ({currencyDigits, lines, total}) => {
+function calculateAmounts(lines, currencyDigits) {
+  const {total, addedTaxes, includedTaxes} = calculateTotals(lines, currencyDigits);
+  return {total, tax: sumAmounts([...addedTaxes, ...includedTaxes].map(tax => tax.amount))};
+}
+
+test.each(saleCases.totals)('$name', ({currencyDigits, lines, total, tax = '0.00'}) => {
   const calculatedLines = lines.map(line => {
     const rule = line.discountPercent
       ? {kind: 'percent', value: line.discountPercent}
       : {kind: 'amount', value: line.discount};
     const discountedLine = {...line, discount: calculateDiscount(line, rule, currencyDigits)};
-    return {...discountedLine, total: calculateTotals([discountedLine]).total};
+    return {...discountedLine, ...calculateAmounts([discountedLine], currencyDigits)};
   });
 
-  expect(calculatedLines).toEqual(lines);
-  expect(calculateTotals(calculatedLines).total).toBe(total);
+  expect(calculatedLines).toEqual(lines.map(line => ({tax: '0.00', ...line})));
+  expect(calculateAmounts(calculatedLines, currencyDigits)).toEqual({total, tax});
 });
 
 test('a discount never exceeds its line', () => {

@@ -17,7 +17,7 @@ from shoplark.live.service import EventType
 from shoplark.sales.models import PaymentMethod, Refund, RefundLine, Sale, SaleChannel, SaleLine, SaleStatus
 from shoplark.sales.schemas import CreateRefundRequest
 from shoplark.sales.service import publish_sale_event
-from shoplark.sales.totals import calculate_refund_share
+from shoplark.sales.totals import calculate_refund_amounts
 
 
 async def list_refundable_lines(session: AsyncSession, sale_id: UUID) -> list[tuple[SaleLine, int]]:
@@ -50,8 +50,6 @@ async def refund_sale(
         return
 
     method = request.method or sale.payment
-    if sale.status is SaleStatus.voided:
-        raise ConflictError("sale_voided", "This sale has been voided, so there is nothing to refund.")
     if (method is PaymentMethod.online) != (sale.channel is SaleChannel.online):
         raise InvalidInputError(
             "invalid_input",
@@ -60,8 +58,12 @@ async def refund_sale(
         )
 
     lines = await build_refund_lines(session, sale, qtys, currency)
+    sale_moves = await load_sale_moves(session, sale) if request.restock else {}
     for line in lines:
-        line.refund_id, line.at, line.cost = request.id, at, line.cost if request.restock else Decimal(0)
+        line.refund_id, line.at = request.id, at
+        # A unit that does not return to stock, such as a drink made to order, keeps its cost.
+        if line.product_id not in sale_moves:
+            line.cost = Decimal(0)
     refund = Refund(
         id=request.id,
         company_id=sale.company_id,
@@ -81,14 +83,16 @@ async def refund_sale(
     session.add_all(lines)
     sale.has_refunds = True
     await session.flush()
-    if request.restock:
-        await restock_lines(session, refund, lines)
+    if sale_moves:
+        await restock_lines(session, refund, lines, sale_moves)
     publish_sale_event(session, EventType.sale_refunded, sale)
 
 
 async def build_refund_lines(
     session: AsyncSession, sale: Sale, qtys: Counter[int], currency: str
 ) -> list[RefundLine]:
+    if sale.status is SaleStatus.voided:
+        raise ConflictError("sale_voided", "This sale has been voided, so there is nothing to refund.")
     sale_lines = await list_refundable_lines(session, sale.id)
     lines = []
     for position, qty in qtys.items():
@@ -99,11 +103,8 @@ async def build_refund_lines(
             raise ConflictError(
                 "refund_too_large", f"Only {remaining_qty} of {line.name} can still be refunded."
             )
-        total, tax = (
-            calculate_refund_share(
-                amount, sold_qty=line.qty, refunded_qty=line.qty - remaining_qty, qty=qty, currency=currency
-            )
-            for amount in (line.total, line.tax)
+        total, tax = calculate_refund_amounts(
+            line, refunded_qty=line.qty - remaining_qty, qty=qty, currency=currency
         )
         lines.append(
             RefundLine(
@@ -122,15 +123,21 @@ async def build_refund_lines(
     return lines
 
 
-async def restock_lines(session: AsyncSession, refund: Refund, lines: list[RefundLine]) -> None:
-    """Return the units to the warehouse that the sale took them from, if it took any."""
-    sale_moves = await session.scalars(
+async def load_sale_moves(session: AsyncSession, sale: Sale) -> dict[UUID, StockMove]:
+    """Return by product id the moves with which `sale` took stock."""
+    moves = await session.scalars(
         select(StockMove)
-        .filter_by(company_id=refund.company_id, ref_id=refund.sale_id)
+        .filter_by(company_id=sale.company_id, ref_id=sale.id)
         .where(StockMove.kind.in_([MoveKind.sale, MoveKind.online]))
     )
-    moves_by_product = {move.product_id: move for move in sale_moves}
-    products = await get_product_snapshots(session, refund.company_id, moves_by_product)
+    return {move.product_id: move for move in moves}
+
+
+async def restock_lines(
+    session: AsyncSession, refund: Refund, lines: list[RefundLine], sale_moves: dict[UUID, StockMove]
+) -> None:
+    """Return the units to the warehouse that the sale took them from, if it took any."""
+    products = await get_product_snapshots(session, refund.company_id, sale_moves)
     moves = [
         Move(
             product=products[line.product_id],
@@ -144,6 +151,6 @@ async def restock_lines(session: AsyncSession, refund: Refund, lines: list[Refun
             reason=refund.reason,
         )
         for line in lines
-        if (sale_move := moves_by_product.get(line.product_id))
+        if (sale_move := sale_moves.get(line.product_id))
     ]
     await apply_moves(session, moves)

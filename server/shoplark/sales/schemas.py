@@ -153,7 +153,7 @@ class SaleResponse(Schema):
     cashier_id: UUID | None
     cashier_name: str | None
     is_queued: bool
-    has_price_mismatch: bool = Field(description="A queued line was charged at other than the list price.")
+    has_price_mismatch: bool = Field(description="A queued line's price or tax differs from the catalog's.")
     sender_name: str | None = Field(description="Set if another user sent the sale from the queue.")
     can_void: bool = Field(description="Whether the caller may void the sale now.")
     voided_at: datetime | None

@@ -60,6 +60,8 @@ async def create_sale(
         line_rows = build_line_rows(request, products, sender.currency, at)
         payment_rows = build_payment_rows(request, map(dict, request.payments), sender.company_id, at)
         sale_row = build_store_sale_row(request, line_rows, author_id, sender, at)
+        if request.is_queued and has_tax_mismatch(request, products, sender.currency):
+            sale_row["has_price_mismatch"] = True
     except ApiError:
         # A known id outranks any refusal. Looking it up only here saves a query on every new sale.
         if await find_sale_row(session, request.id) is None:
@@ -106,6 +108,17 @@ def fill_omitted_tax_rates(request: CreateSaleRequest, products: Products) -> No
     for line in request.lines:
         if "tax_rate" not in line.model_fields_set and not request.is_queued:
             line.tax_rate = products[line.product_id].tax_rate
+
+
+def has_tax_mismatch(request: CreateSaleRequest, products: Products, currency: str) -> bool:
+    """Return whether a product's current rate would give its line another total or tax."""
+    return any(
+        totals.calculate_line_amounts(line, currency)
+        != totals.calculate_line_amounts(
+            line.model_copy(update={"tax_rate": products[line.product_id].tax_rate}), currency
+        )
+        for line in request.lines
+    )
 
 
 def check_products_are_current(request: CreateSaleRequest, products: Products) -> None:

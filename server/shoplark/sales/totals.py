@@ -7,6 +7,7 @@ from shoplark.catalog.tax import calculate_tax
 from shoplark.core.errors import InvalidInputError
 from shoplark.core.money import check_minor_unit, round_money
 from shoplark.core.schemas import MAX_MONEY
+from shoplark.sales.models import SaleLine
 from shoplark.sales.schemas import PaymentRequest, SaleLineRequest
 
 
@@ -55,10 +56,17 @@ def check_storable(amount: Decimal) -> None:
         )
 
 
-def calculate_refund_share(
-    amount: Decimal, *, sold_qty: int, refunded_qty: int, qty: int, currency: str
-) -> Decimal:
-    """Return the part of a line's `amount` for `qty` more units. The parts of all units add up exactly."""
-    return round_money(amount * (refunded_qty + qty) / sold_qty, currency) - round_money(
-        amount * refunded_qty / sold_qty, currency
-    )
+def prorate_line(line: SaleLine, qty: int, currency: str) -> tuple[Decimal, Decimal]:
+    """Return the total and tax of the first `qty` units of `line`."""
+    total = round_money(line.total * qty / line.qty, currency)
+    # Prorated by quantity instead, the tax of one more unit could exceed that unit's total.
+    return total, round_money(line.tax * total / (line.total or 1), currency)
+
+
+def calculate_refund_amounts(
+    line: SaleLine, *, refunded_qty: int, qty: int, currency: str
+) -> tuple[Decimal, Decimal]:
+    """Return the total and tax of `qty` more units of `line`. Those of all its units add up exactly."""
+    refunded_total, refunded_tax = prorate_line(line, refunded_qty, currency)
+    total, tax = prorate_line(line, refunded_qty + qty, currency)
+    return total - refunded_total, tax - refunded_tax

@@ -4,6 +4,7 @@ from sqlalchemy import update
 from shoplark.catalog.models import Product
 from shoplark.inventory.models import StockLevel
 from tests.support.api import get_json, list_items, list_values, read_refusal
+from tests.support.tax import create_tax_rate, update_tax_rate
 
 
 @pytest.fixture(autouse=True)
@@ -35,6 +36,28 @@ async def test_delta_holds_only_the_changed_product(shop, owner, product, sync_t
     updated_product = await shop.update_product(product, **changes)
 
     assert await list_items(owner, "/catalog", syncToken=sync_token) == [updated_product]
+
+
+@pytest.fixture
+async def tax_rate(api, shop, product):
+    rate = await create_tax_rate(shop.owner)
+    await shop.update_product(product, taxRateId=rate["id"])
+    await api.execute_statement(update(Product).values(change_xid=0))
+    return rate
+
+
+async def test_delta_holds_product_whose_tax_rate_changed(owner, product, tax_rate, sync_token):
+    await update_tax_rate(owner, tax_rate, percent="21")
+
+    [item] = await list_items(owner, "/catalog", syncToken=sync_token)
+    assert (item["id"], item["taxRate"]["percent"]) == (product["id"], "21.000")
+
+
+async def test_delta_holds_product_whose_tax_rate_was_deleted(owner, product, tax_rate, sync_token):
+    await owner.delete(f"/tax-rates/{tax_rate['id']}")
+
+    [item] = await list_items(owner, "/catalog", syncToken=sync_token)
+    assert (item["id"], item["taxRate"]) == (product["id"], None)
 
 
 async def test_delta_holds_product_whose_stock_changed(shop, cashier, product, sync_token):

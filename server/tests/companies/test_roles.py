@@ -6,16 +6,19 @@ from tests.support.requests import build_company_request
 CASHIER_PERMISSIONS = {"view_company", "view_products", "view_sales", "create_sales"}
 MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     "void_sales",
+    "refund_sales",
     "manage_products",
     "view_costs",
     "adjust_stock",
     "manage_time",
     "view_team",
+    "export_reports",
 }
 OWNER_PERMISSIONS = MANAGER_PERMISSIONS | {
     "manage_activities",
     "manage_staff",
     "manage_payroll",
+    "manage_finance",
     "manage_company",
 }
 

@@ -1,4 +1,4 @@
-"""Properties of the stock ledger under generated sequences of sales, voids and adjustments."""
+"""Properties of the stock ledger under generated sequences of sales, voids, refunds and adjustments."""
 
 from collections import Counter
 from dataclasses import dataclass, field
@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 
 from shoplark.core.time import get_current_time
 from shoplark.inventory.models import StockLevel, StockMove
+from tests.support.refunds import request_refund
 from tests.support.requests import (
     build_adjustment_line,
     build_adjustment_request,
@@ -25,16 +26,25 @@ class Step:
     store_index: int
     qtys_by_product_index: dict[int, int]
     is_backdated: bool
-    # Selects the sale to void, or the earlier step to whose time this one is backdated.
+    restock: bool
+    # Selects the sale to void or refund, or the earlier step to whose time this one is backdated.
     target_index: int
 
 
+EXPECTED_REFUSALS = {
+    "insufficient_stock",
+    "count_outdated",
+    "refund_too_large",
+    "sale_voided",
+    "sale_refunded",
+}
 STEPS = st.builds(
     Step,
-    kind=st.sampled_from(["receive", "sale", "queued_sale", "void", "count", "damage", "transfer"]),
+    kind=st.sampled_from(["receive", "sale", "queued_sale", "void", "refund", "count", "damage", "transfer"]),
     store_index=st.integers(0, 1),
     qtys_by_product_index=st.dictionaries(st.integers(0, 1), st.integers(1, 6), min_size=1),
     is_backdated=st.booleans(),
+    restock=st.booleans(),
     target_index=st.integers(0, 20),
 )
 
@@ -49,10 +59,10 @@ class Simulation:
 
     async def run_step(self, step):
         self.step_times.append(get_current_time().isoformat())
-        if step.kind == "void" and not self.sales:
+        if step.kind in ("void", "refund") and not self.sales:
             return
         response = await self.send_request(step)
-        assert response.is_success or response.json()["code"] in ("insufficient_stock", "count_outdated")
+        assert response.is_success or response.json()["code"] in EXPECTED_REFUSALS
         if response.is_success and step.kind in ("sale", "queued_sale"):
             self.sales.append(response.json())
 
@@ -62,6 +72,10 @@ class Simulation:
         at = self.step_times[step.target_index % len(self.step_times)] if step.is_backdated else None
         if step.kind == "void":
             return await request_void(owner, self.sales[step.target_index % len(self.sales)])
+        if step.kind == "refund":
+            sale = self.sales[step.target_index % len(self.sales)]
+            qty = min(*step.qtys_by_product_index.values(), sale["lines"][0]["qty"])
+            return await request_refund(owner, sale, qty=qty, restock=step.restock)
         if step.kind in ("sale", "queued_sale"):
             lines = [build_sale_line(product, qty=qty) for product, qty in items]
             request = build_sale_request(store, lines, isQueued=step.kind == "queued_sale", occurredAt=at)

@@ -6,23 +6,34 @@ from dev.server.databases import REPOSITORY_ROOT
 from tests.support.api import get_json, read_json
 from tests.support.requests import build_sale_line, build_sale_request
 from tests.support.shop import create_shop
+from tests.support.tax import create_tax_rate
 
 # The app's tests read the same cases.
 SALE_CASES = json.loads((REPOSITORY_ROOT / "fixtures" / "sale-cases.json").read_text("utf-8"))
 
 
+def get_amounts(record):
+    return record["total"], record.get("tax", "0.00")
+
+
 @pytest.mark.parametrize("case", SALE_CASES["totals"], ids=lambda case: case["name"])
 async def test_totals_match_the_shared_case(api, case):
     shop = await create_shop(api, currency=case["currency"])
+    rates = {line["taxRate"]["name"]: line["taxRate"] for line in case["lines"] if "taxRate" in line}
+    rate_ids = {name: (await create_tax_rate(shop.owner, **terms))["id"] for name, terms in rates.items()}
     lines = []
     for line in case["lines"]:
-        product = await shop.create_product(price=line["unitPrice"], cost="0", trackStock=False)
+        rate_id = rate_ids[line["taxRate"]["name"]] if "taxRate" in line else None
+        product = await shop.create_product(
+            price=line["unitPrice"], cost="0", trackStock=False, taxRateId=rate_id
+        )
         lines.append(build_sale_line(product, qty=line["qty"], discount=line["discount"]))
+    request = build_sale_request(shop.store, lines, payments=[{"method": "card", "amount": case["total"]}])
 
-    sale = read_json(await shop.owner.post("/sales", json=build_sale_request(shop.store, lines)))
+    sale = read_json(await shop.owner.post("/sales", json=request))
 
-    assert [line["total"] for line in sale["lines"]] == [line["total"] for line in case["lines"]]
-    assert sale["total"] == case["total"]
+    assert list(map(get_amounts, sale["lines"])) == list(map(get_amounts, case["lines"]))
+    assert get_amounts(sale) == get_amounts(case)
 
 
 @pytest.mark.parametrize("case", SALE_CASES["receiptCodes"], ids=lambda case: case["receiptCode"])

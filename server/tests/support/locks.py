@@ -23,12 +23,14 @@ async def wait_until_blocked(api, connection_count):
 
 
 async def run_behind_employee_lock(api, client, *requests):
-    """Start each of `requests` once the one before waits for a lock, then release the lock of `client`."""
+    return await run_behind_row_lock(api, Employee, get_employee_id(client), *requests)
+
+
+async def run_behind_row_lock(api, model, row_id, *requests):
+    """Start each of `requests` once the one before waits for a lock, then release the lock of `row_id`."""
     tasks = []
     async with api.session_factory.begin() as session:
-        await session.execute(
-            select(Employee.id).filter_by(id=get_employee_id(client)).with_for_update(key_share=True)
-        )
+        await session.execute(select(model.id).filter_by(id=row_id).with_for_update(key_share=True))
         for request in requests:
             tasks.append(asyncio.create_task(request))
             await wait_until_blocked(api, len(tasks))
