@@ -87,4 +87,4 @@ async def receive_refund(
     request: OrderRefundRequest, session: DatabaseSession, company: ApiKeyCompany
 ) -> OrderRefundResponse:
     """Refund bundles of an order. A repeat of `refundRef` returns the first refund."""
-    return await refund_order(session, company, request, at=get_current_time())
+    return await refund_order(session, company, request)

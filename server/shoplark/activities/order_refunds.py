@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from decimal import Decimal
-from uuid import uuid5
+from uuid import UUID, uuid5
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,6 +11,7 @@ from shoplark.activities.models import OnlineOrder
 from shoplark.activities.schemas import OrderRefundRequest, OrderRefundResponse
 from shoplark.companies.models import Company
 from shoplark.core.errors import ConflictError, NotFoundError
+from shoplark.core.time import get_current_time
 from shoplark.sales.models import PaidStatus, Refund, Sale
 from shoplark.sales.refunds import list_refundable_lines, refund_sale
 from shoplark.sales.schemas import CreateRefundRequest, RefundLineRequest
@@ -36,6 +37,13 @@ def select_receivable(until: datetime | None = None) -> ColumnElement[Decimal]:
     )
 
 
+async def load_receivables(session: AsyncSession, sale_ids: list[UUID]) -> dict[UUID, Decimal]:
+    rows = await session.execute(
+        select(Sale.id, select_receivable()).where(Sale.id.in_(sale_ids), OnlineOrder.sale_id == Sale.id)
+    )
+    return {row[0]: row[1] for row in rows}
+
+
 async def close_refunded_receivable(session: AsyncSession, sale: Sale, at: datetime) -> None:
     """Settle the order of `sale` if it is unsettled and refunds have left nothing to pay out."""
     if sale.paid_status is not PaidStatus.receivable:
@@ -46,7 +54,7 @@ async def close_refunded_receivable(session: AsyncSession, sale: Sale, at: datet
 
 
 async def refund_order(
-    session: AsyncSession, company: Company, request: OrderRefundRequest, *, at: datetime
+    session: AsyncSession, company: Company, request: OrderRefundRequest
 ) -> OrderRefundResponse:
     sale = await session.scalar(
         select(Sale)
@@ -68,6 +76,8 @@ async def refund_order(
         reason=request.reason,
         restock=request.restock,
     )
+    # Read under the lock, so that the refunds and the settlement of an order are dated in commit order.
+    at = get_current_time()
     await refund_sale(session, sale, refund_request, currency=company.currency, author_id=None, at=at)
     await close_refunded_receivable(session, sale, at)
     refund = await session.get_one(Refund, refund_request.id)

@@ -1,6 +1,7 @@
 """Books and settles the channel's orders."""
 
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -21,6 +22,7 @@ from shoplark.activities.models import (
     RefusalCode,
     RefusedOrder,
 )
+from shoplark.activities.order_refunds import load_receivables
 from shoplark.activities.schemas import OrderRequest, OrderResponse, SettlementRequest, SettlementResponse
 from shoplark.companies.models import Company
 from shoplark.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -132,7 +134,7 @@ async def record_order(
 async def settle_orders(
     session: AsyncSession, company: Company, request: SettlementRequest
 ) -> SettlementResponse:
-    """Mark the orders paid. Each bears a share of the fee by its total; a settled order stays as it is."""
+    """Mark the orders paid. Each bears a share of the fee by its payout; a settled order stays as it is."""
     check_minor_unit(request.fee, company.currency, field="fee")
     result = await session.execute(
         select(Sale, OnlineOrder)
@@ -146,19 +148,28 @@ async def settle_orders(
         message = f"No order has the reference {unknown_refs[0]}. Nothing was settled."
         raise NotFoundError("unknown_external_ref", message, details={"externalRefs": unknown_refs})
 
-    totals = [sale.total for sale, _ in rows]
-    if request.fee > sum(totals):
-        raise InvalidInputError("fee_too_large", "The fee can’t be more than the orders’ total.", field="fee")
-
-    fees = allocate_amount(request.fee, totals, company.currency)
+    sale_ids = [sale.id for sale, _ in rows]
+    receivables = await load_receivables(session, sale_ids)
     now = get_current_time()
-    settled_at = min(request.settled_at or now, now)
-    settled_count = 0
-    for (sale, order), fee in zip(rows, fees, strict=True):
-        if order.settled_at is None:
-            # Whatever the channel's clock says, a settlement lies between its sale and now.
-            order.settled_at, order.fee = max(settled_at, sale.at), fee
-            sale.paid_status = PaidStatus.paid
-            settled_count += 1
+    settled_orders = []
+    for sale, order in rows:
+        # Whatever the channel's clock says, a settlement lies between its sale and now.
+        settled_at = max(min(request.settled_at or now, now), sale.at)
+        # A full refund closes an order, and a payout from before that refund can be reported after it.
+        is_closed_by_refund = sale.has_refunds and receivables[sale.id] == 0
+        if order.settled_at is None or (is_closed_by_refund and settled_at < order.settled_at):
+            order.settled_at, order.fee, sale.paid_status = settled_at, Decimal(0), PaidStatus.paid
+            settled_orders.append(order)
+
+    # The settlement times decide which refunds reduce the payout, so the amounts are read again.
+    payouts = await load_receivables(session, sale_ids)
+    if request.fee > sum(payouts.values()):
+        raise InvalidInputError("fee_too_large", "The fee can’t be more than the orders’ total.", field="fee")
+    shares = allocate_amount(request.fee, [payouts[sale_id] for sale_id in sale_ids], company.currency)
+    fees = dict(zip(sale_ids, shares, strict=True))
+    for order in settled_orders:
+        order.fee = fees[order.sale_id]
     publish_event(session, EventType.sale_settled, Audience(company_id=company.id))
-    return SettlementResponse(settled_count=settled_count, already_settled_count=len(rows) - settled_count)
+    return SettlementResponse(
+        settled_count=len(settled_orders), already_settled_count=len(rows) - len(settled_orders)
+    )

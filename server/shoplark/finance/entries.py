@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from datetime import date
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import JSON, Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.models import Product
@@ -61,14 +61,18 @@ def select_refunds(scope: Scope) -> AnySelect:
 
 
 def select_tax_rates(scope: Scope) -> AnySelect:
+    """A rate that stores add to prices is included in those of online orders, and is still one entry."""
     sums = select_tax_by_rate(scope.get_sales_filter()).subquery()
+    name, percent = sums.c.tax_rate["name"].as_string(), sums.c.tax_rate["percent"].as_string()
+    is_included = func.bool_and(sums.c.tax_rate["isIncluded"].as_boolean())
+    terms = func.json_build_object("name", name, "percent", percent, "isIncluded", is_included, type_=JSON)
     return select(
-        func.md5(cast(sums.c.tax_rate, Text), type_=Text).label("id"),
-        sums.c.tax_rate["name"].as_string().label("name"),
-        sums.c.tax.label("amount"),
-        sums.c.tax_rate,
-        sums.c.income.label("taxed_income"),
-    )
+        func.md5(percent + name, type_=Text).label("id"),
+        name.label("name"),
+        func.sum(sums.c.tax).label("amount"),
+        terms.label("tax_rate"),
+        func.sum(sums.c.income).label("taxed_income"),
+    ).group_by(name, percent)
 
 
 # For each kind, its statement and the column that it is sorted by, descending.

@@ -6,9 +6,11 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from shoplark.catalog.tax import TaxTerms
 from shoplark.sales.online_sales import divide_total
-from shoplark.sales.totals import calculate_line_total, calculate_sale_total
+from shoplark.sales.totals import calculate_line_amounts
 
+ADDED_TAX = TaxTerms(name="Sales tax", percent="8.875", is_included=False)
 MINOR_UNITS = {"USD": Decimal("0.01"), "JPY": Decimal(1)}
 UNIT_COUNTS = st.integers(0, 10**9)
 PRICES_AND_QTYS = st.lists(st.tuples(UNIT_COUNTS, st.integers(1, 1000)), min_size=1, max_size=8)
@@ -20,7 +22,8 @@ PRICES_AND_QTYS = st.lists(st.tuples(UNIT_COUNTS, st.integers(1, 1000)), min_siz
 def test_lines_add_up_and_are_within_one_minor_unit_of_their_exact_share(currency, total_units, items):
     unit = MINOR_UNITS[currency]
     products = {
-        UUID(int=index): SimpleNamespace(price=price * unit) for index, (price, _) in enumerate(items)
+        UUID(int=index): SimpleNamespace(price=price * unit, tax_rate=ADDED_TAX if index % 2 else None)
+        for index, (price, _) in enumerate(items)
     }
     qtys = {UUID(int=index): qty for index, (_, qty) in enumerate(items)}
     list_totals = [price * qty for price, qty in items]
@@ -29,7 +32,8 @@ def test_lines_add_up_and_are_within_one_minor_unit_of_their_exact_share(currenc
 
     lines = divide_total(total, qtys, products, currency)
 
-    assert calculate_sale_total(lines) == total
-    for line, weight in zip(lines, weights, strict=True):
+    line_totals = [calculate_line_amounts(line, currency)[0] for line in lines]
+    assert sum(line_totals) == total
+    for line, line_total, weight in zip(lines, line_totals, weights, strict=True):
         assert line.unit_price % unit == line.discount % unit == 0
-        assert abs(calculate_line_total(line) - total * weight / sum(weights)) < unit
+        assert abs(line_total - total * weight / sum(weights)) < unit
