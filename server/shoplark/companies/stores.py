@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
+from shoplark.cash_drawers.models import CashDrawer
 from shoplark.companies.models import Store, Warehouse
 from shoplark.companies.schemas import CreateStoreRequest, UpdateStoreRequest
 from shoplark.core.database import get_company_entity, translate_constraint_errors
@@ -70,11 +71,20 @@ async def update_store(
         publish_event(
             session, EventType.access_changed, Audience(company_id=member.company_id, store_id=store.id)
         )
+    if request.uses_cash_drawer is False:
+        await check_drawer_is_closed(session, store)
     if request.uses_cash_drawer is not None:
         store.uses_cash_drawer = request.uses_cash_drawer
     store.name = request.name or store.name
     await flush_unique_names(session)
     return store
+
+
+async def check_drawer_is_closed(session: AsyncSession, store: Store) -> None:
+    """Opening a drawer takes the same lock, so none opens before this transaction ends."""
+    await session.execute(select(Store.id).filter_by(id=store.id).with_for_update(key_share=True))
+    if await session.scalar(select(CashDrawer.id).filter_by(store_id=store.id, closed_at=None)):
+        raise ConflictError("drawer_open", "Count and close this store’s drawer first.")
 
 
 async def rename_warehouse(session: AsyncSession, member: Member, warehouse_id: UUID, name: str) -> Warehouse:
