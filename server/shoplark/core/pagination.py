@@ -22,6 +22,7 @@ SortKey = Sequence[SQLColumnExpression[Any]]
 
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     bool: TypeAdapter(bool),
+    int: TypeAdapter(Annotated[int, Field(ge=-(2**63), lt=2**63)]),
     UUID: TypeAdapter(UUID),
     str: TypeAdapter(Annotated[str, NormalizeText]),
     Decimal: TypeAdapter(Annotated[Decimal, Field(gt=-(10**24), lt=10**24), TwoPlaces]),
