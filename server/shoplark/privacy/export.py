@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.accounts.models import SocialIdentity, User
 from shoplark.attendance.models import ClockCorrection, ClockEvent
 from shoplark.audit.models import AuditEntry
+from shoplark.cash_drawers.models import CashDrawer, CashMovement
 from shoplark.companies.models import Company, Membership, Store
 from shoplark.core.encryption import decrypt_text
 from shoplark.core.pagination import AnySelect
@@ -23,7 +24,7 @@ from shoplark.payroll.models import PayItem, PayrollRun, Payslip, PayslipLine
 from shoplark.privacy.archive import Tables
 from shoplark.privacy.requests import list_holding_company_ids
 from shoplark.privacy.staff_notes import select_employee_id
-from shoplark.sales.models import Sale
+from shoplark.sales.models import Refund, Sale
 from shoplark.scheduling.models import Shift
 from shoplark.settings import Settings
 
@@ -78,6 +79,18 @@ def select_company_records(company_id: UUID, user_id: UUID) -> dict[str, AnySele
         "voids": select(Sale.voided_at, Sale.receipt_code, Sale.total, Sale.void_reason)
         .where(Sale.company_id == company_id, Sale.voided_at.is_not(None), Sale.voided_by_id == user_id)
         .order_by(Sale.voided_at),
+        "refunds": select(Refund.at, Sale.receipt_code, Refund.total, Refund.reason)
+        .where(Refund.company_id == company_id, Refund.author_id == user_id, Sale.id == Refund.sale_id)
+        .order_by(Refund.at),
+        "drawer_openings": select(CashDrawer.opened_at, CashDrawer.opening_balance)
+        .filter_by(company_id=company_id, opened_by_id=user_id)
+        .order_by(CashDrawer.opened_at),
+        "cash_movements": select(CashMovement.at, CashMovement.amount, CashMovement.reason)
+        .filter_by(company_id=company_id, author_id=user_id)
+        .order_by(CashMovement.at),
+        "drawer_counts": select(CashDrawer.closed_at, CashDrawer.counted, CashDrawer.expected_at_close)
+        .filter_by(company_id=company_id, closed_by_id=user_id)
+        .order_by(CashDrawer.closed_at),
         "stock_changes": select(StockMove.at, StockMove.kind, StockMove.delta, StockMove.reason)
         .where(
             StockMove.company_id == company_id,

@@ -1,8 +1,10 @@
 import json
 
 from tests.support.api import read_json, read_refusal
+from tests.support.cash_drawers import add_movement, close_drawer, open_drawer
 from tests.support.hiring import BANK_ACCOUNT, ID_NUMBER, create_applicant, request_rejection, request_reveal
 from tests.support.privacy import read_archive
+from tests.support.refunds import refund_sale
 from tests.support.shop import request_void
 
 
@@ -67,6 +69,30 @@ async def test_export_holds_only_own_voids(shop, manager, product):
     _, company = await download_sections(manager)
 
     assert [row["void_reason"] for row in company["voids"]] == ["Wrong tin"]
+
+
+async def test_export_holds_only_own_refunds(shop, manager, product):
+    sale = await shop.create_sale(product, qty=2)
+    await refund_sale(manager, sale, reason="Wrong tin")
+    await refund_sale(shop.owner, sale)
+
+    _, company = await download_sections(manager)
+
+    assert [(row["total"], row["reason"]) for row in company["refunds"]] == [("14.00", "Wrong tin")]
+
+
+async def test_export_holds_only_own_cash_records(shop, cashier):
+    await shop.update_store(usesCashDrawer=True)
+    drawer = await open_drawer(shop.owner, shop.store)
+    await add_movement(cashier, drawer, "out", "4.00")
+    await add_movement(shop.owner, drawer, "in", "9.00")
+    await close_drawer(cashier, drawer, "105.00")
+
+    _, company = await download_sections(cashier)
+
+    assert company["drawer_openings"] == []
+    assert [row["amount"] for row in company["cash_movements"]] == ["-4.00"]
+    assert [row["counted"] for row in company["drawer_counts"]] == ["105.00"]
 
 
 async def test_owners_export_holds_nothing_of_their_staff(owner, member):
