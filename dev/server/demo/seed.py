@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.demo.activities import create_demo_activities
 from dev.server.demo.bills import record_demo_bills
+from dev.server.demo.cash import simulate_refunds_and_drawers
 from dev.server.demo.company import DEMO_COMPANY_ID, create_demo_company
 from dev.server.demo.deletions import request_demo_deletions
 from dev.server.demo.staff_time import simulate_staff_time
@@ -57,6 +58,9 @@ async def seed_demo_company(settings: Settings, *, history_days: int = 90) -> No
         members, owner, _ = await load_demo_company(session)
         await simulate_staff_time(session, owner, members, first_date=today - timedelta(days=history_days))
         await record_demo_bills(session, owner, DateRange(today - timedelta(days=history_days), today))
+    async with session_factory.begin() as session:
+        _, owner, stores = await load_demo_company(session)
+        await simulate_refunds_and_drawers(session, owner, stores[0], now)
     await engine.dispose()
 
 
@@ -66,8 +70,9 @@ async def load_demo_company(session: AsyncSession) -> tuple[list[Member], Member
         SELECT_MEMBERS.where(Membership.company_id == DEMO_COMPANY_ID, Membership.active)
     )
     members = [build_member(row) for row in member_rows]
+    # Under a stopped clock both stores have the same `created_at`, and Market Street must stay first.
     stores = await session.scalars(
-        select(Store).filter_by(company_id=DEMO_COMPANY_ID).order_by(Store.created_at)
+        select(Store).filter_by(company_id=DEMO_COMPANY_ID).order_by(Store.created_at, Store.name.desc())
     )
     return members, next(member for member in members if member.role is Role.owner), list(stores)
 

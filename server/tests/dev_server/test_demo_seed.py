@@ -55,3 +55,16 @@ async def test_later_run_brings_sales_up_to_the_present(api, settings, set_time)
     latest_sale_at = max(sale.at for sale in (await api.dump_tables())["sales"])
     assert latest_sale_at.date() == date(2025, 3, 6)
     assert latest_sale_at <= get_current_time()
+
+
+async def test_demo_store_has_refunds_counted_drawers_and_an_open_one(api, settings, set_time):
+    set_time("2025-03-05T13:00-05:00")
+    await seed_demo_company(settings, history_days=1)
+    owner = await api.sign_in(DEMO_LOGINS["users"][0]["email"], DEMO_LOGINS["password"])
+    [store] = [store for store in await list_items(owner, "/stores") if store["usesCashDrawer"]]
+
+    open_drawer, *closed_drawers = await list_items(owner, "/cash-drawers", storeId=store["id"])
+
+    assert (store["name"], open_drawer["closedAt"]) == ("Market Street", None)
+    assert {drawer["syncedAfterClose"] for drawer in closed_drawers} == {"0.00"}
+    assert (await get_json(owner, "/day-summary", storeId=store["id"], date="2025-03-04"))["refundCount"] == 1

@@ -23,6 +23,7 @@ from tests.openapi.staff_time import add_staff_time_rows
 from tests.support.api import Api, build_stand_ins, list_values, run_app
 from tests.support.finance import create_payable, pay_payable
 from tests.support.images import upload_photo
+from tests.support.tax import create_tax_rate
 
 # Who may call an operation, where that is not the owner with a product photo.
 CALLER_NAMES = {
@@ -138,6 +139,7 @@ async def tenants(isolated_settings):
         await pay_payable(
             clients_by_role["owner"], await create_payable(clients_by_role["owner"]), amount="1.00"
         )
+        await create_tax_rate(clients_by_role["owner"])
         own_ids = await copy_all_rows(api)
         for caller in callers_by_name.values():
             caller.own_ids = own_ids | caller.own_ids

@@ -32,6 +32,8 @@ FIELD_VALUES = {
     "import_products": {"file": b"Name,Price,Stock\nTea Scoop,4.50,3\n"},
     "list_statement_entries": {"from": "2000-01-01"},
     "look_up_invite": {"inviteCode": OPEN_INVITE_CODE},
+    "preview_refund": {"position": 0},
+    "refund_sale": {"position": 0},
     "request_account_deletion": {"password": DEMO_LOGINS["password"]},
     "schedule_company_deletion": {"name": "Corner Tea", "password": DEMO_LOGINS["password"]},
     "sign_in_with_provider": {"provider": PROVIDER_SETTINGS.id},
@@ -47,6 +49,7 @@ FIELD_VALUES = {
 # The table of an id field, where neither its name nor the operation's path implies it.
 FIELD_TABLES = {
     ("add_payable_payment", "id"): "payable_payments",
+    ("add_cash_movement", "id"): "cash_movements",
     ("adjust_stock", "id"): "stock_adjustments",
     **STAFF_TIME_TABLES,
 }
