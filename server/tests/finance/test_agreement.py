@@ -54,20 +54,29 @@ async def check_figures(shop, month, bookings, **params):
     methods = await list_entries(owner, "payment_methods", dates, **params)
     stores = await list_entries(owner, "stores", dates, **params)
     products = await list_entries(owner, "products", dates, **params)
+    tax_rates = await list_entries(owner, "tax_rates", dates, **params)
     sale_rows = await read_report(owner, "sales", dates, **params)
     line_rows = await read_report(owner, "sale_lines", dates, **params)
 
-    income, cost = sum_bookings(bookings, "income"), sum_bookings(bookings, "cost")
+    income, tax, cost = (sum_bookings(bookings, name) for name in ("income", "tax", "cost"))
+    sales = Decimal(statement["storeSales"]) + Decimal(statement["onlineSales"])
     check_all_equal(
         income,
         dashboard=Decimal(dashboard["salesTotal"]),
         statement=Decimal(statement["income"]),
-        channels=Decimal(statement["storeSales"]) + Decimal(statement["onlineSales"]),
-        methods=sum_field(methods, "amount"),
+        channels=sales - Decimal(statement["refunds"]),
+        methods=sum_field(methods, "amount") - tax,
         stores=sum_field(stores, "amount"),
         products=sum_field(products, "amount"),
         sale_rows=sum_field(sale_rows, "Income"),
         line_rows=sum_field(line_rows, "Income"),
+    )
+    check_all_equal(
+        tax,
+        statement=Decimal(statement["taxCollected"]),
+        tax_rates=sum_field(tax_rates, "amount"),
+        sale_rows=sum_field(sale_rows, "Tax"),
+        line_rows=sum_field(line_rows, "Tax"),
     )
     check_all_equal(
         cost,
