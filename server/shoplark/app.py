@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.responses import RedirectResponse
 from httpx2 import AsyncClient
 
 from shoplark.accounts.password_routes import router as password_router
@@ -132,6 +133,7 @@ def create_app(
         app.include_router(router)
     if settings.web_directory is not None:
         app.frontend("/app", directory=settings.web_directory, fallback="index.html")
+        app.add_route("/", lambda _: RedirectResponse("/app/"), include_in_schema=False)
 
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=4)

@@ -43,6 +43,10 @@ async def test_response_carries_the_security_headers(web_client, path):
     assert headers["X-Content-Type-Options"] == "nosniff"
 
 
+async def test_root_redirects_to_the_web_app(web_client):
+    assert (await web_client.get("/")).headers["Location"] == "/app/"
+
+
 async def test_api_response_is_not_cacheable(owner):
     assert (await owner.get("/me")).headers["Cache-Control"] == "no-store"
 
