@@ -12,7 +12,16 @@ export function Amount({value, ...textProps}) {
 }
 
 /** Like a ListRow that ends in `amount`, but a long amount moves under the title and squeezes no text. */
-export function AmountRow({leading, title, amount, subtitle, trailing, children, ...frameProps}) {
+export function AmountRow({
+  leading,
+  title,
+  amount,
+  amountColor,
+  subtitle,
+  trailing,
+  children,
+  ...frameProps
+}) {
   return (
     <RowFrame {...frameProps}>
       {leading}
@@ -21,7 +30,7 @@ export function AmountRow({leading, title, amount, subtitle, trailing, children,
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
-          {amount !== undefined && <Amount value={amount} />}
+          {amount !== undefined && <Amount value={amount} color={amountColor} />}
         </Row>
         <Row gap="md" justify="space-between">
           <Text variant="caption">{subtitle}</Text>

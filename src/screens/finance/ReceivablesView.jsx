@@ -2,7 +2,6 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
 import {AgeingCard} from './AgeingCard';
-import {AmountRow} from './AmountRow';
 import {FinanceHeader} from './FinanceHeader';
 import {
   Button,
@@ -19,7 +18,7 @@ import {useBalances, useReceivables} from '../../services/api/finance';
 import {countDaysBetween} from '../../utils/dateRanges';
 import {getLocalDate} from '../../utils/dates';
 import {formatPlural} from '../../utils/text';
-import {Amount} from '../common/Amount';
+import {Amount, AmountRow} from '../common/Amount';
 import {SettlementSheet} from '../common/SettlementSheet';
 
 // The payout sheet's list is not virtualized, and the server limits the size of a settlement.
@@ -88,7 +87,7 @@ export function ReceivablesView({segments}) {
             leading={<IconTile icon="web" tone="indigo" />}
             title={order.externalRef}
             subtitle={formatInstant(order.at, 'dateAndTime')}
-            amount={<Amount value={order.total} />}
+            amount={order.total}
             onPress={onPress}
           />
         )}

@@ -4,24 +4,22 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {formatLocalDate, formatShortDateRange} from '../../../utils/dates';
 import {isPositive} from '../../../utils/money';
 import {joinParts} from '../../../utils/text';
-import {Amount} from '../../common/Amount';
-import {AmountRow} from '../AmountRow';
+import {Amount, AmountRow} from '../../common/Amount';
 
 function KindTile({kind}) {
   return <IconTile icon={PAYABLE_KINDS[kind].icon} tone={PAYABLE_KINDS[kind].tone} />;
 }
 
-/** What is left to pay of an open bill, or the amount of a paid one. */
-function PayableAmount({payable: {status, dueDate, amount, outstanding}, today}) {
-  return status === 'open' ? (
-    <Amount value={outstanding} color={dueDate < today ? 'danger' : undefined} />
-  ) : (
-    <Amount value={amount} />
-  );
+/** Return what is left to pay of an open bill, or the amount of a paid one. */
+function selectAmount({status, dueDate, amount, outstanding}, today) {
+  return status === 'open'
+    ? {value: outstanding, color: dueDate < today ? 'danger' : undefined}
+    : {value: amount};
 }
 
 export function PayableRow({payable, today, onPress}) {
   const {supplier, kind, status, dueDate, paidAmount} = payable;
+  const {value, color} = selectAmount(payable, today);
   return (
     <AmountRow
       leading={<KindTile kind={kind} />}
@@ -30,7 +28,8 @@ export function PayableRow({payable, today, onPress}) {
         `Due ${formatShortDateRange(dueDate, dueDate, today)}`,
         status === 'open' && isPositive(paidAmount) && 'part paid',
       ])}
-      amount={<PayableAmount payable={payable} today={today} />}
+      amount={value}
+      amountColor={color}
       onPress={onPress}
     />
   );
@@ -59,7 +58,7 @@ export function usePayableColumns(status, today) {
       title: status === 'open' ? 'Left to pay' : 'Amount',
       flex: 1.1,
       isNumeric: true,
-      renderCell: payable => <PayableAmount payable={payable} today={today} />,
+      renderCell: payable => <Amount {...selectAmount(payable, today)} />,
     },
   ].filter(Boolean);
 }

@@ -3,8 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ENTRY_KINDS} from './entryKinds';
 import {IconTile} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {Amount} from '../../common/Amount';
-import {AmountRow} from '../AmountRow';
+import {AmountRow} from '../../common/Amount';
 
 export function EntryRow({kind, entry, scope}) {
   const navigation = useNavigation();
@@ -15,7 +14,7 @@ export function EntryRow({kind, entry, scope}) {
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
       subtitle={subtitle}
-      amount={<Amount value={entry.amount} />}
+      amount={entry.amount}
       onPress={() => navigation.navigate(...getTarget(entry, scope))}
     />
   );
