@@ -1,5 +1,7 @@
 """Sends extreme and ill-typed values in every field of every operation in the OpenAPI document."""
 
+import json
+
 import pytest
 
 from tests.openapi.operations import OPERATIONS
@@ -10,7 +12,7 @@ EXTREME_VALUES = [
     -1,
     10**30,
     float("nan"),
-    {"a": [{}]},
+    {"a": json.loads("[" * 200 + "]" * 200)},
     "a\x00",
     "a\ud800",
     "a" * 9000,
