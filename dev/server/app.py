@@ -58,11 +58,15 @@ def create_dev_app(settings: Settings | None = None) -> FastAPI:
     app.mount("/dev/identity", identity_provider.app)
     app.mount("/dev/channel", channel.app)
     app.mount("", fault_injection)
-    # Vite serves the desktop app from another port. In production both share one origin.
+    allow_dev_origins(app)
+    return app
+
+
+def allow_dev_origins(app: FastAPI) -> None:
+    """Vite serves the desktop app from another port. In production both share one origin."""
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
         allow_methods=["*"],
         allow_headers=["*"],
     )
-    return app

@@ -18,10 +18,16 @@ from shoplark.companies.models import Company, PayPeriod, Store, Warehouse
 from shoplark.companies.schemas import CreateCompanyRequest, CreateStoreRequest
 from shoplark.companies.service import create_company
 from shoplark.companies.stores import create_store
-from shoplark.core.permissions import Member
 from shoplark.settings import Settings
 
 DEMO_COMPANY_ID = UUID("c0000000-0000-4000-8000-000000007ea0")
+DEMO_COMPANY = CreateCompanyRequest(
+    id=DEMO_COMPANY_ID,
+    name="Corner Tea",
+    currency="USD",
+    timezone="America/New_York",
+    pay_period=PayPeriod.monthly,
+)
 DEMO_DIRECTORY = Path(__file__).parent
 DEMO_LOGINS = json.loads((DEMO_DIRECTORY.parents[1] / "demo-logins.json").read_text("utf-8"))
 # A product without `restock_qty` is made to order, so its stock is not tracked.
@@ -31,14 +37,7 @@ PRODUCT_ROWS = list(csv.DictReader((DEMO_DIRECTORY / "products.csv").read_text("
 async def create_demo_company(session: AsyncSession, settings: Settings) -> Company:
     owner_login, *staff_logins = DEMO_LOGINS["users"]
     owner_id = await create_demo_user(session, owner_login, settings)
-    request = CreateCompanyRequest(
-        id=DEMO_COMPANY_ID,
-        name="Corner Tea",
-        currency="USD",
-        timezone="America/New_York",
-        pay_period=PayPeriod.monthly,
-    )
-    company = await create_company(session, owner_id, request)
+    company = await create_company(session, owner_id, DEMO_COMPANY)
 
     store_ids = await create_demo_stores(session, company)
     owner = await get_member(session, company.id, owner_id)
@@ -46,7 +45,8 @@ async def create_demo_company(session: AsyncSession, settings: Settings) -> Comp
         user_id = await create_demo_user(session, login, settings)
         await apply_for_position(session, owner, user_id, login, store_ids[login["store"]], settings)
     await create_unused_invites(session, owner, store_ids["Harbor"])
-    await create_demo_products(session, owner)
+    for row in PRODUCT_ROWS:
+        await create_product(session, owner, build_product_request(row))
     return company
 
 
@@ -65,10 +65,8 @@ async def create_demo_stores(session: AsyncSession, company: Company) -> dict[st
     return {store.name: store.id for store in (first_store, second_store)}
 
 
-async def create_demo_products(session: AsyncSession, owner: Member) -> None:
-    for row in PRODUCT_ROWS:
-        fields = {name: value for name, value in row.items() if value}
-        request = CreateProductRequest.model_validate(
-            fields | {"low_stock_at": int(row["low_stock_at"] or 0), "track_stock": bool(row["restock_qty"])}
-        )
-        await create_product(session, owner, request)
+def build_product_request(row: dict[str, str]) -> CreateProductRequest:
+    fields = {name: value for name, value in row.items() if value}
+    return CreateProductRequest.model_validate(
+        fields | {"low_stock_at": int(row["low_stock_at"] or 0), "track_stock": bool(row["restock_qty"])}
+    )

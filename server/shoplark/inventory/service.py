@@ -145,19 +145,17 @@ async def record_moves(session: AsyncSession, moves: Sequence[Move]) -> Levels:
     return index_levels(await connection.execute(RECORD_MOVES, {"moves": encode_rows(move_rows)}))
 
 
+class InsufficientStockError(ConflictError):
+    def __init__(self, product_id: UUID, product_name: str, stock_qty: int) -> None:
+        available_qty = max(stock_qty, 0)
+        details = {"productId": product_id, "productName": product_name, "availableQty": available_qty}
+        super().__init__("insufficient_stock", f"Only {available_qty} left", details=details)
+
+
 def check_stock_suffices(moves: Sequence[Move], old_qtys: dict[LevelKey, int], new_levels: Levels) -> None:
     for move in moves:
         if move.delta < 0 and new_levels[move.level_key].qty < 0:
-            available_qty = max(old_qtys[move.level_key], 0)
-            raise ConflictError(
-                "insufficient_stock",
-                f"Only {available_qty} left",
-                details={
-                    "productId": move.product.id,
-                    "productName": move.product.name,
-                    "availableQty": available_qty,
-                },
-            )
+            raise InsufficientStockError(move.product.id, move.product.name, old_qtys[move.level_key])
 
 
 def build_count_offsets(levels: Levels, moves: Sequence[Move]) -> list[Move]:

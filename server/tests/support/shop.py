@@ -122,6 +122,7 @@ async def request_void(client, sale, *, reason="Rung up twice"):
 async def create_shop(api, **company_fields):
     owner = await api.sign_up()
     company = read_json(await owner.post("/companies", json=build_company_request(**company_fields)))
-    [store] = await list_items(owner, "/stores")
-    owner.employee_path = await get_employee_path(owner)
+    [membership] = (await get_json(owner, "/me"))["memberships"]
+    [store] = membership["stores"]
+    owner.employee_path = f"/employees/{membership['employeeId']}"
     return Shop(api, owner, company, store)
