@@ -48,18 +48,22 @@ export const CartModel = types
     get totals() {
       return calculateTotals(self.lines, getEnv(self).currencyDigits);
     },
+    get paidAmount() {
+      return sumAmounts(self.partPayments.map(payment => payment.amount));
+    },
     /** Negative if the cart has shrunk below what has already been paid. */
     get amountDue() {
-      return subtractAmounts(self.totals.total, sumAmounts(self.partPayments.map(payment => payment.amount)));
+      return subtractAmounts(self.totals.total, self.paidAmount);
     },
     get changeDue() {
       return subtractAmounts(self.tendered ?? self.amountDue, self.amountDue);
     },
+    get isPaidByParts() {
+      return self.partPayments.length > 0 && !isPositive(self.amountDue);
+    },
     get payments() {
       const lastPayment = {method: self.paymentMethod, amount: self.amountDue, tendered: self.tendered};
-      return self.partPayments.length === 0 || isPositive(self.amountDue)
-        ? [...self.partPayments, lastPayment]
-        : [...self.partPayments];
+      return self.isPaidByParts ? [...self.partPayments] : [...self.partPayments, lastPayment];
     },
     getQty(productId) {
       return self.linesByProductId.get(productId)?.qty ?? 0;
@@ -97,6 +101,10 @@ export const CartModel = types
       } else {
         self.linesByProductId.delete(productId);
       }
+      if (self.isEmpty) {
+        // An empty cart shows no payments, so they would be credited to the next customer.
+        self.partPayments.clear();
+      }
       // The cash was counted against the previous total.
       self.setPayment(self.paymentMethod);
     }
@@ -120,7 +128,6 @@ export const CartModel = types
       setQty: (productId, qty) => updateLine(productId, {qty}),
       setDiscountRule: (productId, discountRule) => updateLine(productId, {discountRule}),
       setUnitPrice: (productId, unitPrice) => updateLine(productId, {unitPrice}),
-
       setTaxRate: (productId, taxRate) => updateLine(productId, {taxRate}),
 
       addPartPayment: payment => setPartPayments([...self.partPayments, payment]),
@@ -137,7 +144,29 @@ export const CartModel = types
         self.isLocked = isLocked;
       },
       clearCart: () => applySnapshot(self, {}),
-      replaceCart: snapshot => applySnapshot(self, {...snapshot, saleId: createUuid()}),
+
+      /**
+       * Store `snapshot` and `otherValuesByKey` in one transaction, then apply `snapshot`. A failed write
+       * changes nothing. Resolves to false if the cart is locked.
+       */
+      replaceCart: flow(function* (snapshot, otherValuesByKey) {
+        if (self.isLocked) {
+          return false;
+        }
+        // The lock defers a scan, which `snapshot` would otherwise overwrite.
+        self.isLocked = true;
+        try {
+          yield storage.runExclusive(storageKey, () =>
+            storage.writeValues({...otherValuesByKey, [storageKey]: snapshot}),
+          );
+          // Applying a snapshot keeps the positions of the lines that exist.
+          self.linesByProductId.clear();
+          applySnapshot(self, snapshot);
+          return true;
+        } finally {
+          self.isLocked = false;
+        }
+      }),
 
       saveCart: () =>
         storage.runExclusive(storageKey, () => storage.writeValue(storageKey, getSnapshot(self))),

@@ -5,6 +5,23 @@ import {CartModel} from './CartModel';
 import {findProduct} from '../services/catalog/catalog';
 import {ignoreStorageError} from '../services/deviceStorage';
 
+/** Return the cart `snapshot` with a new sale id, and the prices and tax rates of `catalog`. */
+function renewSnapshot(snapshot, catalog) {
+  const lineEntries = Object.entries(snapshot.linesByProductId).map(([productId, line]) => {
+    const product = catalog && findProduct(catalog, productId);
+    return [
+      productId,
+      product ? {...line, unitPrice: product.price, taxRate: product.taxRate ?? null} : line,
+    ];
+  });
+  return {
+    ...snapshot,
+    saleId: createUuid(),
+    linesByProductId: Object.fromEntries(lineEntries),
+    tendered: null,
+  };
+}
+
 /** The carts that have been put aside on this device, stored one key each. Nothing is sold or reserved. */
 export const HeldCartsModel = types
   .model('HeldCarts', {
@@ -14,43 +31,30 @@ export const HeldCartsModel = types
   .actions(self => {
     const {storage, keyPrefix, cart, catalogSync} = getEnv(self);
 
-    async function storeCart(label) {
+    /** Return the storage values that hold the current cart. */
+    function buildHeldValues(label) {
       const entry = {id: createUuid(), heldAt: new Date().toISOString(), label, cart: getSnapshot(cart)};
-      // The lock defers a scan, which would otherwise be cleared together with the cart.
-      cart.setLocked(true);
-      try {
-        await storage.writeValue(keyPrefix + entry.id, entry);
-        cart.clearCart();
-      } finally {
-        cart.setLocked(false);
-      }
+      return cart.isEmpty ? {} : {[keyPrefix + entry.id]: entry};
     }
 
     async function moveToCart(id) {
-      // Another browser tab may have resumed it.
-      const entry = await storage.readValue(keyPrefix + id);
+      const key = keyPrefix + id;
+      const entry = await storage.readValue(key);
       if (entry === null) {
-        return;
+        return false;
       }
-      if (!cart.isEmpty) {
-        await storeCart('');
+      // A removal cannot join the write's transaction, so the entry is overwritten with null first.
+      const isReplaced = await cart.replaceCart(renewSnapshot(entry.cart, catalogSync.getCatalog()), {
+        ...buildHeldValues(''),
+        [key]: null,
+      });
+      if (isReplaced) {
+        await storage.removeValue(key).catch(ignoreStorageError);
       }
-      cart.replaceCart(entry.cart);
-      const catalog = catalogSync.getCatalog();
-      for (const product of cart.lines
-        .map(line => catalog && findProduct(catalog, line.productId))
-        .filter(Boolean)) {
-        cart.setUnitPrice(product.id, product.price);
-        cart.setTaxRate(product.id, product.taxRate ?? null);
-      }
-      await cart.saveCart();
-      await storage.removeValue(keyPrefix + id);
+      return isReplaced;
     }
 
-    /** Run `task` unless the cart is being sold, then read the entries again. */
-    function changeEntries(task) {
-      return storage.runExclusive(keyPrefix, async () => cart.isLocked || task()).finally(self.loadEntries);
-    }
+    const changeEntries = task => storage.runExclusive(keyPrefix, task).finally(self.loadEntries);
 
     return {
       loadEntries: flow(function* () {
@@ -60,8 +64,12 @@ export const HeldCartsModel = types
         );
         self.entries = entries.filter(entry => entry?.cart && CartModel.is(entry.cart));
       }),
-      holdCart: label => changeEntries(() => cart.isEmpty || storeCart(label)),
-      /** Make the held cart `id` the current one, at today's prices. A cart in progress is held instead. */
+      /** Resolves to false if the cart is being sold. */
+      holdCart: label => changeEntries(() => cart.replaceCart({}, buildHeldValues(label))),
+      /**
+       * Make the held cart `id` the current one, at today's prices. A cart in progress is held instead.
+       * Resolves to false if the current cart is being sold, or if another browser tab has resumed `id`.
+       */
       resumeCart: id => changeEntries(() => moveToCart(id)),
     };
   });

@@ -28,7 +28,7 @@ export function calculateDiscount({qty, unitPrice}, discount, currencyDigits) {
   return compareAmounts(amount, subtotal) > 0 ? subtotal : amount;
 }
 
-/** Return a line's amount after its discount and before any added tax. */
+/** Return the line's price after its discount, without any added tax. */
 export function calculateLineAmount({qty, unitPrice, discount}) {
   return subtractAmounts(multiplyAmount(unitPrice, qty), discount);
 }
@@ -36,10 +36,11 @@ export function calculateLineAmount({qty, unitPrice, discount}) {
 /** Return `{taxRate, label, amount}` for each rate of `lines`. Tax is rounded once for each line. */
 function sumTaxesByRate(lines, currencyDigits) {
   const taxes = new Map();
-  for (const {taxRate, ...amounts} of lines.filter(line => line.taxRate)) {
+  for (const line of lines.filter(({taxRate}) => taxRate)) {
+    const {taxRate} = line;
     const label = `${taxRate.isIncluded ? 'Includes ' : ''}${formatTaxRate(taxRate)}`;
     const key = `${taxRate.isIncluded}:${label}`;
-    const tax = calculateTax(calculateLineAmount(amounts), taxRate, currencyDigits);
+    const tax = calculateTax(calculateLineAmount(line), taxRate, currencyDigits);
     taxes.set(key, {taxRate, label, amount: sumAmounts([taxes.get(key)?.amount ?? ZERO_AMOUNT, tax])});
   }
   return [...taxes.values()];

@@ -26,6 +26,8 @@ import {ConnectionBanner} from '../common/ConnectionBanner';
 import {buildEntityOptions} from '../common/labels';
 import {useShareText} from '../common/useShareText';
 
+// The Receive form renders all of its lines at once, and they are part of its URL.
+const MAX_RECEIVE_LINES = 100;
 const COVER_OPTIONS = [7, 14, 30].map(days => ({value: days, label: formatPlural(days, 'day')}));
 
 function describeStock({qty, daysLeft}) {
@@ -105,13 +107,17 @@ export const ReorderScreen = observer(function ReorderScreen({navigation, route}
     </>
   );
   const lines = encodeLinesParam(
-    chosenItems.map(({id, suggestedQty}) => ({productId: id, qty: suggestedQty})),
+    chosenItems.slice(0, MAX_RECEIVE_LINES).map(({id, suggestedQty}) => ({productId: id, qty: suggestedQty})),
   );
   const footer = chosenItems.length > 0 && (
     <Columns>
       <Button label="Share list" icon="share-variant-outline" variant="secondary" onPress={shareOrder} />
       <Button
-        label={`Receive ${formatCount(chosenItems.length)}`}
+        label={
+          chosenItems.length > MAX_RECEIVE_LINES
+            ? `Receive top ${MAX_RECEIVE_LINES}`
+            : `Receive ${formatCount(chosenItems.length)}`
+        }
         icon="truck-outline"
         onPress={() => navigation.navigate('Adjustment', {kind: 'receive', warehouseId, lines})}
       />

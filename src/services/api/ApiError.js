@@ -15,6 +15,18 @@ export class ApiError extends Error {
   get isRefusal() {
     return this.status >= 400 && this.status < 500 && !RETRYABLE_STATUSES.includes(this.status);
   }
+
+  /** An earlier request with the same client-generated id was applied, with other values. */
+  get isIdConflict() {
+    return this.code === 'id_conflict';
+  }
+}
+
+/** Throw an id conflict unless `record`, the answer to a possibly repeated id, has all of `sentValues`. */
+export function checkSavedValues(record, sentValues) {
+  if (Object.entries(sentValues).some(([name, value]) => record[name] !== value)) {
+    throw new ApiError({status: 409, code: 'id_conflict', message: 'Your first try was saved.'});
+  }
 }
 
 /** For the `catch` of a request that removes something, whose goal is also met if that thing is missing. */

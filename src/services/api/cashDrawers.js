@@ -1,3 +1,4 @@
+import {checkSavedValues} from './ApiError';
 import {QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {useApiQuery} from './useApiQuery';
@@ -27,8 +28,11 @@ export function openCashDrawer(http, body) {
  * @param {{drawerId: string} & Schemas['CashMovementRequest']} movement
  * @returns {Promise<Schemas['DrawerDetail']>}
  */
-export function addCashMovement(http, {drawerId, ...body}) {
-  return http.post(`/cash-drawers/${drawerId}/movements`, body);
+export async function addCashMovement(http, {drawerId, ...body}) {
+  const drawer = await http.post(`/cash-drawers/${drawerId}/movements`, body);
+  const movement = drawer.movements.find(({id}) => id === body.id);
+  checkSavedValues(movement, {reason: body.reason.trim()});
+  return drawer;
 }
 
 /** @returns {Promise<Schemas['DrawerDetail']>} */
@@ -66,5 +70,7 @@ export function useDaySummary(params) {
 
 /** Return the mutation of `sendRequest`, any function of this module that changes a drawer. */
 export function useDrawerMutation(sendRequest) {
-  return useApiMutation(sendRequest, [QUERY_ROOTS.cashDrawers, QUERY_ROOTS.drawerState]);
+  return useApiMutation(sendRequest, [QUERY_ROOTS.cashDrawers, QUERY_ROOTS.drawerState], {
+    refetchesOnError: true,
+  });
 }

@@ -1,5 +1,6 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 
+import {checkSavedValues} from './ApiError';
 import {useHttpClient} from './httpClient';
 import {QUERY_ROOTS, SALE_QUERY_ROOTS, STOCK_QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
@@ -7,6 +8,8 @@ import {useApiQuery} from './useApiQuery';
 import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
+
+const REVERSAL_QUERY_ROOTS = [...new Set([...SALE_QUERY_ROOTS, ...STOCK_QUERY_ROOTS])];
 
 export const SALE_QUERY_KEYS = {
   unfilteredList: [QUERY_ROOTS.sales, 'unfiltered'],
@@ -73,7 +76,7 @@ export function useSale(saleId, options) {
 }
 
 export function useVoidSale() {
-  return useApiMutation(voidSale, [...new Set([...SALE_QUERY_ROOTS, ...STOCK_QUERY_ROOTS])]);
+  return useApiMutation(voidSale, REVERSAL_QUERY_ROOTS);
 }
 
 export function useCashiers() {
@@ -84,8 +87,11 @@ export function useCashiers() {
  * @param {{saleId: string} & Schemas['CreateRefundRequest']} refund
  * @returns {Promise<Schemas['SaleResponse']>}
  */
-export function refundSale(http, {saleId, ...body}) {
-  return http.post(`/sales/${saleId}/refunds`, body);
+export async function refundSale(http, {saleId, ...body}) {
+  const sale = await http.post(`/sales/${saleId}/refunds`, body);
+  const refund = sale.refunds.find(({id}) => id === body.id);
+  checkSavedValues(refund, {method: body.method, restock: body.restock, reason: body.reason.trim()});
+  return sale;
 }
 
 /** @returns {Promise<Schemas['RefundPreview']>} */
@@ -94,7 +100,7 @@ export function previewRefund(http, {saleId, lines}) {
 }
 
 export function useRefundSale() {
-  return useApiMutation(refundSale, [...SALE_QUERY_ROOTS, ...STOCK_QUERY_ROOTS]);
+  return useApiMutation(refundSale, REVERSAL_QUERY_ROOTS, {refetchesOnError: true});
 }
 
 export function useRefundPreview(params, options) {

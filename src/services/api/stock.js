@@ -3,6 +3,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useHttpClient} from './httpClient';
 import {QUERY_ROOTS, STOCK_QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
+import {useApiQuery} from './useApiQuery';
 import {usePagedQuery} from './usePagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -47,6 +48,15 @@ export function listReorderSuggestions(http, params) {
   return http.get('/reorder-list', params);
 }
 
+async function fetchAllReorderSuggestions(http, params) {
+  const pages = [];
+  do {
+    pages.push(await listReorderSuggestions(http, {...params, cursor: pages.at(-1)?.nextCursor, limit: 200}));
+  } while (pages.at(-1).nextCursor !== null);
+  return pages.flatMap(page => page.items);
+}
+
+/** Loads every page, because the list is shared as a whole. */
 export function useReorderList(params) {
-  return usePagedQuery([QUERY_ROOTS.stock, 'reorder'], listReorderSuggestions, {...params, limit: 200});
+  return useApiQuery([QUERY_ROOTS.stock, 'reorder'], fetchAllReorderSuggestions, params);
 }

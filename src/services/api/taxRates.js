@@ -40,5 +40,5 @@ export function useTaxRates() {
 
 /** Return the mutation of `sendRequest`, any function of this module that changes a rate. */
 export function useTaxRateMutation(sendRequest) {
-  return useApiMutation(sendRequest, [QUERY_ROOTS.taxRates, QUERY_ROOTS.catalog]);
+  return useApiMutation(sendRequest, [QUERY_ROOTS.taxRates, QUERY_ROOTS.catalog], {refetchesOnError: true});
 }

@@ -26,8 +26,10 @@ import {formatPlural} from '../../../utils/text';
 function AmountRow({label, amount}) {
   const {formatMoney} = useFormatters();
   return (
-    <Row gap="md" justify="space-between">
-      <Text>{label}</Text>
+    <Row gap="md">
+      <Stack flex={1}>
+        <Text>{label}</Text>
+      </Stack>
       <Text variant="strong" isTabular>
         {formatMoney(amount)}
       </Text>
@@ -88,18 +90,21 @@ export const CartContents = observer(function CartContents() {
 });
 
 export const ClearCartButton = observer(function ClearCartButton() {
+  const {formatMoney} = useFormatters();
   const {cart} = useWorkspace();
   const [isConfirming, setIsConfirming] = useState(false);
   if (cart.isEmpty) {
     return null;
   }
+  const repayment =
+    cart.partPayments.length > 0 ? ` Give back the ${formatMoney(cart.paidAmount)} already paid.` : '';
   return (
     <>
       <TextButton label="Clear" disabled={cart.isLocked} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           title="Clear the cart?"
-          message={`This takes ${formatPlural(cart.itemCount, 'item')} out of the cart. Nothing is sold.`}
+          message={`This takes ${formatPlural(cart.itemCount, 'item')} out of the cart. Nothing is sold.${repayment}`}
           confirmLabel="Clear cart"
           onConfirm={() => {
             setIsConfirming(false);

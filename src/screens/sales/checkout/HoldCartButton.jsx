@@ -10,10 +10,12 @@ function HoldCartSheet({onHeld, onClose}) {
   const {heldCarts} = useWorkspace();
   const form = useForm({defaultValues: {label: ''}});
   const submission = useFormSubmit(form, async ({label}) => {
-    await heldCarts.holdCart(label.trim());
+    const isHeld = await heldCarts.holdCart(label.trim());
     onClose();
-    showToast('Cart held');
-    onHeld?.();
+    if (isHeld) {
+      showToast('Cart held');
+      onHeld?.();
+    }
   });
   return (
     <FormSheet

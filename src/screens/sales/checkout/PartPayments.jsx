@@ -15,7 +15,7 @@ import {
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership, useWorkspace} from '../../../hooks/useWorkspace';
-import {compareAmounts, subtractAmounts} from '../../../utils/money';
+import {compareAmounts, negateAmount, subtractAmounts} from '../../../utils/money';
 import {parsePositiveAmount} from '../../../utils/numberInput';
 import {PAYMENT_METHODS} from '../../common/labels';
 import {AmountField} from '../../common/NumberFields';
@@ -37,6 +37,8 @@ export const PartPaymentSheet = observer(function PartPaymentSheet({onClose}) {
     onClose();
   });
 
+  const doneKeyProps = {enterKeyHint: 'done', onSubmitEditing: submission.submitForm};
+
   function validateAmount(text) {
     const {value, error} = parseText(text);
     return (
@@ -45,13 +47,12 @@ export const PartPaymentSheet = observer(function PartPaymentSheet({onClose}) {
   }
 
   function validateTendered(text, {amount}) {
+    if (text === '') {
+      return undefined;
+    }
     const {value, error} = parseText(text);
-    return text
-      ? (error ??
-          (compareAmounts(value, parseText(amount).value ?? 0) < 0
-            ? 'That’s less than this part.'
-            : undefined))
-      : undefined;
+    const partAmount = parseText(amount).value ?? 0;
+    return error ?? (compareAmounts(value, partAmount) < 0 ? 'That’s less than this part.' : undefined);
   }
 
   return (
@@ -68,7 +69,9 @@ export const PartPaymentSheet = observer(function PartPaymentSheet({onClose}) {
           name="amount"
           component={AmountField}
           label="Amount of this part"
+          autoFocus
           validate={validateAmount}
+          {...(isCash ? {nextName: 'tendered'} : doneKeyProps)}
         />
         {isCash && (
           <FormTextField
@@ -78,6 +81,7 @@ export const PartPaymentSheet = observer(function PartPaymentSheet({onClose}) {
             label="Cash received"
             placeholder="Exact"
             validate={validateTendered}
+            {...doneKeyProps}
           />
         )}
       </Columns>
@@ -110,7 +114,11 @@ export const PartPaymentList = observer(function PartPaymentList() {
           />
         );
       })}
-      <DetailRow label="Left to pay" value={formatMoney(cart.amountDue)} />
+      {compareAmounts(cart.amountDue, 0) < 0 ? (
+        <DetailRow label="Paid too much" value={formatMoney(negateAmount(cart.amountDue))} />
+      ) : (
+        <DetailRow label="Left to pay" value={formatMoney(cart.amountDue)} />
+      )}
     </RowGroup>
   );
 });

@@ -122,11 +122,15 @@ export const PaymentSection = observer(function PaymentSection() {
         )
       }>
       {cart.partPayments.length > 0 && <PartPaymentList />}
-      <PaymentMethodField value={cart.paymentMethod} onChange={method => cart.setPayment(method)} />
-      {cart.paymentMethod === 'cash' ? (
-        <CashAmounts />
-      ) : (
-        <Text variant="caption">Take the payment as usual. Shoplark only records it.</Text>
+      {!cart.isPaidByParts && (
+        <>
+          <PaymentMethodField value={cart.paymentMethod} onChange={method => cart.setPayment(method)} />
+          {cart.paymentMethod === 'cash' ? (
+            <CashAmounts />
+          ) : (
+            <Text variant="caption">Take the payment as usual. Shoplark only records it.</Text>
+          )}
+        </>
       )}
     </Section>
   );

@@ -1,5 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 
+import {UnsyncedSalesNotice} from './UnsyncedSalesNotice';
 import {
   Avatar,
   DetailRow,
@@ -104,6 +105,7 @@ export function DaySummary({header, store}) {
         title={formatRelativeDay(date, today)}
         onStep={step => navigation.setParams({date: addDays(date, step)})}
       />
+      <UnsyncedSalesNotice storeId={store.id} />
       {query.data ? <SummaryFigures summary={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import {DrawerBadge} from './DrawerBadge';
 import {DrawerNotice} from './DrawerNotice';
+import {UnsyncedSalesNotice} from './UnsyncedSalesNotice';
 import {
   Card,
   CardList,
@@ -10,6 +11,7 @@ import {
   IconTile,
   ListRow,
   QueryFallback,
+  Row,
   Screen,
   SwitchField,
 } from '../../../components';
@@ -49,9 +51,11 @@ export function DrawerList({header, store}) {
           ? `${formatMoney(drawer.counted)} counted`
           : `${formatMoney(drawer.expected)} expected`
       }
-      trailing={<DrawerBadge drawer={drawer} />}
-      onPress={onPress}
-    />
+      onPress={onPress}>
+      <Row>
+        <DrawerBadge drawer={drawer} />
+      </Row>
+    </ListRow>
   );
   const message =
     store.usesCashDrawer || isOwner
@@ -65,6 +69,7 @@ export function DrawerList({header, store}) {
           <>
             {isOwner && <DrawerSetting store={store} />}
             <DrawerNotice store={store} />
+            {query.data?.length > 0 && <UnsyncedSalesNotice storeId={store.id} />}
           </>
         }
         items={query.data ?? []}

@@ -1,6 +1,10 @@
+import {useState} from 'react';
+
 import {DrawerBadge} from './DrawerBadge';
 import {CashMovementSheet, CloseDrawerSheet} from './DrawerSheets';
+import {UnsyncedSalesNotice} from './UnsyncedSalesNotice';
 import {
+  Button,
   Card,
   Columns,
   DetailRow,
@@ -8,11 +12,11 @@ import {
   ListRow,
   Notice,
   QueryFallback,
+  Row,
   RowGroup,
   Screen,
   ScreenHeader,
   Section,
-  SheetButton,
   Text,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -35,13 +39,17 @@ function DrawerDetails({drawer}) {
   return (
     <>
       <Card>
-        <Text variant="caption">{isClosed ? 'Counted' : 'Expected in the drawer'}</Text>
+        <Row gap="sm" justify="space-between" canWrap>
+          <Text variant="caption">{isClosed ? 'Counted' : 'Expected in the drawer'}</Text>
+          <DrawerBadge drawer={drawer} />
+        </Row>
         <Figure>{formatMoney(drawer.counted ?? drawer.expected)}</Figure>
         <Text variant="caption">{`Opened ${formatInstant(drawer.openedAt, 'dayAndTime')} by ${drawer.openedByName}`}</Text>
         {isClosed && (
           <Text variant="caption">{`Closed ${formatInstant(drawer.closedAt, 'dayAndTime')} by ${drawer.closedByName}`}</Text>
         )}
       </Card>
+      <UnsyncedSalesNotice storeId={drawer.storeId} />
       {isClosed && isPositive(drawer.syncedAfterClose) && (
         <Notice
           icon="cloud-sync-outline"
@@ -75,28 +83,28 @@ function DrawerDetails({drawer}) {
 export function DrawerScreen({route}) {
   const {drawerId} = route.params;
   const query = useCashDrawer(drawerId);
+  // A sheet outlives the footer, so that it can explain a refusal after the drawer was closed elsewhere.
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
   const header = (
     <>
-      <ScreenHeader title="Cash drawer">{query.data && <DrawerBadge drawer={query.data} />}</ScreenHeader>
+      <ScreenHeader title="Cash drawer" />
       <ConnectionBanner />
     </>
   );
   const footer = query.data?.closedAt === null && (
     <Columns>
-      <SheetButton
-        label="Cash in or out"
-        variant="secondary"
-        renderSheet={closeSheet => <CashMovementSheet drawerId={drawerId} onClose={closeSheet} />}
-      />
-      <SheetButton
-        label="Count and close"
-        renderSheet={closeSheet => <CloseDrawerSheet drawerId={drawerId} onClose={closeSheet} />}
-      />
+      <Button label="Cash in or out" variant="secondary" onPress={() => setSheetName('movement')} />
+      <Button label="Count and close" onPress={() => setSheetName('count')} />
     </Columns>
   );
   return (
     <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
       {query.data ? <DrawerDetails drawer={query.data} /> : <QueryFallback query={query} />}
+      {sheetName === 'movement' && <CashMovementSheet drawerId={drawerId} onClose={closeSheet} />}
+      {sheetName === 'count' && (
+        <CloseDrawerSheet drawerId={drawerId} storeId={query.data?.storeId} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 
+import {UnsyncedSalesNotice} from './UnsyncedSalesNotice';
 import {FormField, FormSheet, FormTextField, SegmentedControl, showToast, Text} from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
@@ -11,10 +12,11 @@ import {
   openCashDrawer,
   useDrawerMutation,
 } from '../../../services/api/cashDrawers';
-import {parseAmount} from '../../../utils/numberInput';
+import {parseAmount, parsePositiveAmount} from '../../../utils/numberInput';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {AmountField} from '../../common/NumberFields';
 import {ReasonField} from '../../common/SuggestionField';
+import {EarlierAttemptNotice} from '../EarlierAttemptNotice';
 
 const DIRECTION_OPTIONS = [
   {value: 'out', label: 'Take out'},
@@ -29,6 +31,8 @@ function DrawerSheet({
   defaultValues,
   amountName,
   amountLabel,
+  parseText = parseAmount,
+  nextName,
   successMessage,
   renderFields,
   onClose,
@@ -43,13 +47,16 @@ function DrawerSheet({
       id,
       ...fixedValues,
       ...values,
-      [amountName]: parseAmount(values[amountName], currencyDigits).value,
+      [amountName]: parseText(values[amountName], currencyDigits).value,
     });
     onClose();
     showToast(successMessage);
   });
+  const outcome = submission.submitError?.isIdConflict && (
+    <EarlierAttemptNotice advice="Check the drawer, and record any difference as cash in or out." />
+  );
   return (
-    <FormSheet form={form} submission={submission} onClose={onClose} {...sheetProps}>
+    <FormSheet form={form} outcome={outcome} submission={submission} onClose={onClose} {...sheetProps}>
       <OfflineNotice activity="Changing the drawer" />
       <FormTextField
         form={form}
@@ -57,7 +64,8 @@ function DrawerSheet({
         component={AmountField}
         label={amountLabel}
         autoFocus
-        validate={text => parseAmount(text, currencyDigits).error}
+        validate={text => parseText(text, currencyDigits).error}
+        {...(nextName ? {nextName} : {enterKeyHint: 'done', onSubmitEditing: submission.submitForm})}
       />
       {renderFields?.(form)}
     </FormSheet>
@@ -100,6 +108,8 @@ export function CashMovementSheet({drawerId, onClose}) {
       defaultValues={{direction: 'out', reason: ''}}
       amountName="amount"
       amountLabel="Amount"
+      parseText={parsePositiveAmount}
+      nextName="reason"
       successMessage="Recorded"
       renderFields={renderFields}
       onClose={onClose}
@@ -107,7 +117,13 @@ export function CashMovementSheet({drawerId, onClose}) {
   );
 }
 
-export function CloseDrawerSheet({drawerId, onClose}) {
+export function CloseDrawerSheet({drawerId, storeId, onClose}) {
+  const renderFields = () => (
+    <>
+      <UnsyncedSalesNotice storeId={storeId} />
+      <Text variant="caption">A closed drawer’s count can’t be changed.</Text>
+    </>
+  );
   return (
     <DrawerSheet
       title="Count the drawer"
@@ -117,7 +133,7 @@ export function CloseDrawerSheet({drawerId, onClose}) {
       amountName="counted"
       amountLabel="Cash counted"
       successMessage="Drawer closed"
-      renderFields={() => <Text variant="caption">A closed drawer’s count can’t be changed.</Text>}
+      renderFields={renderFields}
       onClose={onClose}
     />
   );

@@ -22,14 +22,10 @@ function DashedDivider() {
 
 function ReceiptRow({label, value, emphasis = 'normal'}) {
   return (
-    <Row
-      gap="md"
-      align="flex-start"
-      justify="space-between"
-      accessible
-      role="listitem"
-      aria-label={`${label}: ${value}`}>
-      <Text variant={ROW_VARIANTS[emphasis].label}>{label}</Text>
+    <Row gap="md" align="flex-start" accessible role="listitem" aria-label={`${label}: ${value}`}>
+      <Stack flex={1}>
+        <Text variant={ROW_VARIANTS[emphasis].label}>{label}</Text>
+      </Stack>
       <Text variant={ROW_VARIANTS[emphasis].value} isTabular>
         {value}
       </Text>

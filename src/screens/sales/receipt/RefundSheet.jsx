@@ -19,10 +19,12 @@ import {
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useRefundPreview, useRefundSale} from '../../../services/api/sales';
+import {PAYMENT_LABELS} from '../../../utils/receipt';
 import {listRefundableQtys} from '../../../utils/refunds';
-import {formatCount} from '../../../utils/text';
+import {formatCount, joinParts} from '../../../utils/text';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {ReasonField} from '../../common/SuggestionField';
+import {EarlierAttemptNotice} from '../EarlierAttemptNotice';
 import {PaymentMethodField} from '../PaymentMethodField';
 
 const COMMON_REASONS = ['Changed their mind', 'Faulty', 'Wrong item'];
@@ -74,6 +76,15 @@ export function RefundSheet({sale, onClose}) {
     onClose();
     showToast(`${formatMoney(refunds.find(refund => refund.id === id).total)} refunded`);
   });
+  const savedRefund = sale.refunds?.find(refund => refund.id === id);
+  const isSavedEarlier =
+    submission.submitError !== null && (savedRefund !== undefined || submission.submitError.isIdConflict);
+  const advice = savedRefund
+    ? `${formatMoney(savedRefund.total)} was refunded.`
+    : 'Check the receipt before you refund more.';
+  const paymentTexts = sale.payments.map(
+    ({method, amount}) => `${PAYMENT_LABELS[method]} ${formatMoney(amount)}`,
+  );
   const preview = useRefundPreview(
     {saleId: sale.id, lines},
     {enabled: lines.length > 0 && !submission.isSubmitting},
@@ -86,6 +97,7 @@ export function RefundSheet({sale, onClose}) {
       submission={submission}
       submitLabel={preview.data ? `Refund ${formatMoney(preview.data.total)}` : 'Refund items'}
       variant="danger"
+      outcome={isSavedEarlier && <EarlierAttemptNotice advice={advice} />}
       onClose={onClose}>
       <OfflineNotice activity="A refund" />
       <FormField
@@ -107,7 +119,11 @@ export function RefundSheet({sale, onClose}) {
       {sale.channel === 'online' ? (
         <Text variant="caption">Shoplark only records this. Return the money through your online shop.</Text>
       ) : (
-        <FormField form={form} name="method" component={PaymentMethodField} label="Refund method" />
+        <Field
+          label="Refund method"
+          hint={paymentTexts.length > 1 ? `Paid by ${joinParts(paymentTexts)}` : undefined}>
+          <FormField form={form} name="method" component={PaymentMethodField} label="Refund method" />
+        </Field>
       )}
       <ReasonField form={form} suggestions={COMMON_REASONS} />
     </FormSheet>

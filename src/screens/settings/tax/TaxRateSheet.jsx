@@ -24,6 +24,7 @@ import {
 } from '../../../services/api/taxRates';
 import {listCategories} from '../../../services/catalog/catalog';
 import {parseTaxPercent} from '../../../utils/tax';
+import {formatPlural} from '../../../utils/text';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 
 const MODE_OPTIONS = [
@@ -39,10 +40,8 @@ async function saveTaxRate(http, {isNew, category, ...taxRate}) {
     await createTaxRate(http, taxRate);
   }
   // If an earlier attempt created the rate and its answer was lost, this applies the edits since.
-  await updateTaxRate(http, taxRate);
-  if (category !== NO_PRODUCTS) {
-    await assignTaxRate(http, {id: taxRate.id, category});
-  }
+  const savedRate = await updateTaxRate(http, taxRate);
+  return category === NO_PRODUCTS ? savedRate : assignTaxRate(http, {id: taxRate.id, category});
 }
 
 /** Edits `taxRate`, or else adds one. The company's first rate applies to everything by default. */
@@ -61,7 +60,7 @@ export function TaxRateSheet({taxRate, isFirst = false, onClose}) {
   });
   const isIncluded = useWatch({control: form.control, name: 'mode'}) === 'included';
   const submission = useFormSubmit(form, async ({name, percent, isDefault, category}) => {
-    await save.mutateAsync({
+    const {productCount} = await save.mutateAsync({
       id,
       isNew: !taxRate,
       name,
@@ -71,7 +70,7 @@ export function TaxRateSheet({taxRate, isFirst = false, onClose}) {
       category,
     });
     onClose();
-    showToast('Tax rate saved');
+    showToast(`Tax rate saved for ${formatPlural(productCount, 'product')}`);
   });
   const productOptions = [
     {value: NO_PRODUCTS, label: 'No other products'},

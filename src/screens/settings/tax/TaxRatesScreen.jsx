@@ -16,8 +16,7 @@ import {
   showToast,
 } from '../../../components';
 import {deleteTaxRate, useTaxRateMutation, useTaxRates} from '../../../services/api/taxRates';
-import {formatTaxRate} from '../../../utils/tax';
-import {formatPlural, joinParts} from '../../../utils/text';
+import {formatCount, formatPlural, joinParts} from '../../../utils/text';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 export function TaxRatesScreen() {
@@ -30,9 +29,9 @@ export function TaxRatesScreen() {
   const renderRow = taxRate => (
     <ListRow
       leading={<IconTile icon="percent-outline" tone="warning" />}
-      title={formatTaxRate(taxRate)}
+      title={taxRate.name}
       subtitle={joinParts([
-        taxRate.isIncluded ? 'Included' : 'Added',
+        `${formatCount(Number(taxRate.percent))}% ${taxRate.isIncluded ? 'included' : 'added'}`,
         formatPlural(taxRate.productCount, 'product'),
         taxRate.isDefault && 'default',
       ])}

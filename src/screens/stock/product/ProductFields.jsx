@@ -22,7 +22,7 @@ import {CameraScanModal} from '../../common/scanning/CameraScanModal';
 import {useCameraScanner} from '../../common/scanning/useCameraScanner';
 import {SuggestionField} from '../../common/SuggestionField';
 import {useOwnWarehouses} from '../useWarehouses';
-import {describeMargin} from './productFormValues';
+import {calculateNetPrice, describeMargin} from './productFormValues';
 
 const MAX_CATEGORY_SUGGESTIONS = 12;
 const CODE_INPUT_PROPS = {
@@ -44,8 +44,11 @@ function MarginNotice({form}) {
   if (price === undefined || cost === undefined) {
     return null;
   }
-  return compareAmounts(price, cost) < 0 ? (
-    <Notice tone="warning" message="The price is below the cost." />
+  return compareAmounts(calculateNetPrice(price, taxRate, company.currencyDigits), cost) < 0 ? (
+    <Notice
+      tone="warning"
+      message={`The price ${taxRate?.isIncluded ? 'without tax ' : ''}is below the cost.`}
+    />
   ) : (
     <Notice
       tone="success"

@@ -13,7 +13,8 @@ export function buildFormValues(product, currencyDigits) {
     sku: product?.sku ?? '',
     barcode: product?.barcode ?? '',
     category: product?.category ?? '',
-    taxRateId: product?.taxRateId,
+    // Undefined selects the company's default rate.
+    taxRateId: product && (product.taxRateId ?? null),
     trackStock: product?.trackStock ?? true,
     lowStockAt: String(product?.lowStockAt ?? ''),
     icon: product?.icon ?? null,
@@ -34,11 +35,14 @@ export function buildProductFields({openingQty, warehouseId, ...values}, currenc
   };
 }
 
+/** Return `price` without any included tax. */
+export function calculateNetPrice(price, taxRate, currencyDigits) {
+  return taxRate?.isIncluded ? subtractAmounts(price, calculateTax(price, taxRate, currencyDigits)) : price;
+}
+
 /** Return "$7.80 (56%)": what is left of `price` after `cost` and any included tax. */
 export function describeMargin({price, cost, taxRate}, company) {
-  const income = taxRate?.isIncluded
-    ? subtractAmounts(price, calculateTax(price, taxRate, company.currencyDigits))
-    : price;
+  const income = calculateNetPrice(price, taxRate, company.currencyDigits);
   const margin = subtractAmounts(income, cost);
   const percent = calculatePercent(margin, income);
   return `${formatMoney(margin, company)}${percent === null ? '' : ` (${formatCount(percent)}%)`}`;
