@@ -31,26 +31,30 @@ export function ScreenHeader({title, eyebrow, onBack, children}) {
   );
 }
 
-/** The header of a tab: `eyebrow` over a large title, `children` as actions, and SegmentedControl props. */
-export function TabHeader({eyebrow, title, segments, children}) {
-  const {isDesktop} = useLayout();
+/**
+ * The header of a tab: `eyebrow` over a large title, `children` as actions, and SegmentedControl props.
+ * With `isBesidePanel`, they share one row only in a wide window.
+ */
+export function TabHeader({eyebrow, title, segments, isBesidePanel = false, children}) {
+  const {isDesktop, isWide} = useLayout();
+  const isOneRow = isBesidePanel ? isWide : isDesktop;
   return (
     <>
-      <Row gap={isDesktop ? 'md' : 'sm'} canWrap={isDesktop}>
+      <Row gap={isDesktop ? 'md' : 'sm'} canWrap={isOneRow}>
         <Stack flex={1} align="flex-start" style={styles.titles}>
           {eyebrow}
           <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
         </Stack>
-        {segments && isDesktop && (
+        {segments && isOneRow && (
           <View style={{width: segments.options.length * DESKTOP_SEGMENT_WIDTH}}>
             <SegmentedControl {...segments} />
           </View>
         )}
         {children}
       </Row>
-      {segments && !isDesktop && <SegmentedControl {...segments} />}
+      {segments && !isOneRow && <SegmentedControl {...segments} />}
     </>
   );
 }

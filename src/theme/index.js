@@ -38,6 +38,7 @@ export function useLayout() {
     isCompact: width / fontScale < 350,
     isPhone: width < breakpoints.tablet,
     isDesktop,
+    isWide: width >= breakpoints.wide,
     gutter: isDesktop ? spacing.xl : spacing.lg,
   };
 }

@@ -4,7 +4,7 @@ export const radii = {field: 12, button: 14, card: 16, sheet: 20, pill: 999};
 
 export const sizes = {touchTarget: 44, field: 48, button: 52, sidebar: 240, form: 640};
 
-export const breakpoints = {tablet: 768, desktop: 1024};
+export const breakpoints = {tablet: 768, desktop: 1024, wide: 1280};
 
 export const motionDurationMs = 220;
 

@@ -7,17 +7,15 @@ import {CompletedSale, CompletedSaleActions} from './CompletedSale';
 import {HoldCartButton} from './HoldCartButton';
 import {Row, Section, Stack} from '../../../components';
 import {useWorkspace} from '../../../hooks/useWorkspace';
-import {createStyles, spacing, useLayout} from '../../../theme';
+import {breakpoints, createStyles, spacing, useLayout} from '../../../theme';
 import {formatPlural} from '../../../utils/text';
-
-const WIDE_WINDOW_WIDTH = 1280;
 
 export function useCartPanelWidth() {
   const {width} = useWindowDimensions();
   if (useLayout().isPhone) {
     return 0;
   }
-  return width >= WIDE_WINDOW_WIDTH ? 410 : 370;
+  return width >= breakpoints.wide ? 410 : 370;
 }
 
 /** The cart beside the product grid. After a sale it shows the receipt until the next product is added. */

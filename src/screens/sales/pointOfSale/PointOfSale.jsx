@@ -109,7 +109,8 @@ export const PointOfSale = observer(function PointOfSale({segments}) {
             onChange={preferences.selectSellingStore}
           />
         }
-        segments={segments}>
+        segments={segments}
+        isBesidePanel>
         <IconButton icon="cash-register" label="Cash up" onPress={() => navigation.navigate('DayEnd')} />
       </TabHeader>
       <ConnectionBanner />
