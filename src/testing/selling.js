@@ -1,8 +1,8 @@
 // Steps of selling on the phone layout, for tests that render the whole app.
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
 
-import {network} from './network';
-import {pressButton, renderApp, waitUntilTextIsGone} from './renderApp';
+import {loseResponse, network} from './network';
+import {fillField, pressButton, renderApp, waitUntilTextIsGone} from './renderApp';
 import {createShop} from './shop';
 
 /** Resolve to a shop with one product: by default ten units of "Oolong Tin" at 14.00. */
@@ -24,6 +24,28 @@ export async function startCheckout(qty = 1) {
     await pressButton(/^Add Oolong Tin/);
   }
   await pressButton(/^Check out/);
+}
+
+/** In the checkout, pay `amount` with the method labeled `methodLabel`. */
+export async function addPartPayment(methodLabel, amount, tendered) {
+  await pressButton('Split');
+  await userEvent.press(
+    within(await screen.findByLabelText('Method of this part')).getByRole('radio', {name: methodLabel}),
+  );
+  await fillField('Amount of this part', amount);
+  if (tendered) {
+    await fillField('Cash received', tendered);
+  }
+  await pressButton('Add this part');
+}
+
+/** Press the button `name`, and lose the answer to its request to `route`, and any live event. */
+export async function submitWithLostResponse(name, route) {
+  network.setAllowsSockets(false);
+  const restoreRoute = network.interceptRoute(route, loseResponse);
+  await pressButton(name);
+  await screen.findAllByRole('button', {name: 'Retry'});
+  restoreRoute();
 }
 
 export async function completeSale() {

@@ -70,8 +70,10 @@ export async function createShop(companyFields) {
       }),
 
     createSale(product, {qty = 1, seller = owner, ...fields} = {}) {
-      const lines = [{productId: product.id, qty, unitPrice: product.price, discount: '0.00'}];
-      const payments = [{method: 'cash', amount: calculateTotals(lines).total}];
+      const lines = [
+        {productId: product.id, qty, unitPrice: product.price, discount: '0.00', taxRate: product.taxRate},
+      ];
+      const payments = [{method: 'cash', amount: calculateTotals(lines, company.currencyDigits).total}];
       return seller.callApi('POST /sales', {id: randomUUID(), storeId: store.id, lines, payments, ...fields});
     },
 
@@ -95,6 +97,34 @@ export async function createShop(companyFields) {
       }),
 
     voidSale: sale => owner.callApi(`POST /sales/${sale.id}/void`, {reason: 'Payment failed'}),
+
+    /** Refund `qty` units of the sale's first line. */
+    refundSale: (sale, qty) =>
+      owner.callApi(`POST /sales/${sale.id}/refunds`, {
+        id: randomUUID(),
+        lines: [{position: 0, qty}],
+        reason: 'Faulty',
+        restock: true,
+      }),
+
+    /** Add a rate and give it to every product. */
+    async addTaxRate(fields) {
+      const id = randomUUID();
+      await owner.callApi('POST /tax-rates', {
+        id,
+        name: 'Sales tax',
+        percent: '8.875',
+        isIncluded: false,
+        isDefault: true,
+        ...fields,
+      });
+      return owner.callApi(`POST /tax-rates/${id}/assign`, {category: null});
+    },
+
+    async openDrawer(openingBalance = '100.00') {
+      await owner.callApi(`PATCH /stores/${store.id}`, {usesCashDrawer: true});
+      return owner.callApi('POST /cash-drawers', {id: randomUUID(), storeId: store.id, openingBalance});
+    },
 
     listProducts: async () => (await owner.callApi('GET /products')).items,
 

@@ -1,6 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 
+import {createHttpClient} from './httpClient';
 import openApi from '../../../server/openapi.json';
+import {network} from '../../testing/network';
 
 const API_FUNCTION_EXPORT =
   /^export (?:async function|function|const) (\w+)(?: = (?:async )?)?\(?\s*http\b/gm;
@@ -23,8 +25,20 @@ const apiFunctions = readdirSync(__dirname)
   .flatMap(listApiFunctions);
 
 test('the API functions are discovered', () => {
-  expect(apiFunctions.map(([name]) => name)).toEqual(expect.arrayContaining(['createSale', 'getAccount']));
+  expect(apiFunctions.map(([name]) => name)).toEqual(
+    expect.arrayContaining(['createSale', 'getAccount', 'updateTaxRate']),
+  );
 });
+
+test.each([...new Set(serverRoutes.map(route => route.split(' ')[0]))])(
+  'the HTTP client sends the method %s',
+  async method => {
+    network.interceptRoute(`${method.toUpperCase()} /example`, () => Response.json({method}));
+    const http = createHttpClient({baseUrl: process.env.TEST_API_URL, onReachabilityChange: () => {}});
+
+    expect(await http.anonymous[method]('/example')).toEqual({method});
+  },
+);
 
 test.each(apiFunctions)('%s calls a route of the OpenAPI file', async (_name, callApi) => {
   // The request never settles, so no code that reads a response runs.
