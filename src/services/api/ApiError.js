@@ -22,9 +22,16 @@ export class ApiError extends Error {
   }
 }
 
+/** The server trims and normalizes text before it stores it. */
+function normalizeValue(value) {
+  return typeof value === 'string' ? value.trim().normalize() : value;
+}
+
 /** Throw an id conflict unless `record`, the answer to a possibly repeated id, has all of `sentValues`. */
 export function checkSavedValues(record, sentValues) {
-  if (Object.entries(sentValues).some(([name, value]) => record[name] !== value)) {
+  if (
+    Object.entries(sentValues).some(([name, value]) => normalizeValue(record[name]) !== normalizeValue(value))
+  ) {
     throw new ApiError({status: 409, code: 'id_conflict', message: 'Your first try was saved.'});
   }
 }

@@ -31,7 +31,7 @@ export function openCashDrawer(http, body) {
 export async function addCashMovement(http, {drawerId, ...body}) {
   const drawer = await http.post(`/cash-drawers/${drawerId}/movements`, body);
   const movement = drawer.movements.find(({id}) => id === body.id);
-  checkSavedValues(movement, {reason: body.reason.trim()});
+  checkSavedValues(movement, {reason: body.reason});
   return drawer;
 }
 

@@ -90,7 +90,7 @@ export function useCashiers() {
 export async function refundSale(http, {saleId, ...body}) {
   const sale = await http.post(`/sales/${saleId}/refunds`, body);
   const refund = sale.refunds.find(({id}) => id === body.id);
-  checkSavedValues(refund, {method: body.method, restock: body.restock, reason: body.reason.trim()});
+  checkSavedValues(refund, {method: body.method, restock: body.restock, reason: body.reason});
   return sale;
 }
 

@@ -24,6 +24,7 @@ import {useCashDrawer} from '../../../services/api/cashDrawers';
 import {isPositive, negateAmount} from '../../../utils/money';
 import {Amount} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {useRecordSheet} from '../useRecordSheet';
 
 function DrawerDetails({drawer}) {
   const {formatInstant, formatMoney} = useFormatters();
@@ -84,8 +85,8 @@ export function DrawerScreen({route}) {
   const {drawerId} = route.params;
   const query = useCashDrawer(drawerId);
   // A sheet outlives the footer, so that it can explain a refusal after the drawer was closed elsewhere.
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
+  const movementSheet = useRecordSheet(query.data?.movements);
+  const [isCounting, setIsCounting] = useState(false);
   const header = (
     <>
       <ScreenHeader title="Cash drawer" />
@@ -94,16 +95,20 @@ export function DrawerScreen({route}) {
   );
   const footer = query.data?.closedAt === null && (
     <Columns>
-      <Button label="Cash in or out" variant="secondary" onPress={() => setSheetName('movement')} />
-      <Button label="Count and close" onPress={() => setSheetName('count')} />
+      <Button label="Cash in or out" variant="secondary" onPress={movementSheet.openSheet} />
+      <Button label="Count and close" onPress={() => setIsCounting(true)} />
     </Columns>
   );
   return (
     <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
       {query.data ? <DrawerDetails drawer={query.data} /> : <QueryFallback query={query} />}
-      {sheetName === 'movement' && <CashMovementSheet drawerId={drawerId} onClose={closeSheet} />}
-      {sheetName === 'count' && (
-        <CloseDrawerSheet drawerId={drawerId} storeId={query.data?.storeId} onClose={closeSheet} />
+      {movementSheet.isOpen && <CashMovementSheet drawerId={drawerId} {...movementSheet.sheetProps} />}
+      {isCounting && (
+        <CloseDrawerSheet
+          drawerId={drawerId}
+          storeId={query.data?.storeId}
+          onClose={() => setIsCounting(false)}
+        />
       )}
     </Screen>
   );

@@ -69,6 +69,14 @@ describe('cash taken out', () => {
     expect(await screen.findByText('$70.00')).toBeOnTheScreen();
   });
 
+  test('is confirmed when the server trims and normalizes its reason', async () => {
+    await fillField('Reason', ' Cafe\u0301 ');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Recorded')).toBeOnTheScreen();
+  });
+
   test('is refused visibly after another device has closed the drawer', async () => {
     await shop.owner.callApi(`POST /cash-drawers/${drawer.id}/close`, {counted: '100.00'});
     await screen.findByText('Balanced', {includeHiddenElements: true});

@@ -36,6 +36,7 @@ function DrawerSheet({
   successMessage,
   renderFields,
   onClose,
+  onSaved = onClose,
   ...sheetProps
 }) {
   const {currencyDigits} = useMembership().company;
@@ -49,14 +50,19 @@ function DrawerSheet({
       ...values,
       [amountName]: parseText(values[amountName], currencyDigits).value,
     });
-    onClose();
+    onSaved();
     showToast(successMessage);
   });
   const outcome = submission.submitError?.isIdConflict && (
     <EarlierAttemptNotice advice="Check the drawer, and record any difference as cash in or out." />
   );
   return (
-    <FormSheet form={form} outcome={outcome} submission={submission} onClose={onClose} {...sheetProps}>
+    <FormSheet
+      form={form}
+      outcome={outcome}
+      submission={submission}
+      onClose={outcome ? onSaved : onClose}
+      {...sheetProps}>
       <OfflineNotice activity="Changing the drawer" />
       <FormTextField
         form={form}
@@ -87,7 +93,7 @@ export function OpenDrawerSheet({storeId, onClose}) {
   );
 }
 
-export function CashMovementSheet({drawerId, onClose}) {
+export function CashMovementSheet({id, drawerId, onSaved, onClose}) {
   const renderFields = form => (
     <>
       <FormField
@@ -104,7 +110,7 @@ export function CashMovementSheet({drawerId, onClose}) {
     <DrawerSheet
       title="Cash in or out"
       sendRequest={addCashMovement}
-      fixedValues={{drawerId}}
+      fixedValues={{id, drawerId}}
       defaultValues={{direction: 'out', reason: ''}}
       amountName="amount"
       amountLabel="Amount"
@@ -112,6 +118,7 @@ export function CashMovementSheet({drawerId, onClose}) {
       nextName="reason"
       successMessage="Recorded"
       renderFields={renderFields}
+      onSaved={onSaved}
       onClose={onClose}
     />
   );

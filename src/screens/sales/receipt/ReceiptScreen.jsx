@@ -24,6 +24,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {usePermission} from '../../../hooks/useWorkspace';
 import {calculateSaleProfit, listRefundableQtys} from '../../../utils/refunds';
 import {SaleStatusBadge} from '../../common/SaleRows';
+import {useRecordSheet} from '../useRecordSheet';
 
 function SaleDetails({sale}) {
   const {formatInstant, formatMoney} = useFormatters();
@@ -60,7 +61,7 @@ function SaleDetails({sale}) {
 export const ReceiptScreen = observer(function ReceiptScreen({route}) {
   const {sale, query} = useReceiptSale(route.params.saleId);
   const [isVoiding, setIsVoiding] = useState(false);
-  const [isRefunding, setIsRefunding] = useState(false);
+  const refundSheet = useRecordSheet(sale?.refunds);
   const canRefund =
     usePermission('refund_sales') &&
     sale?.status === 'completed' &&
@@ -100,14 +101,9 @@ export const ReceiptScreen = observer(function ReceiptScreen({route}) {
           <ReceiptCard sale={sale} />
           <SaleDetails sale={sale} />
           {canRefund && (
-            <Button
-              label="Refund"
-              icon="cash-refund"
-              variant="secondary"
-              onPress={() => setIsRefunding(true)}
-            />
+            <Button label="Refund" icon="cash-refund" variant="secondary" onPress={refundSheet.openSheet} />
           )}
-          {isRefunding && <RefundSheet sale={sale} onClose={() => setIsRefunding(false)} />}
+          {refundSheet.isOpen && <RefundSheet sale={sale} {...refundSheet.sheetProps} />}
           {isVoiding && <VoidSheet sale={sale} onClose={() => setIsVoiding(false)} />}
         </>
       ) : (

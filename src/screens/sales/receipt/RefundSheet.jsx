@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
 
 import {
   ErrorNotice,
@@ -60,9 +59,8 @@ function RefundLinesField({lines, maxQtys, value: qtys, onChange, error}) {
   );
 }
 
-export function RefundSheet({sale, onClose}) {
+export function RefundSheet({id, sale, onSaved, onClose}) {
   const {formatMoney} = useFormatters();
-  const [id] = useState(() => createUuid());
   const [maxQtys] = useState(() => listRefundableQtys(sale));
   const refundSale = useRefundSale();
   const form = useForm({
@@ -73,7 +71,7 @@ export function RefundSheet({sale, onClose}) {
     .filter(line => line.qty > 0);
   const submission = useFormSubmit(form, async ({method, restock, reason}) => {
     const {refunds} = await refundSale.mutateAsync({id, saleId: sale.id, lines, method, restock, reason});
-    onClose();
+    onSaved();
     showToast(`${formatMoney(refunds.find(refund => refund.id === id).total)} refunded`);
   });
   const savedRefund = sale.refunds?.find(refund => refund.id === id);
@@ -98,7 +96,7 @@ export function RefundSheet({sale, onClose}) {
       submitLabel={preview.data ? `Refund ${formatMoney(preview.data.total)}` : 'Refund items'}
       variant="danger"
       outcome={isSavedEarlier && <EarlierAttemptNotice advice={advice} />}
-      onClose={onClose}>
+      onClose={isSavedEarlier ? onSaved : onClose}>
       <OfflineNotice activity="A refund" />
       <FormField
         form={form}

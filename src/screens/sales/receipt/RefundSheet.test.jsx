@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {connectChannel, createPublishedActivity, listReceivableRefs} from '../../../testing/activities';
 import {failConnection, network, loseResponse} from '../../../testing/network';
@@ -17,12 +17,16 @@ beforeEach(async () => {
   sale = await shop.createSale(product, {qty: 3});
 });
 
-async function startRefund(account = shop.owner) {
-  await renderApp({account, path: `receipts/${sale.id}`});
+async function fillRefundSheet() {
   await pressButton('Refund');
   await pressButton('One more Oolong Tin');
   await pressControl('radio', 'Faulty');
   await screen.findByRole('button', {name: /^Refund \$/});
+}
+
+async function startRefund(account = shop.owner) {
+  await renderApp({account, path: `receipts/${sale.id}`});
+  await fillRefundSheet();
 }
 
 async function listRefunds() {
@@ -67,6 +71,17 @@ test('refunding a whole online order closes its receivable', async () => {
   expect(await listReceivableRefs(shop)).toEqual([]);
 });
 
+test('a second, equal refund is booked too', async () => {
+  await startRefund();
+  await pressButton(SUBMIT_LABEL);
+  await screen.findByText('$14.00 refunded');
+  await fillRefundSheet();
+
+  await pressButton(SUBMIT_LABEL);
+
+  await waitFor(() => expect(screen.getAllByText('$14.00 refunded by Sam Patel')).toHaveLength(2));
+});
+
 test('a cashier cannot refund', async () => {
   await renderApp({account: await hireMember(shop), path: `receipts/${sale.id}`});
 
@@ -104,6 +119,17 @@ describe('after a lost response and a failed refetch', () => {
   });
 
   test('a retry refunds once', async () => {
+    await pressButton(SUBMIT_LABEL);
+
+    await screen.findByText('$14.00 refunded');
+    expect(await listRefunds()).toHaveLength(1);
+  });
+
+  test('discarding the sheet and entering the refund again refunds once', async () => {
+    await pressButton('Close');
+    await pressButton('Discard');
+    await fillRefundSheet();
+
     await pressButton(SUBMIT_LABEL);
 
     await screen.findByText('$14.00 refunded');
