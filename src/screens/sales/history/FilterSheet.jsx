@@ -112,7 +112,7 @@ export function FilterSheet({filters, onApply, onClose}) {
       {canSeeFlags && (
         <SwitchField
           label="Flagged only"
-          hint="Sold offline at a different price, or synced by someone else."
+          hint="Sold offline at a different price or tax, or synced by someone else."
           value={draft.isFlagged}
           onChange={isFlagged => updateDraft({isFlagged})}
         />

@@ -43,7 +43,7 @@ export function SaleNotices({sale}) {
         <Notice
           tone="indigo"
           icon="flag-outline"
-          message="Sold offline at a different price"
+          message="Sold offline at a different price or tax"
           detail={describePriceDifferences()}
         />
       )}
