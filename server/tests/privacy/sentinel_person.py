@@ -12,6 +12,7 @@ from shoplark.accounts.models import PasswordReset, User
 from shoplark.core.date_range import DAY, get_month
 from shoplark.core.time import get_current_time
 from tests.support.api import PASSWORD, check_no_content, get_json, read_json
+from tests.support.cash_drawers import add_movement, close_drawer, open_drawer
 from tests.support.finance import create_payable, pay_payable
 from tests.support.hiring import (
     approve_applicant,
@@ -22,6 +23,7 @@ from tests.support.hiring import (
 )
 from tests.support.images import encode_image, upload_photo
 from tests.support.privacy import erase_open_request, submit_deletion_by_owner
+from tests.support.refunds import refund_sale
 from tests.support.requests import build_product_request
 from tests.support.shop import Shop, request_void
 from tests.support.social import request_social_sign_in
@@ -87,6 +89,14 @@ async def sell_products(shop, person):
     await shop.create_sale(product, client=person)
     await shop.create_sale(product, client=person, isQueued=True, authorId=shop.owner.account["id"])
     read_json(await request_void(person, await shop.create_sale(product, client=person)))
+
+
+async def handle_cash(shop, person):
+    await shop.update_store(usesCashDrawer=True)
+    drawer = await open_drawer(person, shop.store)
+    await refund_sale(person, await shop.create_sale(await shop.create_product(stock_qty=1)))
+    await add_movement(person, drawer, "out", "5.00")
+    await close_drawer(person, drawer, "95.00")
 
 
 async def get_employee_id(person):
@@ -185,6 +195,7 @@ FEATURE_STEPS = [
     receive_new_terms,
     manage_stock,
     sell_products,
+    handle_cash,
     work_shift,
     request_leave,
     receive_pay,

@@ -19,9 +19,12 @@ from tests.support.privacy import (
 
 # Erasure changes no row of these.
 LEDGER_TABLES = [
+    "cash_drawers",
+    "cash_movements",
     "pay_rates",
     "payables",
     "payslips",
+    "refunds",
     "sale_lines",
     "sale_payments",
     "sales",
