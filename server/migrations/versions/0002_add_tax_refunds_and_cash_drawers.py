@@ -148,6 +148,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_refund_lines_sale_id_position"), "refund_lines", ["sale_id", "position"], unique=False
     )
+    op.add_column("stock_adjustments", sa.Column("reason", sa.Text(), nullable=True))
     op.add_column("products", sa.Column("tax_rate_id", sa.Uuid(), nullable=True))
     op.create_foreign_key(
         op.f("fk_products_company_id_tax_rate_id"),

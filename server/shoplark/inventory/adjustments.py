@@ -42,6 +42,7 @@ async def adjust_stock(
             kind=request.kind,
             warehouse_id=request.warehouse_id,
             to_warehouse_id=request.to_warehouse_id,
+            reason=request.reason,
             lines=[line.model_dump(mode="json") for line in request.lines],
             at=at,
         )

@@ -90,5 +90,6 @@ class StockAdjustment(CompanyEntity):
     kind: Mapped[AdjustmentKind]
     warehouse_id: Mapped[UUID]
     to_warehouse_id: Mapped[UUID | None]
+    reason: Mapped[str | None]
     lines: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     at: Mapped[datetime]

@@ -70,6 +70,7 @@ class AdjustmentResponse(Schema):
     kind: AdjustmentKind
     warehouse_id: UUID
     to_warehouse_id: UUID | None
+    reason: str | None
     lines: list[AdjustmentLine]
     at: datetime
 

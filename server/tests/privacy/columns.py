@@ -59,6 +59,7 @@ NON_PERSONAL_COLUMNS = {
     "sales.void_reason",
     "social_identities.issuer",
     "stock_adjustments.lines",
+    "stock_adjustments.reason",
     "stock_moves.reason",
     "stores.name",
     "tax_rates.name",

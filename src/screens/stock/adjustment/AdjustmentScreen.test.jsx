@@ -83,8 +83,11 @@ describe('after a lost response', () => {
     expect(await shop.getStockQty(product)).toBe(15);
   });
 
-  test('a repeat with other values says that the first try was saved', async () => {
-    await fillField('Quantity, Oolong Tin', '6');
+  test.each([
+    ['Quantity, Oolong Tin', '6'],
+    ['Reason', 'Found in the back'],
+  ])('a repeat with another "%s" says that the first try was saved', async (label, text) => {
+    await fillField(label, text);
 
     await pressButton('Add to stock');
     await screen.findByText('Your first try was saved');

@@ -3,10 +3,11 @@ import {useRef} from 'react';
 import {deletePayable, updatePayable, usePayableMutation} from '../../../services/api/finance';
 import {useAdjustStock} from '../../../services/api/stock';
 
-function serializeAdjustment({warehouseId, toWarehouseId, lines}) {
+function serializeAdjustment({warehouseId, toWarehouseId, reason, lines}) {
   return JSON.stringify([
     warehouseId,
     toWarehouseId,
+    reason?.trim().normalize(),
     lines.map(line => [line.productId, line.qty, line.unitCost]),
   ]);
 }
