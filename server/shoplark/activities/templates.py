@@ -15,7 +15,7 @@ from shoplark.companies.models import Store
 from shoplark.core.money import round_money
 from shoplark.core.schemas import MAX_MONEY, MAX_QTY
 from shoplark.inventory.models import StockLevel
-from shoplark.sales.models import Sale, SaleLine, SaleStatus
+from shoplark.sales.income import SalesFilter, select_income_by_product
 
 SALES_WINDOW = timedelta(days=30)
 BUNDLE_SIZE = 3
@@ -55,15 +55,8 @@ TERMS_BY_KIND = {
 
 async def list_candidates(session: AsyncSession, store: Store, now: datetime) -> list[Candidate]:
     """Return the products that `store` can sell now, highest recent income first."""
-    sales = (
-        select(
-            SaleLine.product_id, func.sum(SaleLine.qty).label("qty"), func.sum(SaleLine.total).label("income")
-        )
-        .join(Sale, Sale.id == SaleLine.sale_id)
-        .where(Sale.store_id == store.id, Sale.at > now - SALES_WINDOW, Sale.status == SaleStatus.completed)
-        .group_by(SaleLine.product_id)
-        .subquery()
-    )
+    sales_filter = SalesFilter(store.company_id, store.id, now - SALES_WINDOW, now + timedelta.resolution)
+    sales = select_income_by_product(sales_filter).subquery()
     rows = await session.execute(
         select(
             Product.id,

@@ -28,9 +28,13 @@ from shoplark.sales.models import Refund, Sale
 from shoplark.scheduling.models import Shift
 from shoplark.settings import Settings
 
+BATCH_SIZE = 2000
+
 
 async def fetch_rows(session: AsyncSession, statement: AnySelect) -> list[dict[str, Any]]:
-    return [row._asdict() for row in await session.execute(statement)]
+    """Read in batches, so that years of sales do not block the event loop."""
+    result = await session.stream(statement)
+    return [row._asdict() async for batch in result.partitions(BATCH_SIZE) for row in batch]
 
 
 def select_company_records(company_id: UUID, user_id: UUID) -> dict[str, AnySelect]:
