@@ -85,6 +85,8 @@ export function CardList({
 
   return (
     <VirtualList
+      // A list without pressable rows could otherwise not be scrolled by keyboard.
+      tabIndex={0}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.id}

@@ -1,8 +1,36 @@
 import {Calendar} from 'react-native-calendars';
 
 import {fonts, useTheme} from '../theme';
-import {Icon} from './Icon';
-import {addDays} from '../utils/dates';
+import {IconButton} from './Button';
+import {Row, Stack} from './Layout';
+import {Text} from './Text';
+import {addDays, formatLocalDate, getWeekStart, listWeekDates} from '../utils/dates';
+
+// The height of a month of six weeks, so that the buttons stay in place from month to month.
+const CALENDAR_HEIGHT = 360;
+
+/** The library's own header is one unnamed slider, which a keyboard cannot operate. `month` is an XDate. */
+function CalendarHeader({month, addMonth}) {
+  const date = month.toString('yyyy-MM-dd');
+  return (
+    <Stack gap="sm">
+      <Row justify="space-between">
+        <IconButton icon="chevron-left" label="Previous month" onPress={() => addMonth(-1)} />
+        <Text variant="strong" aria-live="polite">
+          {formatLocalDate(date, 'monthAndYear')}
+        </Text>
+        <IconButton icon="chevron-right" label="Next month" onPress={() => addMonth(1)} />
+      </Row>
+      <Row aria-hidden>
+        {listWeekDates(getWeekStart(date)).map(weekDate => (
+          <Stack key={weekDate} flex={1} align="center">
+            <Text variant="caption">{formatLocalDate(weekDate, 'shortWeekday')}</Text>
+          </Stack>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
 
 function markRange(from, to, colors) {
   const marks = {};
@@ -30,23 +58,19 @@ export function MonthCalendar({from, to, initialDate, minDate, maxDate, onPressD
       minDate={minDate}
       maxDate={maxDate}
       firstDay={1}
-      showSixWeeks
+      hideExtraDays
+      style={{minHeight: CALENDAR_HEIGHT}}
       markingType="period"
       markedDates={markRange(from, to ?? from, colors)}
       onDayPress={day => onPressDate(day.dateString)}
-      renderArrow={direction => <Icon name={`chevron-${direction}`} size={24} color="heading" />}
+      customHeader={CalendarHeader}
       theme={{
         calendarBackground: colors.surface,
-        monthTextColor: colors.heading,
         dayTextColor: colors.heading,
         todayTextColor: colors.primary,
         textDisabledColor: colors.fieldBorder,
-        textSectionTitleColor: colors.textMuted,
         textDayFontFamily: fonts.regular,
         textDayFontWeight: 'normal',
-        textDayHeaderFontFamily: fonts.regular,
-        textMonthFontFamily: fonts.semibold,
-        textMonthFontWeight: 'normal',
       }}
     />
   );

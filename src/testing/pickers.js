@@ -10,13 +10,13 @@ export async function pickOption(label, optionLabel) {
   await pressControl('radio', new RegExp(`^${optionLabel}`));
 }
 
-/** In the DateField `label`, choose `day` of the month that opens. Days 15 to 22 appear only once. */
+/** In the DateField `label`, choose `day` of the month that opens. */
 export async function pickDay(label, day) {
   await pressButton(new RegExp(`^${label}: `));
   await pressButton(new RegExp(`day ${day} `));
 }
 
-/** Tap `days`, each from 15 to 22, on the calendar that is on screen. */
+/** Tap `days` on the calendar that is on screen. */
 export async function pickDays(...days) {
   for (const day of days) {
     fireEvent.press(await screen.findByLabelText(new RegExp(`day ${day} `)));
@@ -33,8 +33,6 @@ export async function pickTime(label, hour, minute = 0) {
 /** In the DateField `label`, choose `day` of the month before the one that opens. */
 export async function pickDayOfPreviousMonth(label, day) {
   await pressButton(new RegExp(`^${label}: `));
-  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: {actionName: 'decrement'},
-  });
+  await pressButton('Previous month');
   await pressButton(new RegExp(`day ${day} `));
 }
