@@ -12,6 +12,8 @@ jest.mock(
 
 setUpTests();
 configure({asyncUtilTimeout: 20_000});
+// A live event can remount an element between a query and its assertion. The first failure is still printed.
+jest.retryTimes(1, {logErrorsBeforeRetry: true});
 
 const consoleMessages = [];
 

@@ -39,7 +39,7 @@ test('a connected device replaces the name on screen and in storage', async () =
 
   await requestDeletion(cashier);
 
-  expect(await screen.findByText(/^Former staff/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/^Former staff/)).toBeOnTheScreen());
   await waitFor(() => expect(readStoredText(platform)).not.toContain('Ana Ruiz'));
 });
 
@@ -93,6 +93,7 @@ test('a response that was in transit during the request is discarded', async () 
     return new Promise(resolve => (deliverResponse = () => resolve(response)));
   });
   await pressControl('tab', 'Staff');
+  await pressControl('button', 'Team');
   await waitFor(() => expect(deliverResponse).toBeDefined());
   restoreRoute();
 
