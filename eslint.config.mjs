@@ -134,11 +134,18 @@ export default [
   },
   {files: ['src/platform/native/**'], languageOptions: {globals: {require: 'readonly'}}},
   {
-    files: ['src/platform/browser/**', 'web/**', 'dev/web/**', 'e2e/**', 'benchmarks/**'],
+    files: ['src/platform/browser/**', 'web/**', 'dev/{web,screenshots}/**', 'e2e/**', 'benchmarks/**'],
     languageOptions: {globals: globals.browser},
   },
   {
-    files: ['*.config.{js,mjs}', 'scripts/**', 'e2e/**', 'benchmarks/**', ...TEST_FILES],
+    files: [
+      '*.config.{js,mjs}',
+      'scripts/**',
+      'dev/screenshots/**',
+      'e2e/**',
+      'benchmarks/**',
+      ...TEST_FILES,
+    ],
     languageOptions: {globals: globals.node},
   },
   {files: TEST_FILES, ...jest.configs['flat/recommended']},
