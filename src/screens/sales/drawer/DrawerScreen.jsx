@@ -85,7 +85,7 @@ export function DrawerScreen({route}) {
   const {drawerId} = route.params;
   const query = useCashDrawer(drawerId);
   // A sheet outlives the footer, so that it can explain a refusal after the drawer was closed elsewhere.
-  const movementSheet = useRecordSheet(query.data?.movements);
+  const movementSheet = useRecordSheet(drawerId, query.data?.movements);
   const [isCounting, setIsCounting] = useState(false);
   const header = (
     <>

@@ -136,6 +136,21 @@ describe('after a lost response and a failed refetch', () => {
     expect(await listRefunds()).toHaveLength(1);
   });
 
+  test('leaving the receipt and entering the refund again refunds once', async () => {
+    await pressButton('Close');
+    await pressButton('Discard');
+    await pressButton('Back');
+    await pressControl('tab', 'Sales');
+    await pressControl('radio', 'History');
+    await pressButton(/Oolong Tin/);
+    await fillRefundSheet();
+
+    await pressButton(SUBMIT_LABEL);
+
+    await screen.findByText('$14.00 refunded');
+    expect(await listRefunds()).toHaveLength(1);
+  });
+
   test.each([
     ['quantity', () => pressButton('One more Oolong Tin')],
     ['method', () => pressControl('radio', 'Card')],
