@@ -17,7 +17,7 @@ from shoplark.core.date_range import DAY, WEEK, DateRange
 from shoplark.core.errors import ConflictError, IdConflictError, InvalidInputError
 from shoplark.core.permissions import Actor, Member, Permission
 from shoplark.core.time import get_current_time, get_day_start
-from shoplark.employees.staff import get_own_staff_member
+from shoplark.employees.staff import get_own_staff_member, get_staff_member
 from shoplark.scheduling.models import Shift
 from shoplark.scheduling.queries import fetch_shifts
 
@@ -31,14 +31,23 @@ async def find_open_period(session: AsyncSession, employee_id: UUID) -> WorkPeri
 async def find_repeated_event(
     session: AsyncSession, sender: Member, request: CreateClockEventRequest
 ) -> ClockEvent | None:
+    """Return the stored event if `request` repeats it, and refuse any other use of its id."""
     event = await session.get(ClockEvent, request.id)
-    if event and (event.company_id, event.store_id, event.kind) != (
-        sender.company_id,
-        request.store_id,
-        request.kind,
-    ):
+    if event is None:
+        return None
+    if (event.company_id, event.store_id, event.kind) != (sender.company_id, request.store_id, request.kind):
+        raise IdConflictError
+    person = await get_staff_member(session, sender.company_id, event.employee_id)
+    if person.user_id not in (sender.user_id, request.author_id) or not has_left_at(event, request.left_at):
         raise IdConflictError
     return event
+
+
+def has_left_at(event: ClockEvent, left_at: datetime | None) -> bool:
+    if left_at is None:
+        return not event.is_self_reported
+    # A queued event's `left_at` is stored as no later than the time at which it was entered.
+    return event.is_self_reported and (event.at <= left_at if event.is_queued else event.at == left_at)
 
 
 async def create_clock_event(

@@ -1,14 +1,15 @@
 """A manager adds, changes, confirms or removes a work period."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.clock import find_open_period
-from shoplark.attendance.models import ClockCorrection, ClockEvent, ClockKind, WorkPeriod
+from shoplark.attendance.models import ClockCorrection, ClockEvent, ClockKind, PairingState, WorkPeriod
 from shoplark.attendance.pairing import MAX_CORRECTED_DURATION
-from shoplark.attendance.periods import rebuild_work_periods
+from shoplark.attendance.periods import derive_period_id, rebuild_work_periods
 from shoplark.attendance.schemas import CreateCorrectionRequest
 from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
@@ -27,7 +28,7 @@ async def create_correction(session: AsyncSession, member: Member, request: Crea
     person = await get_staff_member(session, member.company_id, request.employee_id, lock=True)
     check_can_supervise(member, person)
     if stored_correction := await session.get(ClockCorrection, request.id):
-        if stored_correction.employee_id != person.id:
+        if not await is_repeated_correction(session, stored_correction, request):
             raise IdConflictError
         return
 
@@ -48,11 +49,10 @@ async def create_correction(session: AsyncSession, member: Member, request: Crea
             .where(ClockEvent.id.in_([period.in_event_id, period.out_event_id]))
             .values(removal_id=request.id)
         )
-    for kind, at in ((ClockKind.clock_in, request.start), (ClockKind.clock_out, request.end)):
-        if at is not None:
-            session.add(
-                ClockEvent(store_id=store_id, kind=kind, at=at, correction_id=request.id, **owner_columns)
-            )
+    for kind, at in map_event_times(request).items():
+        session.add(
+            ClockEvent(store_id=store_id, kind=kind, at=at, correction_id=request.id, **owner_columns)
+        )
     changed_times = [at for at in (request.start, period.at if period else None) if at is not None]
     await rebuild_work_periods(session, member, person, min(changed_times))
 
@@ -66,6 +66,34 @@ async def create_correction(session: AsyncSession, member: Member, request: Crea
         NotificationKind.time_corrected,
         subject_id=person.id,
         actor_id=member.user_id,
+    )
+
+
+def map_event_times(request: CreateCorrectionRequest) -> dict[ClockKind, datetime]:
+    times = {ClockKind.clock_in: request.start, ClockKind.clock_out: request.end}
+    return {kind: at for kind, at in times.items() if at is not None}
+
+
+async def is_repeated_correction(
+    session: AsyncSession, correction: ClockCorrection, request: CreateCorrectionRequest
+) -> bool:
+    """Return whether `request` asks for exactly the change that the stored `correction` made."""
+    select_events = select(ClockEvent).filter_by(employee_id=correction.employee_id).order_by(ClockEvent.kind)
+    added_events = (await session.scalars(select_events.filter_by(correction_id=correction.id))).all()
+    removed_events = (await session.scalars(select_events.filter_by(removal_id=correction.id))).all()
+    if removed_events:
+        has_same_period = any(
+            derive_period_id(removed_events[0].id, removed_events[-1].id, state) == request.period_id
+            for state in PairingState
+        )
+    else:
+        has_same_period = request.period_id is None
+    return (
+        has_same_period
+        and correction.employee_id == request.employee_id
+        and correction.reason in (None, request.reason)
+        and {event.kind: event.at for event in added_events} == map_event_times(request)
+        and all(request.store_id in (None, event.store_id) for event in added_events)
     )
 
 

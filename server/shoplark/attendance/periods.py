@@ -35,24 +35,28 @@ EVENT_ORDER = (
 )
 
 
+def derive_period_id(first_event_id: UUID, last_event_id: UUID, state: PairingState) -> UUID:
+    """The id changes with the content, so a correction of a period that has since changed is refused."""
+    return uuid5(first_event_id, f"{state}:{last_event_id}")
+
+
+def get_pairing_state(pair: EventPair) -> PairingState:
+    if pair.clock_in and pair.clock_out:
+        return PairingState.closed
+    return PairingState.open if pair.is_open else PairingState.unpaired
+
+
 def build_period_row(pair: EventPair) -> dict[str, Any]:
-    clock_in, clock_out, is_open, is_corrected = pair
+    clock_in, clock_out = pair.clock_in, pair.clock_out
     events = [event for event in (clock_in, clock_out) if event is not None]
     times = [truncate_to_minute(event.at) for event in events]
-    state = (
-        PairingState.closed
-        if clock_in and clock_out
-        else PairingState.open
-        if is_open
-        else PairingState.unpaired
-    )
+    state = get_pairing_state(pair)
     is_self_reported = any(event.is_self_reported for event in events)
     is_ordinary = (
         state is PairingState.closed and not is_self_reported and times[-1] - times[0] <= MAX_REGULAR_DURATION
     )
     return {
-        # The id changes with the content, so a correction of a period that has since changed is refused.
-        "id": uuid5(events[0].id, f"{state}:{events[-1].id}"),
+        "id": derive_period_id(events[0].id, events[-1].id, state),
         "store_id": events[0].store_id,
         "state": state,
         "in_event_id": clock_in and clock_in.id,
@@ -62,7 +66,7 @@ def build_period_row(pair: EventPair) -> dict[str, Any]:
         "is_corrected": any(event.correction_id for event in events),
         "is_queued": any(event.is_queued for event in events),
         "is_self_reported": is_self_reported,
-        "is_regular": is_corrected or is_ordinary,
+        "is_regular": pair.is_corrected or is_ordinary,
     }
 
 

@@ -46,8 +46,8 @@ async def list_leave(session: AsyncSession, member: Member, query: LeaveQuery) -
     if query.employee_id is not None:
         check_can_view(member, await get_staff_member(session, member.company_id, query.employee_id))
         statement = statement.where(LeaveRequest.employee_id == query.employee_id)
-    if query.status is not None:
-        statement = statement.where(LeaveRequest.status == query.status)
+    if query.status:
+        statement = statement.where(LeaveRequest.status.in_(query.status))
     if query.is_supervised:
         statement = statement.where(Membership.active, match_supervised_staff(member))
     sort_key = (LeaveRequest.status == LeaveStatus.pending, LeaveRequest.from_date, LeaveRequest.id)

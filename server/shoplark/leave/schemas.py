@@ -34,7 +34,9 @@ class RejectLeaveRequest(Schema):
 
 class LeaveQuery(PageQuery):
     employee_id: UUID | None = None
-    status: LeaveStatus | None = None
+    status: list[LeaveStatus] = Field(
+        default=[], max_length=len(LeaveStatus), description="Repeat it to match any of several."
+    )
     is_supervised: bool = Field(
         default=False, description="Only those of active staff, that the caller decides."
     )

@@ -39,7 +39,8 @@ DECISION_NOTIFICATIONS = {
 async def create_leave(session: AsyncSession, member: Member, request: CreateLeaveRequest) -> None:
     person = await get_own_staff_member(session, member, lock=True)
     if stored_request := await session.get(LeaveRequest, request.id):
-        if stored_request.employee_id != person.id:
+        has_same_fields = all(getattr(stored_request, name) == value for name, value in request)
+        if stored_request.employee_id != person.id or not has_same_fields:
             raise IdConflictError
         return
 

@@ -9,7 +9,7 @@ from shoplark.core.database import DatabaseSession
 from shoplark.core.date_range import parse_date_range
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.core.permissions import Member, Permission
-from shoplark.payroll import queries, service
+from shoplark.payroll import pay_items, queries, service
 from shoplark.payroll.schemas import (
     CreatePayItemRequest,
     CreateRunRequest,
@@ -72,12 +72,12 @@ async def add_pay_item(
     run_id: UUID, request: CreatePayItemRequest, session: DatabaseSession, member: PayrollManager
 ) -> None:
     """Add a bonus or deduction to a draft run."""
-    await service.add_pay_item(session, member, run_id, request)
+    await pay_items.add_pay_item(session, member, run_id, request)
 
 
 @router.delete("/pay-items/{pay_item_id}", status_code=204)
 async def delete_pay_item(pay_item_id: UUID, session: DatabaseSession, member: PayrollManager) -> None:
-    await service.delete_pay_item(session, member, pay_item_id)
+    await pay_items.delete_pay_item(session, member, pay_item_id)
 
 
 @router.get("/payroll-runs/{run_id}/payslips/{employee_id}")

@@ -1,4 +1,4 @@
-"""Opens and finalizes payroll runs, and changes a draft's pay items, all under the company's lock."""
+"""Opens and finalizes payroll runs, under the company's lock."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -14,14 +14,13 @@ from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
 from shoplark.companies.models import Membership
 from shoplark.companies.service import lock_company
-from shoplark.core.database import get_company_entity, insert_entity
+from shoplark.core.database import get_company_entity
 from shoplark.core.date_range import DateRange
-from shoplark.core.errors import ConflictError, IdConflictError, InvalidInputError
-from shoplark.core.money import check_minor_unit
-from shoplark.core.permissions import Member, Permission
+from shoplark.core.errors import ConflictError, InvalidInputError
+from shoplark.core.permissions import Member
 from shoplark.core.time import get_current_time
 from shoplark.employees.models import Employee
-from shoplark.employees.staff import get_staff_member, list_staff
+from shoplark.employees.staff import list_staff
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
 from shoplark.notifications.service import notify_members
@@ -38,7 +37,7 @@ from shoplark.payroll.models import (
 )
 from shoplark.payroll.periods import PayrollPeriod
 from shoplark.payroll.queries import get_draft_period, list_blockers
-from shoplark.payroll.schemas import CreatePayItemRequest, PayslipTotals
+from shoplark.payroll.schemas import PayslipTotals
 from shoplark.payroll.wages import WageLedger, add_pay_items
 
 
@@ -72,56 +71,6 @@ async def open_draft_run(session: AsyncSession, member: Member, period_start: da
     session.add(run)
     await session.flush()
     return run
-
-
-async def find_item_payslip(session: AsyncSession, item_id: UUID) -> Payslip | None:
-    """Return the payslip that has paid a pay item, whose line keeps the item's id."""
-    statement = select(Payslip).where(Payslip.id == PayslipLine.payslip_id, PayslipLine.id == item_id)
-    return (await session.scalars(statement)).one_or_none()
-
-
-async def add_pay_item(
-    session: AsyncSession, member: Member, run_id: UUID, request: CreatePayItemRequest
-) -> None:
-    await lock_company(session, member.company_id)
-    run = await get_company_entity(session, PayrollRun, run_id, member.company_id)
-    person = await get_staff_member(session, member.company_id, request.employee_id)
-    if stored_item := await session.get(PayItem, request.id) or await find_item_payslip(session, request.id):
-        if stored_item.employee_id != person.id:
-            raise IdConflictError
-        return
-    if run.status is RunStatus.final:
-        raise RunFinalError
-    check_minor_unit(request.amount, member.currency, field="amount")
-
-    dates = (await get_draft_period(session, run)).dates
-    item = PayItem(
-        id=request.id,
-        company_id=member.company_id,
-        employee_id=person.id,
-        date=min(max(member.get_today(), dates.first), dates.last),
-        kind=request.kind,
-        label=None if person.is_hidden else request.label,
-        amount=request.amount if request.kind == PayLineKind.bonus else -request.amount,
-    )
-    await insert_entity(session, item)
-    publish_event(
-        session,
-        EventType.payroll_changed,
-        Audience(company_id=member.company_id, permission=Permission.manage_payroll),
-    )
-
-
-async def delete_pay_item(session: AsyncSession, member: Member, item_id: UUID) -> None:
-    await lock_company(session, member.company_id)
-    if (payslip := await find_item_payslip(session, item_id)) and payslip.company_id == member.company_id:
-        raise RunFinalError
-    await session.delete(await get_company_entity(session, PayItem, item_id, member.company_id))
-    publish_event(
-        session,
-        EventType.payroll_changed,
-        Audience(company_id=member.company_id, permission=Permission.manage_payroll),
-    )
 
 
 async def finalize_payroll_run(

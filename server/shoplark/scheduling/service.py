@@ -82,7 +82,7 @@ async def create_shift(session: AsyncSession, member: Member, request: CreateShi
     await get_store(session, member, request.store_id)
     await lock_schedule(session, member)
     if stored_shift := await session.get(Shift, request.id):
-        if stored_shift.store_id != request.store_id:
+        if any(getattr(stored_shift, name) != value for name, value in request):
             raise IdConflictError
         return
     shift = Shift(company_id=member.company_id, **dict(request))

@@ -16,6 +16,7 @@ from tests.support.staff_time import (
     create_shift,
     publish_shift,
     request_leave,
+    request_leave_action,
 )
 
 
@@ -157,6 +158,30 @@ async def test_id_of_a_colleagues_request_is_refused(cashier, manager):
     leave = await create_leave(manager, "2027-04-12", type="sick")
 
     assert read_refusal(await request_leave(cashier, "2027-04-12", id=leave["id"])) == (409, "id_conflict")
+
+
+@pytest.mark.parametrize(
+    "changed_fields",
+    [{"type": "sick"}, {"from": "2027-04-09"}, {"to": "2027-04-13"}, {"halfDay": True}, {"reason": "Moving"}],
+)
+async def test_known_id_with_other_content_is_refused(cashier, changed_fields):
+    leave = await create_leave(cashier, "2027-04-12")
+
+    response = await request_leave(cashier, "2027-04-12", id=leave["id"], **changed_fields)
+
+    assert read_refusal(response) == (409, "id_conflict")
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_statuses"),
+    [("approved", ["approved"]), (["approved", "cancelled"], ["cancelled", "approved"])],
+)
+async def test_list_filters_by_one_or_several_statuses(shop, cashier, status, expected_statuses):
+    await create_leave(cashier, "2027-04-12")
+    await create_approved_leave(shop, cashier, "2027-04-13")
+    await request_leave_action(cashier, await create_leave(cashier, "2027-04-14"), "cancel")
+
+    assert await list_values(cashier, "/leave", "status", status=status) == expected_statuses
 
 
 async def test_pages_list_pending_requests_first_and_then_the_latest(shop, cashier):

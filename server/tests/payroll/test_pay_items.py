@@ -59,9 +59,23 @@ async def test_repeat_after_finalizing_succeeds_and_pays_nothing_more(shop, run,
     await finalize_period(shop, MARCH)
 
     await add_pay_item(shop, run, cashier, id=bonus_id)
-    await add_pay_item(shop, await open_run(shop, APRIL), cashier, id=bonus_id)
 
     assert await preview_lines(shop, cashier, APRIL) == []
+
+
+@pytest.mark.parametrize("changed_fields", [{"amount": "30.00"}, {"kind": "deduction"}, {"label": "Tips"}])
+async def test_known_id_with_other_content_is_refused(shop, run, cashier, bonus_id, changed_fields):
+    response = await request_pay_item(shop, run, cashier, id=bonus_id, **changed_fields)
+
+    assert read_refusal(response) == (409, "id_conflict")
+
+
+async def test_id_of_a_paid_item_is_refused_in_another_run(shop, cashier, bonus_id):
+    await finalize_period(shop, MARCH)
+
+    response = await request_pay_item(shop, await open_run(shop, APRIL), cashier, id=bonus_id)
+
+    assert read_refusal(response) == (409, "id_conflict")
 
 
 async def test_final_run_refuses_new_and_deleted_items(shop, owner, run, cashier, bonus_id):

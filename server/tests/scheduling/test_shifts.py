@@ -89,6 +89,15 @@ async def test_concurrent_repeats_of_an_id_create_one_shift(shop, owner, cashier
     assert await list_values(owner, "/shifts", "id") == [shift_id]
 
 
+@pytest.mark.parametrize("changed_fields", [{"end": format_instant("2027-04-12 18:00")}, {"breakMin": 30}])
+async def test_known_id_with_other_content_is_refused(shop, cashier, changed_fields):
+    shift = await create_shift(shop, cashier, MONDAY_SHIFT)
+
+    response = await request_shift(shop, cashier, MONDAY_SHIFT, id=shift["id"], **changed_fields)
+
+    assert read_refusal(response) == (409, "id_conflict")
+
+
 async def test_shift_can_move_over_its_own_earlier_time(shop, owner, cashier):
     shift = await create_shift(shop, cashier, MONDAY_SHIFT, breakMin=30)
 
