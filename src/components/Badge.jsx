@@ -34,6 +34,7 @@ export function CountBadge({count, size = 20, style}) {
 
 const useStyles = createStyles(({colors}) => ({
   status: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

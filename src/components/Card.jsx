@@ -34,7 +34,7 @@ export function RowGroup({children, style}) {
 export function Section({title, action, children}) {
   return (
     <Stack gap="md">
-      <Row gap="md" justify="space-between">
+      <Row canWrap gap="md" justify="space-between">
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>

@@ -1,16 +1,22 @@
+import {useLayout} from '../theme';
 import {Figure} from './Figure';
 import {Row, Stack} from './Layout';
 import {Skeleton} from './Skeleton';
 import {Text} from './Text';
 
-/** Labeled numbers side by side. A figure without `text` is loading, unless `hasFailed`. */
+/**
+ * Labeled numbers side by side, or stacked with large text.
+ * A figure without `text` is loading, unless `hasFailed`.
+ */
 export function FigureRow({figures, hasFailed}) {
+  const {hasLargeText} = useLayout();
+  const Container = hasLargeText ? Stack : Row;
   return (
-    <Row gap="md" align="flex-end">
+    <Container gap="md" align={hasLargeText ? 'stretch' : 'flex-end'}>
       {figures.map(({label, text, flex = 1}) => (
         <Stack
           key={label}
-          flex={flex}
+          flex={hasLargeText ? undefined : flex}
           accessible
           role="group"
           aria-label={`${label}: ${text ?? 'not loaded'}`}>
@@ -22,6 +28,6 @@ export function FigureRow({figures, hasFailed}) {
           )}
         </Stack>
       ))}
-    </Row>
+    </Container>
   );
 }

@@ -30,8 +30,31 @@ export function Columns({gap = 'md', children}) {
   );
 }
 
+/**
+ * Fills a row with `children` and then `trailing`. If `trailing` would leave `children` too narrow for
+ * their words, it moves under them. With large text only an icon or an IconButton stays beside them.
+ */
+export function TrailingLayout({trailing, rowGap = 'xs', children}) {
+  const {hasLargeText} = useLayout();
+  return (
+    <View style={[styles.trailingLayout, {rowGap: spacing[rowGap]}]}>
+      <View style={[styles.mainContent, {flexBasis: hasLargeText ? '72%' : '40%'}]}>{children}</View>
+      {trailing}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   stack: {minWidth: 0},
   row: {flexDirection: 'row'},
   wrap: {flexWrap: 'wrap'},
+  trailingLayout: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  mainContent: {flexGrow: 1, flexShrink: 1, gap: 1},
 });

@@ -1,8 +1,8 @@
 import {Pressable, View} from 'react-native';
 
-import {createStyles, sizes, spacing} from '../theme';
+import {createStyles, sizes, spacing, useLayout} from '../theme';
 import {Icon} from './Icon';
-import {Row, Stack} from './Layout';
+import {Row, TrailingLayout} from './Layout';
 import {Text} from './Text';
 
 /** The frame of a list or table row. With `onPress` it is a button that highlights. */
@@ -23,18 +23,18 @@ export function RowFrame({onPress, style, ...viewProps}) {
 
 /** A pressable row without `trailing` shows a chevron. `children` appear under the subtitle. */
 export function ListRow({leading, title, subtitle, trailing, children, ...frameProps}) {
-  const styles = useStyles();
+  const {hasLargeText} = useLayout();
+  const chevron = frameProps.onPress && <Icon name="chevron-right" color="textMuted" />;
   return (
     <RowFrame {...frameProps}>
       {leading}
-      <Stack flex={1} style={styles.texts}>
-        <Text variant="strong" numberOfLines={2}>
+      <TrailingLayout trailing={trailing ?? chevron}>
+        <Text variant="strong" numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
         {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
         {children}
-      </Stack>
-      {trailing ?? (frameProps.onPress && <Icon name="chevron-right" color="textMuted" />)}
+      </TrailingLayout>
     </RowFrame>
   );
 }
@@ -68,7 +68,6 @@ const useStyles = createStyles(({colors}) => ({
     outlineOffset: -2,
   },
   highlighted: {backgroundColor: colors.surfaceMuted},
-  texts: {gap: 1},
   detailRow: {flexWrap: 'wrap', justifyContent: 'space-between', alignContent: 'center'},
   detailValue: {flexShrink: 1, minWidth: 0},
 }));

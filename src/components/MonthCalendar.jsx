@@ -16,7 +16,7 @@ function CalendarHeader({month, addMonth}) {
     <Stack gap="sm">
       <Row justify="space-between">
         <IconButton icon="chevron-left" label="Previous month" onPress={() => addMonth(-1)} />
-        <Text variant="strong" aria-live="polite">
+        <Text variant="strong" align="center" aria-live="polite" maxFontSizeMultiplier={1.5}>
           {formatLocalDate(date, 'monthAndYear')}
         </Text>
         <IconButton icon="chevron-right" label="Next month" onPress={() => addMonth(1)} />
@@ -24,7 +24,9 @@ function CalendarHeader({month, addMonth}) {
       <Row aria-hidden>
         {listWeekDates(getWeekStart(date)).map(weekDate => (
           <Stack key={weekDate} flex={1} align="center">
-            <Text variant="caption">{formatLocalDate(weekDate, 'shortWeekday')}</Text>
+            <Text variant="caption" allowFontScaling={false}>
+              {formatLocalDate(weekDate, 'shortWeekday')}
+            </Text>
           </Stack>
         ))}
       </Row>

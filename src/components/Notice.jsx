@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {radii, sizes, spacing, useTint} from '../theme';
 import {IconButton, TextButton} from './Button';
 import {Icon} from './Icon';
-import {Row, Stack} from './Layout';
+import {Row, Stack, TrailingLayout} from './Layout';
 import {Text} from './Text';
 
 const DEFAULT_ICONS = {
@@ -15,6 +15,9 @@ const DEFAULT_ICONS = {
 
 /** An inline message on the tint of `tone`. `action` is `{label, onPress}`. */
 export function Notice({message, detail, tone = 'primary', icon = DEFAULT_ICONS[tone], action, onDismiss}) {
+  const actionButton = action && (
+    <TextButton label={action.label} color={tone} onPress={() => action.onPress()} />
+  );
   return (
     <Row
       gap="md"
@@ -22,7 +25,7 @@ export function Notice({message, detail, tone = 'primary', icon = DEFAULT_ICONS[
       aria-live="polite"
       style={[styles.notice, {backgroundColor: useTint(tone)}]}>
       <Icon name={icon} size={20} color={tone} />
-      <Stack flex={1}>
+      <TrailingLayout trailing={actionButton} rowGap="sm">
         <Text variant="label" color={tone}>
           {message}
         </Text>
@@ -31,8 +34,7 @@ export function Notice({message, detail, tone = 'primary', icon = DEFAULT_ICONS[
             {detail}
           </Text>
         )}
-      </Stack>
-      {action && <TextButton label={action.label} color={tone} onPress={() => action.onPress()} />}
+      </TrailingLayout>
       {onDismiss && (
         <Stack style={styles.dismissButton}>
           <IconButton icon="close" label="Dismiss" variant="plain" onPress={onDismiss} />

@@ -8,7 +8,7 @@ export function RangeStepper({unit, title, subtitle, onStep}) {
     <Row gap="md">
       <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
       <Stack flex={1} align="center" aria-live="polite">
-        <Text variant="heading" align="center">
+        <Text variant="heading" align="center" maxFontSizeMultiplier={1.6}>
           {title}
         </Text>
         {subtitle}

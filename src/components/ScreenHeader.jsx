@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {sizes, spacing, useLayout} from '../theme';
 import {IconButton} from './Button';
@@ -12,17 +12,24 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const DESKTOP_SEGMENT_WIDTH = 110;
+// A header does not scroll, so its text grows less than the content's.
+const MAX_FONT_SCALE = 1.4;
 
 /** The header of an inner screen: Back, the title under any `eyebrow`, and `children` at the end. */
 export function ScreenHeader({title, eyebrow, onBack, children}) {
   const navigation = useNavigation();
-  const {isDesktop} = useLayout();
+  const {isCompact, isDesktop} = useLayout();
   return (
     <Row gap="md">
       <IconButton icon="arrow-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
       <Stack flex={1} align="flex-start" justify="center" style={styles.innerTitles}>
         {eyebrow}
-        <Text variant={isDesktop ? 'title' : 'heading'} role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant={isDesktop ? 'title' : 'heading'}
+          role="heading"
+          numberOfLines={isCompact ? 2 : 1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}>
           {title}
         </Text>
       </Stack>
@@ -37,6 +44,7 @@ export function ScreenHeader({title, eyebrow, onBack, children}) {
  */
 export function TabHeader({eyebrow, title, segments, isBesidePanel = false, children}) {
   const {isDesktop, isWide} = useLayout();
+  const {fontScale} = useWindowDimensions();
   const isOneRow = isBesidePanel ? isWide : isDesktop;
   return (
     <>
@@ -48,7 +56,7 @@ export function TabHeader({eyebrow, title, segments, isBesidePanel = false, chil
           </Text>
         </Stack>
         {segments && isOneRow && (
-          <View style={{width: segments.options.length * DESKTOP_SEGMENT_WIDTH}}>
+          <View style={{width: segments.options.length * DESKTOP_SEGMENT_WIDTH * fontScale}}>
             <SegmentedControl {...segments} />
           </View>
         )}
@@ -64,7 +72,7 @@ export function ScopePicker({label, prefix = '', options, value, onChange}) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = (options.find(option => option.value === value) ?? options[0]).label;
   const caption = (
-    <Text variant="caption" numberOfLines={1}>
+    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {prefix + selectedLabel}
     </Text>
   );

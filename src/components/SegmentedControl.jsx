@@ -1,12 +1,13 @@
 import {View} from 'react-native';
 
-import {createStyles, radii, sizes, spacing} from '../theme';
+import {createStyles, radii, sizes, spacing, useLayout} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** A single choice among a few `options` (`{value, label}`). */
+/** A single choice among a few `options` (`{value, label}`). On a compact screen, labels set the widths. */
 export function SegmentedControl({label, options, value, onChange}) {
   const styles = useStyles();
+  const {isCompact} = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -18,7 +19,7 @@ export function SegmentedControl({label, options, value, onChange}) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, !isCompact && styles.equalWidth]}>
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="label"
@@ -38,10 +39,12 @@ export function SegmentedControl({label, options, value, onChange}) {
 const useStyles = createStyles(({colors, shadows, isDark}) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.button,
     backgroundColor: isDark ? colors.surfaceMuted : colors.border,
   },
-  target: {flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.button},
+  target: {flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.button},
+  equalWidth: {flexBasis: 0},
   segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: 10},
   selectedSegment: {backgroundColor: isDark ? colors.fieldBorder : colors.surface, boxShadow: shadows.card},
 }));

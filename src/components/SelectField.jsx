@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {useLayout} from '../theme';
 import {Field, useFieldStyles} from './Field';
 import {Icon} from './Icon';
 import {Stack} from './Layout';
@@ -18,6 +19,7 @@ export function PickerField({
   onPress,
 }) {
   const styles = useFieldStyles();
+  const {hasLargeText} = useLayout();
   return (
     <Field label={label} error={error} hint={hint}>
       <Touchable
@@ -25,7 +27,7 @@ export function PickerField({
         onPress={onPress}
         style={[styles.frame, error && styles.invalidFrame]}>
         <Stack flex={1}>
-          <Text color={text ? 'heading' : 'textMuted'} numberOfLines={1}>
+          <Text color={text ? 'heading' : 'textMuted'} numberOfLines={hasLargeText ? 3 : 1}>
             {text ?? placeholder}
           </Text>
         </Stack>

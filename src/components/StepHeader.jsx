@@ -27,7 +27,11 @@ export function StepHeader({title, stepIndex, stepCount, onStepChange, children}
   return (
     <>
       <ScreenHeader title={title} onBack={stepIndex > 0 ? () => onStepChange(stepIndex - 1) : undefined}>
-        {children ?? <Text variant="caption">{progressText}</Text>}
+        {children ?? (
+          <Text variant="caption" maxFontSizeMultiplier={1.2}>
+            {progressText}
+          </Text>
+        )}
       </ScreenHeader>
       <Row accessible gap="xs" role="progressbar" aria-label={progressText}>
         {Array.from({length: stepCount}, (_, index) => (

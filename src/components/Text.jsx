@@ -1,17 +1,15 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
 
-import {typography, useTheme} from '../theme';
+import {maxFontScales, typography, useTheme} from '../theme';
 
 const DEFAULT_COLORS = {body: 'text', label: 'text', badge: 'text', caption: 'textMuted', axis: 'textMuted'};
-// Text that is already large grows less, as in the system's own type ramp.
-const MAX_FONT_SCALES = {display: 1.3, title: 1.5};
 
 /** `variant` names a style in `typography`, and `color` a color of the theme. */
 export function Text({variant = 'body', color, align, isTabular = false, style, ...textProps}) {
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         styles.text,
         styles[variant],

@@ -1,15 +1,25 @@
-import {createStyles, radii, spacing} from '../theme';
+import {createStyles, radii, spacing, useLayout} from '../theme';
 import {Icon, IconTile} from './Icon';
+import {Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** One of a row of shortcuts. */
+/** Holds ShortcutTiles: in one line, or two to a line with large text. */
+export function ShortcutRow({children}) {
+  return (
+    <Row canWrap gap="sm" align="stretch">
+      {children}
+    </Row>
+  );
+}
+
 export function ShortcutTile({label, icon, tone, onPress}) {
   const styles = useStyles();
+  const {hasLargeText} = useLayout();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, hasLargeText && styles.wideTile]}>
       <IconTile icon={icon} tone={tone} />
-      <Text variant="label" align="center" maxFontSizeMultiplier={1.2}>
+      <Text variant="label" align="center" maxFontSizeMultiplier={hasLargeText ? 2 : 1.2}>
         {label}
       </Text>
     </Touchable>
@@ -37,7 +47,9 @@ export function ChoiceTile({label, icon, isSelected, onPress}) {
 
 const useStyles = createStyles(({colors, shadows}) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 10,
@@ -47,5 +59,6 @@ const useStyles = createStyles(({colors, shadows}) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  wideTile: {flexBasis: '40%'},
   selectedTile: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
 }));

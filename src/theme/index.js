@@ -1,7 +1,8 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
-import {breakpoints, darkTheme, lightTheme, spacing} from './tokens';
+import {selectLayout} from './layout';
+import {darkTheme, lightTheme} from './tokens';
 
 export * from './tokens';
 
@@ -31,14 +32,5 @@ export function createStyles(buildStyles) {
 }
 
 export function useLayout() {
-  const {width, fontScale} = useWindowDimensions();
-  const isDesktop = width >= breakpoints.desktop;
-  return {
-    // Content that normally sits side by side must stack: a small phone, or large text.
-    isCompact: width / fontScale < 350,
-    isPhone: width < breakpoints.tablet,
-    isDesktop,
-    isWide: width >= breakpoints.wide,
-    gutter: isDesktop ? spacing.xl : spacing.lg,
-  };
+  return selectLayout(useWindowDimensions());
 }

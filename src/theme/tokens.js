@@ -4,7 +4,7 @@ export const radii = {field: 12, button: 14, card: 16, sheet: 20, pill: 999};
 
 export const sizes = {touchTarget: 44, field: 48, button: 52, sidebar: 240, form: 640};
 
-export const breakpoints = {tablet: 768, desktop: 1024, wide: 1280};
+export const breakpoints = {largeText: 290, compact: 350, tablet: 768, desktop: 1024, wide: 1280};
 
 export const motionDurationMs = 220;
 
@@ -21,6 +21,9 @@ export const typography = {
   badge: {fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16},
   axis: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 16},
 };
+
+// Text that is already large grows less, as in the system's own type ramp.
+export const maxFontScales = {display: 1.3, title: 1.5, heading: 1.8};
 
 const sharedColors = {
   primaryFill: '#0066DD',

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {ADJUSTMENT_KINDS, MOVE_KINDS} from './moveKinds';
-import {Row, ShortcutTile} from '../../components';
+import {ShortcutRow, ShortcutTile} from '../../components';
 import {useMembership, usePermission} from '../../hooks/useWorkspace';
 
 /** Starts a stock adjustment, prefilled with `productId` and `warehouseId` if they are given. */
@@ -13,7 +13,7 @@ export function AdjustmentShortcuts({productId, warehouseId}) {
   }
   const kinds = Object.keys(ADJUSTMENT_KINDS).filter(kind => kind !== 'transfer' || warehouses.length > 1);
   return (
-    <Row gap="sm" align="stretch">
+    <ShortcutRow>
       {kinds.map(kind => (
         <ShortcutTile
           key={kind}
@@ -22,6 +22,6 @@ export function AdjustmentShortcuts({productId, warehouseId}) {
           onPress={() => navigation.navigate('Adjustment', {kind, productId, warehouseId})}
         />
       ))}
-    </Row>
+    </ShortcutRow>
   );
 }
