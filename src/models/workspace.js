@@ -10,6 +10,7 @@ import {createSale, SALE_QUERY_KEYS} from '../services/api/sales';
 import {createCatalogPersistence} from '../services/catalog/catalogPersistence';
 import {startCatalogSync} from '../services/catalog/catalogSync';
 import {createRefetchScheduler} from '../services/queryClient';
+import {createUnconfirmedIds} from '../services/unconfirmedIds';
 
 /** Return a key of everything that determines what the server lets `membership` read. */
 export function getWorkspaceScope(membership) {
@@ -101,6 +102,7 @@ export async function openWorkspace(services, {membership, userId, connection}) 
     heldCarts,
     queue,
     queryCache,
+    unconfirmedIds: createUnconfirmedIds({storage, companyId: company.id}),
     liveUpdates,
     close: closeWorkspace,
   };

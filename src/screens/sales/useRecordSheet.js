@@ -1,32 +1,24 @@
 import {useState} from 'react';
-import {v4 as createUuid} from 'uuid';
 
-const unconfirmedIdsByParentId = new Map();
+import {useWorkspace} from '../../hooks/useWorkspace';
 
 /**
  * The state of a sheet that adds a record with a client-generated `id` to the sale or drawer `parentId`.
- * The id outlives the sheet and its screen until it appears in `savedRecords`, so entering a record again
- * after a lost response saves it once.
+ * The id outlives the sheet and the app until the sheet calls `onSaved`, so entering a record again after a
+ * lost response saves it once.
  */
-export function useRecordSheet(parentId, savedRecords = []) {
+export function useRecordSheet(parentId) {
+  const {unconfirmedIds} = useWorkspace();
   const [id, setId] = useState(null);
 
-  function openSheet() {
-    const unconfirmedId = unconfirmedIdsByParentId.get(parentId);
-    if (unconfirmedId === undefined || savedRecords.some(record => record.id === unconfirmedId)) {
-      unconfirmedIdsByParentId.set(parentId, createUuid());
-    }
-    setId(unconfirmedIdsByParentId.get(parentId));
-  }
-
   function finishRecord() {
-    unconfirmedIdsByParentId.delete(parentId);
+    unconfirmedIds.releaseId(id);
     setId(null);
   }
 
   return {
     isOpen: id !== null,
-    openSheet,
+    openSheet: async () => setId(await unconfirmedIds.reserveId(parentId)),
     sheetProps: {id, onSaved: finishRecord, onClose: () => setId(null)},
   };
 }

@@ -85,7 +85,7 @@ export function DrawerScreen({route}) {
   const {drawerId} = route.params;
   const query = useCashDrawer(drawerId);
   // A sheet outlives the footer, so that it can explain a refusal after the drawer was closed elsewhere.
-  const movementSheet = useRecordSheet(drawerId, query.data?.movements);
+  const movementSheet = useRecordSheet(drawerId);
   const [isCounting, setIsCounting] = useState(false);
   const header = (
     <>
@@ -102,7 +102,13 @@ export function DrawerScreen({route}) {
   return (
     <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
       {query.data ? <DrawerDetails drawer={query.data} /> : <QueryFallback query={query} />}
-      {movementSheet.isOpen && <CashMovementSheet drawerId={drawerId} {...movementSheet.sheetProps} />}
+      {movementSheet.isOpen && (
+        <CashMovementSheet
+          drawerId={drawerId}
+          movements={query.data?.movements}
+          {...movementSheet.sheetProps}
+        />
+      )}
       {isCounting && (
         <CloseDrawerSheet
           drawerId={drawerId}

@@ -55,12 +55,41 @@ test('an unsynced sale is announced, and counts in its drawer when it syncs afte
   expect(screen.getByText('Balanced')).toBeOnTheScreen();
 });
 
+async function fillMovementSheet() {
+  await pressButton('Cash in or out');
+  await fillField('Amount', '30');
+  await pressControl('radio', 'Supplies');
+}
+
+describe('after the response to a cash movement is lost and the app restarts', () => {
+  beforeEach(async () => {
+    const platform = await renderDrawer();
+    await fillMovementSheet();
+    const restoreRoute = network.interceptRoute(`GET /cash-drawers/${drawer.id}`, failConnection);
+    await submitWithLostResponse('Save', `POST /cash-drawers/${drawer.id}/movements`);
+    restoreRoute();
+    await restartApp(platform, {path: `drawers/${drawer.id}`});
+    await pressButton('Cash in or out');
+  });
+
+  test('the sheet says that the first try was saved', async () => {
+    expect(await screen.findByText('Your first try was saved')).toBeOnTheScreen();
+  });
+
+  test('a second, equal movement is booked once that has been acknowledged', async () => {
+    await pressButton('OK');
+    await fillMovementSheet();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('$40.00')).toBeOnTheScreen();
+  });
+});
+
 describe('cash taken out', () => {
   beforeEach(async () => {
     await renderDrawer();
-    await pressButton('Cash in or out');
-    await fillField('Amount', '30');
-    await pressControl('radio', 'Supplies');
+    await fillMovementSheet();
   });
 
   test('lowers the expected amount', async () => {
@@ -90,6 +119,7 @@ describe('cash taken out', () => {
     ['Amount', '40'],
     ['Reason', 'Milk'],
   ])('is recorded once when the response is lost and the %s is edited', async (label, text) => {
+    network.interceptRoute(`GET /cash-drawers/${drawer.id}`, failConnection);
     await submitWithLostResponse('Save', `POST /cash-drawers/${drawer.id}/movements`);
     await fillField(label, text);
 

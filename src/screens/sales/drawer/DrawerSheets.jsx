@@ -24,7 +24,10 @@ const DIRECTION_OPTIONS = [
 ];
 const COMMON_REASONS = ['Bank deposit', 'Supplies', 'More change'];
 
-/** A form with the amount `amountName`, which sends its values and `fixedValues` through `sendRequest`. */
+/**
+ * A form with the amount `amountName`, which sends its values and `fixedValues` through `sendRequest`.
+ * `isRecordSaved` says that the server already has the record with this form's id.
+ */
 function DrawerSheet({
   sendRequest,
   fixedValues,
@@ -35,6 +38,7 @@ function DrawerSheet({
   nextName,
   successMessage,
   renderFields,
+  isRecordSaved = false,
   onClose,
   onSaved = onClose,
   ...sheetProps
@@ -53,7 +57,7 @@ function DrawerSheet({
     onSaved();
     showToast(successMessage);
   });
-  const outcome = submission.submitError?.isIdConflict && (
+  const outcome = !submission.isSubmitting && (isRecordSaved || submission.submitError?.isIdConflict) && (
     <EarlierAttemptNotice advice="Check the drawer, and record any difference as cash in or out." />
   );
   return (
@@ -93,7 +97,7 @@ export function OpenDrawerSheet({storeId, onClose}) {
   );
 }
 
-export function CashMovementSheet({id, drawerId, onSaved, onClose}) {
+export function CashMovementSheet({id, drawerId, movements = [], onSaved, onClose}) {
   const renderFields = form => (
     <>
       <FormField
@@ -117,6 +121,7 @@ export function CashMovementSheet({id, drawerId, onSaved, onClose}) {
       parseText={parsePositiveAmount}
       nextName="reason"
       successMessage="Recorded"
+      isRecordSaved={movements.some(movement => movement.id === id)}
       renderFields={renderFields}
       onSaved={onSaved}
       onClose={onClose}

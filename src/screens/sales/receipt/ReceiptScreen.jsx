@@ -61,7 +61,7 @@ function SaleDetails({sale}) {
 export const ReceiptScreen = observer(function ReceiptScreen({route}) {
   const {sale, query} = useReceiptSale(route.params.saleId);
   const [isVoiding, setIsVoiding] = useState(false);
-  const refundSheet = useRecordSheet(route.params.saleId, sale?.refunds);
+  const refundSheet = useRecordSheet(route.params.saleId);
   const canRefund =
     usePermission('refund_sales') &&
     sale?.status === 'completed' &&

@@ -76,7 +76,7 @@ export function RefundSheet({id, sale, onSaved, onClose}) {
   });
   const savedRefund = sale.refunds?.find(refund => refund.id === id);
   const isSavedEarlier =
-    submission.submitError !== null && (savedRefund !== undefined || submission.submitError.isIdConflict);
+    !submission.isSubmitting && (savedRefund !== undefined || submission.submitError?.isIdConflict);
   const advice = savedRefund
     ? `${formatMoney(savedRefund.total)} was refunded.`
     : 'Check the receipt before you refund more.';

@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {connectChannel, createPublishedActivity, listReceivableRefs} from '../../../testing/activities';
 import {failConnection, network, loseResponse} from '../../../testing/network';
-import {pressButton, pressControl, renderApp} from '../../../testing/renderApp';
+import {pressButton, pressControl, renderApp, restartApp} from '../../../testing/renderApp';
 import {createStockedShop, submitWithLostResponse} from '../../../testing/selling';
 import {hireMember} from '../../../testing/staff';
 
@@ -109,6 +109,24 @@ test('a refund whose response is lost is recognized in the refetched sale', asyn
   await pressButton(SUBMIT_LABEL);
 
   expect(await screen.findByText(/\$14\.00 was refunded\.$/)).toBeOnTheScreen();
+});
+
+test('a refund that is entered again after a lost response and a restart is booked once', async () => {
+  const platform = await renderApp({account: shop.owner, path: 'sales/history'});
+  await pressButton(/Oolong Tin/);
+  await fillRefundSheet();
+  // The restarted app then shows the receipt as it was cached before the refund.
+  ['GET /dashboard', 'GET /sales', `GET /sales/${sale.id}`].forEach(route =>
+    network.interceptRoute(route, failConnection),
+  );
+  await submitWithLostResponse(SUBMIT_LABEL, `POST /sales/${sale.id}/refunds`);
+  await restartApp(platform, {path: `receipts/${sale.id}`});
+  await fillRefundSheet();
+
+  await pressButton(SUBMIT_LABEL);
+
+  await screen.findByText('$14.00 refunded');
+  expect(await listRefunds()).toHaveLength(1);
 });
 
 describe('after a lost response and a failed refetch', () => {
