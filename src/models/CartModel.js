@@ -61,6 +61,10 @@ export const CartModel = types
     get isPaidByParts() {
       return self.partPayments.length > 0 && !isPositive(self.amountDue);
     },
+    /** False for the last line of a part paid cart. Only `clearCart` drops payments that were taken. */
+    get canRemoveLine() {
+      return self.linesByProductId.size > 1 || self.partPayments.length === 0;
+    },
     get payments() {
       const lastPayment = {method: self.paymentMethod, amount: self.amountDue, tendered: self.tendered};
       return self.isPaidByParts ? [...self.partPayments] : [...self.partPayments, lastPayment];
@@ -98,12 +102,8 @@ export const CartModel = types
       const line = {discountRule: null, ...self.linesByProductId.get(productId), productId, ...changes};
       if (line.qty > 0) {
         self.linesByProductId.set(productId, {...line, qty: Math.min(line.qty, MAX_QTY)});
-      } else {
+      } else if (self.canRemoveLine) {
         self.linesByProductId.delete(productId);
-      }
-      if (self.isEmpty) {
-        // An empty cart shows no payments, so they would be credited to the next customer.
-        self.partPayments.clear();
       }
       // The cash was counted against the previous total.
       self.setPayment(self.paymentMethod);

@@ -1,29 +1,17 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 
 import {CartLineRow} from './CartLineRow';
 import {CartLineSheet} from './CartLineSheet';
+import {ClearCartSheet} from './ClearCart';
 import {PaymentSection} from './PaymentSection';
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  EmptyView,
-  Figure,
-  Notice,
-  Row,
-  RowGroup,
-  Stack,
-  Text,
-  TextButton,
-} from '../../../components';
+import {Button, Card, EmptyView, Figure, Notice, Row, RowGroup, Stack, Text} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useSellingStore} from '../../../hooks/useSellingStore';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 import {isPositive} from '../../../utils/money';
-import {formatPlural} from '../../../utils/text';
 
-function AmountRow({label, amount}) {
+function TotalsRow({label, amount}) {
   const {formatMoney} = useFormatters();
   return (
     <Row gap="md">
@@ -50,25 +38,38 @@ export function EmptyCartView({children}) {
 
 export const CartContents = observer(function CartContents() {
   const {formatMoney} = useFormatters();
-  const {lines, totals} = useWorkspace().cart;
+  const {cart} = useWorkspace();
+  const {lines, totals} = cart;
   const [editedProductId, setEditedProductId] = useState(null);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const editedLine = lines.find(line => line.productId === editedProductId);
+
+  const changeQty = useCallback(
+    (productId, qty) => {
+      if (qty === 0 && !cart.canRemoveLine) {
+        setIsConfirmingClear(true);
+      } else {
+        cart.setQty(productId, qty);
+      }
+    },
+    [cart],
+  );
 
   return (
     <>
       <Stack gap="md">
         <RowGroup>
           {lines.map(line => (
-            <CartLineRow key={line.productId} {...line} onEdit={setEditedProductId} />
+            <CartLineRow key={line.productId} {...line} onEdit={setEditedProductId} onChangeQty={changeQty} />
           ))}
         </RowGroup>
         <Card gap="xs">
           {(isPositive(totals.discount) || totals.addedTaxes.length > 0) && (
-            <AmountRow label="Subtotal" amount={totals.subtotal} />
+            <TotalsRow label="Subtotal" amount={totals.subtotal} />
           )}
-          {isPositive(totals.discount) && <AmountRow label="Discounts" amount={`-${totals.discount}`} />}
+          {isPositive(totals.discount) && <TotalsRow label="Discounts" amount={`-${totals.discount}`} />}
           {totals.addedTaxes.map(({label, amount}) => (
-            <AmountRow key={label} label={label} amount={amount} />
+            <TotalsRow key={label} label={label} amount={amount} />
           ))}
           <Row gap="md">
             <Text variant="title">Total</Text>
@@ -79,40 +80,13 @@ export const CartContents = observer(function CartContents() {
             </Stack>
           </Row>
           {totals.includedTaxes.map(({label, amount}) => (
-            <AmountRow key={label} label={label} amount={amount} />
+            <TotalsRow key={label} label={label} amount={amount} />
           ))}
         </Card>
       </Stack>
       <PaymentSection />
       {editedLine && <CartLineSheet line={editedLine} onClose={() => setEditedProductId(null)} />}
-    </>
-  );
-});
-
-export const ClearCartButton = observer(function ClearCartButton() {
-  const {formatMoney} = useFormatters();
-  const {cart} = useWorkspace();
-  const [isConfirming, setIsConfirming] = useState(false);
-  if (cart.isEmpty) {
-    return null;
-  }
-  const repayment =
-    cart.partPayments.length > 0 ? ` Give back the ${formatMoney(cart.paidAmount)} already paid.` : '';
-  return (
-    <>
-      <TextButton label="Clear" disabled={cart.isLocked} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Clear the cart?"
-          message={`This takes ${formatPlural(cart.itemCount, 'item')} out of the cart. Nothing is sold.${repayment}`}
-          confirmLabel="Clear cart"
-          onConfirm={() => {
-            setIsConfirming(false);
-            cart.clearCart();
-          }}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirmingClear && <ClearCartSheet onClose={() => setIsConfirmingClear(false)} />}
     </>
   );
 });

@@ -12,9 +12,9 @@ import {calculateLineAmount} from '../../../utils/saleTotals';
 import {formatCount} from '../../../utils/text';
 
 /** Takes the line's fields as separate props, so that a change to another line does not render it again. */
-export const CartLineRow = observer(function CartLineRow({onEdit, ...line}) {
+export const CartLineRow = observer(function CartLineRow({onEdit, onChangeQty, ...line}) {
   const {formatMoney} = useFormatters();
-  const {cart, checkout} = useWorkspace();
+  const {checkout} = useWorkspace();
   const store = useSellingStore();
   const catalog = useCatalog().data;
   const product = catalog && findProduct(catalog, line.productId);
@@ -43,7 +43,7 @@ export const CartLineRow = observer(function CartLineRow({onEdit, ...line}) {
         )}
       </Touchable>
       <Row gap="sm" canWrap justify="flex-end" style={styles.amounts}>
-        <Stepper name={line.name} value={line.qty} onChange={qty => cart.setQty(line.productId, qty)} />
+        <Stepper name={line.name} value={line.qty} onChange={qty => onChangeQty(line.productId, qty)} />
         <Text variant="strong" align="right" isTabular style={styles.total}>
           {formatMoney(calculateLineAmount(line))}
         </Text>

@@ -70,7 +70,7 @@ export function CartLineSheet({line, onClose}) {
   const totalHint = `Line total: ${formatMoney(total)}`;
   const footer = (
     <Columns>
-      <Button label="Remove" variant="destructive" onPress={removeLine} />
+      {cart.canRemoveLine && <Button label="Remove" variant="destructive" onPress={removeLine} />}
       <Button label="Apply" onPress={applyChanges} />
     </Columns>
   );

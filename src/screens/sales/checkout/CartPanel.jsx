@@ -2,7 +2,8 @@ import {observer} from 'mobx-react-lite';
 import {ScrollView, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {CartContents, ClearCartButton, CompleteSaleButton, EmptyCartView} from './Cart';
+import {CartContents, CompleteSaleButton, EmptyCartView} from './Cart';
+import {ClearCartButton} from './ClearCart';
 import {CompletedSale, CompletedSaleActions} from './CompletedSale';
 import {HoldCartButton} from './HoldCartButton';
 import {Row, Section, Stack} from '../../../components';

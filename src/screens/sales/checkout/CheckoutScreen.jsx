@@ -1,7 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 
-import {CartContents, ClearCartButton, CompleteSaleButton, EmptyCartView} from './Cart';
+import {CartContents, CompleteSaleButton, EmptyCartView} from './Cart';
+import {ClearCartButton} from './ClearCart';
 import {CompletedSale, CompletedSaleActions} from './CompletedSale';
 import {HoldCartButton} from './HoldCartButton';
 import {Button, Row, Screen, ScreenHeader} from '../../../components';

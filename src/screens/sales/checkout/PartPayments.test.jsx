@@ -83,16 +83,39 @@ test('a cart that shrinks to what was paid asks for no further payment', async (
   expect(await shop.listSales()).toMatchObject([{payments: [{method: 'card', amount: '14.00'}]}]);
 });
 
-test('the part payments of an emptied cart are not credited to the next sale', async () => {
+describe('removing the last unit of a part paid cart', () => {
+  beforeEach(async () => {
+    await addPartPayment('Card', '5');
+    await pressButton('One less Oolong Tin');
+    await pressButton('One less Oolong Tin');
+    await screen.findByText(/Give back the \$5\.00 already paid/);
+  });
+
+  test('keeps the line and the payment when it is canceled', async () => {
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Card $5.00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Complete Sale · $14.00'})).toBeOnTheScreen();
+  });
+
+  test('does not credit the payment to the next sale when it is confirmed', async () => {
+    await pressButton('Clear cart');
+    await pressButton('Add products');
+
+    await startCheckout();
+    await completeSale();
+
+    expect(await shop.listSales()).toMatchObject([{payments: [{method: 'cash', amount: '14.00'}]}]);
+  });
+});
+
+test('the sheet of the last line of a part paid cart does not offer Remove', async () => {
   await addPartPayment('Card', '5');
-  await pressButton('One less Oolong Tin');
-  await pressButton('One less Oolong Tin');
-  await pressButton('Add products');
 
-  await startCheckout();
-  await completeSale();
+  await pressButton(/^Change quantity or discount/);
 
-  expect(await shop.listSales()).toMatchObject([{payments: [{method: 'cash', amount: '14.00'}]}]);
+  await screen.findByRole('button', {name: 'Apply'});
+  expect(screen.queryByRole('button', {name: 'Remove'})).toBeNull();
 });
 
 test('clearing a part paid cart says what to give back', async () => {
