@@ -5,9 +5,23 @@ import {persistQueries} from '../services/queryPersistence';
 
 export const WORKSPACE_CACHE_PREFIX = `${CACHE_PREFIX}workspace:`;
 const SCOPE_KEY = `${WORKSPACE_CACHE_PREFIX}scope`;
-const QUERIES_KEY = `${WORKSPACE_CACHE_PREFIX}queries`;
-// The allowlist of queries that are available offline, besides the catalog.
-const PERSISTED_QUERY_KEYS = [[QUERY_ROOTS.clock], [QUERY_ROOTS.dashboard], SALE_QUERY_KEYS.unfilteredList];
+// The allowlist of queries that are available offline, besides the catalog. A fetch rewrites its whole group.
+const PERSISTED_GROUPS = [
+  {
+    storageKey: `${WORKSPACE_CACHE_PREFIX}queries`,
+    queryKeys: [[QUERY_ROOTS.clock], [QUERY_ROOTS.dashboard], SALE_QUERY_KEYS.unfilteredList],
+  },
+  {
+    storageKey: `${WORKSPACE_CACHE_PREFIX}finance`,
+    queryKeys: [
+      [QUERY_ROOTS.finance, 'statement'],
+      [QUERY_ROOTS.finance, 'entries'],
+      [QUERY_ROOTS.finance, 'balances'],
+      [QUERY_ROOTS.finance, 'receivables'],
+      [QUERY_ROOTS.payables, 'list'],
+    ],
+  },
+];
 const ROOTS_WITHOUT_OTHERS_NAMES = [QUERY_ROOTS.account, QUERY_ROOTS.catalog, QUERY_ROOTS.clock];
 
 /** Remove the company data in memory, and the stored data unless it was cached under `scope`. */
@@ -27,23 +41,22 @@ export async function clearOtherScopes({queryClient, storage}, scope) {
  */
 export async function openQueryCache({queryClient, storage}, {scope, peopleRevision}) {
   let cachedRevision = peopleRevision;
-  const stopPersisting = await persistQueries({
-    queryClient,
-    storage,
-    storageKey: QUERIES_KEY,
-    getScope: () => `${scope}:${cachedRevision}`,
-    queryKeys: PERSISTED_QUERY_KEYS,
-  });
+  const getScope = () => `${scope}:${cachedRevision}`;
+  const stopFunctions = await Promise.all(
+    PERSISTED_GROUPS.map(group => persistQueries({queryClient, storage, getScope, ...group})),
+  );
 
   function applyPeopleRevision(revision) {
     if (revision === cachedRevision) {
       return;
     }
     cachedRevision = revision;
-    storage.runExclusive(CACHE_PREFIX, () => storage.removeValue(QUERIES_KEY)).catch(ignoreStorageError);
     const predicate = ({queryKey}) => !ROOTS_WITHOUT_OTHERS_NAMES.includes(queryKey[0]);
-    // A reset would unmount an open form, so only the queries that could be stored again are reset.
-    PERSISTED_QUERY_KEYS.forEach(queryKey => queryClient.resetQueries({queryKey, predicate}));
+    for (const {storageKey, queryKeys} of PERSISTED_GROUPS) {
+      storage.runExclusive(CACHE_PREFIX, () => storage.removeValue(storageKey)).catch(ignoreStorageError);
+      // A reset would unmount an open form, so only the queries that could be stored again are reset.
+      queryKeys.forEach(queryKey => queryClient.resetQueries({queryKey, predicate}));
+    }
     queryClient.removeQueries({predicate, type: 'inactive'});
     // A response in transit may still hold the name.
     queryClient.cancelQueries({predicate}).then(() => queryClient.invalidateQueries({predicate}));
@@ -51,5 +64,5 @@ export async function openQueryCache({queryClient, storage}, {scope, peopleRevis
     queryClient.invalidateQueries({queryKey: [QUERY_ROOTS.clock]});
   }
 
-  return {applyPeopleRevision, stopPersisting};
+  return {applyPeopleRevision, stopPersisting: () => stopFunctions.forEach(stopGroup => stopGroup())};
 }

@@ -2,9 +2,22 @@ import {matchQuery} from '@tanstack/react-query';
 
 import {CACHE_PREFIX, ignoreStorageError} from './deviceStorage';
 
+// A key's parameters, such as a date range, can take any value, and Android limits the size of a stored value.
+export const MAX_STORED_QUERIES_PER_KEY = 12;
+
 /** Of a paged list, only the first page is stored. */
 function selectStoredData(data) {
   return data.pageParams ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)} : data;
+}
+
+/** Return `{queryKey, data}` of the most recently fetched queries under `queryKey`. */
+function listRecentQueries(queryClient, queryKey) {
+  return queryClient
+    .getQueryCache()
+    .findAll({queryKey, predicate: query => query.state.data !== undefined})
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_STORED_QUERIES_PER_KEY)
+    .map(query => ({queryKey: query.queryKey, data: selectStoredData(query.state.data)}));
 }
 
 /**
@@ -28,10 +41,7 @@ export async function persistQueries({queryClient, storage, storageKey, getScope
       return;
     }
     const scope = getScope();
-    const queries = queryClient
-      .getQueriesData({predicate: isPersisted})
-      .filter(([, data]) => data !== undefined)
-      .map(([queryKey, data]) => ({queryKey, data: selectStoredData(data)}));
+    const queries = queryKeys.flatMap(queryKey => listRecentQueries(queryClient, queryKey));
     storage
       .runExclusive(CACHE_PREFIX, () => storage.writeValue(storageKey, {scope, queries}))
       .catch(ignoreStorageError);
