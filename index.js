@@ -1,16 +1,16 @@
 import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 
-import {apiUrl, name} from './app.json';
+import appConfig from './app.json';
 import {App} from './src/App';
 import {createNativePlatform} from './src/platform/native';
-import {assertHttpsUrl} from './src/utils/urls';
+import {parseApiUrl} from './src/utils/urls';
 
-assertHttpsUrl(apiUrl);
+const apiUrl = parseApiUrl(appConfig.apiUrl);
 const platform = createNativePlatform();
 
 function PhoneApp() {
   return <App platform={platform} apiUrl={apiUrl} />;
 }
 
-AppRegistry.registerComponent(name, () => PhoneApp);
+AppRegistry.registerComponent(appConfig.name, () => PhoneApp);

@@ -1,7 +1,11 @@
-import {assertHttpsUrl} from './urls';
+import {parseApiUrl} from './urls';
 
-test.each(['https://shop.example', 'HTTPS://shop.example:8443/api'])('accepts %j', apiUrl => {
-  expect(() => assertHttpsUrl(apiUrl)).not.toThrow();
+test.each([
+  ['https://shop.example', 'https://shop.example'],
+  ['https://shop.example/', 'https://shop.example'],
+  ['HTTPS://shop.example:8443/api', 'https://shop.example:8443/api'],
+])('reads %j as %j', (apiUrl, expectedUrl) => {
+  expect(parseApiUrl(apiUrl)).toBe(expectedUrl);
 });
 
 test.each([
@@ -12,5 +16,5 @@ test.each([
   '',
   undefined,
 ])('refuses %j', apiUrl => {
-  expect(() => assertHttpsUrl(apiUrl)).toThrow('apiUrl must start with https://');
+  expect(() => parseApiUrl(apiUrl)).toThrow('apiUrl must start with https://');
 });
