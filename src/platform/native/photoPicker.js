@@ -16,6 +16,8 @@ const PICKER_OPTIONS = {
 // The picker names each copy with a UUID, which has a prefix on Android.
 const PICKER_FILE_NAME_PATTERN = /^(rn_image_picker_lib_temp_.+|[\dA-F-]{36}\.(jpg|png|gif))$/;
 
+let isPickerOpen = false;
+
 async function launchPicker(source) {
   if (source === 'gallery') {
     return launchImageLibrary(PICKER_OPTIONS);
@@ -38,7 +40,14 @@ function createPickedPhoto({uri, type, width}) {
 }
 
 async function pickPhoto(source) {
-  const {assets, didCancel, errorCode, errorMessage} = await launchPicker(source);
+  // After a double tap, two pickers would share the library's one native callback, which must run only once.
+  if (isPickerOpen) {
+    return null;
+  }
+  isPickerOpen = true;
+  const {assets, didCancel, errorCode, errorMessage} = await launchPicker(source).finally(() => {
+    isPickerOpen = false;
+  });
   if (didCancel) {
     return null;
   }

@@ -49,6 +49,12 @@ describe.each([
     expect(await photoPicker.pickPhoto(source)).toBeNull();
   });
 
+  test('opens one picker on a double tap', async () => {
+    await Promise.all([photoPicker.pickPhoto(source), photoPicker.pickPhoto(source)]);
+
+    expect(launchPicker).toHaveBeenCalledTimes(1);
+  });
+
   test('rejects when the picker reports a denied permission', async () => {
     launchPicker.mockResolvedValue({errorCode: 'permission'});
 
