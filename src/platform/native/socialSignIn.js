@@ -25,6 +25,9 @@ export async function authorizeWithProvider({apiUrl, providerId}) {
         tokenEndpoint: `${apiUrl}/auth/social`,
       },
       skipCodeExchange: true,
+      // Staff share devices, and a session that stayed in the browser would sign in the next person too.
+      iosPrefersEphemeralSession: true,
+      androidPrefersEphemeralSession: true,
     });
     return {code: authorizationCode, codeVerifier};
   } catch (error) {

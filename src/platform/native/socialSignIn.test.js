@@ -31,6 +31,15 @@ test('authorizes through the server and leaves the code exchange to it', async (
   });
 });
 
+test('asks the browser not to keep the session with the provider', async () => {
+  await authorizeWithProvider(REQUEST);
+
+  expect(authorize.mock.lastCall[0]).toMatchObject({
+    iosPrefersEphemeralSession: true,
+    androidPrefersEphemeralSession: true,
+  });
+});
+
 test.each([
   ['android/app/build.gradle', scheme => `appAuthRedirectScheme: "${scheme}"`],
   ['ios/Shoplark/Info.plist', scheme => `<string>${scheme}</string>`],
