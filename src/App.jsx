@@ -20,6 +20,10 @@ export const App = observer(function App({platform, apiUrl}) {
   const theme = (appearance === 'system' ? systemAppearance : appearance) === 'dark' ? darkTheme : lightTheme;
 
   useEffect(() => {
+    platform.applyAppearance(appearance);
+  }, [platform, appearance]);
+
+  useEffect(() => {
     const unsubscribe = platform.subscribeToConnectivity(store.connection.setDeviceOnline);
     store.restoreState().finally(platform.hideSplashScreen);
     return () => {
@@ -36,9 +40,11 @@ export const App = observer(function App({platform, apiUrl}) {
             <ThemeContext value={theme}>
               <SafeAreaProvider style={{backgroundColor: theme.colors.background}}>
                 <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-                <ErrorBoundary>
-                  <SessionNavigator />
-                </ErrorBoundary>
+                <platform.KeyboardScannerProvider>
+                  <ErrorBoundary>
+                    <SessionNavigator />
+                  </ErrorBoundary>
+                </platform.KeyboardScannerProvider>
                 <ToastHost />
               </SafeAreaProvider>
             </ThemeContext>

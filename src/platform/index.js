@@ -33,6 +33,7 @@ import {createContext, useContext} from 'react';
  * @property {{requestPermission: () => Promise<boolean>, CameraView: Function} | null} cameraScanner
  *   `CameraView` takes `isTorchOn`, `onReady({hasTorch})`, `onCodesInView(codes)` and `onError`.
  * @property {Function} KeyboardScanner A component that calls `onScan(code)` while no text field has focus.
+ * @property {Function} KeyboardScannerProvider A component that wraps every screen with a `KeyboardScanner`.
  * @property {Function | null} TimePicker
  *   Open while it is rendered. Takes `value` and `onChange(value)` in minutes after midnight, `onClose`,
  *   `isDark`, and `renderSheet(picker)` for a picker that has no dialog of its own.
@@ -40,6 +41,8 @@ import {createContext, useContext} from 'react';
  *   Shows the provider's sign-in page. Resolves to null if the user declines.
  * @property {((path: string) => void) | null} openPhoneApp In a phone's browser, opens `path` in the app.
  * @property {(() => void) | null} openSystemSettings
+ * @property {(appearance: 'system' | 'light' | 'dark') => void} applyAppearance
+ *   Sets the theme of what the system draws: pickers, share sheets, scroll bars and the navigation bar.
  * @property {() => void} hideSplashScreen
  */
 

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {network} from './network';
 import {createPhotoFile} from './photo';
-import {KeyboardScanner} from '../platform/native/KeyboardScanner';
+import {KeyboardScanner, KeyboardScannerProvider} from '../platform/native/KeyboardScanner';
 import {createLockManager} from '../utils/async';
 
 /** The methods of AsyncStorage that the app uses, on the Map `entries`. */
@@ -68,10 +68,12 @@ export function createFakePlatform() {
     printReceipt: null,
     cameraScanner: {requestPermission: jest.fn(async () => true), CameraView: FakeCameraView},
     KeyboardScanner,
+    KeyboardScannerProvider,
     TimePicker: FakeTimePicker,
     authorizeWithProvider: jest.fn(async () => null),
     openPhoneApp: null,
     openSystemSettings: jest.fn(),
+    applyAppearance: jest.fn(),
     hideSplashScreen: jest.fn(),
   };
 }

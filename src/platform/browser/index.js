@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Fragment} from 'react';
 
 import {pickSpreadsheet} from './filePicker';
 import {KeyboardScanner} from './KeyboardScanner';
@@ -28,6 +29,10 @@ function subscribeToConnectivity(listener) {
   return () => controller.abort();
 }
 
+function applyAppearance(appearance) {
+  document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+}
+
 /** @returns {import('..').Platform} */
 export function createBrowserPlatform() {
   const {photoPicker, revokePreviews} = createPhotoPicker();
@@ -46,12 +51,14 @@ export function createBrowserPlatform() {
     printReceipt,
     cameraScanner: null,
     KeyboardScanner,
+    KeyboardScannerProvider: Fragment,
     TimePicker: null,
     authorizeWithProvider,
     openPhoneApp: matchMedia('(pointer: coarse)').matches
       ? path => window.location.assign(`shoplark://app/${path}`)
       : null,
     openSystemSettings: null,
+    applyAppearance,
     hideSplashScreen: () => {},
   };
 }

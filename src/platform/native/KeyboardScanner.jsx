@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {createContext, useContext, useEffect, useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, TextInput} from 'react-native';
 
 import {useScanInput} from '../../hooks/useScanInput';
@@ -6,11 +6,13 @@ import {useScanInput} from '../../hooks/useScanInput';
 // React Native has no global event for an input losing focus.
 const FOCUS_POLL_INTERVAL_MS = 200;
 
+const SetListenerContext = createContext(null);
+
 /**
- * A hidden input that receives a keyboard scanner's keys while no other input has focus.
+ * Receives a keyboard scanner's keys while no other input has focus.
  * A ScrollView on the same screen needs `keyboardShouldPersistTaps`, or it consumes taps to blur this input.
  */
-export function KeyboardScanner({onScan}) {
+function HiddenInput({onScan}) {
   const hasNativeFocus = useRef(false);
   const {ref: inputRef, ...inputProps} = useScanInput({
     onSubmit(code) {
@@ -56,6 +58,32 @@ export function KeyboardScanner({onScan}) {
       importantForAccessibility="no-hide-descendants"
     />
   );
+}
+
+/**
+ * Renders the input of the KeyboardScanner among `children`. Inside a screen's ScrollView, the input
+ * would be scrolled into view each time that it takes focus.
+ */
+export function KeyboardScannerProvider({children}) {
+  const [listener, setListener] = useState(null);
+  return (
+    <SetListenerContext value={setListener}>
+      {children}
+      {listener && <HiddenInput onScan={listener.onScan} />}
+    </SetListenerContext>
+  );
+}
+
+export function KeyboardScanner({onScan}) {
+  const setListener = useContext(SetListenerContext);
+  const reportScan = useEffectEvent(onScan);
+  useLayoutEffect(() => {
+    const listener = {onScan: code => reportScan(code)};
+    setListener(listener);
+    // The next screen's scanner can mount before this one unmounts.
+    return () => setListener(currentListener => (currentListener === listener ? null : currentListener));
+  }, [setListener]);
+  return null;
 }
 
 const styles = StyleSheet.create({

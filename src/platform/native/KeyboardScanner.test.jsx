@@ -1,15 +1,23 @@
 import {fireEvent, isHiddenFromAccessibility, render, screen} from '@testing-library/react-native';
-import {Keyboard, TextInput} from 'react-native';
+import {Keyboard, ScrollView, TextInput} from 'react-native';
 
-import {KeyboardScanner} from './KeyboardScanner';
+import {KeyboardScanner, KeyboardScannerProvider} from './KeyboardScanner';
 
 // The Jest preset defines these methods as mocks that all instances share.
 const inputMethods = TextInput.prototype;
 
+function queryInput() {
+  return screen.queryByTestId('keyboard-scanner', {includeHiddenElements: true});
+}
+
+function renderInProvider(element) {
+  render(element, {wrapper: KeyboardScannerProvider});
+}
+
 function renderScanner() {
   const onScan = jest.fn();
-  render(<KeyboardScanner onScan={onScan} />);
-  return {onScan, input: screen.getByTestId('keyboard-scanner', {includeHiddenElements: true})};
+  renderInProvider(<KeyboardScanner onScan={onScan} />);
+  return {onScan, input: queryInput()};
 }
 
 function scanCode(input, code, {initialText = ''} = {}) {
@@ -72,6 +80,37 @@ test('does not open the soft keyboard', () => {
   const {input} = renderScanner();
 
   expect(input).toHaveProp('showSoftInputOnFocus', false);
+});
+
+test('the input is outside the ScrollView that holds the scanner', () => {
+  renderInProvider(
+    <ScrollView testID="form">
+      <KeyboardScanner onScan={jest.fn()} />
+    </ScrollView>,
+  );
+
+  expect(queryInput()).toBeOnTheScreen();
+  expect(screen.getByTestId('form')).not.toContainElement(queryInput());
+});
+
+test('the input is removed with the scanner', () => {
+  renderScanner();
+
+  screen.rerender(<ScrollView />);
+
+  expect(queryInput()).toBeNull();
+});
+
+test('a scan reaches the newer scanner after the older one has unmounted', () => {
+  const onScan = jest.fn();
+  const olderScanner = <KeyboardScanner key="older" onScan={jest.fn()} />;
+  const newerScanner = <KeyboardScanner key="newer" onScan={onScan} />;
+  renderInProvider([olderScanner, newerScanner]);
+  screen.rerender([newerScanner]);
+
+  scanCode(queryInput(), 'TEA-1');
+
+  expect(onScan).toHaveBeenCalledWith('TEA-1');
 });
 
 describe('focus', () => {

@@ -1,12 +1,12 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {Linking} from 'react-native';
+import {Appearance, Linking} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
 import {cameraScanner} from './cameraScanner';
 import {subscribeToConnectivity} from './connectivity';
 import {pickSpreadsheet} from './documentPicker';
 import {downloadFile} from './download';
-import {KeyboardScanner} from './KeyboardScanner';
+import {KeyboardScanner, KeyboardScannerProvider} from './KeyboardScanner';
 import {photoPicker, removePickedPhotos} from './photoPicker';
 import {removeSharedFiles, shareDownloadedFile, shareFile, shareText} from './sharing';
 import {authorizeWithProvider} from './socialSignIn';
@@ -35,10 +35,13 @@ export function createNativePlatform() {
     printReceipt: null,
     cameraScanner,
     KeyboardScanner,
+    KeyboardScannerProvider,
     TimePicker,
     authorizeWithProvider,
     openPhoneApp: null,
     openSystemSettings: () => Linking.openSettings(),
+    applyAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     hideSplashScreen: () => BootSplash.hide({fade: true}),
   };
 }
