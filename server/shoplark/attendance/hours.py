@@ -10,7 +10,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from shoplark.attendance.models import PairingState, WorkPeriod
-from shoplark.attendance.pairing import MAX_REGULAR_DURATION
+from shoplark.attendance.pairing import EARLIEST_TIME, MAX_REGULAR_DURATION
 from shoplark.core.date_range import DAY
 from shoplark.core.time import count_minutes, get_local_date
 from shoplark.scheduling.shift_times import ShiftTimes
@@ -42,26 +42,13 @@ class WorkInterval(NamedTuple):
 
 @dataclass(slots=True)
 class WorkDay:
-    clocked_minutes: int = 0
-    clocked_minutes_by_store: dict[UUID, int] = field(default_factory=dict)
-    gap_minutes: int = 0  # Clocked out between the day's periods.
-    scheduled_break_minutes: int = 0
-
-    def add_minutes(self, store_id: UUID, minutes: int) -> None:
-        self.clocked_minutes += minutes
-        self.clocked_minutes_by_store[store_id] = self.clocked_minutes_by_store.get(store_id, 0) + minutes
-
-    def count_break_minutes(self) -> int:
-        return min(max(self.scheduled_break_minutes - self.gap_minutes, 0), self.clocked_minutes)
+    regular_minutes: int = 0
+    overtime_minutes: int = 0
+    break_minutes: int = 0
+    clocked_minutes_by_store: dict[UUID, int] = field(default_factory=dict)  # Including the break.
 
     def count_worked_minutes(self) -> int:
-        return self.clocked_minutes - self.count_break_minutes()
-
-
-def split_overtime(worked_minutes: int) -> tuple[int, int]:
-    """Return the regular and the overtime minutes of one day."""
-    regular_minutes = min(worked_minutes, OVERTIME_THRESHOLD_MINUTES)
-    return regular_minutes, worked_minutes - regular_minutes
+        return self.regular_minutes + self.overtime_minutes
 
 
 def get_overdue_time(start: datetime, shifts: Iterable[ShiftTimes]) -> datetime:
@@ -87,6 +74,14 @@ def classify_period(period: WorkPeriod, shifts: Iterable[ShiftTimes], now: datet
     return PeriodStatus.running if is_running else PeriodStatus.missing_clock_out
 
 
+def build_work_day(clocked_minutes_by_store: dict[UUID, int], untaken_break_minutes: int) -> WorkDay:
+    clocked_minutes = sum(clocked_minutes_by_store.values())
+    break_minutes = min(untaken_break_minutes, clocked_minutes) if untaken_break_minutes > 0 else 0
+    worked_minutes = clocked_minutes - break_minutes
+    regular_minutes = min(worked_minutes, OVERTIME_THRESHOLD_MINUTES)
+    return WorkDay(regular_minutes, worked_minutes - regular_minutes, break_minutes, clocked_minutes_by_store)
+
+
 def build_work_days(
     intervals: Iterable[WorkInterval],
     shifts: Sequence[ShiftTimes],
@@ -99,30 +94,39 @@ def build_work_days(
     The break of each of `shifts`, which are in order, goes to the first interval that overlaps the shift.
     `running_since` is the start of an open period outside `intervals`, which ends a gap like any other.
     """
-    work_days: defaultdict[date, WorkDay] = defaultdict(WorkDay)
+    clocked_minutes: defaultdict[date, dict[UUID, int]] = defaultdict(dict)  # By date and store.
+    # The breaks of a date's shifts, less the time clocked out between its intervals.
+    untaken_break_minutes: defaultdict[date, int] = defaultdict(int)
     shift_ends: dict[date, datetime] = {}  # By the date that has the shift's break.
     remaining_shifts = deque(shifts)
 
     def add_gap(start: datetime, end: datetime, end_date: date) -> None:
         # A gap within an overnight shift is that shift's break, also after midnight.
-        gap_date = end_date - DAY if end < shift_ends.get(end_date - DAY, end) else end_date
-        if gap_date in work_days:
-            work_days[gap_date].gap_minutes += max(count_minutes(start, end), 0)
+        previous_date = end_date - DAY
+        gap_date = previous_date if end < shift_ends.get(previous_date, end) else end_date
+        if gap_date in clocked_minutes and start < end:
+            untaken_break_minutes[gap_date] -= count_minutes(start, end)
 
-    counted_until = None
+    counted_until = EARLIEST_TIME
     for start, end, store_id in sorted(intervals):
-        counted_until = counted_until or start
         local_date = get_local_date(start, timezone)
-        add_gap(counted_until, start, local_date)
-        work_day = work_days[local_date]
-        work_day.add_minutes(store_id, max(count_minutes(max(start, counted_until), end), 0))
-        counted_until = max(counted_until, end)
+        if counted_until < start:
+            add_gap(counted_until, start, local_date)
+            counted_until = start
+        minutes_by_store = clocked_minutes[local_date]
+        minutes_by_store.setdefault(store_id, 0)
+        if counted_until < end:
+            minutes_by_store[store_id] += count_minutes(counted_until, end)
+            counted_until = end
 
         while remaining_shifts and remaining_shifts[0].start < end:
             shift = remaining_shifts.popleft()
             if shift.end > start:
-                work_day.scheduled_break_minutes += shift.break_min
+                untaken_break_minutes[local_date] += shift.break_min
                 shift_ends[local_date] = shift.end
-    if counted_until and running_since:
+    if running_since is not None:
         add_gap(counted_until, running_since, get_local_date(running_since, timezone))
-    return dict(work_days)
+    return {
+        day: build_work_day(minutes_by_store, untaken_break_minutes[day])
+        for day, minutes_by_store in clocked_minutes.items()
+    }

@@ -1,7 +1,7 @@
 """Pairs one person's clock events. Offline devices can produce any sequence of them."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from itertools import pairwise, zip_longest
 from typing import NamedTuple
 from uuid import UUID
@@ -9,6 +9,7 @@ from uuid import UUID
 from shoplark.attendance.models import ClockKind
 from shoplark.core.time import truncate_to_minute
 
+EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_REGULAR_DURATION = timedelta(hours=12)
 MAX_CORRECTED_DURATION = timedelta(hours=24)
 

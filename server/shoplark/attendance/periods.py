@@ -1,6 +1,6 @@
 """Keeps the `work_periods` table equal to the pairing of the clock events."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid5
 
@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.models import ClockEvent, ClockKind, PairingState, WorkPeriod
 from shoplark.attendance.pairing import (
+    EARLIEST_TIME,
     MAX_REGULAR_DURATION,
     Event,
     EventPair,
@@ -20,7 +21,6 @@ from shoplark.core.time import truncate_to_minute
 from shoplark.employees.staff import StaffMember, mark_time_changed
 from shoplark.live.service import Audience, EventType, publish_event
 
-EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 BOUNDARY_SEARCH_EVENT_COUNT = 20
 
 SELECT_EVENTS = select(*(getattr(ClockEvent, name) for name in Event._fields)).where(

@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.hours import PeriodStatus, WorkDay, WorkInterval, build_work_days, classify_period
 from shoplark.attendance.models import WorkPeriod
+from shoplark.core.batch_select import fetch_grouped_records, match_ids
 from shoplark.core.date_range import DateRange
 from shoplark.core.time import count_minutes, get_current_time, get_local_date
 from shoplark.employees.staff import TIME_MARGIN
@@ -72,18 +73,16 @@ async def load_time_records(
 ) -> dict[UUID, TimeRecord]:
     now = get_current_time()
     shifts = await load_published_shifts(session, employee_ids, dates, timezone)
-    is_loaded = WorkPeriod.employee_id.in_(employee_ids) & dates.add_margin(TIME_MARGIN).match_instants(
-        WorkPeriod.at, timezone
+    is_near_dates = dates.add_margin(TIME_MARGIN).match_instants(WorkPeriod.at, timezone)
+    is_loaded = match_ids(WorkPeriod.employee_id, employee_ids) & is_near_dates
+    intervals = await fetch_grouped_records(
+        session,
+        WorkInterval,
+        (WorkPeriod.start, WorkPeriod.end, WorkPeriod.store_id),
+        is_loaded,
+        WorkPeriod.is_regular,
+        group_by=WorkPeriod.employee_id,
     )
-
-    intervals: defaultdict[UUID, list[WorkInterval]] = defaultdict(list)
-    regular_rows = await session.execute(
-        select(WorkPeriod.employee_id, WorkPeriod.at, WorkPeriod.end, WorkPeriod.store_id).where(
-            is_loaded, WorkPeriod.is_regular
-        )
-    )
-    for employee_id, start, end, store_id in regular_rows:
-        intervals[employee_id].append(WorkInterval(start, end or now, store_id))
 
     uncounted_periods: defaultdict[UUID, list[UncountedPeriod]] = defaultdict(list)
     running_starts = {}

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, SQLColumnExpression, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.attendance.hours import WorkDay, split_overtime
+from shoplark.attendance.hours import WorkDay
 from shoplark.attendance.models import ClockCorrection, ClockEvent, ClockKind, WorkPeriod
 from shoplark.attendance.queries import build_period_response
 from shoplark.attendance.schemas import (
@@ -40,14 +40,13 @@ from shoplark.scheduling.queries import fetch_shifts
 def summarize_timesheet(
     member: Member, person: StaffMember, record: TimeRecord, week: DateRange
 ) -> TimesheetSummary:
-    week_shifts = [shift for shift in record.shifts if get_local_date(shift.start, member.timezone) in week]
+    week_start, week_end = week.get_time_range(member.timezone)
+    week_shifts = [shift for shift in record.shifts if week_start <= shift.start < week_end]
     return TimesheetSummary(
         employee_id=person.id,
         employee_name=person.full_name,
         worked_minutes=record.count_worked_minutes(),
-        overtime_minutes=sum(
-            split_overtime(work_day.count_worked_minutes())[1] for work_day in record.work_days.values()
-        ),
+        overtime_minutes=sum(work_day.overtime_minutes for work_day in record.work_days.values()),
         scheduled_minutes=sum(shift.count_paid_minutes() for shift in week_shifts),
         review_count=record.count_reviews(week),
     )
@@ -94,8 +93,8 @@ async def get_timesheet(
             TimesheetDay(
                 date=day,
                 worked_minutes=work_day.count_worked_minutes(),
-                overtime_minutes=split_overtime(work_day.count_worked_minutes())[1],
-                break_minutes=work_day.count_break_minutes(),
+                overtime_minutes=work_day.overtime_minutes,
+                break_minutes=work_day.break_minutes,
                 leave_type=leave_days[day].type if day in leave_days else None,
                 shifts=[shift for shift in shifts if get_local_date(shift.start, timezone) == day],
                 periods=[

@@ -18,6 +18,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.models import Base
 
@@ -36,6 +37,12 @@ def build_batch_insert(model: type[Base], parameter_name: str, *conditions: Colu
     """
     rows = build_row_table(model, parameter_name)
     return insert(model).from_select(rows.c.keys(), select(rows).where(*conditions))
+
+
+async def insert_rows(session: AsyncSession, model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:
+    """Insert `rows` in one statement. Column defaults do not apply."""
+    connection = await session.connection()
+    await connection.execute(build_batch_insert(model, "rows"), {"rows": encode_rows(rows)})
 
 
 def encode_rows(rows: Sequence[Mapping[str, object]]) -> str:

@@ -9,6 +9,7 @@ from sqlalchemy import SQLColumnExpression, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.models import Membership
+from shoplark.core.batch_select import fetch_models, match_ids
 from shoplark.core.database import get_company_entity
 from shoplark.core.date_range import DateRange
 from shoplark.core.pagination import Page, fetch_page
@@ -72,15 +73,13 @@ async def list_absences(
     session: AsyncSession, company_id: UUID, dates: DateRange, *conditions: SQLColumnExpression[bool]
 ) -> list[Absence]:
     """Return the pending and approved leave that touches `dates`."""
-    rows = await session.execute(
-        SELECT_LEAVE.where(
-            LeaveRequest.company_id == company_id,
-            LeaveRequest.status.in_(ACTIVE_STATUSES),
-            match_leave_during(dates),
-            *conditions,
-        ).order_by(LeaveRequest.from_date, LeaveRequest.id)
+    statement = SELECT_LEAVE.where(
+        LeaveRequest.company_id == company_id,
+        LeaveRequest.status.in_(ACTIVE_STATUSES),
+        match_leave_during(dates),
+        *conditions,
     )
-    return [Absence.model_validate(row._asdict()) for row in rows]
+    return await fetch_models(session, statement.order_by(LeaveRequest.from_date, LeaveRequest.id), Absence)
 
 
 async def load_leave_days(
@@ -91,7 +90,7 @@ async def load_leave_days(
         select(
             LeaveRequest.employee_id, LeaveRequest.type, LeaveRequest.half_day, LeaveRequest.working_dates
         ).where(
-            LeaveRequest.employee_id.in_(employee_ids),
+            match_ids(LeaveRequest.employee_id, employee_ids),
             LeaveRequest.status == LeaveStatus.approved,
             match_leave_during(dates),
         )

@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.time_records import load_time_records, map_work_days
 from shoplark.companies.models import Company
+from shoplark.core.batch_select import match_ids
 from shoplark.core.date_range import DateRange
 from shoplark.employees.models import Employee
 from shoplark.employees.staff import StaffMember
@@ -67,7 +68,7 @@ async def load_paid_totals(
             Payslip.work_weekdays,
         ).where(
             PayrollRun.id == Payslip.run_id,
-            Payslip.employee_id.in_(employee_ids),
+            match_ids(Payslip.employee_id, employee_ids),
             PayrollRun.period_start >= first_date,
         )
     )
@@ -81,7 +82,7 @@ async def load_paid_totals(
             Payslip.employee_id, PayslipLine.period_start, PayslipLine.amount, PayslipLine.adjusted_minutes
         ).where(
             PayslipLine.payslip_id == Payslip.id,
-            Payslip.employee_id.in_(employee_ids),
+            match_ids(Payslip.employee_id, employee_ids),
             PayslipLine.period_start >= first_date,
         )
     )
@@ -96,57 +97,60 @@ async def find_late_changes(
 ) -> defaultdict[UUID, LateChanges]:
     company = await session.get_one(Company, company_id)
     final_runs = await list_final_runs(session, company_id)
-    ordered_runs = sorted(final_runs, key=get_run_period)
-    changed_runs = {
-        employee_id: [run for run in ordered_runs if run.period_end >= changed_date]
+    final_periods = sorted(map(get_run_period, final_runs))
+    changed_periods = {
+        employee_id: [period for period in final_periods if period.dates.last >= changed_date]
         for employee_id, changed_date in (await find_changed_dates(session, company, final_runs)).items()
     }
     # Most changes concern only the latest run. A second batch keeps one old change from loading
     # everyone's history.
     batches = defaultdict(list)
     for person in staff:
-        if person.id in changed_runs:
-            batches[len(changed_runs[person.id]) > 1].append(person)
+        if person.id in changed_periods:
+            batches[len(changed_periods[person.id]) > 1].append(person)
 
     changes: defaultdict[UUID, LateChanges] = defaultdict(LateChanges)
     for batch in batches.values():
-        changes |= await recalculate_runs(session, company, batch, changed_runs)
+        changes |= await recalculate_periods(session, company, batch, changed_periods)
     return changes
 
 
-async def recalculate_runs(
+async def recalculate_periods(
     session: AsyncSession,
     company: Company,
     staff: Sequence[StaffMember],
-    changed_runs: Mapping[UUID, Sequence[PayrollRun]],
+    changed_periods: Mapping[UUID, Sequence[PayrollPeriod]],
 ) -> dict[UUID, LateChanges]:
-    """Compare the pay of each of `staff` in their `changed_runs`, which are in order, with what was paid."""
+    """Compare the pay of each of `staff` in their sorted `changed_periods` with what was paid."""
     employee_ids, timezone = [person.id for person in staff], ZoneInfo(company.timezone)
-    all_runs = max((changed_runs[employee_id] for employee_id in employee_ids), key=len)
-    dates = DateRange(all_runs[0].period_start, all_runs[-1].period_end)
+    all_periods = max((changed_periods[employee_id] for employee_id in employee_ids), key=len)
+    dates = DateRange(all_periods[0].dates.first, all_periods[-1].dates.last)
     records = await load_time_records(session, employee_ids, dates, timezone)
     inputs_by_employee = await load_pay_inputs(session, staff, map_work_days(records), dates, timezone)
     paid_totals = await load_paid_totals(session, employee_ids, dates.first)
 
     changes = {employee_id: LateChanges() for employee_id in employee_ids}
     for employee_id, inputs in inputs_by_employee.items():
-        for period in map(get_run_period, changed_runs[employee_id]):
+        for period in changed_periods[employee_id]:
             changes[employee_id].review_count += records[employee_id].count_reviews(period.dates)
-            line = build_adjustment(
-                inputs, period, paid_totals[employee_id, period.dates.first], company.currency
-            )
-            if line.amount:
+            paid = paid_totals[employee_id, period.dates.first]
+            if line := find_adjustment(inputs, period, paid, company.currency):
                 changes[employee_id].lines.append(line)
     return changes
 
 
-def build_adjustment(inputs: PayInputs, period: PayrollPeriod, paid: PaidTotals, currency: str) -> PayLine:
+def find_adjustment(
+    inputs: PayInputs, period: PayrollPeriod, paid: PaidTotals, currency: str
+) -> PayLine | None:
     inputs = replace(inputs, work_weekdays=paid.work_weekdays or inputs.work_weekdays)
     earnings = calculate_earnings(inputs, period, currency)
+    amount = sum(earning.calculate_amount(currency) for earning in earnings) - paid.amount
+    if amount == 0:
+        return None
     work_days = filter(None, map(inputs.work_days.get, period.dates.list_dates()))
     return PayLine(
         kind=PayLineKind.adjustment,
-        amount=sum(earning.calculate_amount(currency) for earning in earnings) - paid.amount,
+        amount=amount,
         adjusted_minutes=sum(work_day.count_worked_minutes() for work_day in work_days) - paid.worked_minutes,
         period_start=period.dates.first,
         period_end=period.dates.last,

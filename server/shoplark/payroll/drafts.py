@@ -3,13 +3,15 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
+from functools import cached_property
 from uuid import UUID, uuid5
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.attendance.hours import WorkDay, split_overtime
+from shoplark.attendance.hours import WorkDay
 from shoplark.attendance.time_records import load_time_records, map_work_days
 from shoplark.core.date_range import DateRange
 from shoplark.core.permissions import Member
@@ -40,21 +42,23 @@ class DraftPayslip:
     earnings: list[Earning]
     lines: list[PayLine]
     issues: list[PayslipIssue]
+    currency: str
+
+    @cached_property
+    def pay_by_date(self) -> dict[date, Decimal]:
+        return split_pay_by_date(self.earnings, self.currency)
 
     def has_content(self) -> bool:
         return bool(self.lines or self.inputs.work_days)
 
     def is_listed(self) -> bool:
         """Staff without pay or hours are listed while employed, so that they can get a bonus."""
-        is_employed_staff = self.person.store_id is not None and any(
-            map(self.inputs.is_employed, self.dates.list_dates())
-        )
-        return self.has_content() or bool(self.issues) or is_employed_staff
+        if self.has_content() or self.issues:
+            return True
+        return self.person.store_id is not None and bool(self.inputs.find_employed_dates(self.dates))
 
     def build_summary(self, run_id: UUID) -> PayslipSummary:
-        daily_minutes = [
-            split_overtime(work_day.count_worked_minutes()) for work_day in self.inputs.work_days.values()
-        ]
+        work_days = self.inputs.work_days.values()
         return PayslipSummary(
             id=uuid5(run_id, str(self.person.id)),
             run_id=run_id,
@@ -64,8 +68,8 @@ class DraftPayslip:
             period_end=self.dates.last,
             status=RunStatus.draft,
             issues=self.issues,
-            regular_minutes=sum(regular for regular, _ in daily_minutes),
-            overtime_minutes=sum(overtime for _, overtime in daily_minutes),
+            regular_minutes=sum(work_day.regular_minutes for work_day in work_days),
+            overtime_minutes=sum(work_day.overtime_minutes for work_day in work_days),
             base=sum_lines(line for line in self.lines if line.kind in BASE_KINDS),
             overtime=sum_lines(line for line in self.lines if line.kind is PayLineKind.overtime),
             additions=sum_lines(
@@ -75,22 +79,20 @@ class DraftPayslip:
             net=sum_lines(self.lines),
         )
 
-    def list_days(self, currency: str) -> list[PayslipDay]:
-        amounts = split_pay_by_date(self.earnings, currency)
+    def list_days(self) -> list[PayslipDay]:
         days = []
-        for day in sorted({*amounts, *self.inputs.work_days, *self.inputs.leave_days}):
+        for day in sorted({*self.pay_by_date, *self.inputs.work_days, *self.inputs.leave_days}):
             work_day = self.inputs.work_days.get(day) or WorkDay()
-            regular_minutes, overtime_minutes = split_overtime(work_day.count_worked_minutes())
             leave = self.inputs.leave_days.get(day)
             days.append(
                 PayslipDay(
                     date=day,
-                    regular_minutes=regular_minutes,
-                    overtime_minutes=overtime_minutes,
-                    break_minutes=work_day.count_break_minutes(),
+                    regular_minutes=work_day.regular_minutes,
+                    overtime_minutes=work_day.overtime_minutes,
+                    break_minutes=work_day.break_minutes,
                     leave_type=leave and leave.type,
                     leave_days=leave and leave.days,
-                    amount=amounts.get(day, 0),
+                    amount=self.pay_by_date.get(day, 0),
                 )
             )
         return days
@@ -156,13 +158,9 @@ async def calculate_drafts(
             PayslipIssue.still_clocked_in: record.has_running_period(),
             PayslipIssue.pending_leave: person.active and person.id in ids_with_pending_leave,
             # An owner has no pay by default.
-            PayslipIssue.no_pay_rate: person.store_id is not None
-            and not all(map(inputs.has_pay, inputs.work_days)),
+            PayslipIssue.no_pay_rate: person.store_id is not None and inputs.has_work_without_rate(dates),
             PayslipIssue.negative_net: sum_lines(lines) < 0,
         }
-        drafts.append(
-            DraftPayslip(
-                person, dates, inputs, earnings, lines, [issue for issue in PayslipIssue if has_issue[issue]]
-            )
-        )
+        issues = [issue for issue, is_present in has_issue.items() if is_present]
+        drafts.append(DraftPayslip(person, dates, inputs, earnings, lines, issues, member.currency))
     return drafts

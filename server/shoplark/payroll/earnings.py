@@ -5,10 +5,11 @@ from collections.abc import Collection, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from itertools import accumulate, pairwise
 from typing import NamedTuple
 
-from shoplark.attendance.hours import WorkDay, split_overtime
+from shoplark.attendance.hours import WorkDay
 from shoplark.core.date_range import DAY, DateRange
 from shoplark.core.money import round_money
 from shoplark.leave.models import LeaveType
@@ -22,6 +23,8 @@ FORTNIGHTS_PER_YEAR = 26
 ONE = Decimal(1)
 LINE_ORDER = list(PayLineKind)
 
+Quantity = int | Decimal  # Minutes or days. Only leave has fractions.
+
 
 class Rate(NamedTuple):
     effective_from: date
@@ -29,6 +32,20 @@ class Rate(NamedTuple):
     monthly_salary: Decimal | None
     overtime_multiplier: Decimal
     paid_leave_hours_per_day: Decimal
+
+
+class RateDates(NamedTuple):
+    """The part of a pay period in which `rate` is in force."""
+
+    rate: Rate
+    dates: DateRange
+    employed_dates: set[date]
+
+
+@lru_cache(maxsize=128)
+def get_date_set(dates: DateRange) -> frozenset[date]:
+    """Cached, because nearly all employees need the same pay periods."""
+    return frozenset(dates.list_dates())
 
 
 @dataclass(frozen=True)
@@ -45,21 +62,31 @@ class PayInputs:
             (rate for rate in reversed(self.rates) if rate.effective_from <= local_date), self.rates[0]
         )
 
-    def split_dates_by_rate(self, dates: DateRange) -> Iterator[tuple[Rate, list[date]]]:
+    def split_dates_by_rate(self, dates: DateRange) -> Iterator[RateDates]:
         change_dates = [
             rate.effective_from for rate in self.rates[1:] if dates.first < rate.effective_from <= dates.last
         ]
         for first, next_first in pairwise([dates.first, *change_dates, dates.last + DAY]):
-            yield self.get_rate(first), DateRange(first, next_first - DAY).list_dates()
+            rate_dates = DateRange(first, next_first - DAY)
+            yield RateDates(self.get_rate(first), rate_dates, self.find_employed_dates(rate_dates))
 
-    def has_pay(self, local_date: date) -> bool:
-        return bool(self.rates and (self.get_rate(local_date).hourly_rate or self.has_salary(local_date)))
+    def find_employed_dates(self, dates: DateRange) -> set[date]:
+        employed_dates: set[date] = set()
+        for employment in self.employments:
+            overlap = DateRange(max(employment.first, dates.first), min(employment.last, dates.last))
+            employed_dates |= get_date_set(overlap)
+        return employed_dates
 
-    def has_salary(self, local_date: date) -> bool:
-        return bool(self.get_rate(local_date).monthly_salary) and self.is_employed(local_date)
-
-    def is_employed(self, local_date: date) -> bool:
-        return any(local_date in employment for employment in self.employments)
+    def has_work_without_rate(self, dates: DateRange) -> bool:
+        """Return whether neither an hourly rate nor a salary covers one of the work days within `dates`."""
+        unpaid_dates = self.work_days.keys() & get_date_set(dates)
+        if self.rates:
+            for rate, rate_dates, employed_dates in self.split_dates_by_rate(dates):
+                if rate.hourly_rate:
+                    unpaid_dates -= get_date_set(rate_dates)
+                elif rate.monthly_salary:
+                    unpaid_dates -= employed_dates
+        return bool(unpaid_dates)
 
 
 class LineTerms(NamedTuple):
@@ -70,16 +97,16 @@ class LineTerms(NamedTuple):
     multiplier: Decimal
     divisor: int
 
-    def calculate_amount(self, quantity: Decimal, currency: str) -> Decimal:
+    def calculate_amount(self, quantity: Quantity, currency: str) -> Decimal:
         return round_money(quantity * self.rate * self.multiplier / self.divisor, currency)
 
 
 class Earning(NamedTuple):
     terms: LineTerms
-    quantities: dict[date, Decimal]
+    quantities: dict[date, Quantity]
 
-    def sum_quantity(self) -> Decimal:
-        return sum(self.quantities.values(), Decimal(0))
+    def sum_quantity(self) -> Quantity:
+        return sum(self.quantities.values())
 
     def calculate_amount(self, currency: str) -> Decimal:
         return self.terms.calculate_amount(self.sum_quantity(), currency)
@@ -89,11 +116,11 @@ def calculate_earnings(inputs: PayInputs, period: PayrollPeriod, currency: str) 
     """Return one earning for each kind of pay and rate that applies in `period`."""
     if not inputs.rates:
         return []
-    quantities: defaultdict[LineTerms, dict[date, Decimal]] = defaultdict(dict)
-    for rate, dates in inputs.split_dates_by_rate(period.dates):
+    quantities: defaultdict[LineTerms, dict[date, Quantity]] = defaultdict(dict)
+    for rate_dates in inputs.split_dates_by_rate(period.dates):
         for terms, by_date in (
-            *calculate_hourly_pay(inputs, rate, dates),
-            *calculate_salaried_pay(inputs, rate, dates, period.cycle, currency),
+            *calculate_hourly_pay(inputs, rate_dates),
+            *calculate_salaried_pay(inputs, rate_dates, period.cycle, currency),
         ):
             if by_date:
                 quantities[terms] |= by_date
@@ -108,8 +135,9 @@ def calculate_cycle_salary(monthly_salary: Decimal, cycle: DateRange, currency: 
     return monthly_salary
 
 
-def calculate_hourly_pay(inputs: PayInputs, rate: Rate, dates: Sequence[date]) -> list[Earning]:
+def calculate_hourly_pay(inputs: PayInputs, rate_dates: RateDates) -> list[Earning]:
     """Clocked time is paid even outside the employment dates. A salary covers all but its overtime."""
+    rate, dates, employed_dates = rate_dates
     if not rate.hourly_rate:
         return []
     regular = Earning(LineTerms(PayLineKind.regular, rate.hourly_rate, ONE, MINUTES_PER_HOUR), {})
@@ -119,32 +147,32 @@ def calculate_hourly_pay(inputs: PayInputs, rate: Rate, dates: Sequence[date]) -
     paid_leave = Earning(
         LineTerms(PayLineKind.paid_leave, rate.hourly_rate, rate.paid_leave_hours_per_day, 1), {}
     )
-    for day in dates:
-        has_salary = rate.monthly_salary and inputs.is_employed(day)
-        if work_day := inputs.work_days.get(day):
-            regular_minutes, overtime_minutes = split_overtime(work_day.count_worked_minutes())
-            if regular_minutes and not has_salary:
-                regular.quantities[day] = Decimal(regular_minutes)
-            if overtime_minutes:
-                overtime.quantities[day] = Decimal(overtime_minutes)
-        leave = inputs.leave_days.get(day)
-        if leave and leave.type is not LeaveType.unpaid and not has_salary and inputs.is_employed(day):
+    salaried_dates = employed_dates if rate.monthly_salary else set()
+    for day in sorted(inputs.work_days.keys() & get_date_set(dates)):
+        work_day = inputs.work_days[day]
+        if work_day.regular_minutes and day not in salaried_dates:
+            regular.quantities[day] = work_day.regular_minutes
+        if work_day.overtime_minutes:
+            overtime.quantities[day] = work_day.overtime_minutes
+    for day in sorted(inputs.leave_days.keys() & (employed_dates - salaried_dates)):
+        if (leave := inputs.leave_days[day]).type is not LeaveType.unpaid:
             paid_leave.quantities[day] = leave.days
     return [regular, overtime, paid_leave]
 
 
 def calculate_salaried_pay(
-    inputs: PayInputs, rate: Rate, dates: Sequence[date], cycle: DateRange, currency: str
+    inputs: PayInputs, rate_dates: RateDates, cycle: DateRange, currency: str
 ) -> list[Earning]:
+    rate, _, employed_dates = rate_dates
     if not rate.monthly_salary:
         return []
     cycle_salary = calculate_cycle_salary(rate.monthly_salary, cycle, currency)
     working_day_count = len(list_working_dates(cycle, inputs.work_weekdays))
     salary = Earning(LineTerms(PayLineKind.salary, cycle_salary, ONE, working_day_count), {})
     unpaid_leave = Earning(LineTerms(PayLineKind.unpaid_leave, cycle_salary, -ONE, working_day_count), {})
-    for day in filter(inputs.is_employed, dates):
+    for day in sorted(employed_dates):
         if day.isoweekday() in inputs.work_weekdays:
-            salary.quantities[day] = ONE
+            salary.quantities[day] = 1
         leave = inputs.leave_days.get(day)
         if leave and leave.type is LeaveType.unpaid:
             unpaid_leave.quantities[day] = leave.days
@@ -161,24 +189,21 @@ def limit_unpaid_leave(earnings: Sequence[Earning]) -> Iterator[Earning]:
     for earning in earnings:
         if earning.terms.kind is not PayLineKind.unpaid_leave:
             yield earning
-        elif max_days := salary_days.get(earning.terms.rate):
-            running_days = [min(days, max_days) for days in accumulate(earning.quantities.values())]
-            yield Earning(
-                earning.terms, dict(zip(earning.quantities, list_increments(running_days), strict=True))
-            )
+        elif remaining_days := salary_days.get(earning.terms.rate):
+            deducted_days = {}
+            for day, days in earning.quantities.items():
+                deducted_days[day] = min(days, remaining_days)
+                remaining_days -= deducted_days[day]
+            yield Earning(earning.terms, deducted_days)
 
 
 def split_pay_by_date(earnings: Sequence[Earning], currency: str) -> dict[date, Decimal]:
     """Return each date's share. Rounding the running totals makes the shares add up to the earnings."""
     amounts: defaultdict[date, Decimal] = defaultdict(Decimal)
     for terms, quantities in earnings:
-        running_amounts = [
-            terms.calculate_amount(quantity, currency) for quantity in accumulate(quantities.values())
-        ]
-        for day, amount in zip(quantities, list_increments(running_amounts), strict=True):
-            amounts[day] += amount
+        previous_amount = Decimal(0)
+        for day, running_quantity in zip(quantities, accumulate(quantities.values()), strict=True):
+            running_amount = terms.calculate_amount(running_quantity, currency)
+            amounts[day] += running_amount - previous_amount
+            previous_amount = running_amount
     return dict(amounts)
-
-
-def list_increments(running_totals: Sequence[Decimal]) -> list[Decimal]:
-    return [total - previous_total for previous_total, total in pairwise([Decimal(0), *running_totals])]

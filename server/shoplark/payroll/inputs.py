@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.attendance.hours import WorkDay
 from shoplark.attendance.models import WorkPeriod
 from shoplark.companies.models import Company, EndedAccess, Membership
+from shoplark.core.batch_select import match_ids
 from shoplark.core.date_range import DateRange
 from shoplark.core.time import get_local_date
 from shoplark.employees.models import Employee, PastEmployment, PayRate
@@ -75,14 +76,14 @@ async def load_employments(
     current_rows = await session.execute(
         select(Employee.id, Employee.start_date, Employee.end_date, suspended_at)
         .join(Membership, Membership.id == Employee.membership_id)
-        .where(Employee.id.in_(employee_ids), ~Employee.has_left_before_start)
+        .where(match_ids(Employee.id, employee_ids), ~Employee.has_left_before_start)
     )
     employments = defaultdict(list)
     for employee_id, start_date, end_date, access_ended_at in current_rows:
         last_date = end_date or (get_local_date(access_ended_at, timezone) if access_ended_at else date.max)
         employments[employee_id].append(DateRange(start_date, last_date))
     for past in await session.scalars(
-        select(PastEmployment).where(PastEmployment.employee_id.in_(employee_ids))
+        select(PastEmployment).where(match_ids(PastEmployment.employee_id, employee_ids))
     ):
         employments[past.employee_id].append(DateRange(past.start_date, past.end_date))
     return employments
@@ -101,7 +102,7 @@ async def load_pay_inputs(
     leave_days = await load_leave_days(session, employee_ids, dates)
     rate_rows = await session.execute(
         select(PayRate.employee_id, *(getattr(PayRate, name) for name in Rate._fields))
-        .where(PayRate.employee_id.in_(employee_ids))
+        .where(match_ids(PayRate.employee_id, employee_ids))
         .order_by(PayRate.effective_from)
     )
     rates = defaultdict(list)

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.time_records import load_time_records
 from shoplark.companies.models import Company, Membership
+from shoplark.core.batch_select import fetch_models
 from shoplark.core.database import get_company_entity
 from shoplark.core.date_range import DAY, DateRange
 from shoplark.core.errors import ConflictError, NotFoundError
@@ -125,12 +126,10 @@ async def get_run(session: AsyncSession, member: Member, run_id: UUID) -> RunRes
     run = await get_company_entity(session, PayrollRun, run_id, member.company_id)
     summary = RunSummary.model_validate(run)
     if run.status is RunStatus.final:
-        rows = await session.execute(
-            SELECT_PAYSLIPS.where(Payslip.run_id == run.id).order_by(
-                func.lower(PEOPLE.c.full_name), Payslip.employee_id
-            )
+        statement = SELECT_PAYSLIPS.where(Payslip.run_id == run.id).order_by(
+            func.lower(PEOPLE.c.full_name), Payslip.employee_id
         )
-        payslips, blockers = [PayslipSummary.model_validate(row._asdict()) for row in rows], []
+        payslips, blockers = await fetch_models(session, statement, PayslipSummary), []
     else:
         period = await get_draft_period(session, run)
         drafts = await calculate_drafts(session, member, period, await list_staff(session, member.company_id))
@@ -160,9 +159,7 @@ async def get_payslip(
         member.check_permission(Permission.manage_payroll)
     if run.status is RunStatus.draft:
         [draft] = await calculate_drafts(session, member, await get_draft_period(session, run), [person])
-        return PayslipResponse(
-            **dict(draft.build_summary(run.id)), lines=draft.lines, days=draft.list_days(member.currency)
-        )
+        return PayslipResponse(**dict(draft.build_summary(run.id)), lines=draft.lines, days=draft.list_days())
 
     result = await session.execute(
         SELECT_PAYSLIPS.add_columns(Payslip.days).where(

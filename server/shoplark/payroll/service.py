@@ -14,6 +14,7 @@ from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
 from shoplark.companies.models import Membership
 from shoplark.companies.service import lock_company
+from shoplark.core.batch_insert import insert_rows
 from shoplark.core.database import get_company_entity
 from shoplark.core.date_range import DateRange
 from shoplark.core.errors import ConflictError, InvalidInputError
@@ -95,7 +96,7 @@ async def finalize_payroll_run(
     set_run_period(run, period)
     run.status, run.finalized_at, run.timezone = RunStatus.final, get_current_time(), member.timezone.key
     payslips = [draft for draft in drafts if draft.has_content()]
-    await store_payslips(session, member, run, payslips)
+    await store_payslips(session, run, payslips)
     await store_wage_entries(session, member, run, payslips)
     await session.execute(
         delete(PayItem).where(
@@ -119,33 +120,30 @@ async def finalize_payroll_run(
     publish_event(session, EventType.payroll_changed, Audience(company_id=member.company_id))
 
 
-async def store_payslips(
-    session: AsyncSession, member: Member, run: PayrollRun, drafts: Sequence[DraftPayslip]
-) -> None:
-    lines = []
+async def store_payslips(session: AsyncSession, run: PayrollRun, drafts: Sequence[DraftPayslip]) -> None:
+    payslip_rows, line_rows = [], []
     for draft in drafts:
-        totals = PayslipTotals.model_validate(dict(draft.build_summary(run.id)))
-        days = [day.model_dump(mode="json") for day in draft.list_days(member.currency)]
-        session.add(
-            Payslip(
-                company_id=member.company_id,
-                days=days,
-                work_weekdays=draft.person.work_weekdays,
-                **dict(totals),
-            )
+        summary = draft.build_summary(run.id)
+        payslip_rows.append(
+            {name: getattr(summary, name) for name in PayslipTotals.model_fields}
+            | {
+                "company_id": run.company_id,
+                "days": draft.list_days(),
+                "work_weekdays": draft.person.work_weekdays,
+            }
         )
-        lines += [
-            PayslipLine(
-                id=line.item_id or uuid4(),
-                company_id=member.company_id,
-                payslip_id=totals.id,
-                position=position,
+        line_rows += [
+            {
+                "id": line.item_id or uuid4(),
+                "company_id": run.company_id,
+                "payslip_id": summary.id,
+                "position": position,
                 **line.model_dump(by_alias=False, exclude={"item_id"}),
-            )
+            }
             for position, line in enumerate(draft.lines)
         ]
-    await session.flush()
-    session.add_all(lines)
+    await insert_rows(session, Payslip, payslip_rows)
+    await insert_rows(session, PayslipLine, line_rows)
 
 
 async def store_wage_entries(
@@ -153,13 +151,15 @@ async def store_wage_entries(
 ) -> None:
     ledger = WageLedger(member.currency)
     for draft in drafts:
-        ledger.add_earnings(draft.person, draft.inputs.work_days, draft.earnings)
+        ledger.add_pay(draft.person, draft.inputs.work_days, draft.pay_by_date)
         ledger.amounts[run.period_end, draft.person.store_id] += sum_lines(
             line for line in draft.lines if line.kind is PayLineKind.adjustment
         )
     await add_pay_items(session, ledger, member.company_id, DateRange(run.period_start, run.period_end))
-    session.add_all(
-        WageEntry(company_id=member.company_id, run_id=run.id, date=day, store_id=store_id, amount=amount)
+    run_columns = {"company_id": run.company_id, "run_id": run.id}
+    rows = [
+        {"id": uuid4(), "date": day, "store_id": store_id, "amount": amount, **run_columns}
         for (day, store_id), amount in ledger.amounts.items()
         if amount
-    )
+    ]
+    await insert_rows(session, WageEntry, rows)

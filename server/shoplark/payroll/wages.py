@@ -17,7 +17,7 @@ from shoplark.core.money import allocate_amount
 from shoplark.core.permissions import Member
 from shoplark.employees.models import Employee
 from shoplark.employees.staff import StaffMember, list_staff
-from shoplark.payroll.earnings import Earning, PayInputs, calculate_earnings, split_pay_by_date
+from shoplark.payroll.earnings import PayInputs, calculate_earnings, split_pay_by_date
 from shoplark.payroll.inputs import find_first_pay_date, load_pay_calendar, load_pay_inputs
 from shoplark.payroll.models import PayItem, WageEntry
 from shoplark.payroll.periods import PayrollPeriod
@@ -32,11 +32,11 @@ class WageLedger:
         self.currency = currency
         self.amounts: defaultdict[tuple[date, UUID | None], Decimal] = defaultdict(Decimal)
 
-    def add_earnings(
-        self, person: StaffMember, work_days: Mapping[date, WorkDay], earnings: Sequence[Earning]
+    def add_pay(
+        self, person: StaffMember, work_days: Mapping[date, WorkDay], pay_by_date: Mapping[date, Decimal]
     ) -> None:
         """Divide each date's pay between stores by clocked time. Without any, it goes to the person's own."""
-        for day, amount in split_pay_by_date(earnings, self.currency).items():
+        for day, amount in pay_by_date.items():
             minutes_by_store = work_days[day].clocked_minutes_by_store if day in work_days else {}
             if len(minutes_by_store) > 1:
                 shares = allocate_amount(amount, list(map(Decimal, minutes_by_store.values())), self.currency)
@@ -54,7 +54,8 @@ class WageLedger:
         for person in staff:
             inputs = inputs_by_employee[person.id]
             for period in periods:
-                self.add_earnings(person, inputs.work_days, calculate_earnings(inputs, period, self.currency))
+                earnings = calculate_earnings(inputs, period, self.currency)
+                self.add_pay(person, inputs.work_days, split_pay_by_date(earnings, self.currency))
 
     def sum_wages(self, dates: DateRange, store_id: UUID | None) -> Decimal:
         """Return the wages of one store, or of the whole company if `store_id` is None."""

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.models import Membership, Store
 from shoplark.companies.stores import get_store
+from shoplark.core.batch_select import fetch_grouped_records, fetch_models, match_ids
 from shoplark.core.date_range import DAY, DateRange, get_week
 from shoplark.core.pagination import Page, fetch_page
 from shoplark.core.permissions import Member, Permission
@@ -60,23 +61,21 @@ async def list_shifts(session: AsyncSession, member: Member, query: ShiftQuery) 
 
 
 async def fetch_shifts(session: AsyncSession, *conditions: SQLColumnExpression[bool]) -> list[ShiftResponse]:
-    rows = await session.execute(SELECT_SHIFTS.where(*conditions).order_by(Shift.start))
-    return [ShiftResponse.model_validate(row._asdict()) for row in rows]
+    return await fetch_models(session, SELECT_SHIFTS.where(*conditions).order_by(Shift.start), ShiftResponse)
 
 
 async def load_shift_times(
     session: AsyncSession, employee_ids: Collection[UUID], *conditions: SQLColumnExpression[bool]
 ) -> defaultdict[UUID, list[ShiftTimes]]:
     """Return each employee's matching shifts in order of time."""
-    rows = await session.execute(
-        select(Shift.employee_id, Shift.start, Shift.end, Shift.break_min, Shift.store_id)
-        .where(Shift.employee_id.in_(employee_ids), *conditions)
-        .order_by(Shift.start)
+    return await fetch_grouped_records(
+        session,
+        ShiftTimes,
+        (Shift.start, Shift.end, Shift.break_min, Shift.store_id),
+        match_ids(Shift.employee_id, employee_ids),
+        *conditions,
+        group_by=Shift.employee_id,
     )
-    shifts = defaultdict(list)
-    for employee_id, start, end, break_min, store_id in rows:
-        shifts[employee_id].append(ShiftTimes(start, end, break_min, store_id))
-    return shifts
 
 
 async def get_schedule(session: AsyncSession, member: Member, query: StoreWeek) -> ScheduleResponse:
@@ -88,12 +87,16 @@ async def get_schedule(session: AsyncSession, member: Member, query: StoreWeek) 
         match_store_week(query.store_id, week, member.timezone),
     )
     is_on_team = Membership.active & or_(Membership.store_id == query.store_id, Membership.store_id.is_(None))
-    has_row = is_on_team | Employee.id.in_({shift.employee_id for shift in shifts})
+    has_row = is_on_team | match_ids(Employee.id, {shift.employee_id for shift in shifts})
     absences = await list_absences(session, member.company_id, week, has_row)
+
+    shifts_by_employee = defaultdict(list)
+    for shift in shifts:
+        shifts_by_employee[shift.employee_id].append(shift)
 
     rows = []
     for person in await list_staff(session, member.company_id, has_row):
-        own_shifts = [shift for shift in shifts if shift.employee_id == person.id]
+        own_shifts = shifts_by_employee[person.id]
         rows.append(
             ScheduleRow(
                 employee_id=person.id,

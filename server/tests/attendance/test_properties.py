@@ -114,5 +114,5 @@ def test_break_is_deducted_at_most_once_and_never_below_zero(origin, minute_rang
 
     work_days = build_work_days(build_intervals(origin, minute_ranges), [shift], timezone).values()
 
-    assert sum(day.count_break_minutes() for day in work_days) <= break_minutes
+    assert sum(day.break_minutes for day in work_days) <= break_minutes
     assert all(day.count_worked_minutes() >= 0 for day in work_days)

@@ -41,7 +41,7 @@ seeded = settings(
 
 @st.composite
 def draw_payslip(draw):
-    """Return a draft payslip, its currency, and the number of distinct minutes that were clocked."""
+    """Return a draft payslip and the number of distinct minutes that were clocked."""
     timezone, currency = draw(st.timezones()), draw(st.sampled_from(sorted(MINOR_UNITS)))
     unit = MINOR_UNITS[currency]
     calendar = PayCalendar(draw(st.sampled_from([None, date(2027, 1, 4)])), [])
@@ -76,7 +76,7 @@ def draw_payslip(draw):
     for kind, sign in draw(st.lists(st.sampled_from(ITEM_SIGNS), max_size=3)):
         lines.append(PayLine(kind=kind, amount=sign * draw(UNIT_COUNTS) * unit))
     person = StaffMember(uuid4(), uuid4(), "Ana Ruiz", False, None, True, 0, sorted(inputs.work_weekdays))
-    return DraftPayslip(person, period.dates, inputs, earnings, lines, []), currency, len(clocked_minutes)
+    return DraftPayslip(person, period.dates, inputs, earnings, lines, [], currency), len(clocked_minutes)
 
 
 def list_earning_lines(draft):
@@ -86,9 +86,9 @@ def list_earning_lines(draft):
 @seeded
 @given(example=draw_payslip())
 def test_regular_and_overtime_minutes_add_up_to_the_clocked_minutes(example):
-    draft, currency, clocked_minutes = example
+    draft, clocked_minutes = example
 
-    summary, days = draft.build_summary(uuid4()), draft.list_days(currency)
+    summary, days = draft.build_summary(uuid4()), draft.list_days()
 
     assert summary.regular_minutes + summary.overtime_minutes == clocked_minutes
     assert sum(day.regular_minutes + day.overtime_minutes for day in days) == clocked_minutes
@@ -98,7 +98,7 @@ def test_regular_and_overtime_minutes_add_up_to_the_clocked_minutes(example):
 @seeded
 @given(example=draw_payslip())
 def test_lines_and_subtotals_add_up_to_net(example):
-    draft, _, _ = example
+    draft, _ = example
 
     summary = draft.build_summary(uuid4())
 
@@ -109,10 +109,10 @@ def test_lines_and_subtotals_add_up_to_net(example):
 @seeded
 @given(example=draw_payslip())
 def test_days_add_up_to_the_earnings(example):
-    draft, currency, _ = example
+    draft, _ = example
 
     assert (
-        sum(day.amount for day in draft.list_days(currency))
+        sum(day.amount for day in draft.list_days())
         == sum(line.amount for line in list_earning_lines(draft))
         >= 0
     )
@@ -121,11 +121,11 @@ def test_days_add_up_to_the_earnings(example):
 @seeded
 @given(example=draw_payslip())
 def test_each_earning_equals_the_arithmetic_that_it_shows(example):
-    draft, currency, _ = example
+    draft, _ = example
     lines = list_earning_lines(draft)
 
     exact_amounts = [line.quantity * line.rate * line.multiplier / line.divisor for line in lines]
 
     assert [line.amount for line in lines] == [
-        amount.quantize(MINOR_UNITS[currency], ROUND_HALF_UP) for amount in exact_amounts
+        amount.quantize(MINOR_UNITS[draft.currency], ROUND_HALF_UP) for amount in exact_amounts
     ]
