@@ -1,10 +1,9 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
+import {useClockTick} from './useNow';
 import {useMembership} from './useWorkspace';
 import {formatInstant, getLocalDate} from '../utils/dates';
 import {formatMoney, formatShortMoney} from '../utils/money';
-
-const DATE_CHECK_INTERVAL_MS = 30_000;
 
 /** Return the formatters for the open company's currency and time zone. */
 export function useFormatters() {
@@ -23,9 +22,6 @@ export function useFormatters() {
 export function useToday() {
   const {company} = useMembership();
   const [today, setToday] = useState(() => getLocalDate(Date.now(), company));
-  useEffect(() => {
-    const timer = setInterval(() => setToday(getLocalDate(Date.now(), company)), DATE_CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [company]);
+  useClockTick(useCallback(nowMs => setToday(getLocalDate(nowMs, company)), [company]));
   return today;
 }
