@@ -6,7 +6,7 @@ import {createStyles, motionDurationMs, radii, spacing, useLayout} from '../them
 import {Button, IconButton} from './Button';
 import {Columns, Row, Stack} from './Layout';
 import {ErrorNotice} from './Notice';
-import {Text} from './Text';
+import {MaxFontScaleContext, Text} from './Text';
 
 /**
  * A sheet on the phone and a centered dialog on wider screens. Render it only while it is open.
@@ -41,24 +41,26 @@ export function BottomSheet({title, footer, hasOwnList = false, onClose, childre
             isPhone ? [styles.sheet, {paddingBottom: insets.bottom}] : styles.dialog,
             hasOwnList && styles.tallPanel,
           ]}>
-          <Row gap="md" justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-          </Row>
-          {hasOwnList ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer && (
-            <Stack gap="md" style={styles.footer}>
-              {footer}
-            </Stack>
-          )}
+          <MaxFontScaleContext value={null}>
+            <Row gap="md" justify="space-between" style={styles.header}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+            </Row>
+            {hasOwnList ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {footer && (
+              <Stack gap="md" style={styles.footer}>
+                {footer}
+              </Stack>
+            )}
+          </MaxFontScaleContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -12,7 +12,7 @@ function NextPageStatus({query}) {
   const styles = useStyles();
   return (
     <View style={styles.nextPageStatus}>
-      {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
+      {query.isFetchingNextPage && <ActivityIndicator accessibilityLabel="Loading more" />}
       {query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />}
     </View>
   );

@@ -2,10 +2,12 @@ import {createStyles, radii, sizes, spacing} from '../theme';
 import {Icon} from './Icon';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 /** Puts `label` above a control, and its `error` or else its `hint` below. */
 export function Field({label, error, hint, children}) {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <Stack style={styles.field}>
       {Boolean(label) && <Text variant="label">{label}</Text>}

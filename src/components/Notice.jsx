@@ -5,6 +5,7 @@ import {IconButton, TextButton} from './Button';
 import {Icon} from './Icon';
 import {Row, Stack, TrailingLayout} from './Layout';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   primary: 'information-outline',
@@ -15,6 +16,7 @@ const DEFAULT_ICONS = {
 
 /** An inline message on the tint of `tone`. `action` is `{label, onPress}`. */
 export function Notice({message, detail, tone = 'primary', icon = DEFAULT_ICONS[tone], action, onDismiss}) {
+  useAnnouncement(tone === 'danger' && message);
   const actionButton = action && (
     <TextButton label={action.label} color={tone} onPress={() => action.onPress()} />
   );

@@ -1,9 +1,10 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useRef} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles, sizes, spacing, useLayout} from '../theme';
 import {useRefreshControl} from './useRefreshControl';
+import {useScrollToTopRequest} from './useScrollToTopRequest';
 
 /** True under a bottom tab bar, which already keeps clear of the home indicator. */
 export const HasTabBarContext = createContext(false);
@@ -18,6 +19,8 @@ export function Screen({header, footer, isNarrow = false, hasOwnList = false, on
   const {isDesktop, gutter} = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = useContext(HasTabBarContext) ? 0 : insets.bottom;
+  const scrollViewRef = useRef(null);
+  useScrollToTopRequest(() => scrollViewRef.current?.scrollTo({y: 0}));
 
   const column = [styles.column, isNarrow && {maxWidth: sizes.form + 2 * gutter}];
   const paddedColumn = [column, {paddingHorizontal: gutter}];
@@ -35,6 +38,7 @@ export function Screen({header, footer, isNarrow = false, hasOwnList = false, on
         <View style={[column, styles.list]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollViewRef}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           // On the desktop the footer follows short content instead of sitting at the window's edge.

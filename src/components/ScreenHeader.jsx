@@ -3,24 +3,38 @@ import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {sizes, spacing, useLayout} from '../theme';
-import {IconButton} from './Button';
+import {Button, IconButton} from './Button';
 import {Icon} from './Icon';
 import {Row, Stack} from './Layout';
 import {OptionSheet} from './OptionSheet';
 import {SegmentedControl} from './SegmentedControl';
-import {Text} from './Text';
+import {MaxFontScaleContext, Text} from './Text';
 import {Touchable} from './Touchable';
 
 const DESKTOP_SEGMENT_WIDTH = 110;
 // A header does not scroll, so its text grows less than the content's.
 const MAX_FONT_SCALE = 1.4;
 
+function HeaderRow(rowProps) {
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <Row {...rowProps} />
+    </MaxFontScaleContext>
+  );
+}
+
+/** An action in a header. The desktop has room for its `label`, and for a `variant` other than 'secondary'. */
+export function HeaderButton({variant = 'secondary', ...buttonProps}) {
+  const {isDesktop} = useLayout();
+  return isDesktop ? <Button isSmall variant={variant} {...buttonProps} /> : <IconButton {...buttonProps} />;
+}
+
 /** The header of an inner screen: Back, the title under any `eyebrow`, and `children` at the end. */
 export function ScreenHeader({title, eyebrow, onBack, children}) {
   const navigation = useNavigation();
   const {isCompact, isDesktop} = useLayout();
   return (
-    <Row gap="md">
+    <HeaderRow gap="md">
       <IconButton icon="arrow-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
       <Stack flex={1} align="flex-start" justify="center" style={styles.innerTitles}>
         {eyebrow}
@@ -28,13 +42,12 @@ export function ScreenHeader({title, eyebrow, onBack, children}) {
           variant={isDesktop ? 'title' : 'heading'}
           role="heading"
           numberOfLines={isCompact ? 2 : 1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}>
           {title}
         </Text>
       </Stack>
       {children}
-    </Row>
+    </HeaderRow>
   );
 }
 
@@ -48,7 +61,7 @@ export function TabHeader({eyebrow, title, segments, isBesidePanel = false, chil
   const isOneRow = isBesidePanel ? isWide : isDesktop;
   return (
     <>
-      <Row gap={isDesktop ? 'md' : 'sm'} canWrap={isOneRow}>
+      <HeaderRow gap={isDesktop ? 'md' : 'sm'} canWrap={isOneRow}>
         <Stack flex={1} align="flex-start" style={styles.titles}>
           {eyebrow}
           <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
@@ -61,7 +74,7 @@ export function TabHeader({eyebrow, title, segments, isBesidePanel = false, chil
           </View>
         )}
         {children}
-      </Row>
+      </HeaderRow>
       {segments && !isOneRow && <SegmentedControl {...segments} />}
     </>
   );
@@ -72,7 +85,7 @@ export function ScopePicker({label, prefix = '', options, value, onChange}) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = (options.find(option => option.value === value) ?? options[0]).label;
   const caption = (
-    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="caption" numberOfLines={1}>
       {prefix + selectedLabel}
     </Text>
   );

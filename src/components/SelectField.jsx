@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {useLayout} from '../theme';
 import {Field, useFieldStyles} from './Field';
@@ -20,11 +21,18 @@ export function PickerField({
 }) {
   const styles = useFieldStyles();
   const {hasLargeText} = useLayout();
+
+  // A sheet does not avoid a keyboard that is already open, and iOS would reopen it afterward.
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field label={label} error={error} hint={hint}>
       <Touchable
         aria-label={`${label}: ${text ?? placeholder}`}
-        onPress={onPress}
+        onPress={openPicker}
         style={[styles.frame, error && styles.invalidFrame]}>
         <Stack flex={1}>
           <Text color={text ? 'heading' : 'textMuted'} numberOfLines={hasLargeText ? 3 : 1}>

@@ -15,7 +15,9 @@ export function SummaryBesideList({header, summary, renderList, listFlex = 1}) {
       <Row flex={1} align="stretch">
         {isDesktop && (
           <Stack flex={1}>
-            <ScrollView contentContainerStyle={styles.summaryColumn}>{summary}</ScrollView>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.summaryColumn}>
+              {summary}
+            </ScrollView>
           </Stack>
         )}
         <Stack flex={listFlex}>{renderList(isDesktop ? null : summary)}</Stack>

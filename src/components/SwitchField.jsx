@@ -13,7 +13,8 @@ export function SwitchField({label, hint, value, onChange}) {
         {Boolean(hint) && <Text variant="caption">{hint}</Text>}
       </Stack>
       <Switch
-        aria-label={label}
+        // Unlike View, Switch does not translate `aria-label` for the native side.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{false: colors.fieldBorder, true: colors.primaryFill}}

@@ -5,9 +5,10 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** Holds ShortcutTiles: in one line, or two to a line with large text. */
-export function ShortcutRow({children}) {
+export function ShortcutRow({flex, children}) {
+  const styles = useStyles();
   return (
-    <Row canWrap gap="sm" align="stretch">
+    <Row canWrap gap="sm" align="stretch" flex={flex} style={styles.row}>
       {children}
     </Row>
   );
@@ -46,11 +47,13 @@ export function ChoiceTile({label, icon, isSelected, onPress}) {
 }
 
 const useStyles = createStyles(({colors, shadows}) => ({
+  row: {alignContent: 'stretch'},
   tile: {
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 0,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: 10,
     borderRadius: radii.card,

@@ -1,6 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
-import {useLayoutEffect, useRef} from 'react';
-import {View} from 'react-native';
+import {useImperativeHandle, useLayoutEffect, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
+
+import {useScrollToTopRequest} from './useScrollToTopRequest';
 
 // New rows appear at the top of live lists and must come into view, not be scrolled past.
 const SCROLL_ANCHORING = {disabled: true};
@@ -25,12 +27,18 @@ function Cell({onLayout, ref, style, children}) {
  * Takes the props of FlashList. Do not derive `data` from `useDeferredValue` or a transition: FlashList
  * changes its layouts while rendering, and throws if React then interrupts that render.
  */
-export function VirtualList(props) {
+export function VirtualList({ref, ...props}) {
+  const listRef = useRef(null);
+  useImperativeHandle(ref, () => listRef.current);
+  useScrollToTopRequest(() => listRef.current.scrollToTop({animated: true}));
   return (
     <FlashList
+      ref={listRef}
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      // With `keyboardDismissMode`, react-native-web would blur a search field whenever its results scroll.
+      onScrollBeginDrag={Keyboard.dismiss}
       {...props}
     />
   );

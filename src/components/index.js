@@ -43,3 +43,4 @@ export * from './Toast';
 export * from './Touchable';
 export * from './VirtualList';
 export * from './useRefreshControl';
+export * from './useScrollToTopRequest';

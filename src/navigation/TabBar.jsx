@@ -8,8 +8,15 @@ import {TAB_ROUTES} from './routes';
 export function TabBar({state, navigation, insets}) {
   const styles = useStyles();
   const badgeCounts = useBadgeCounts();
+  const safeArea = {paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right};
+
+  function selectTab(route) {
+    navigation.emit({type: 'tabPress', target: route.key});
+    navigation.navigate(route.name);
+  }
+
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View role="tablist" style={[styles.bar, safeArea]}>
       {state.routes.map((route, index) => {
         const {icon, badge} = TAB_ROUTES.find(({name}) => name === route.name);
         const badgeCount = badgeCounts[badge] ?? 0;
@@ -21,7 +28,7 @@ export function TabBar({state, navigation, insets}) {
             role="tab"
             aria-label={badgeCount > 0 ? `${route.name}, ${badgeCount} waiting` : route.name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => selectTab(route)}
             style={styles.tab}>
             <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
               <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />

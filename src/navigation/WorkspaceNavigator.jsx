@@ -1,9 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useNavigationState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {ErrorBoundary, HasTabBarContext, Row, ScreenHeader, Stack as Column} from '../components';
-import {usePermittedRoutes} from './usePermittedRoutes';
 import {useLowStockToasts} from '../screens/stock/useLowStockToasts';
 import {useClockState} from '../services/api/attendance';
 import {useLayout} from '../theme';
@@ -12,20 +10,12 @@ import {NavigationRoot} from './NavigationRoot';
 import {INNER_ROUTES, TAB_ROUTES} from './routes';
 import {Sidebar} from './Sidebar';
 import {TabBar} from './TabBar';
+import {TabScene} from './TabScene';
 import {useCachedNameEviction} from './useCachedNameEviction';
+import {usePermittedRoutes} from './usePermittedRoutes';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
-
-/** In a browser, a tab that is merely covered would keep its controls in the keyboard's tab order. */
-function TabScene({routeKey, children}) {
-  const isSelected = useNavigationState(state => state.routes[state.index].key === routeKey);
-  return (
-    <Column flex={1} style={{visibility: isSelected ? 'visible' : 'hidden'}}>
-      <ErrorBoundary>{children}</ErrorBoundary>
-    </Column>
-  );
-}
 
 function TabNavigator() {
   const tabRoutes = usePermittedRoutes(TAB_ROUTES);
@@ -35,7 +25,7 @@ function TabNavigator() {
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{headerShown: false}}
-        screenLayout={({route, children}) => <TabScene routeKey={route.key}>{children}</TabScene>}
+        screenLayout={props => <TabScene {...props} />}
         tabBar={props => !isDesktop && <TabBar {...props} />}>
         {tabRoutes.map(({name, component}) => (
           <Tabs.Screen key={name} name={name} component={component} options={{title: name}} />

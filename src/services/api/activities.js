@@ -1,5 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 
+import {ignoreNotFound} from './ApiError';
 import {useHttpClient} from './httpClient';
 import {QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
@@ -49,10 +50,7 @@ export function updateActivity(http, {activityId, ...body}) {
 
 /** @param {{activityId: Schemas['ActivityResponse']['id']}} variables */
 export function deleteDraft(http, {activityId}) {
-  // A 404 means that the draft is already gone, for example after a lost response.
-  return http
-    .delete(buildPath(activityId))
-    .catch(error => (error.status === 404 ? null : Promise.reject(error)));
+  return http.delete(buildPath(activityId)).catch(ignoreNotFound);
 }
 
 /** @returns {Promise<Schemas['ActivityResponse']>} */

@@ -1,3 +1,4 @@
+import {ignoreNotFound} from './ApiError';
 import {QUERY_ROOTS} from './queryKeys';
 import {useApiMutation} from './useApiMutation';
 import {useApiQuery} from './useApiQuery';
@@ -6,11 +7,6 @@ import {usePagedQuery} from './usePagedQuery';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const SUPPLIER_SUGGESTION_COUNT = 3;
-
-/** The retry of a deletion whose response was lost finds no record. */
-function ignoreNotFound(error) {
-  return error.status === 404 ? null : Promise.reject(error);
-}
 
 /** @returns {Promise<Schemas['StatementResponse']>} */
 export function getStatement(http, params) {

@@ -63,7 +63,9 @@ export function NewActivityScreen({navigation}) {
         title={title}
         subtitle={subtitle}
         trailing={
-          createDraft.isPending && chosenKey === key ? <ActivityIndicator aria-label="Creating" /> : undefined
+          createDraft.isPending && chosenKey === key ? (
+            <ActivityIndicator accessibilityLabel="Creating" />
+          ) : undefined
         }
         disabled={createDraft.isPending}
         onPress={startDraft}
