@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -16,6 +17,7 @@ from shoplark.settings import Settings
 TokenKind = Literal["access", "refresh"]
 
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 1024
 TOKEN_LIFETIMES: dict[TokenKind, timedelta] = {"access": timedelta(minutes=15), "refresh": timedelta(days=60)}
 
 
@@ -51,8 +53,17 @@ def encode_token(auth_session: AuthSession, kind: TokenKind, settings: Settings)
 
 
 def decode_token(token: str, kind: TokenKind, settings: Settings) -> TokenClaims:
+    claims = verify_token(token, kind, settings.jwt_secret.get_secret_value())
+    if claims.expires_at <= get_current_time():
+        raise InvalidTokenError
+    return claims
+
+
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(token: str, kind: TokenKind, secret: str) -> TokenClaims:
+    """Cached, because a device repeats its token on every request. The caller checks the expiry again."""
     try:
-        payload = jwt.decode(token, settings.jwt_secret.get_secret_value(), [ALGORITHM], audience=kind)
+        payload = jwt.decode(token, secret, [ALGORITHM], audience=kind)
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     return TokenClaims(

@@ -31,7 +31,8 @@ SELECT_SESSION_MEMBERS = SELECT_MEMBERS.join(AuthSession, AuthSession.user_id ==
 
 async def find_member(session: AsyncSession, claims: TokenClaims, company_id: UUID | None) -> Member | None:
     """Return the membership in `company_id`, or else the only one. None means that the user has none."""
-    rows = await session.execute(SELECT_SESSION_MEMBERS, {"auth_session_id": claims.auth_session_id})
+    connection = await session.connection()
+    rows = await connection.execute(SELECT_SESSION_MEMBERS, {"auth_session_id": claims.auth_session_id})
     members = [build_member(row) for row in rows if company_id in (None, row.company_id)]
     if len(members) > 1:
         raise InvalidInputError("company_required", "Choose one of your companies.")

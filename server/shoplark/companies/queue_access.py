@@ -54,7 +54,11 @@ async def check_queued_item_access(
     session: AsyncSession, sender: Member, *, author_id: UUID, store_id: UUID, at: datetime
 ) -> None:
     """Refuse unless `sender` may send what `author_id` did in `store_id` at the time `at`."""
-    await get_company_entity(session, Store, store_id, sender.company_id)
+    if store_id != sender.store_id:
+        await get_company_entity(session, Store, store_id, sender.company_id)
+    works_in_store = sender.is_active and sender.store_id in (None, store_id)
+    if works_in_store and author_id == sender.user_id:
+        return
     author = await find_membership(session, sender.company_id, author_id)
     if author is None:
         raise WrongCompanyError
@@ -70,7 +74,7 @@ async def check_queued_item_access(
     if access_ended_at is None:
         raise WrongStoreError
     # The store's own staff can send any item of a former colleague, so that none is ever stranded.
-    if sender.is_active and sender.store_id in (None, store_id):
+    if works_in_store:
         return
     is_in_grace_period = access_ended_at > get_current_time() - GRACE_PERIOD
     if not is_in_grace_period or not (sender.is_active or author_id == sender.user_id):

@@ -1,6 +1,6 @@
 """ASGI middleware for request size limits and transport security."""
 
-from starlette.datastructures import Headers, MutableHeaders
+from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -22,12 +22,12 @@ CONTENT_SECURITY_POLICY = "; ".join(
     ]
 )
 DEFAULT_RESPONSE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": CONTENT_SECURITY_POLICY,
-    "Referrer-Policy": "no-referrer",
+    b"cache-control": b"no-store",
+    b"content-security-policy": CONTENT_SECURITY_POLICY.encode(),
+    b"referrer-policy": b"no-referrer",
     # Browsers ignore this header on a cleartext connection.
-    "Strict-Transport-Security": "max-age=31536000",
-    "X-Content-Type-Options": "nosniff",
+    b"strict-transport-security": b"max-age=31536000",
+    b"x-content-type-options": b"nosniff",
 }
 
 
@@ -86,9 +86,11 @@ class DefaultHeadersMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                headers = MutableHeaders(scope=message)
-                for name, value in DEFAULT_RESPONSE_HEADERS.items():
-                    headers.setdefault(name, value)
+                own_names = {name for name, _ in message["headers"]}
+                defaults = [
+                    header for header in DEFAULT_RESPONSE_HEADERS.items() if header[0] not in own_names
+                ]
+                message["headers"] = [*message["headers"], *defaults]
             await send(message)
 
         await self.app(scope, receive, send_with_headers)

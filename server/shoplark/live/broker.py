@@ -60,6 +60,8 @@ class EventBroker:
         subscription.messages.put_nowait(None)
 
     def dispatch_event(self, payload: str) -> None:
+        if not self.subscriptions:
+            return
         event = LiveEvent.model_validate_json(payload)
         message = event.model_dump_json(exclude={"audience"})
         for subscription in list(self.subscriptions):
