@@ -10,8 +10,8 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     any_,
+    bindparam,
     func,
-    literal,
     or_,
     select,
     union,
@@ -23,12 +23,26 @@ from shoplark.catalog.models import Product
 from shoplark.catalog.schemas import CatalogPage, CatalogQuery, ProductQuery, ProductResponse
 from shoplark.catalog.tax_rates import PRODUCT_TAX_RATE
 from shoplark.core.change_tracking import open_sync_window
+from shoplark.core.compiled_query import (
+    WAREHOUSE_ID,
+    CompiledQuery,
+    match_unless_none,
+)
 from shoplark.core.database import get_company_entity
 from shoplark.core.pagination import AnyRow, AnySelect, Page, fetch_page_rows
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_current_time
 from shoplark.files.schemas import build_file_path
 from shoplark.inventory.models import StockLevel
+
+SELECT_LEVELS = CompiledQuery(
+    select(StockLevel.product_id, StockLevel.warehouse_id, StockLevel.qty, StockLevel.version)
+    .where(
+        StockLevel.product_id == any_(bindparam("product_ids", type_=ARRAY(Uuid))),
+        match_unless_none(StockLevel.warehouse_id, WAREHOUSE_ID),
+    )
+    .order_by(StockLevel.warehouse_id)
+)
 
 
 async def get_product(session: AsyncSession, member: Member, product_id: UUID) -> ProductResponse:
@@ -55,7 +69,9 @@ async def get_catalog_page(session: AsyncSession, member: Member, query: Catalog
                 Product.company_id == member.company_id, Product.change_xid >= window.since_xid
             ),
             select(StockLevel.product_id).where(
-                match_visible_levels(member), StockLevel.change_xid >= window.since_xid
+                StockLevel.company_id == member.company_id,
+                match_unless_none(StockLevel.warehouse_id, member.warehouse_id),
+                StockLevel.change_xid >= window.since_xid,
             ),
         )
         statement = statement.where(Product.id.in_(changed_ids))
@@ -87,24 +103,14 @@ def match_substring(column: SQLColumnExpression[str], search: str) -> ColumnElem
     return func.strpos(func.lower(column), func.lower(search)) > 0
 
 
-def match_visible_levels(member: Member) -> ColumnElement[bool]:
-    condition = StockLevel.company_id == member.company_id
-    if member.warehouse_id is None:
-        return condition
-    return condition & (StockLevel.warehouse_id == member.warehouse_id)
-
-
 async def build_product_responses(
     session: AsyncSession, member: Member, rows: Sequence[AnyRow]
 ) -> list[ProductResponse]:
-    product_ids = literal([row.id for row in rows], ARRAY(Uuid))
-    levels = await session.execute(
-        select(StockLevel.product_id, StockLevel.warehouse_id, StockLevel.qty, StockLevel.version)
-        .where(match_visible_levels(member), StockLevel.product_id == any_(product_ids))
-        .order_by(StockLevel.warehouse_id)
+    levels = await SELECT_LEVELS.fetch_rows(
+        session, product_ids=[row.id for row in rows], warehouse_id=member.warehouse_id
     )
     levels_by_product_id = defaultdict(list)
-    for product_id, warehouse_id, qty, version in levels.all():
+    for product_id, warehouse_id, qty, version in levels:
         levels_by_product_id[product_id].append(
             {"warehouse_id": warehouse_id, "qty": qty, "version": version}
         )

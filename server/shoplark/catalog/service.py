@@ -15,6 +15,7 @@ from shoplark.catalog.schemas import CreateProductRequest, UpdateProductRequest
 from shoplark.catalog.tax import TaxTerms
 from shoplark.catalog.tax_rates import PRODUCT_TAX_RATE, find_default_tax_rate_id
 from shoplark.companies.service import lock_company
+from shoplark.core.compiled_query import CompiledQuery
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError, IdConflictError, NotFoundError, WrongCompanyError
 from shoplark.core.money import check_minor_unit
@@ -41,7 +42,8 @@ class ProductSnapshot(NamedTuple):
 SELECT_SNAPSHOTS = select(
     *(Product.__table__.c[name] for name in ProductSnapshot._fields[:-1]), PRODUCT_TAX_RATE
 ).where(Product.id == any_(bindparam("product_ids", type_=ARRAY(Uuid))))
-LOCK_SNAPSHOTS = SELECT_SNAPSHOTS.order_by(Product.id).with_for_update(key_share=True)
+READ_SNAPSHOTS = CompiledQuery(SELECT_SNAPSHOTS)
+LOCK_SNAPSHOTS = CompiledQuery(SELECT_SNAPSHOTS.order_by(Product.id).with_for_update(key_share=True))
 
 
 async def get_product_snapshots(
@@ -49,7 +51,7 @@ async def get_product_snapshots(
 ) -> dict[UUID, ProductSnapshot]:
     """Return the products by id, or refuse if any is missing or another company's."""
     unique_ids = list(set(product_ids))
-    rows = await session.execute(LOCK_SNAPSHOTS if lock else SELECT_SNAPSHOTS, {"product_ids": unique_ids})
+    rows = await (LOCK_SNAPSHOTS if lock else READ_SNAPSHOTS).fetch_rows(session, product_ids=unique_ids)
     products = {
         row.id: ProductSnapshot._make([*row[:-1], row.tax_rate and TaxTerms(**row.tax_rate)]) for row in rows
     }

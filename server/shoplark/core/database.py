@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from shoplark.core.errors import ApiError, IdConflictError, NotFoundError, UnavailableError, WrongCompanyError
 from shoplark.core.models import CompanyEntity
 
+DRIVER_URL = "postgresql+asyncpg://"
 CONNECT_TIMEOUT_SECONDS = 3
 READING_POST_PATHS = {"/reports"}
 # A generic plan, which a prepared statement may get after five executions, cannot tell a rare filter
@@ -42,7 +43,7 @@ async def connect_to_database(database_url: str) -> asyncpg.Connection:
 
 def create_engine(database_url: str, *, pool_size: int = 5) -> AsyncEngine:
     return create_async_engine(
-        "postgresql+asyncpg://",
+        DRIVER_URL,
         async_creator=lambda: connect_to_database(database_url),
         pool_size=pool_size,
         # Statement parameters can be personal data, and exceptions are logged.
@@ -58,12 +59,14 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 async def begin_transaction(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
     """Commit on exit, or roll back on an exception. A lost or unobtainable connection becomes a 503."""
     try:
-        async with session_factory.begin() as session:
+        async with session_factory() as session:
             yield session
+            await session.commit()
     except exc.TimeoutError as error:
         raise DatabaseUnavailableError from error
     except exc.DBAPIError as error:
         # SQLAlchemy has discarded every pooled connection, so a retry gets a new one.
+        # After a CompiledQuery has lost its connection, the rollback raises this error.
         if error.connection_invalidated:
             raise DatabaseUnavailableError from error
         raise

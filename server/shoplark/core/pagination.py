@@ -13,6 +13,7 @@ from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.errors import InvalidInputError
+from shoplark.core.rows import list_named_rows
 from shoplark.core.schemas import NormalizeText, Schema, TwoPlaces
 
 ItemT = TypeVar("ItemT", bound=Schema)
@@ -86,7 +87,7 @@ async def fetch_page_rows(
 ) -> tuple[Sequence[AnyRow], str | None]:
     """Return one page of `statement` and the next page's cursor. `sort_key` must be unique."""
     result = await session.execute(select_page(statement, query, sort_key=sort_key, descending=descending))
-    rows = result.all()
+    rows = list_named_rows(result)
     if len(rows) <= query.limit:
         return rows, None
     page_rows = rows[: query.limit]

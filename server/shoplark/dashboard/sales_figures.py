@@ -3,11 +3,17 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.models import Product
+from shoplark.core.compiled_query import (
+    COMPANY_ID,
+    STORE_ID,
+    CompiledQuery,
+)
 from shoplark.core.money import round_money
+from shoplark.core.pagination import AnySelect
 from shoplark.core.permissions import Member, Permission
 from shoplark.core.time import get_local_date
 from shoplark.dashboard.periods import Period, get_bucket_size, get_compared_periods
@@ -54,12 +60,10 @@ async def summarize_sales(
     )
 
 
-async def list_best_sellers(
-    session: AsyncSession, member: Member, store_id: UUID | None, period: Period, now: datetime
-) -> list[BestSeller]:
-    current, _ = get_compared_periods(period, get_local_date(now, member.timezone), member.timezone)
-    sales_filter = SalesFilter(member.company_id, store_id, *current.get_range(timedelta(0), current.length))
-    sums = select_income_by_product(sales_filter).subquery()
+def select_best_sellers() -> AnySelect:
+    sums = select_income_by_product(
+        SalesFilter(COMPANY_ID, STORE_ID, bindparam("start"), bindparam("end"))
+    ).subquery()
     top_sums = (
         select(sums.c.product_id, sums.c.qty, sums.c.income.label("total"))
         .where(sums.c.qty > 0)
@@ -67,10 +71,23 @@ async def list_best_sellers(
         .limit(BEST_SELLER_COUNT)
         .subquery()
     )
-    rows = await session.execute(
+    return (
         select(top_sums, Product.name, Product.icon, Product.color, Product.photo_id)
         .join(Product, Product.id == top_sums.c.product_id)
         .order_by(top_sums.c.total.desc(), Product.name)
+    )
+
+
+SELECT_BEST_SELLERS = CompiledQuery(select_best_sellers())
+
+
+async def list_best_sellers(
+    session: AsyncSession, member: Member, store_id: UUID | None, period: Period, now: datetime
+) -> list[BestSeller]:
+    current, _ = get_compared_periods(period, get_local_date(now, member.timezone), member.timezone)
+    start, end = current.get_range(timedelta(0), current.length)
+    rows = await SELECT_BEST_SELLERS.fetch_rows(
+        session, company_id=member.company_id, store_id=store_id, start=start, end=end
     )
     return [
         BestSeller.model_validate(row._asdict() | {"photo_path": build_file_path(row.photo_id)})

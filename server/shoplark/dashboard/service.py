@@ -1,24 +1,26 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.models import Product
-from shoplark.companies.models import Warehouse
 from shoplark.companies.stores import find_store_scope
-from shoplark.core.permissions import Member, Permission
+from shoplark.core.compiled_query import (
+    COMPANY_ID,
+    CompiledQuery,
+)
+from shoplark.core.permissions import Member
 from shoplark.core.time import get_current_time, get_local_date
 from shoplark.dashboard.sales_figures import list_best_sellers, summarize_sales
 from shoplark.dashboard.schemas import (
     BadgesResponse,
     DashboardQuery,
     DashboardResponse,
-    NegativeStockAlert,
     OnboardingProgress,
 )
+from shoplark.dashboard.stock_figures import count_low_stock_products, list_negative_stock_alerts
 from shoplark.hiring.queries import count_pending_applications
 from shoplark.inventory.models import StockLevel
-from shoplark.inventory.queries import match_tracked_levels
 from shoplark.leave.queries import count_pending_leave
 from shoplark.notifications.service import count_unread_notifications
 from shoplark.privacy.queries import count_open_requests
@@ -27,7 +29,18 @@ from shoplark.sales.models import Sale
 from shoplark.sales.schemas import SaleQuery
 
 LATEST_SALE_COUNT = 6
-MAX_NEGATIVE_STOCK_ALERTS = 200
+
+SELECT_ONBOARDING_PROGRESS = CompiledQuery(
+    select(
+        exists().where(Product.company_id == COMPANY_ID).label("has_products"),
+        or_(
+            exists().where(StockLevel.company_id == COMPANY_ID),
+            # An untracked product can be sold without receiving any stock.
+            exists().where(Product.company_id == COMPANY_ID, ~Product.track_stock),
+        ).label("has_stock"),
+        exists().where(Sale.company_id == COMPANY_ID).label("has_sales"),
+    )
+)
 
 
 async def build_dashboard(session: AsyncSession, member: Member, query: DashboardQuery) -> DashboardResponse:
@@ -63,56 +76,6 @@ async def count_badges(session: AsyncSession, member: Member) -> BadgesResponse:
     )
 
 
-async def count_low_stock_products(session: AsyncSession, company_id: UUID, warehouse_id: UUID | None) -> int:
-    """Count products at or below their threshold in a warehouse that has ever stocked them."""
-    highest_threshold = await session.scalar(
-        select(func.max(Product.low_stock_at)).where(Product.company_id == company_id)
-    )
-    result = await session.execute(
-        select(func.count(Product.id.distinct())).where(
-            match_tracked_levels(company_id, warehouse_id),
-            ~Product.archived,
-            StockLevel.qty <= Product.low_stock_at,
-            # Implied by the line above, but a constant bound can use the index on `qty`.
-            StockLevel.qty <= (highest_threshold or 0),
-        )
-    )
-    return result.scalar_one()
-
-
-async def list_negative_stock_alerts(
-    session: AsyncSession, member: Member, warehouse_id: UUID | None
-) -> list[NegativeStockAlert] | None:
-    if not member.has_permission(Permission.adjust_stock):
-        return None
-    rows = await session.execute(
-        select(
-            StockLevel.product_id,
-            Product.name.label("product_name"),
-            StockLevel.warehouse_id,
-            Warehouse.name.label("warehouse_name"),
-            StockLevel.qty,
-        )
-        .where(
-            match_tracked_levels(member.company_id, warehouse_id),
-            Warehouse.id == StockLevel.warehouse_id,
-            StockLevel.qty < 0,
-        )
-        .order_by(StockLevel.qty, Product.name)
-        .limit(MAX_NEGATIVE_STOCK_ALERTS)
-    )
-    return [NegativeStockAlert.model_validate(row._asdict()) for row in rows]
-
-
 async def get_onboarding_progress(session: AsyncSession, company_id: UUID) -> OnboardingProgress:
-    has_levels = exists().where(StockLevel.company_id == company_id)
-    has_untracked_product = exists().where(Product.company_id == company_id, ~Product.track_stock)
-    result = await session.execute(
-        select(
-            exists().where(Product.company_id == company_id).label("has_products"),
-            # An untracked product can be sold without receiving any stock.
-            (has_levels | has_untracked_product).label("has_stock"),
-            exists().where(Sale.company_id == company_id).label("has_sales"),
-        )
-    )
-    return OnboardingProgress.model_validate(result.one())
+    [progress] = await SELECT_ONBOARDING_PROGRESS.fetch_rows(session, company_id=company_id)
+    return OnboardingProgress.model_validate(progress)

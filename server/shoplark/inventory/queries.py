@@ -7,6 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Warehouse
+from shoplark.core.compiled_query import (
+    IdValue,
+    match_unless_none,
+)
 from shoplark.core.database import get_company_entity
 from shoplark.core.pagination import AnySelect, Page, fetch_page
 from shoplark.core.permissions import Member, Permission
@@ -63,15 +67,15 @@ async def get_stock_value(
     return StockValueResponse.model_validate(result.one())
 
 
-def match_tracked_levels(company_id: UUID, warehouse_id: UUID | None) -> ColumnElement[bool]:
+def match_tracked_levels(company_id: IdValue, warehouse_id: IdValue | None) -> ColumnElement[bool]:
     """Join levels to their tracked products, in `warehouse_id` or, if it is None, in every warehouse."""
-    condition = (
+    return (
         (StockLevel.company_id == company_id)
+        & match_unless_none(StockLevel.warehouse_id, warehouse_id)
         & (Product.company_id == company_id)
         & (Product.id == StockLevel.product_id)
         & Product.track_stock
     )
-    return condition if warehouse_id is None else condition & (StockLevel.warehouse_id == warehouse_id)
 
 
 async def find_warehouse_scope(

@@ -18,6 +18,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.catalog.service import ProductSnapshot
 from shoplark.core.batch_insert import build_batch_insert, build_row_table, encode_rows
+from shoplark.core.compiled_query import CompiledQuery
 from shoplark.core.errors import ConflictError
 from shoplark.core.pagination import AnyRow
 from shoplark.inventory.models import MoveKind, StockLevel, StockMove
@@ -59,7 +60,6 @@ class Move:
         return LevelKey(self.product.id, self.warehouse_id)
 
 
-# The statements of the sale path are built once; building them costs more than running them.
 LEVEL_COLUMNS = [StockLevel.__table__.c[name] for name in Level._fields]
 NEW_MOVES = build_batch_insert(StockMove, "moves").returning(*StockMove.__table__.c).cte("new_moves")
 INSERT_LEVELS = insert(StockLevel).from_select(
@@ -76,16 +76,18 @@ INSERT_LEVELS = insert(StockLevel).from_select(
     .order_by(NEW_MOVES.c.product_id, NEW_MOVES.c.warehouse_id),
 )
 # One statement inserts the moves and adds them to their levels, which it locks or creates in order.
-RECORD_MOVES = INSERT_LEVELS.on_conflict_do_update(
-    constraint="pk_stock_levels",
-    set_={
-        "qty": StockLevel.qty + INSERT_LEVELS.excluded.qty,
-        "version": StockLevel.version + 1,
-        # GREATEST ignores NULL.
-        "counted_at": func.greatest(StockLevel.counted_at, INSERT_LEVELS.excluded.counted_at),
-        "change_xid": INSERT_LEVELS.excluded.change_xid,
-    },
-).returning(*LEVEL_COLUMNS)
+RECORD_MOVES = CompiledQuery(
+    INSERT_LEVELS.on_conflict_do_update(
+        constraint="pk_stock_levels",
+        set_={
+            "qty": StockLevel.qty + INSERT_LEVELS.excluded.qty,
+            "version": StockLevel.version + 1,
+            # GREATEST ignores NULL.
+            "counted_at": func.greatest(StockLevel.counted_at, INSERT_LEVELS.excluded.counted_at),
+            "change_xid": INSERT_LEVELS.excluded.change_xid,
+        },
+    ).returning(*LEVEL_COLUMNS)
+)
 
 
 async def lock_stock_levels(session: AsyncSession, company_id: UUID, keys: Iterable[LevelKey]) -> Levels:
@@ -140,9 +142,8 @@ async def apply_moves(
 
 
 async def record_moves(session: AsyncSession, moves: Sequence[Move]) -> Levels:
-    connection = await session.connection()
     move_rows = [build_move_row(move) for move in moves]
-    return index_levels(await connection.execute(RECORD_MOVES, {"moves": encode_rows(move_rows)}))
+    return index_levels(await RECORD_MOVES.fetch_rows(session, moves=encode_rows(move_rows)))
 
 
 class InsufficientStockError(ConflictError):

@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, bindparam, event, func, select
+from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
@@ -13,7 +13,7 @@ from shoplark.core.schemas import Schema
 
 CHANNEL = "shoplark_live"
 PENDING_EVENTS_KEY = "pending_live_events"
-NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text)))))
+NOTIFY_SQL = "SELECT pg_notify($1, unnest($2::text[]))"
 
 
 class EventType(StrEnum):
@@ -79,7 +79,11 @@ def publish_event(
 def notify_pending_events(session: Session) -> None:
     """Send all events of the transaction in one statement."""
     if payloads := session.info.pop(PENDING_EVENTS_KEY, None):
-        session.execute(NOTIFY_STATEMENT, {"payloads": payloads})
+        # Every sale passes here, so asyncpg runs the statement directly, as it does a CompiledQuery.
+        session.flush()
+        session.connection().connection.run_async(
+            lambda connection: connection.execute(NOTIFY_SQL, CHANNEL, payloads)
+        )
 
 
 @event.listens_for(Session, "after_rollback")

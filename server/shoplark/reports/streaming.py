@@ -2,10 +2,8 @@
 
 import csv
 import io
-from collections import namedtuple
 from collections.abc import AsyncIterator, Callable, Iterable, Sequence
 from datetime import datetime
-from functools import cache
 from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -14,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.database import SET_READ_PLANNING, SessionFactory, begin_transaction
 from shoplark.core.pagination import AnyRow, AnySelect, SortKey
+from shoplark.core.rows import list_named_rows
 
 BATCH_ROW_COUNT = 2000
 BYTE_ORDER_MARK = "\ufeff"
@@ -74,10 +73,4 @@ async def fetch_batch(session_factory: SessionFactory, statement: AnySelect) -> 
     async with begin_transaction(session_factory) as session:
         await session.execute(SET_READ_PLANNING)
         result = await (await session.connection()).execute(statement)
-    return list(map(build_row_type(tuple(result.keys()))._make, result.all()))
-
-
-@cache
-def build_row_type(column_names: tuple[str, ...]) -> Any:
-    """Return a named tuple type, whose fields are read several times faster than those of a Row."""
-    return namedtuple("BatchRow", column_names)
+    return list_named_rows(result)

@@ -7,9 +7,25 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, func, literal, select, true, union_all
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    bindparam,
+    func,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shoplark.core.compiled_query import (
+    COMPANY_ID,
+    STORE_ID,
+    CompiledQuery,
+    IdValue,
+    match_unless_none,
+)
 from shoplark.core.date_range import TimeRange
 from shoplark.core.pagination import AnySelect
 from shoplark.sales.models import (
@@ -42,8 +58,8 @@ def add_totals(totals: Iterable[IncomeTotals]) -> IncomeTotals:
 
 @dataclass(frozen=True)
 class SalesFilter:
-    company_id: UUID
-    store_id: UUID | None  # None for every store.
+    company_id: IdValue
+    store_id: IdValue | None  # None for every store.
     start: datetime | ColumnElement[datetime]
     end: datetime | ColumnElement[datetime]
 
@@ -51,7 +67,7 @@ class SalesFilter:
         self, model: type[Sale | SaleLine | SalePayment | Refund | RefundLine]
     ) -> ColumnElement[bool]:
         condition = (model.company_id == self.company_id) & (model.at >= self.start) & (model.at < self.end)
-        return condition if self.store_id is None else condition & (model.store_id == self.store_id)
+        return condition & match_unless_none(model.store_id, self.store_id)
 
     def match_completed_sales(self) -> ColumnElement[bool]:
         return self.match_rows(Sale) & (Sale.status == SaleStatus.completed)
@@ -62,15 +78,43 @@ class SalesFilter:
         return self.match_rows(model) & model.sale_id.not_in(voided_ids)
 
 
-def select_sums(model: type[Sale | Refund], channel: SaleChannel | None) -> AnySelect:
-    sums = select(
+def select_sums(model: type[Sale | Refund]) -> AnySelect:
+    return select(
         *(
             func.coalesce(func.sum(column), 0).label(column.key)
             for column in (model.total, model.tax, model.cost)
         ),
         func.count().label("row_count"),
+    ).where(match_unless_none(model.channel, bindparam("channel", type_=model.channel.type)))
+
+
+def select_income_by_range() -> AnySelect:
+    """Sum each range with its own index scan, which is several times faster than grouping by local time."""
+    instant_array = ARRAY(DateTime(timezone=True))
+    ranges = (
+        func.unnest(bindparam("starts", type_=instant_array), bindparam("ends", type_=instant_array))
+        .table_valued("range_start", "range_end")
+        .render_derived()
     )
-    return sums if channel is None else sums.where(model.channel == channel)
+    sales_filter = SalesFilter(COMPANY_ID, STORE_ID, ranges.c.range_start, ranges.c.range_end)
+    sales = select_sums(Sale).where(sales_filter.match_completed_sales()).lateral()
+    refunds = select_sums(Refund).where(sales_filter.match_rows(Refund)).lateral()
+    net_refunds = refunds.c.total - refunds.c.tax
+    return (
+        select(
+            *ranges.c,
+            (sales.c.total - sales.c.tax - net_refunds).label("income"),
+            net_refunds.label("refunds"),
+            (sales.c.tax - refunds.c.tax).label("tax"),
+            (sales.c.cost - refunds.c.cost).label("cost"),
+            sales.c.row_count,
+        )
+        .join_from(ranges, sales, true())
+        .join(refunds, true())
+    )
+
+
+SUM_INCOME_BY_RANGE = CompiledQuery(select_income_by_range())
 
 
 async def sum_income_by_range(
@@ -80,31 +124,13 @@ async def sum_income_by_range(
     time_ranges: Sequence[TimeRange],
     channel: SaleChannel | None = None,
 ) -> dict[TimeRange, IncomeTotals]:
-    """Sum each range with its own index scan, which is several times faster than grouping by local time."""
-    instant_array = ARRAY(DateTime(timezone=True))
-    ranges = (
-        func.unnest(
-            literal([time_range.start for time_range in time_ranges], instant_array),
-            literal([time_range.end for time_range in time_ranges], instant_array),
-        )
-        .table_valued("range_start", "range_end")
-        .render_derived()
-    )
-    sales_filter = SalesFilter(company_id, store_id, ranges.c.range_start, ranges.c.range_end)
-    sales = select_sums(Sale, channel).where(sales_filter.match_completed_sales()).lateral()
-    refunds = select_sums(Refund, channel).where(sales_filter.match_rows(Refund)).lateral()
-    net_refunds = refunds.c.total - refunds.c.tax
-    rows = await session.execute(
-        select(
-            *ranges.c,
-            sales.c.total - sales.c.tax - net_refunds,
-            net_refunds,
-            sales.c.tax - refunds.c.tax,
-            sales.c.cost - refunds.c.cost,
-            sales.c.row_count,
-        )
-        .join_from(ranges, sales, true())
-        .join(refunds, true())
+    rows = await SUM_INCOME_BY_RANGE.fetch_rows(
+        session,
+        company_id=company_id,
+        store_id=store_id,
+        channel=channel,
+        starts=[time_range.start for time_range in time_ranges],
+        ends=[time_range.end for time_range in time_ranges],
     )
     return {TimeRange(start, end): IncomeTotals(*values) for start, end, *values in rows}
 

@@ -5,10 +5,13 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import FromClause, bindparam, select
+from sqlalchemy import ARRAY, FromClause, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.models import Store
+from shoplark.core.compiled_query import (
+    CompiledQuery,
+)
 from shoplark.core.errors import NotFoundError, WrongCompanyError
 from shoplark.core.pagination import AnyRow, AnySelect
 from shoplark.core.permissions import Member, Permission
@@ -20,7 +23,6 @@ from shoplark.sales.models import (
     Sale,
     SaleChannel,
     SaleLine,
-    SalePart,
     SalePayment,
     SaleStatus,
 )
@@ -43,6 +45,14 @@ def select_sales(sales: FromClause) -> AnySelect:
 
 SELECT_SALES = select_sales(Sale.__table__)
 SELECT_SALE_BY_ID = SELECT_SALES.where(Sale.id == bindparam("sale_id"))
+SELECT_PARTS_BY_MODEL = {
+    model: CompiledQuery(
+        select(model.__table__)
+        .where(model.sale_id == any_(bindparam("sale_ids", type_=ARRAY(Uuid))))
+        .order_by(model.position)
+    )
+    for model in (SaleLine, SalePayment, RefundLine)
+}
 
 
 async def find_sale_row(session: AsyncSession, sale_id: UUID) -> AnyRow | None:
@@ -92,11 +102,9 @@ async def load_refunds(
 
 
 async def load_sale_parts(
-    session: AsyncSession, model: type[SalePart | RefundLine], sale_ids: list[UUID]
+    session: AsyncSession, model: type[SaleLine | SalePayment | RefundLine], sale_ids: list[UUID]
 ) -> dict[UUID, list[Fields]]:
-    rows = await session.execute(
-        select(model.__table__).where(model.sale_id.in_(sale_ids)).order_by(model.position)
-    )
+    rows = await SELECT_PARTS_BY_MODEL[model].fetch_rows(session, sale_ids=sale_ids)
     parts_by_sale_id = defaultdict(list)
     for row in rows:
         parts_by_sale_id[row.sale_id].append(row._asdict())

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.catalog.service import ProductSnapshot, get_product_snapshots
 from shoplark.companies.queue_access import authorize_item
 from shoplark.core.batch_insert import build_batch_insert, encode_rows
+from shoplark.core.compiled_query import CompiledQuery
 from shoplark.core.errors import ApiError, ConflictError, IdConflictError
 from shoplark.core.pagination import AnyRow
 from shoplark.core.permissions import Member, Permission
@@ -34,9 +35,11 @@ NEW_SALE = (
     build_batch_insert(Sale, "sale").on_conflict_do_nothing().returning(*Sale.__table__.c).cte("new_sale")
 )
 # Returns no row, and writes nothing, if the id is known.
-INSERT_SALE = select_sales(NEW_SALE).add_cte(
-    build_batch_insert(SaleLine, "lines", exists(NEW_SALE.select())).cte("new_lines"),
-    build_batch_insert(SalePayment, "payments", exists(NEW_SALE.select())).cte("new_payments"),
+INSERT_SALE = CompiledQuery(
+    select_sales(NEW_SALE).add_cte(
+        build_batch_insert(SaleLine, "lines", exists(NEW_SALE.select())).cte("new_lines"),
+        build_batch_insert(SalePayment, "payments", exists(NEW_SALE.select())).cte("new_payments"),
+    )
 )
 
 Products = dict[UUID, ProductSnapshot]
@@ -86,16 +89,13 @@ async def insert_sale(
     session: AsyncSession, sale_row: Fields, line_rows: list[Fields], payment_rows: list[Fields]
 ) -> AnyRow | None:
     """Return the new sale as a `SELECT_SALES` row, or None if its id is taken."""
-    connection = await session.connection()
-    result = await connection.execute(
-        INSERT_SALE,
-        {
-            "sale": encode_rows([sale_row]),
-            "lines": encode_rows(line_rows),
-            "payments": encode_rows(payment_rows),
-        },
+    rows = await INSERT_SALE.fetch_rows(
+        session,
+        sale=encode_rows([sale_row]),
+        lines=encode_rows(line_rows),
+        payments=encode_rows(payment_rows),
     )
-    return result.one_or_none()
+    return rows[0] if rows else None
 
 
 def publish_sale_event(session: AsyncSession, event_type: EventType, sale: Sale | AnyRow) -> None:
