@@ -4,7 +4,7 @@ import {ignoreStorageError} from '../services/deviceStorage';
 import {calculateRetryDelayMs, raceTimeout} from '../utils/async';
 
 export const FIRST_ATTEMPT_TIMEOUT_MS = 2000;
-const ACKNOWLEDGEMENT_INTERVAL_MS = 200;
+const ACKNOWLEDGEMENT_INTERVAL_MS = 500;
 const LOCK_NAME = 'queue';
 
 const QueueItemModel = types.model('QueueItem', {
@@ -109,12 +109,12 @@ export const SyncQueueModel = types
 
     /** Apply each `{item, response}` before its item leaves the storage, so that a crash loses nothing. */
     const acknowledgeItems = flow(function* acknowledgeItems(results) {
-      if (!isStopped) {
+      if (!isStopped && results.length > 0) {
         yield Promise.all(results.map(({item, response}) => handlers[item.kind].applyResponse(response)));
         const itemIds = results.map(({item}) => item.id);
         itemIds.forEach(id => self.itemsById.delete(id));
-        // If a removal fails, a later replay sends that item again.
-        yield Promise.all(itemIds.map(id => storage.removeValue(keyPrefix + id).catch(ignoreStorageError)));
+        // If the removal fails, a later replay sends these items again.
+        yield storage.removeValues(itemIds.map(id => keyPrefix + id)).catch(ignoreStorageError);
       }
     });
 

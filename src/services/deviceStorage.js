@@ -41,6 +41,7 @@ export function createDeviceStorage({keyValueStorage, runExclusive}) {
     writeValues,
     writeValue: (key, value) => writeValues({[key]: value}),
     removeValue: key => keyValueStorage.removeItem(key),
+    removeValues: keys => keyValueStorage.removeMany(keys),
     listKeys,
     removeCachedValues,
     runExclusive,

@@ -1,7 +1,8 @@
 import {QueryClient} from '@tanstack/react-query';
 
 const STALE_TIME_MS = 5000;
-const REFETCH_BATCH_MS = 200;
+const REFETCH_DEBOUNCE_MS = 200;
+export const MAX_REFETCH_DELAY_MS = 2000;
 const FAILURE_RETRY_INTERVAL_MS = 15_000;
 
 /** The event that asked for a refetch is not repeated, so a failed query on screen retries by itself. */
@@ -37,22 +38,35 @@ export async function refetchQueryRoots(queryClient, queryRoots) {
   );
 }
 
-/** Collects query roots for `REFETCH_BATCH_MS`, so that a burst of events causes one refetch. */
+/**
+ * Collects query roots until none has come for `REFETCH_DEBOUNCE_MS`. A long burst of events, such as the replay
+ * of a queue, causes one refetch every `MAX_REFETCH_DELAY_MS`.
+ */
 export function createRefetchScheduler(queryClient) {
   const pendingRoots = new Set();
-  let timer = null;
+  let debounceTimer = null;
+  let deadlineTimer = null;
+
+  function cancelRefetch() {
+    clearTimeout(debounceTimer);
+    clearTimeout(deadlineTimer);
+    deadlineTimer = null;
+    pendingRoots.clear();
+  }
 
   function refetchPendingRoots() {
-    refetchQueryRoots(queryClient, [...pendingRoots]);
-    pendingRoots.clear();
-    timer = null;
+    const queryRoots = [...pendingRoots];
+    cancelRefetch();
+    refetchQueryRoots(queryClient, queryRoots);
   }
 
   return {
     scheduleRefetch(queryRoots) {
       queryRoots.forEach(root => pendingRoots.add(root));
-      timer ??= setTimeout(refetchPendingRoots, REFETCH_BATCH_MS);
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(refetchPendingRoots, REFETCH_DEBOUNCE_MS);
+      deadlineTimer ??= setTimeout(refetchPendingRoots, MAX_REFETCH_DELAY_MS);
     },
-    cancelRefetch: () => clearTimeout(timer),
+    cancelRefetch,
   };
 }

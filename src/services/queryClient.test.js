@@ -1,7 +1,12 @@
 import {QueryObserver} from '@tanstack/react-query';
 
 import {ApiError} from './api/ApiError';
-import {createQueryClient, createRefetchScheduler, refetchQueryRoots} from './queryClient';
+import {
+  createQueryClient,
+  createRefetchScheduler,
+  MAX_REFETCH_DELAY_MS,
+  refetchQueryRoots,
+} from './queryClient';
 
 let queryClient;
 
@@ -28,6 +33,20 @@ test('a burst of events causes one refetch', async () => {
     await jest.advanceTimersByTimeAsync(5);
   }
   await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(fetchSales).toHaveBeenCalledTimes(1);
+});
+
+test('events that never pause still cause a refetch by the deadline', async () => {
+  const fetchSales = jest.fn(async () => []);
+  await observeSales(fetchSales);
+  fetchSales.mockClear();
+  const {scheduleRefetch} = createRefetchScheduler(queryClient);
+
+  for (let elapsedMs = 0; elapsedMs <= MAX_REFETCH_DELAY_MS; elapsedMs += 50) {
+    scheduleRefetch(['sales']);
+    await jest.advanceTimersByTimeAsync(50);
+  }
 
   expect(fetchSales).toHaveBeenCalledTimes(1);
 });

@@ -55,7 +55,9 @@ export function createCatalogPersistence({storage, keyPrefix, scope}) {
       return;
     }
     const pages = new Map((await listChangedPageIndexes(catalog)).map(index => [index, []]));
-    catalog.products.forEach(product => pages.get(getPageIndex(product))?.push(product));
+    if (pages.size > 0) {
+      catalog.products.forEach(product => pages.get(getPageIndex(product))?.push(product));
+    }
     const revision = createUuid();
     await storage.writeValues({
       ...Object.fromEntries([...pages].map(([index, products]) => [keyPrefix + index, products])),

@@ -35,7 +35,7 @@ const SUSPENDERS_BY_STAGE = {
       platform.keyValueStorage.setMany = suspendApp;
       return directFetch(request);
     }),
-  'before it removes the queue item': suspendApp => (platform.keyValueStorage.removeItem = suspendApp),
+  'before it removes the queue item': suspendApp => (platform.keyValueStorage.removeMany = suspendApp),
 };
 
 async function killAppAtStage(stage) {
