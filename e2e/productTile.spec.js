@@ -1,14 +1,19 @@
 import {expect, test} from './support/fixtures';
 import {typography} from '../src/theme/tokens';
 
-test('a nine-digit price stays on one line of its tile', async ({openApp, shop}) => {
-  await shop.createProduct({price: '888888888.88'});
+const PRICE_TEXTS = ['$8,888.88', '$444,444.44', '$888,888,888.88'];
+
+test('a price of up to nine digits stays on one line of its tile', async ({openApp, shop}) => {
+  for (const text of PRICE_TEXTS) {
+    await shop.createProduct({price: text.replace(/[$,]/g, '')});
+  }
   const app = await openApp({account: shop.owner, path: 'sales'});
   if (app.isPhone) {
     await app.page.setViewportSize({width: 320, height: 640});
   }
 
-  const price = app.getText('$888,888,888.88');
-
-  await expect.poll(async () => (await price.boundingBox()).height).toBe(typography.body.lineHeight);
+  for (const text of PRICE_TEXTS) {
+    const getHeight = async () => (await app.getText(text).boundingBox()).height;
+    await expect.poll(getHeight).toBe(typography.body.lineHeight);
+  }
 });

@@ -45,6 +45,17 @@ export function searchProducts(products, search) {
   return filterBySearch(products, search, product => product.searchText);
 }
 
+/** Return `findMatches(search)`. A search that extends the previous one reads only that one's matches. */
+export function createIncrementalSearch(products) {
+  let previous = {text: '', matches: products};
+  return function findMatches(search) {
+    const text = normalizeSearchText(search);
+    const candidates = text.startsWith(previous.text) ? previous.matches : products;
+    previous = {text, matches: searchProducts(candidates, search)};
+    return previous.matches;
+  };
+}
+
 export function matchesName(product, search) {
   return filterBySearch([product.name], search, normalizeSearchText).length > 0;
 }

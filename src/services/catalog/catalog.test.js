@@ -1,4 +1,11 @@
-import {findProduct, findProductByCode, mergeProducts, mergeStockLevels, searchProducts} from './catalog';
+import {
+  createIncrementalSearch,
+  findProduct,
+  findProductByCode,
+  mergeProducts,
+  mergeStockLevels,
+  searchProducts,
+} from './catalog';
 import {buildProduct, buildTestCatalog} from '../../testing/catalog';
 
 const OOLONG = buildProduct(1, {name: 'Oolong Tin', category: 'Leaves'});
@@ -18,6 +25,17 @@ test.each([
   ['.*', []],
 ])('searchProducts matches every word of %j', (search, expected) => {
   expect(searchProducts(CATALOG.products, search)).toEqual(expected);
+});
+
+test.each([
+  ['extends', 'o', 'oolong t', [OOLONG]],
+  ['shortens', 'sku-2', 'sku', [DESSERT, OOLONG]],
+  ['replaces', 'oolong', 'creme', [DESSERT]],
+])('an incremental search that %s the previous one finds every match', (_verb, first, second, expected) => {
+  const findMatches = createIncrementalSearch(CATALOG.products);
+  findMatches(first);
+
+  expect(findMatches(second)).toEqual(expected);
 });
 
 test('a scan ignores case and outer spaces', () => {

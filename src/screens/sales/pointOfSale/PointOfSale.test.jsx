@@ -1,7 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {createRefusal, network, stallRequest} from '../../../testing/network';
-import {DESKTOP_WINDOW, fillField, pressButton, pressControl, renderApp} from '../../../testing/renderApp';
+import {
+  DESKTOP_WINDOW,
+  fillField,
+  PHONE_WINDOW,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../testing/renderApp';
 import {completeSale, createStockedShop, renderPointOfSale, startCheckout} from '../../../testing/selling';
 import {createShop} from '../../../testing/shop';
 import * as productImageModule from '../../common/ProductImage';
@@ -53,6 +60,12 @@ test('a cart change renders only its own tile again', async () => {
   await pressButton(/^Add Oolong Tin/);
 
   expect(renderImage.mock.calls.map(([props]) => props.product.name)).toEqual(['Oolong Tin']);
+});
+
+test('an ordinary price follows a font scale of 200%', async () => {
+  await renderPointOfSale(shop.owner, {window: {...PHONE_WINDOW, fontScale: 2}});
+
+  expect(screen.getByText('$14.00')).not.toHaveProp('allowFontScaling', false);
 });
 
 test('a category shows only its products', async () => {

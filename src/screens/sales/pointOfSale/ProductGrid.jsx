@@ -9,6 +9,8 @@ import {sizes, useLayout} from '../../../theme';
 import {useCartPanelWidth} from '../checkout/CartPanel';
 
 const PREFERRED_TILE_WIDTH = 185;
+// About one row. Every tile drawn beyond the viewport is rendered again by each search keystroke.
+const DRAW_DISTANCE = 180;
 
 function useColumnCount() {
   const {width, fontScale} = useWindowDimensions();
@@ -39,13 +41,18 @@ export const ProductGrid = memo(function ProductGrid({products, filterKey, store
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [filterKey]);
-  const renderTile = useCallback(({item}) => <ProductTile product={item} store={store} />, [store]);
+  const columnCount = useColumnCount();
+  const renderTile = useCallback(
+    ({item}) => <ProductTile product={item} store={store} isRow={columnCount === 1} />,
+    [store, columnCount],
+  );
 
   return (
     <VirtualList
       ref={listRef}
       data={products}
-      numColumns={useColumnCount()}
+      numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderTile}
       keyExtractor={product => product.id}
       ListEmptyComponent={<View style={styles.emptyView}>{emptyView}</View>}

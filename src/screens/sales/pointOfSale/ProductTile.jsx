@@ -1,8 +1,8 @@
 import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import {useWindowDimensions} from 'react-native';
+import {View} from 'react-native';
 
-import {CountBadge, Figure, Row, showToast, Stack, StatusBadge, Text, Touchable} from '../../../components';
+import {CountBadge, Figure, showToast, StatusBadge, Text, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 import {createStyles, radii, spacing} from '../../../theme';
@@ -10,8 +10,8 @@ import {formatCount} from '../../../utils/text';
 import {ProductImage} from '../../common/ProductImage';
 
 export const TILE_MARGIN = 6;
-// The characters of a price that fit the narrowest tile at the default font size.
-const FITTING_PRICE_LENGTH = 11;
+// The characters of a price that fit the narrowest tile. Tiles widen with the font scale.
+const FITTING_PRICE_LENGTH = 9;
 
 function describeStock(product, availableQty) {
   if (!product.trackStock) {
@@ -28,18 +28,22 @@ function describeStock(product, availableQty) {
 
 /** A long price gets a line of its own, and shrinks to fit it. */
 function Price({text}) {
-  if (text.length * useWindowDimensions().fontScale <= FITTING_PRICE_LENGTH) {
+  const styles = useStyles();
+  if (text.length <= FITTING_PRICE_LENGTH) {
     return <Text isTabular>{text}</Text>;
   }
   return (
-    <Stack style={{width: '100%'}}>
+    <View style={styles.longPrice}>
       <Figure variant="body">{text}</Figure>
-    </Stack>
+    </View>
   );
 }
 
-/** Observes only its own cart line, so a cart change renders one tile again and not the grid. */
-export const ProductTile = observer(function ProductTile({product, store}) {
+/**
+ * Observes only its own cart line, so a cart change renders one tile again and not the grid.
+ * With `isRow`, a small picture is beside the texts.
+ */
+export const ProductTile = observer(function ProductTile({product, store, isRow}) {
   const styles = useStyles();
   const {cart, checkout} = useWorkspace();
   const price = useFormatters().formatMoney(product.price);
@@ -59,18 +63,18 @@ export const ProductTile = observer(function ProductTile({product, store}) {
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={addToCart}
-      style={[styles.tile, cartQty > 0 && styles.selectedTile]}>
-      <ProductImage product={product} height={88} width="100%" />
-      <Stack justify="space-between" style={styles.texts}>
-        <Text variant="strong" numberOfLines={2}>
+      style={[styles.tile, isRow && styles.rowTile, cartQty > 0 && styles.selectedTile]}>
+      <ProductImage product={product} height={isRow ? 56 : 88} width={isRow ? 56 : '100%'} />
+      <View style={[styles.texts, isRow && styles.rowTexts]}>
+        <Text variant="strong" numberOfLines={isRow ? 4 : 2}>
           {product.name}
         </Text>
-        <Row canWrap justify="space-between" style={styles.priceRow}>
+        <View style={styles.priceRow}>
           <Price text={price} />
           {stock?.tone ? <StatusBadge {...stock} /> : <Text variant="caption">{stock?.label}</Text>}
-        </Row>
-      </Stack>
-      <CountBadge count={cartQty} size={26} style={styles.badge} />
+        </View>
+      </View>
+      <CountBadge count={cartQty} size={26} style={isRow ? styles.rowBadge : styles.badge} />
     </Touchable>
   );
 });
@@ -87,7 +91,24 @@ const useStyles = createStyles(({colors, shadows}) => ({
     boxShadow: shadows.card,
   },
   selectedTile: {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
-  texts: {flexGrow: 1, paddingHorizontal: 6, paddingTop: spacing.sm, paddingBottom: spacing.xs},
-  priceRow: {minHeight: 24, columnGap: spacing.xs},
+  rowTile: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: spacing.md},
+  texts: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 6,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  rowTexts: {flexBasis: 0, paddingTop: spacing.xs},
+  priceRow: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  longPrice: {width: '100%'},
+  rowBadge: {position: 'absolute', top: 6, left: 6},
   badge: {position: 'absolute', top: spacing.md, right: spacing.md},
 }));
