@@ -122,12 +122,18 @@ class TaxRateRequest(TaxTerms):
     is_default: bool = Field(default=False, description="New products get this rate.")
 
 
-class CreateTaxRateRequest(TaxRateRequest):
-    id: UUID = Field(default_factory=uuid4)
-
-
 class AssignTaxRateRequest(Schema):
     category: Name | None = Field(description="The products that get the rate. Null for all of them.")
+
+
+class SaveTaxRateRequest(TaxRateRequest):
+    assignment: AssignTaxRateRequest | None = Field(
+        default=None, description="Products that get the rate in the same transaction."
+    )
+
+
+class CreateTaxRateRequest(SaveTaxRateRequest):
+    id: UUID = Field(default_factory=uuid4)
 
 
 class TaxRateResponse(TaxRateRequest):

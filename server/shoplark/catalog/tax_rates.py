@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
 from shoplark.catalog.models import Product, TaxRate
-from shoplark.catalog.schemas import TaxRateRequest, TaxRateResponse
+from shoplark.catalog.schemas import SaveTaxRateRequest, TaxRateRequest, TaxRateResponse
 from shoplark.companies.service import lock_company
 from shoplark.core.database import get_company_entity, translate_constraint_errors
 from shoplark.core.errors import ConflictError, IdConflictError
@@ -57,6 +57,11 @@ async def find_default_tax_rate_id(session: AsyncSession, company_id: UUID) -> U
     ).one_or_none()
 
 
+def match_category(category: str | None) -> ColumnElement[bool]:
+    """Match the products of `category`, or all products if it is None."""
+    return true() if category is None else Product.category == category
+
+
 async def set_product_tax_rate(
     session: AsyncSession, member: Member, condition: ColumnElement[bool], tax_rate_id: UUID | None
 ) -> None:
@@ -73,7 +78,7 @@ async def set_product_tax_rate(
 
 
 async def store_tax_rate(
-    session: AsyncSession, member: Member, tax_rate: TaxRate, request: TaxRateRequest
+    session: AsyncSession, member: Member, tax_rate: TaxRate, request: SaveTaxRateRequest
 ) -> None:
     if request.is_default:
         await session.execute(
@@ -87,11 +92,14 @@ async def store_tax_rate(
         {"uq_tax_rates_name": duplicate_error, "pk_tax_rates": IdConflictError()}
     ):
         await session.flush()
-    await set_product_tax_rate(session, member, Product.tax_rate_id == tax_rate.id, tax_rate.id)
+    condition = Product.tax_rate_id == tax_rate.id
+    if request.assignment is not None:
+        condition |= match_category(request.assignment.category)
+    await set_product_tax_rate(session, member, condition, tax_rate.id)
 
 
 async def create_tax_rate(
-    session: AsyncSession, member: Member, tax_rate_id: UUID, request: TaxRateRequest
+    session: AsyncSession, member: Member, tax_rate_id: UUID, request: SaveTaxRateRequest
 ) -> None:
     await lock_company(session, member.company_id)
     stored_rate = await session.get(TaxRate, tax_rate_id)
@@ -110,9 +118,7 @@ async def assign_tax_rate(
     session: AsyncSession, member: Member, tax_rate_id: UUID, category: str | None
 ) -> None:
     await lock_tax_rate(session, member, tax_rate_id)
-    await set_product_tax_rate(
-        session, member, true() if category is None else Product.category == category, tax_rate_id
-    )
+    await set_product_tax_rate(session, member, match_category(category), tax_rate_id)
 
 
 async def delete_tax_rate(session: AsyncSession, member: Member, tax_rate_id: UUID) -> None:

@@ -7,7 +7,7 @@ from shoplark.catalog import tax_rates
 from shoplark.catalog.schemas import (
     AssignTaxRateRequest,
     CreateTaxRateRequest,
-    TaxRateRequest,
+    SaveTaxRateRequest,
     TaxRateResponse,
 )
 from shoplark.companies.access import require_permission
@@ -40,7 +40,7 @@ async def create_tax_rate(
 
 @router.put("/tax-rates/{tax_rate_id}")
 async def update_tax_rate(
-    tax_rate_id: UUID, request: TaxRateRequest, session: DatabaseSession, member: CompanyManager
+    tax_rate_id: UUID, request: SaveTaxRateRequest, session: DatabaseSession, member: CompanyManager
 ) -> TaxRateResponse:
     """Change a rate for future sales."""
     await tax_rates.store_tax_rate(

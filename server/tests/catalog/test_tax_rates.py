@@ -72,6 +72,25 @@ async def test_rate_is_assigned_to_a_category_or_to_all(shop, category, expected
     assert read_json(response)["productCount"] == expected_count
 
 
+@pytest.mark.parametrize(("category", "expected_count"), [("Tea", 1), (None, 2)])
+async def test_new_rate_is_assigned_in_the_same_request(shop, category, expected_count):
+    await shop.create_product(category="Tea")
+    await shop.create_product()
+
+    rate = await create_tax_rate(shop.owner, assignment={"category": category})
+
+    assert rate["productCount"] == expected_count
+
+
+async def test_edited_rate_keeps_its_products_and_gains_the_assigned_ones(shop, product):
+    await shop.create_product(category="Cakes")
+    rate = await apply_tax_rate(shop, product, INCLUDED_TAX)
+
+    edited_rate = await update_tax_rate(shop.owner, rate, assignment={"category": "Cakes"})
+
+    assert edited_rate["productCount"] == 2
+
+
 async def test_deleted_rate_leaves_its_products_and_stays_on_its_sales(shop, product):
     rate = await apply_tax_rate(shop, product, INCLUDED_TAX)
     await shop.create_sale(product)
