@@ -6,7 +6,7 @@ from collections.abc import Collection, Iterable, Sequence
 from shoplark.product_imports.schemas import ImportField
 
 # In order of preference, as `normalize_header` returns them.
-HEADER_ALIASES = {
+ENGLISH_ALIASES = {
     ImportField.name_: ["name", "item name", "product name", "title", "product title", "product", "item"],
     ImportField.sku: ["sku", "variant sku", "item code", "product code", "item number", "code"],
     ImportField.price: [
@@ -45,6 +45,21 @@ HEADER_ALIASES = {
     ImportField.track_stock: ["track stock", "track inventory"],
     ImportField.archived: ["archived"],
 }
+# German, French and Spanish. A word with two meanings, such as "Artikel" or "Nombre", is left to the user.
+TRANSLATED_ALIASES = {
+    ImportField.name_: [
+        *("artikelname", "produktname", "artikelbezeichnung", "bezeichnung"),
+        *("nom du produit", "nom", "désignation", "libellé", "nombre del producto"),
+    ],
+    ImportField.sku: ["artikelnummer", "artikel nr", "art nr", "code article", "référence", "referencia"],
+    ImportField.price: ["verkaufspreis", "prix de vente", "prix", "precio de venta", "pvp", "precio"],
+    ImportField.cost: ["einkaufspreis", "prix d achat", "coût", "precio de compra", "coste", "costo"],
+    ImportField.stock: ["bestand", "lagerbestand", "quantité", "existencias", "cantidad"],
+    ImportField.barcode: ["strichcode", "code barres", "code barre", "código de barras"],
+    ImportField.category: ["kategorie", "warengruppe", "catégorie", "categoría"],
+    ImportField.low_stock_at: ["mindestbestand", "stock minimum", "stock mínimo"],
+}
+HEADER_ALIASES = {field: ENGLISH_ALIASES[field] + TRANSLATED_ALIASES.get(field, []) for field in ImportField}
 # Square and Loyverse repeat these for each location, followed by its name.
 LOCATION_PREFIXES = {
     ImportField.price: ["price"],

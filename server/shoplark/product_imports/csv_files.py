@@ -4,13 +4,16 @@ import csv
 import io
 import math
 from collections.abc import Iterator
+from functools import lru_cache
 
-from charset_normalizer import from_bytes
+from charset_normalizer import CharsetMatch, from_bytes
 
 from shoplark.core.errors import InvalidInputError
 from shoplark.product_imports.tables import (
+    CELL_CACHE_SIZE,
     HeaderScore,
     Table,
+    TextEncoding,
     UnreadableFileError,
     build_table,
     number_rows,
@@ -25,12 +28,14 @@ ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
 def split_records(text: str, delimiter: str, *, strict: bool) -> Iterator[Iterator[str]]:
     """Without `strict`, an unclosed quotation mark takes the rows after it into its cell."""
+    # With the cache, equal cells share one string, which halves the memory of a table.
+    read_text = lru_cache(maxsize=CELL_CACHE_SIZE)(strip_text)
     row_number = 1
     try:
         for record in csv.reader(
             io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=strict
         ):
-            yield map(strip_text, record)
+            yield map(read_text, record)
             row_number += 1
     except csv.Error as error:
         raise InvalidInputError(
@@ -58,6 +63,12 @@ def mark_extra_cells(table: Table) -> Table:
     return table._replace(rows=rows)
 
 
+def classify_encoding(decoded: CharsetMatch) -> TextEncoding:
+    if decoded.raw.isascii():
+        return TextEncoding.ascii
+    return TextEncoding.legacy if decoded.encoding == "cp1252" else TextEncoding.unicode
+
+
 def read_csv(content: bytes) -> Table:
     # The sample size and threshold turn off the statistics, which mistake some valid UTF-8 for cp1252.
     decoded = from_bytes(
@@ -69,4 +80,4 @@ def read_csv(content: bytes) -> Table:
     delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
     rows = number_rows(split_records(text, delimiter, strict=True))
     table = mark_extra_cells(build_table(read_first_rows(rows), rows))
-    return table._replace(is_unicode=decoded.encoding != "cp1252")
+    return table._replace(encoding=classify_encoding(decoded))

@@ -1,54 +1,43 @@
 """Decides what each parsed row does to the catalog. It writes nothing."""
 
-from collections import defaultdict
-from collections.abc import Iterable
-from dataclasses import dataclass, field
-from decimal import Decimal
-from hashlib import sha256
+import dataclasses
+from collections.abc import Iterable, Sequence
 from typing import Any, NamedTuple
 from uuid import UUID, uuid4
 
 from shoplark.catalog.codes import normalize_code
+from shoplark.product_imports.catalog_index import ATTRIBUTE_NAMES, CatalogEntry, CatalogIndex, generate_sku
 from shoplark.product_imports.cells import collapse_spaces
-from shoplark.product_imports.parsing import FIELD_LABELS, QTY_FIELDS, ParsedRow
-from shoplark.product_imports.schemas import ImportField, RowAction
+from shoplark.product_imports.fields import CODE_FIELDS, FIELD_LABELS, QTY_FIELDS
+from shoplark.product_imports.parsing import ParsedRow
+from shoplark.product_imports.schemas import ImportField
 
 Values = dict[ImportField, Any]
 
-CODE_FIELDS = (ImportField.sku, ImportField.barcode)
-NEW_PRODUCT_DEFAULTS: Values = {
-    ImportField.cost: Decimal("0.00"),
-    ImportField.stock: 0,
-    ImportField.barcode: None,
-    ImportField.category: None,
-    ImportField.low_stock_at: 0,
-    ImportField.track_stock: True,
-    ImportField.archived: False,
-}
+
+class ProductPlan(NamedTuple):
+    """A row that creates or changes a product."""
+
+    row_number: int
+    notes: tuple[str, ...]
+    entry: CatalogEntry
+    old_entry: CatalogEntry | None = None
+
+    def changes_stock(self) -> bool:
+        return self.old_entry is not None and self.old_entry.stock != self.entry.stock
 
 
-class CatalogEntry(NamedTuple):
-    id: UUID
-    values: Values
-
-
-@dataclass
-class RowPlan:
-    row: ParsedRow
-    action: RowAction
-    product_id: UUID = field(default_factory=uuid4)
-    old_values: Values = field(default_factory=dict)
-    new_values: Values = field(default_factory=dict)  # For an existing product, only those that change.
-    has_stock_difference: bool = False
+@dataclasses.dataclass
+class ImportPlan:
+    creations: list[ProductPlan] = dataclasses.field(default_factory=list)
+    changes: list[ProductPlan] = dataclasses.field(default_factory=list)
+    refused_rows: list[ParsedRow] = dataclasses.field(default_factory=list)
+    unchanged_count: int = 0
+    stock_difference_count: int = 0
 
 
 class RowRefusedError(Exception):
     pass
-
-
-def generate_sku(name: str) -> str:
-    """The same name always gets the same SKU, so that a repeated import finds the product again."""
-    return f"P-{sha256(name.casefold().encode()).hexdigest()[:10].upper()}"
 
 
 def is_same_code(old_code: str, new_code: str) -> bool:
@@ -58,131 +47,114 @@ def is_same_code(old_code: str, new_code: str) -> bool:
     )
 
 
-def is_same_value(name: ImportField, old_value: Any, new_value: Any) -> bool:
-    if old_value == new_value:
-        return True
+def is_same_text(field: ImportField, old_value: Any, new_value: Any) -> bool:
+    """Return whether two unequal values are spellings of one text."""
     if not isinstance(old_value, str):
         return False
-    return (
-        is_same_code(old_value, new_value)
-        if name in CODE_FIELDS
-        else bool(collapse_spaces(old_value) == new_value)
-    )
-
-
-def clamp_negative_qtys(row: ParsedRow, values: Values) -> Values:
-    negative_fields = [name for name in QTY_FIELDS if values.get(name, 0) < 0]
-    row.notes += [f"The {FIELD_LABELS[name]} of {values[name]} becomes 0." for name in negative_fields]
-    return values | dict.fromkeys(negative_fields, 0)
+    if field in CODE_FIELDS:
+        return is_same_code(old_value, new_value)
+    return bool(collapse_spaces(old_value) == new_value)
 
 
 def find_changes(entry: CatalogEntry, values: Values) -> Values:
     return {
-        name: value for name, value in values.items() if not is_same_value(name, entry.values[name], value)
+        field: value
+        for field, value in values.items()
+        if (old_value := entry.get_value(field)) != value and not is_same_text(field, old_value, value)
     }
 
 
+def clamp_negative_qtys(row: ParsedRow, values: Values) -> None:
+    for field in QTY_FIELDS:
+        if values.get(field, 0) < 0:
+            row.notes.append(f"The {FIELD_LABELS[field]} of {values[field]} becomes 0.")
+            values[field] = 0
+
+
+def convert_to_attributes(values: Values) -> dict[str, Any]:
+    return {ATTRIBUTE_NAMES[field]: value for field, value in values.items()}
+
+
+def build_new_entry(row: ParsedRow) -> CatalogEntry:
+    for field in (ImportField.name_, ImportField.price):
+        if field not in row.values:
+            raise RowRefusedError(f"A new product needs a {FIELD_LABELS[field]}.")
+    clamp_negative_qtys(row, row.values)
+    attributes = convert_to_attributes(row.values)
+    if "sku" not in attributes:
+        attributes["sku"] = generate_sku(attributes["name"])
+    entry = CatalogEntry(id=uuid4(), **attributes)
+    return entry if entry.track_stock else entry._replace(stock=None)
+
+
 class ImportPlanner:
-    def __init__(self, catalog: Iterable[CatalogEntry], *, replaces_stock: bool) -> None:
+    def __init__(self, catalog: Sequence[CatalogEntry], *, replaces_stock: bool) -> None:
+        self.index = CatalogIndex(catalog)
         self.replaces_stock = replaces_stock
-        self.entries_by_sku: dict[str, CatalogEntry] = {}
-        self.entries_by_unpadded_sku: dict[tuple[str, str], CatalogEntry] = {}  # With the name.
-        self.entries_by_code: dict[str, CatalogEntry] = {}
-        self.existing_entries_by_name: defaultdict[str, list[CatalogEntry]] = defaultdict(list)
-        self.category_spellings: dict[str, str] = {}
         self.row_numbers_by_id: dict[UUID, int] = {}
-        for entry in catalog:
-            self.index_entry(entry)
-            sku, name = entry.values[ImportField.sku], collapse_spaces(entry.values[ImportField.name_])
-            self.existing_entries_by_name[name.casefold()].append(entry)
-            if sku.isdigit():
-                self.entries_by_unpadded_sku[sku.lstrip("0"), name] = entry
+        self.plan = ImportPlan()
 
-    def index_entry(self, entry: CatalogEntry) -> None:
-        self.entries_by_sku[normalize_code(entry.values[ImportField.sku])] = entry
-        for name in CODE_FIELDS:
-            if code := entry.values[name]:
-                self.entries_by_code[normalize_code(code)] = entry
-        if category := entry.values[ImportField.category]:
-            self.category_spellings.setdefault(category.lower(), category)
-
-    def find_entry(self, values: Values) -> CatalogEntry | None:
-        """Match by SKU. A row without one is matched by its barcode or name."""
-        name = values.get(ImportField.name_, "")
-        namesakes = self.existing_entries_by_name.get(name.casefold(), [])
-        if sku := values.get(ImportField.sku):
-            return self.entries_by_sku.get(normalize_code(sku)) or self.entries_by_unpadded_sku.get(
-                (sku, name)
-            )
-        barcode = values.get(ImportField.barcode, "")
-        entry = self.entries_by_code.get(normalize_code(barcode)) or self.entries_by_sku.get(
-            normalize_code(generate_sku(name))
+    def plan_row(self, row: ParsedRow) -> None:
+        if category := row.values.get(ImportField.category):
+            row.values[ImportField.category] = self.index.get_category_spelling(category)
+        matches = self.index.list_matches(
+            sku=row.values.get(ImportField.sku, ""),
+            barcode=row.values.get(ImportField.barcode, ""),
+            name=row.values.get(ImportField.name_, ""),
         )
-        if entry is None and len(namesakes) > 1:
+        if len(matches) > 1:
             raise RowRefusedError("Several products have this name. Add the SKU of the one you mean.")
-        return entry or next(iter(namesakes), None)
+        if matches:
+            self.plan_change(row, matches[0])
+        else:
+            self.plan_creation(row)
 
-    def plan_row(self, row: ParsedRow) -> RowPlan:
-        if not row.errors:
-            try:
-                return self.plan_valid_row(row)
-            except RowRefusedError as error:
-                row.errors.append(str(error))
-        return RowPlan(row, RowAction.refused)
+    def plan_creation(self, row: ParsedRow) -> None:
+        entry = build_new_entry(row)
+        self.reserve_codes(entry, [entry.sku, entry.barcode])
+        self.row_numbers_by_id[entry.id] = row.number
+        self.plan.creations.append(ProductPlan(row.number, tuple(row.notes), entry))
 
-    def plan_valid_row(self, row: ParsedRow) -> RowPlan:
-        values = dict(row.values)
-        if category := values.get(ImportField.category):
-            values[ImportField.category] = self.category_spellings.get(category.lower(), category)
-        entry = self.find_entry(values)
-        if entry is not None and entry.id in self.row_numbers_by_id:
-            raise RowRefusedError(
-                f"Row {self.row_numbers_by_id[entry.id]} is the same product. Give each its own SKU."
-            )
-        plan = self.plan_change(row, entry, values) if entry else plan_creation(row, values)
-
-        for name in CODE_FIELDS:
-            code = plan.new_values.get(name)
-            if (
-                code
-                and (owner := self.entries_by_code.get(normalize_code(code)))
-                and owner.id != plan.product_id
-            ):
-                raise RowRefusedError(f"{owner.values[ImportField.name_]} already uses {code}.")
-        self.index_entry(CatalogEntry(plan.product_id, plan.old_values | plan.new_values))
-        self.row_numbers_by_id[plan.product_id] = row.number
-        return plan
-
-    def plan_change(self, row: ParsedRow, entry: CatalogEntry, values: Values) -> RowPlan:
-        changes = find_changes(entry, values)
+    def plan_change(self, row: ParsedRow, old_entry: CatalogEntry) -> None:
+        if earlier_row_number := self.row_numbers_by_id.get(old_entry.id):
+            raise RowRefusedError(f"Row {earlier_row_number} is the same product. Give each its own SKU.")
+        changes = find_changes(old_entry, row.values)
         has_stock_difference = (
             ImportField.stock in changes
-            and max(changes[ImportField.stock], 0) != entry.values[ImportField.stock]
-            and (entry.values | changes)[ImportField.track_stock]
+            and max(changes[ImportField.stock], 0) != old_entry.stock
+            and changes.get(ImportField.track_stock, old_entry.track_stock)
         )
         # A file's quantities are out of date after the next sale, so they replace the stock only on request.
         if not (has_stock_difference and self.replaces_stock):
             changes.pop(ImportField.stock, None)
-        changes = find_changes(entry, clamp_negative_qtys(row, changes))
-        return RowPlan(
-            row,
-            RowAction.changed if changes else RowAction.unchanged,
-            entry.id,
-            entry.values,
-            changes,
-            has_stock_difference,
-        )
+        clamp_negative_qtys(row, changes)
+
+        entry = old_entry._replace(**convert_to_attributes(changes))
+        if entry == old_entry:
+            self.plan.unchanged_count += 1
+        else:
+            self.reserve_codes(entry, map(changes.get, CODE_FIELDS))
+            self.plan.changes.append(ProductPlan(row.number, tuple(row.notes), entry, old_entry))
+        self.row_numbers_by_id[entry.id] = row.number
+        self.plan.stock_difference_count += has_stock_difference
+
+    def reserve_codes(self, entry: CatalogEntry, new_codes: Iterable[str | None]) -> None:
+        for code in filter(None, new_codes):
+            if (owner := self.index.find_by_code(code)) and owner.id != entry.id:
+                raise RowRefusedError(f"{owner.name} already uses {code}.")
+        self.index.add_entry(entry)
 
 
-def plan_creation(row: ParsedRow, values: Values) -> RowPlan:
-    for name in (ImportField.name_, ImportField.price):
-        if name not in values:
-            raise RowRefusedError(f"A new product needs a {FIELD_LABELS[name]}.")
-    new_values = (
-        NEW_PRODUCT_DEFAULTS
-        | {ImportField.sku: generate_sku(values[ImportField.name_])}
-        | clamp_negative_qtys(row, values)
-    )
-    if not new_values[ImportField.track_stock]:
-        new_values[ImportField.stock] = None
-    return RowPlan(row, RowAction.new, new_values=new_values)
+def plan_import(
+    rows: Iterable[ParsedRow], catalog: Sequence[CatalogEntry], *, replaces_stock: bool
+) -> ImportPlan:
+    planner = ImportPlanner(catalog, replaces_stock=replaces_stock)
+    for row in rows:
+        if not row.errors:
+            try:
+                planner.plan_row(row)
+            except RowRefusedError as error:
+                row.errors.append(str(error))
+        if row.errors:
+            planner.plan.refused_rows.append(row)
+    return planner.plan

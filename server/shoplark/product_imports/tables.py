@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable, Iterator, Sequence
 from decimal import Decimal
+from enum import Enum, auto
 from itertools import islice
 from typing import NamedTuple
 
@@ -12,6 +13,8 @@ from shoplark.product_imports.columns import count_known_headers
 MAX_PRODUCT_ROWS = 50_000
 MAX_SHEET_ROWS = 4 * MAX_PRODUCT_ROWS  # Including empty ones.
 MAX_COLUMNS = 200
+MAX_QUOTED_LENGTH = 60
+CELL_CACHE_SIZE = 8192
 MAX_ROWS_BEFORE_HEADER = 30
 MIN_KNOWN_HEADERS = 2  # A single known word, such as "Item", can be a value.
 DIGIT = re.compile(r"[0-9]")
@@ -31,7 +34,7 @@ Cell = str | Decimal | InvalidCell
 
 class SheetRow(NamedTuple):
     number: int  # As a spreadsheet shows it.
-    cells: list[Cell]
+    cells: tuple[Cell, ...]
     width: int  # With the trailing empty cells, which `cells` leaves out.
     has_extra_cells: bool = False
 
@@ -39,11 +42,17 @@ class SheetRow(NamedTuple):
         return self.cells[index] if index is not None and index < len(self.cells) else ""
 
 
+class TextEncoding(Enum):
+    unicode = auto()
+    ascii = auto()  # The same bytes in UTF-8 and in the legacy encodings.
+    legacy = auto()  # Read as Windows-1252.
+
+
 class Table(NamedTuple):
     headers: list[str]
     header_width: int
     rows: list[SheetRow]
-    is_unicode: bool = True
+    encoding: TextEncoding = TextEncoding.unicode
 
 
 class HeaderScore(NamedTuple):
@@ -72,6 +81,10 @@ def format_cell(cell: Cell) -> str:
     return f"{cell:f}" if isinstance(cell, Decimal) else cell.text
 
 
+def shorten_cell(cell: Cell) -> str:
+    return format_cell(cell)[:MAX_QUOTED_LENGTH]
+
+
 def strip_text(text: str) -> str:
     """Remove outer spaces, including those of zero width."""
     return text.strip().strip("\u200b\ufeff ")
@@ -87,7 +100,7 @@ def number_rows(rows: Iterable[Iterable[Cell]]) -> Iterator[SheetRow]:
         while cells and cells[-1] == "":
             cells.pop()
         if cells:
-            yield SheetRow(number, cells, width)
+            yield SheetRow(number, tuple(cells), width)
 
 
 def score_header(row: SheetRow) -> HeaderScore:

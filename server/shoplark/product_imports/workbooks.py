@@ -5,11 +5,13 @@ import re
 from collections.abc import Iterator
 from contextlib import closing
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any
 from zipfile import ZipFile
 
 from shoplark.core.errors import ApiError, InvalidInputError, TooLargeError
 from shoplark.product_imports.tables import (
+    CELL_CACHE_SIZE,
     Cell,
     InvalidCell,
     Table,
@@ -49,6 +51,14 @@ def apply_padded_format(value: int, number_format: str) -> str:
     return "".join(next(parts) if token == "0" else token.strip('"\\') for token in tokens).strip()
 
 
+@lru_cache(maxsize=CELL_CACHE_SIZE)
+def convert_number(value: float, number_format: str) -> Cell:
+    if 0 <= value < 10**15 and value % 1 == 0 and PADDED_FORMAT.fullmatch(number_format):
+        return apply_padded_format(int(value), number_format)
+    # A spreadsheet keeps 15 significant digits; the rest is floating-point noise.
+    return Decimal(f"{value:z.15g}")
+
+
 def convert_cell(cell: Any) -> Cell:
     match value := cell.value:
         case None:
@@ -56,10 +66,7 @@ def convert_cell(cell: Any) -> Cell:
         case str() | bool():
             return strip_text(str(value))
         case int() | float():
-            # A spreadsheet keeps 15 significant digits; the rest is floating-point noise.
-            if 0 <= value < 10**15 and value % 1 == 0 and PADDED_FORMAT.fullmatch(cell.number_format):
-                return apply_padded_format(int(value), cell.number_format)
-            return Decimal(f"{value:.15g}")
+            return convert_number(value, cell.number_format)
     return InvalidCell(str(value).removesuffix(" 00:00:00"), DATE_CAUSE)
 
 

@@ -3,11 +3,12 @@
 import pytest
 
 from shoplark.core.errors import ApiError
-from shoplark.product_imports.parsing import parse_rows, resolve_layout
+from shoplark.product_imports.layout import resolve_layout
+from shoplark.product_imports.parsing import parse_rows
 
 
 def parse_table(table, mapping=None, location_names=(), currency="USD"):
-    return parse_rows(table, resolve_layout(table, mapping or {}, location_names).mapping, currency)
+    return list(parse_rows(table, resolve_layout(table, mapping or {}, location_names).mapping, currency))
 
 
 def list_results(table, **options):

@@ -1,5 +1,7 @@
+import pytest
+
 from shoplark.product_imports.csv_files import read_csv
-from tests.product_imports.reading import catch_refusal, parse_table
+from tests.product_imports.reading import catch_refusal, list_results, parse_table
 from tests.support.api import read_refusal
 from tests.support.imports import import_file, read_catalog, request_import
 
@@ -11,6 +13,22 @@ async def test_warehouse_selects_its_stock_column_beside_the_general_price(shop,
 
     price, [level] = (await read_catalog(shop, "price", "stockLevels"))["Tea"]
     assert (price, level["warehouseId"], level["qty"]) == ("4.50", other_store["warehouseId"], 7)
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        "Art.-Nr.;Bezeichnung;Verkaufspreis;Einkaufspreis;Bestand;Kategorie",
+        "Référence;Désignation;Prix de vente;Prix d’achat;Quantité;Catégorie",
+        "Referencia;Nombre del producto;PVP;Coste;Existencias;Categoría",
+    ],
+)
+def test_german_french_and_spanish_headers_are_recognized(header):
+    results = list_results(read_csv(f"{header}\nT-1;Sencha;4,50;2,10;8;Tea\n".encode()))
+
+    assert results == [
+        {"sku": "T-1", "name": "Sencha", "price": "4.50", "cost": "2.10", "stock": "8", "category": "Tea"}
+    ]
 
 
 def test_ambiguous_column_is_not_guessed():

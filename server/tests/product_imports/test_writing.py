@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from shoplark.core.middleware import MAX_BODY_BYTES_BY_PATH
-from shoplark.product_imports import service, writing
+from shoplark.product_imports import responses, service, writing
 from tests.support.api import get_json, list_values, read_refusal
 from tests.support.finance import select_fields
 from tests.support.imports import get_counts, import_file, read_catalog, request_import
@@ -92,11 +92,11 @@ async def test_concurrent_imports_of_one_file_create_each_product_once(shop):
 
 
 async def test_sale_does_not_wait_for_an_import_that_changes_its_product(shop, product, monkeypatch):
-    async def write_plans_and_sell(*arguments):
-        await writing.write_plans(*arguments)
+    async def write_plan_and_sell(*arguments):
+        await writing.write_plan(*arguments)
         await asyncio.wait_for(shop.create_sale(product), TIMEOUT_SECONDS)
 
-    monkeypatch.setattr(service, "write_plans", write_plans_and_sell)
+    monkeypatch.setattr(service, "write_plan", write_plan_and_sell)
 
     await import_file(shop, f"SKU,Barcode\n{product['sku']},555\n")
 
@@ -104,7 +104,7 @@ async def test_sale_does_not_wait_for_an_import_that_changes_its_product(shop, p
 
 
 async def test_long_preview_counts_every_row_and_lists_those_with_messages_first(shop, monkeypatch):
-    monkeypatch.setattr(service, "MAX_LISTED_ROWS", 2)
+    monkeypatch.setattr(responses, "MAX_LISTED_ROWS", 2)
 
     result = await import_file(shop, "Name,Price,Stock\nA,1,1\nB,1,1\nC,1,-1\n", dryRun=True)
 
