@@ -18,8 +18,13 @@ def get_currency_digits(currency: str) -> int:
     return min(get_currency_precision(currency), STORED_DIGITS)
 
 
+@cache
+def get_minor_unit(currency: str) -> Decimal:
+    return Decimal(10) ** -get_currency_digits(currency)
+
+
 def round_money(amount: Decimal, currency: str, rounding: str = ROUND_HALF_UP) -> Decimal:
-    return amount.quantize(Decimal(10) ** -get_currency_digits(currency), rounding)
+    return amount.quantize(get_minor_unit(currency), rounding)
 
 
 def check_minor_unit(amount: Decimal | None, currency: str, *, field: str) -> None:
