@@ -23,7 +23,7 @@ class TaxRate(CompanyEntity):
     __tablename__ = "tax_rates"
     __table_args__ = (
         UniqueConstraint("company_id", "id"),
-        Index("uq_tax_rates_name", "company_id", text("lower(name)"), unique=True),
+        Index("uq_tax_rates_name", "company_id", text("lower(name)"), "percent", unique=True),
         Index("uq_tax_rates_default", "company_id", unique=True, postgresql_where=text("is_default")),
         CheckConstraint("percent BETWEEN 0 AND 100", "percent"),
     )

@@ -42,7 +42,7 @@ SELECT_TAX_RATES = select(
 
 async def list_tax_rates(session: AsyncSession, member: Member, query: PageQuery) -> Page[TaxRateResponse]:
     statement = SELECT_TAX_RATES.where(TaxRate.company_id == member.company_id)
-    return await fetch_page(session, statement, query, TaxRateResponse, sort_key=[TaxRate.name])
+    return await fetch_page(session, statement, query, TaxRateResponse, sort_key=[TaxRate.name, TaxRate.id])
 
 
 async def get_tax_rate(session: AsyncSession, tax_rate_id: UUID) -> TaxRateResponse:
@@ -87,7 +87,9 @@ async def store_tax_rate(
     for name in TaxRateRequest.model_fields:
         setattr(tax_rate, name, getattr(request, name))
     session.add(tax_rate)
-    duplicate_error = ConflictError("duplicate_name", "Another tax rate has that name.", field="name")
+    duplicate_error = ConflictError(
+        "duplicate_name", "Another tax rate has that name and percentage.", field="name"
+    )
     with translate_constraint_errors(
         {"uq_tax_rates_name": duplicate_error, "pk_tax_rates": IdConflictError()}
     ):

@@ -145,6 +145,7 @@ class SalePayment(SalePart):
     __table_args__ = (
         build_company_foreign_key("sale_id", "sales"),
         Index(None, "company_id", "method", "at", postgresql_include=["store_id", "sale_id", "amount"]),
+        Index("ix_sale_payments_split", "sale_id", postgresql_where=text("position = 1")),
         CheckConstraint("amount >= 0 AND tendered >= amount", "amounts"),
     )
 

@@ -28,6 +28,14 @@ async def test_names_are_unique_ignoring_case(owner):
     assert read_refusal(response) == (409, "duplicate_name")
 
 
+async def test_rates_with_different_percentages_can_share_a_name(owner):
+    await create_tax_rate(owner)
+
+    reduced_rate = await create_tax_rate(owner, percent="5")
+
+    assert (reduced_rate["name"], reduced_rate["percent"]) == ("VAT", "5.000")
+
+
 @pytest.mark.parametrize("percent", ["-1", "100.001", "8.8751"])
 async def test_invalid_percent_is_refused(owner, percent):
     response = await owner.post("/tax-rates", json=INCLUDED_TAX | {"percent": percent})
