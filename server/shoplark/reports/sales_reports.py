@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from sqlalchemy import literal, null, select
+from sqlalchemy import JSON, ColumnElement, Text, case, cast, exists, func, literal, null, select
 
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Store
@@ -11,12 +11,25 @@ from shoplark.core.spreadsheet_text import escape_code, escape_text
 from shoplark.employees.people import PEOPLE, select_person_name
 from shoplark.finance.scope import Scope
 from shoplark.reports.streaming import Cells, Report, ReportSection, format_date_and_time
-from shoplark.sales.models import Refund, RefundLine, Sale, SaleChannel, SaleLine, SaleStatus
+from shoplark.sales.models import (
+    PaymentMethod,
+    Refund,
+    RefundLine,
+    Sale,
+    SaleChannel,
+    SaleLine,
+    SalePayment,
+    SaleStatus,
+)
 
 AMOUNT_HEADER = ["Total", "Tax", "Income", "Cost", "Gross profit"]
 CHANNEL_NAMES = {SaleChannel.offline: "store", SaleChannel.online: "online"}
 REFUND_STATUS = literal("refund")
 ZERO = Decimal("0.00")
+ZERO_BY_METHOD: dict[str, Decimal] = dict.fromkeys(PaymentMethod, ZERO)
+
+# The method and amount of each payment.
+Payments = list[tuple[str, str | Decimal]]
 
 
 def build_amount_cells(status: str, total: Decimal, tax: Decimal, cost: Decimal) -> Cells:
@@ -24,6 +37,22 @@ def build_amount_cells(status: str, total: Decimal, tax: Decimal, cost: Decimal)
         return total, ZERO, ZERO, ZERO, ZERO
     income = total - tax
     return total, tax, income, cost, income - cost
+
+
+def select_split_payments() -> ColumnElement[Payments | None]:
+    """Select the payments of a Sale that has several. Those of the others need no lookup."""
+    is_own_payment = SalePayment.sale_id == Sale.id
+    payment = func.json_build_array(SalePayment.method, cast(SalePayment.amount, Text))
+    payments = select(func.json_agg(payment, type_=JSON)).where(is_own_payment).scalar_subquery()
+    return case((exists().where(is_own_payment, SalePayment.position == 1), payments))
+
+
+def build_payment_cells(status: str, method: str, total: Decimal, split_payments: Payments | None) -> Cells:
+    amounts = ZERO_BY_METHOD.copy()
+    if status is not SaleStatus.voided:
+        for paid_method, amount in split_payments or [(method, total)]:
+            amounts[paid_method] += Decimal(amount)
+    return list(amounts.values())
 
 
 def build_sales_report(scope: Scope) -> Report:
@@ -37,7 +66,14 @@ def build_sales_report(scope: Scope) -> Report:
     )
     sales = (
         receipts.add_columns(
-            Sale.at, Sale.status, PEOPLE.c.full_name, Sale.payment, Sale.total, Sale.tax, Sale.cost
+            Sale.at,
+            Sale.status,
+            PEOPLE.c.full_name,
+            Sale.payment,
+            Sale.total,
+            Sale.tax,
+            Sale.cost,
+            select_split_payments().label("split_payments"),
         )
         .outerjoin(PEOPLE, is_cashier)
         .where(scope.get_sales_filter().match_rows(Sale))
@@ -51,13 +87,15 @@ def build_sales_report(scope: Scope) -> Report:
             -Refund.total,
             -Refund.tax,
             -Refund.cost,
+            null(),
         )
         .join(Refund, Refund.sale_id == Sale.id)
         .where(scope.get_sales_filter().match_rows(Refund))
     )
 
     def build_cells(row: AnyRow) -> Cells:
-        receipt_code, external_ref, channel, store, at, status, cashier, payment, total, tax, cost, *_ = row
+        receipt_code, external_ref, channel, store, at, status, cashier, payment, *amounts = row
+        total, tax, cost, split_payments, _ = amounts
         return (
             *format_date_and_time(at, scope.member.timezone),
             receipt_code,
@@ -68,6 +106,7 @@ def build_sales_report(scope: Scope) -> Report:
             payment,
             *build_amount_cells(status, total, tax, cost),
             escape_code(external_ref),
+            *build_payment_cells(status, payment, total, split_payments),
         )
 
     header = ["Date", "Time", "Receipt", "Status", "Store", "Channel", "Cashier", "Payment"]
@@ -75,7 +114,7 @@ def build_sales_report(scope: Scope) -> Report:
         ReportSection(sales, [Sale.at, Sale.id], build_cells),
         ReportSection(refunds, [Refund.at, Refund.id], build_cells),
     ]
-    return Report([*header, *AMOUNT_HEADER, "Order reference"], sections)
+    return Report([*header, *AMOUNT_HEADER, "Order reference", *map(str.capitalize, PaymentMethod)], sections)
 
 
 def build_sale_lines_report(scope: Scope) -> Report:
