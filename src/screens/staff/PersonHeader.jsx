@@ -1,12 +1,13 @@
-import {Avatar, Card, Row, Stack, Text} from '../../components';
+import {PersonAvatar} from './PersonAvatar';
+import {Card, Row, Stack, Text} from '../../components';
 
-export function PersonHeader({fullName, subtitle}) {
+export function PersonHeader({person, subtitle}) {
   return (
     <Card>
       <Row gap="lg">
-        <Avatar name={fullName} size={56} />
+        <PersonAvatar person={person} size={56} />
         <Stack flex={1}>
-          <Text variant="heading">{fullName}</Text>
+          <Text variant="heading">{person.fullName}</Text>
           <Text variant="caption">{subtitle}</Text>
         </Stack>
       </Row>

@@ -1,8 +1,10 @@
 import {IconTile, ListRow} from '../../components';
-import {ApprovalRow, useApprovals} from './approvals/approvals';
+import {ApprovalRow} from './approvals/ApprovalRow';
+import {useApprovals} from './approvals/useApprovals';
 import {InviteRow} from './invites/InviteRow';
 import {ListPreview} from './ListPreview';
-import {OwnShiftRow, useUpcomingShifts} from './schedule/OwnShiftsScreen';
+import {OwnShiftRow} from './schedule/OwnShiftRow';
+import {useUpcomingShifts} from './schedule/useUpcomingShifts';
 import {useInvites} from '../../services/api/invites';
 
 export function ApprovalsPreview() {
@@ -10,8 +12,8 @@ export function ApprovalsPreview() {
   return (
     <ListPreview
       title="Approvals"
+      routeName="Approvals"
       query={query}
-      items={query.data}
       renderRow={approval => <ApprovalRow key={approval.id} approval={approval} />}
       emptyRow={
         <ListRow
@@ -29,6 +31,7 @@ export function InvitesPreview() {
   return (
     <ListPreview
       title="Invites"
+      routeName="Invites"
       query={query}
       items={query.data?.filter(invite => invite.status === 'open')}
       renderRow={invite => <InviteRow key={invite.id} invite={invite} />}
@@ -49,7 +52,6 @@ export function OwnShiftsPreview() {
       title="Coming up"
       routeName="OwnShifts"
       query={query}
-      items={query.data}
       renderRow={shift => <OwnShiftRow key={shift.id} shift={shift} />}
       emptyRow={
         <ListRow

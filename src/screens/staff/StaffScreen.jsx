@@ -1,15 +1,13 @@
 import {useQueryClient} from '@tanstack/react-query';
 
 import {
-  Button,
   IconButton,
   IconTile,
   ListRow,
-  Row,
   RowGroup,
   Screen,
   Section,
-  SheetButton,
+  ShortcutRow,
   ShortcutTile,
   SplitView,
   TabHeader,
@@ -21,7 +19,7 @@ import {refetchQueryRoots} from '../../services/queryClient';
 import {useLayout} from '../../theme';
 import {ClockCard} from '../common/clock/ClockCard';
 import {ConnectionBanner} from '../common/ConnectionBanner';
-import {NewInviteSheet} from './invites/NewInviteSheet';
+import {InviteButton} from './invites/InviteButton';
 import {ApprovalsPreview, InvitesPreview, OwnShiftsPreview} from './StaffPreviews';
 import {TimeToCheck, WorkingNow} from './timesheets/AttendanceSections';
 
@@ -60,11 +58,9 @@ export function StaffScreen({navigation}) {
           </Text>
         }>
         {canManageStaff && (
-          <SheetButton
-            {...(isDesktop ? {component: Button, isSmall: true} : {component: IconButton})}
+          <InviteButton
             icon="account-plus-outline"
-            label="Invite someone"
-            renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
+            {...(isDesktop ? {isSmall: true} : {component: IconButton})}
           />
         )}
       </TabHeader>
@@ -74,7 +70,7 @@ export function StaffScreen({navigation}) {
   const mainSections = (
     <>
       <ClockCard />
-      <Row gap="sm" align="stretch">
+      <ShortcutRow>
         {shortcuts.map(routeName => (
           <ShortcutTile
             key={routeName}
@@ -82,7 +78,7 @@ export function StaffScreen({navigation}) {
             onPress={() => navigation.navigate(routeName)}
           />
         ))}
-      </Row>
+      </ShortcutRow>
       {canManageTime && (
         <>
           <ApprovalsPreview />

@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 
+import {ApplicantSummary} from './ApplicantSummary';
+import {RejectSheet} from './RejectSheet';
 import {
   Button,
   Card,
   DiscardGuard,
   EmptyView,
   ErrorNotice,
-  Notice,
   QueryFallback,
   Row,
   RowGroup,
@@ -26,54 +27,14 @@ import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useApplication, useApproveApplication} from '../../../services/api/applications';
 import {useLayout} from '../../../theme';
-import {formatLocalDate} from '../../../utils/dates';
+import {getAccessibleData} from '../../../utils/queries';
 import {AuditRow} from '../../common/AuditRow';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {APPLICATION_BADGES} from '../../common/hiringLabels';
 import {PayFields, PositionFields, WorkingTimeFields} from '../JobFields';
 import {buildPayTerms, buildPayValues, buildWorkingTime} from '../jobTerms';
-import {MaskedIdPhoto, PersonalDetails} from '../PersonalDetails';
-import {DeletePersonButton, HiddenPersonNotice} from '../PersonDeletion';
-import {PersonHeader} from '../PersonHeader';
-import {RejectSheet} from './RejectSheet';
 
 const TITLE = 'Entry application';
-
-function ApplicantSummary({application}) {
-  const navigation = useNavigation();
-  return (
-    <>
-      <PersonHeader
-        fullName={application.fullName}
-        subtitle={`Can start on ${formatLocalDate(application.startDate)}`}
-      />
-      {application.employeesWithSameIdNumber.map(({id, fullName}) => (
-        <Notice
-          key={id}
-          tone="warning"
-          message={`${fullName} has the same ID number`}
-          detail="Check the photo before you approve."
-          action={{label: 'View', onPress: () => navigation.navigate('Employee', {employeeId: id})}}
-        />
-      ))}
-      {application.status === 'submitted' && application.employeeId && (
-        <Notice message="This person has worked here before." />
-      )}
-      {application.rejectReason && (
-        <Notice
-          tone="danger"
-          icon="close-circle-outline"
-          message="Rejected"
-          detail={application.rejectReason}
-        />
-      )}
-      {application.photoPath && <MaskedIdPhoto path={application.photoPath} />}
-      {application.email && <PersonalDetails person={application} />}
-      {application.isHidden && <HiddenPersonNotice />}
-      {application.status === 'rejected' && application.email && <DeletePersonButton person={application} />}
-    </>
-  );
-}
 
 function ApplicationHistory({history}) {
   const {formatInstant} = useFormatters();
@@ -171,9 +132,9 @@ function ApplicationReview({application, onRefresh}) {
 
 export function ApplicationReviewScreen({route}) {
   const query = useApplication(route.params.applicationId);
-  // After a withdrawal the server refuses the refetch, and the cached details must not stay on screen.
-  if (query.data && !query.error?.isRefusal) {
-    return <ApplicationReview key={query.data.id} application={query.data} onRefresh={query.refetch} />;
+  const application = getAccessibleData(query);
+  if (application) {
+    return <ApplicationReview key={application.id} application={application} onRefresh={query.refetch} />;
   }
   return (
     <Screen header={<ScreenHeader title={TITLE} />}>

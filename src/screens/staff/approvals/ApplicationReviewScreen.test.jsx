@@ -135,6 +135,14 @@ test('an employee with the same ID number in another spelling is named and linke
   expect(await screen.findByText(member.email)).toBeOnTheScreen();
 });
 
+test('a start date in the past is pointed out', async () => {
+  applicant = await createApplicant(shop, {startDate: '2020-01-06'});
+
+  await renderReview();
+
+  expect(screen.getByText('Their start date has passed')).toBeOnTheScreen();
+});
+
 describe('approving', () => {
   test('hires the applicant with the job details entered', async () => {
     await shop.addStore('Harbor');

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {Avatar, ListRow, StatusBadge} from '../../../components';
+import {ListRow, StatusBadge} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {formatLocalDate} from '../../../utils/dates';
 import {APPLICATION_BADGES} from '../../common/hiringLabels';
 import {ROLE_LABELS} from '../../common/labels';
+import {PersonAvatar} from '../PersonAvatar';
 
 export function ApplicationRow({application}) {
   const navigation = useNavigation();
@@ -15,7 +16,7 @@ export function ApplicationRow({application}) {
     : formatInstant(application.changedAt, 'date');
   return (
     <ListRow
-      leading={<Avatar name={application.fullName} />}
+      leading={<PersonAvatar person={application} />}
       title={application.fullName}
       subtitle={`${ROLE_LABELS[application.role]} · ${date}`}
       trailing={

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
-import {ApprovalRow, useApprovals} from './approvals';
+import {ApprovalRow} from './ApprovalRow';
+import {useApprovals} from './useApprovals';
 import {
   CardList,
   EmptyView,
@@ -8,11 +9,10 @@ import {
   Screen,
   ScreenHeader,
   SegmentedControl,
-  SheetButton,
 } from '../../../components';
 import {usePermission} from '../../../hooks/useWorkspace';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
-import {NewInviteSheet} from '../invites/NewInviteSheet';
+import {InviteButton} from '../invites/InviteButton';
 
 const VIEW_OPTIONS = [
   {value: 'waiting', label: 'Waiting'},
@@ -40,13 +40,7 @@ export function ApprovalsScreen() {
       message={
         canHire ? 'Applications and leave requests arrive here.' : 'Your team’s leave requests arrive here.'
       }>
-      {canHire && (
-        <SheetButton
-          label="Invite someone"
-          icon="plus"
-          renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
-        />
-      )}
+      {canHire && <InviteButton />}
     </EmptyView>
   );
 

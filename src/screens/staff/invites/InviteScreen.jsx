@@ -27,7 +27,7 @@ import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useAuthOptions} from '../../../services/api/account';
 import {useEmailInvite, useInvite, useRevokeInvite} from '../../../services/api/invites';
-import {createStyles, lightTheme, radii, spacing} from '../../../theme';
+import {createStyles, lightTheme, radii, spacing, useLayout} from '../../../theme';
 import {ConnectionBanner, OfflineNotice} from '../../common/ConnectionBanner';
 import {EmailField} from '../../common/EmailField';
 import {describePosition, formatInviteCode} from '../../common/hiringLabels';
@@ -134,6 +134,7 @@ function InviteCard({invite}) {
 }
 
 export function InviteScreen({route}) {
+  const {isDesktop} = useLayout();
   const query = useInvite(route.params.inviteId);
   const invite = query.data;
   const isOpen = invite?.status === 'open';
@@ -145,18 +146,16 @@ export function InviteScreen({route}) {
       <ConnectionBanner />
     </>
   );
+  const sendButtons = isOpen && <SendButtons invite={invite} />;
   const skeleton = (
     <LoadingView>
       <Skeleton height={400} />
     </LoadingView>
   );
   return (
-    <Screen
-      isNarrow
-      header={header}
-      footer={isOpen && <SendButtons invite={invite} />}
-      onRefresh={query.refetch}>
+    <Screen isNarrow header={header} footer={!isDesktop && sendButtons} onRefresh={query.refetch}>
       {invite ? <InviteCard invite={invite} /> : <QueryFallback query={query} skeleton={skeleton} />}
+      {isDesktop && sendButtons}
       {isOpen && (
         <SheetButton
           label="Revoke invite"

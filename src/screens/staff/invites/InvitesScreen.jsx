@@ -1,13 +1,12 @@
+import {InviteButton} from './InviteButton';
 import {describeInviteState, INVITE_BADGES} from './inviteLabels';
 import {InviteRow} from './InviteRow';
-import {NewInviteSheet} from './NewInviteSheet';
 import {
   CardList,
   EmptyView,
   QueryFallback,
   Screen,
   ScreenHeader,
-  SheetButton,
   StatusBadge,
   Text,
 } from '../../../components';
@@ -15,12 +14,6 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useInvites} from '../../../services/api/invites';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {describePosition, formatInviteCode} from '../../common/hiringLabels';
-
-function NewInviteButton(props) {
-  return (
-    <SheetButton icon="plus" renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />} {...props} />
-  );
-}
 
 function renderStatus(invite) {
   return <StatusBadge {...INVITE_BADGES[invite.status]} />;
@@ -34,7 +27,7 @@ export function InvitesScreen({navigation}) {
   const header = (
     <>
       <ScreenHeader title="Invite codes">
-        <NewInviteButton label="New" aria-label="New invite" isSmall />
+        <InviteButton label="New" aria-label="New invite" isSmall />
       </ScreenHeader>
       <ConnectionBanner />
     </>
@@ -45,7 +38,7 @@ export function InvitesScreen({navigation}) {
       sideIcons={['qrcode', 'email-outline']}
       title="No invites yet"
       message="Send a code or a link to the person you want to hire.">
-      <NewInviteButton label="Invite someone" />
+      <InviteButton />
     </EmptyView>
   );
 

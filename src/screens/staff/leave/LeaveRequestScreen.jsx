@@ -20,6 +20,7 @@ import {useToday} from '../../../hooks/useFormatters';
 import {useMembership, usePermission} from '../../../hooks/useWorkspace';
 import {useLeaveRequest} from '../../../services/api/leave';
 import {formatDateRange, formatLocalDate, formatShortDateRange, getLocalDate} from '../../../utils/dates';
+import {getAccessibleData} from '../../../utils/queries';
 import {formatTimeRange} from '../../../utils/shifts';
 import {joinParts} from '../../../utils/text';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
@@ -79,7 +80,10 @@ function LeaveDetails({request}) {
   const isActive = request.status === 'pending' || request.status === 'approved';
   return (
     <>
-      <PersonHeader fullName={request.employeeName} subtitle={`${LEAVE_TYPES[request.type].label} leave`} />
+      <PersonHeader
+        person={{fullName: request.employeeName}}
+        subtitle={`${LEAVE_TYPES[request.type].label} leave`}
+      />
       {request.rejectReason && (
         <Notice
           tone="danger"
@@ -105,7 +109,7 @@ function LeaveDetails({request}) {
 export function LeaveRequestScreen({route}) {
   const {employeeId} = useMembership();
   const query = useLeaveRequest(route.params.leaveId);
-  const request = query.error?.isRefusal ? undefined : query.data;
+  const request = getAccessibleData(query);
   const canCancel = request?.status === 'pending' && request.employeeId === employeeId;
   const header = (
     <>

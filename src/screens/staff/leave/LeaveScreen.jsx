@@ -11,7 +11,7 @@ import {
   ScreenHeader,
   Skeleton,
 } from '../../../components';
-import {useMembership} from '../../../hooks/useWorkspace';
+import {useMembership, usePermission} from '../../../hooks/useWorkspace';
 import {useLeaveBalance, useLeaveRequests} from '../../../services/api/leave';
 import {useBadgeCounts} from '../../../services/api/notifications';
 import {useLayout} from '../../../theme';
@@ -20,6 +20,7 @@ import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 export function LeaveScreen({navigation}) {
   const {isDesktop} = useLayout();
+  const canDecide = usePermission('manage_time');
   const balanceQuery = useLeaveBalance();
   const query = useLeaveRequests({employeeId: useMembership().employeeId});
   const {pendingLeaveCount} = useBadgeCounts();
@@ -34,11 +35,15 @@ export function LeaveScreen({navigation}) {
   );
   const listHeader = (
     <>
-      {pendingLeaveCount > 0 && (
+      {canDecide && (
         <Notice
           tone="teal"
           icon="account-check-outline"
-          message={`${formatPlural(pendingLeaveCount, 'request')} for you to decide`}
+          message={
+            pendingLeaveCount > 0
+              ? `${formatPlural(pendingLeaveCount, 'request')} for you to decide`
+              : 'Your team’s requests are all decided'
+          }
           action={{label: 'View', onPress: () => navigation.navigate('Approvals')}}
         />
       )}

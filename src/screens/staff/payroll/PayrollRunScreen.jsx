@@ -23,6 +23,7 @@ import {usePayrollRun} from '../../../services/api/payroll';
 import {useLayout} from '../../../theme';
 import {formatMinutes, formatPeriod} from '../../../utils/dates';
 import {isPositive} from '../../../utils/money';
+import {getAccessibleData} from '../../../utils/queries';
 import {formatPlural} from '../../../utils/text';
 import {AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
@@ -57,9 +58,8 @@ const AMOUNT_TITLES = {
   deductions: 'Deductions',
   net: 'Net',
 };
-const COLUMNS = [
-  PERSON_COLUMN,
-  {title: 'Notes', flex: 1.2, renderCell: renderIssues},
+const ISSUES_COLUMN = {title: 'Notes', flex: 1.2, renderCell: renderIssues};
+const NUMERIC_COLUMNS = [
   {
     title: 'Regular',
     flex: 1.2,
@@ -78,6 +78,11 @@ const COLUMNS = [
     renderCell: payslip => <AmountCell value={payslip[name]} variant={name === 'net' ? 'strong' : 'body'} />,
   })),
 ];
+
+function listColumns(payslips) {
+  const hasIssues = payslips.some(payslip => payslip.issues.length > 0);
+  return [PERSON_COLUMN, ...(hasIssues ? [ISSUES_COLUMN] : []), ...NUMERIC_COLUMNS];
+}
 
 function PayslipRow({payslip, onPress}) {
   const {formatMoney} = useFormatters();
@@ -106,7 +111,8 @@ export function PayrollRunScreen({navigation, route}) {
   const {isDesktop} = useLayout();
   const fitsTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
   const query = usePayrollRun(route.params.runId);
-  const run = query.error?.isRefusal ? undefined : query.data;
+  const run = getAccessibleData(query);
+  const payslips = run?.payslips ?? [];
   const finalizeButton = run?.status === 'draft' && (
     <SheetButton
       label="Finalize payroll"
@@ -150,8 +156,8 @@ export function PayrollRunScreen({navigation, route}) {
     <Screen hasOwnList header={header} footer={!isDesktop && finalizeButton}>
       <CardList
         header={summary}
-        items={run?.payslips ?? []}
-        columns={fitsTable ? COLUMNS : undefined}
+        items={payslips}
+        columns={fitsTable ? listColumns(payslips) : undefined}
         renderRow={(payslip, onPress) => <PayslipRow payslip={payslip} onPress={onPress} />}
         onPressItem={({runId, employeeId}) => navigation.navigate('Payslip', {runId, employeeId})}
         emptyView={

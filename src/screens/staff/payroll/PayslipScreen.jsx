@@ -21,6 +21,7 @@ import {
 import {useMembership} from '../../../hooks/useWorkspace';
 import {usePayslip} from '../../../services/api/payroll';
 import {formatLocalDate, formatMinutes, formatPeriod} from '../../../utils/dates';
+import {getAccessibleData} from '../../../utils/queries';
 import {joinParts} from '../../../utils/text';
 import {Amount, AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
@@ -92,7 +93,7 @@ export function PayslipScreen({route}) {
   const ownEmployeeId = useMembership().employeeId;
   const {runId, employeeId = ownEmployeeId} = route.params;
   const query = usePayslip({runId, employeeId});
-  const payslip = query.error?.isRefusal ? undefined : query.data;
+  const payslip = getAccessibleData(query);
   const header = (
     <>
       <ScreenHeader title={payslip?.employeeName ?? 'Payslip'}>

@@ -1,43 +1,10 @@
-import {
-  CardList,
-  EmptyView,
-  IconTile,
-  ListRow,
-  QueryFallback,
-  Screen,
-  ScreenHeader,
-  StatusBadge,
-} from '../../../components';
+import {OwnShiftRow} from './OwnShiftRow';
+import {useUpcomingShifts} from './useUpcomingShifts';
+import {CardList, EmptyView, QueryFallback, Screen, ScreenHeader} from '../../../components';
 import {useToday} from '../../../hooks/useFormatters';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {useShifts} from '../../../services/api/shifts';
-import {
-  addDays,
-  formatLocalDate,
-  formatShortDateRange,
-  getLocalDate,
-  getWeekStart,
-} from '../../../utils/dates';
-import {describeShift} from '../../../utils/shifts';
-import {joinParts} from '../../../utils/text';
+import {addDays, formatShortDateRange, getLocalDate, getWeekStart} from '../../../utils/dates';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
-
-export function useUpcomingShifts() {
-  return useShifts({employeeId: useMembership().employeeId, from: useToday(), published: true});
-}
-
-export function OwnShiftRow({shift}) {
-  const {company, storeId} = useMembership();
-  const date = getLocalDate(shift.start, company);
-  return (
-    <ListRow
-      leading={<IconTile icon="calendar-clock-outline" />}
-      title={formatLocalDate(date, 'longDay')}
-      subtitle={joinParts([describeShift(shift, company), shift.storeId !== storeId && shift.storeName])}
-      trailing={date === useToday() ? <StatusBadge label="Today" tone="primary" /> : undefined}
-    />
-  );
-}
 
 export function OwnShiftsScreen() {
   const {company} = useMembership();

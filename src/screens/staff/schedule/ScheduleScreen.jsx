@@ -1,5 +1,6 @@
 import {lazy, Suspense, useCallback, useState} from 'react';
 
+import {WeekHeader} from '../WeekHeader';
 import {CellShiftsSheet} from './CellShiftsSheet';
 import {ScheduleActions} from './ScheduleActions';
 import {DayShifts, WeekTotals} from './ScheduleSummaries';
@@ -8,10 +9,8 @@ import {
   describeError,
   ListSkeleton,
   QueryFallback,
-  RangeStepper,
   ScopePicker,
   Screen,
-  ScreenHeader,
   showToast,
   Skeleton,
   SplitView,
@@ -23,7 +22,6 @@ import {useMembership} from '../../../hooks/useWorkspace';
 import {updateShift, useSchedule, useScheduleMutation} from '../../../services/api/shifts';
 import {useLayout} from '../../../theme';
 import {buildShiftTimes, getShiftClockTimes} from '../../../utils/shifts';
-import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {buildEntityOptions} from '../../common/labels';
 import {useWeekParam} from '../useWeekParam';
 
@@ -31,17 +29,25 @@ import {useWeekParam} from '../useWeekParam';
 const WeekGrid = lazy(async () => ({default: (await import('./WeekGrid')).WeekGrid}));
 const GRID_SKELETON = <Skeleton height={280} />;
 
+function PublicationBadge({schedule: {rows, unpublishedCount}}) {
+  if (unpublishedCount > 0) {
+    return <StatusBadge label={`${unpublishedCount} unpublished`} tone="warning" />;
+  }
+  return (
+    rows.some(row => row.shifts.length > 0) && <StatusBadge label="Published" tone="success" icon="check" />
+  );
+}
+
 export function ScheduleScreen({navigation, route}) {
   const {isDesktop} = useLayout();
   const {company, stores} = useMembership();
   const storeId = (stores.find(({id}) => id === route.params?.storeId) ?? stores[0]).id;
-  const {date, weekStart, stepperProps} = useWeekParam();
+  const {date, weekStart, selectDate, stepWeek} = useWeekParam();
   const query = useSchedule({storeId, weekStart});
   const {mutateAsync: saveShift} = useScheduleMutation(updateShift);
   const [sheetProps, setSheetProps] = useState(null);
   const [cellSheetProps, setCellSheetProps] = useState(null);
   const schedule = query.data;
-  const selectDate = value => navigation.setParams({date: value});
 
   // With stable handlers, the grid's rows render only when the schedule changes.
   const openCell = useCallback(
@@ -68,37 +74,33 @@ export function ScheduleScreen({navigation, route}) {
     [company, saveShift],
   );
 
-  const stepper = (
-    <RangeStepper
-      {...stepperProps}
-      subtitle={
-        <ScopePicker
-          label="Store"
-          options={buildEntityOptions(stores)}
-          value={storeId}
-          onChange={value => navigation.setParams({storeId: value})}
-        />
-      }
+  const storePicker = (
+    <ScopePicker
+      label="Store"
+      options={buildEntityOptions(stores)}
+      value={storeId}
+      onChange={value => navigation.setParams({storeId: value})}
+    />
+  );
+  const header = (
+    <WeekHeader
+      title="Schedule"
+      badge={schedule && <PublicationBadge schedule={schedule} />}
+      storePicker={storePicker}
     />
   );
   const actions = schedule && <ScheduleActions key={`${storeId}:${weekStart}`} schedule={schedule} />;
-  const header = (
-    <>
-      <ScreenHeader title="Schedule">
-        {schedule?.unpublishedCount > 0 && (
-          <StatusBadge label={`${schedule.unpublishedCount} unpublished`} tone="warning" />
-        )}
-      </ScreenHeader>
-      {isDesktop ? <SplitView start={stepper} end={actions} /> : stepper}
-      <ConnectionBanner />
-    </>
+  const hint = (
+    <Text variant="caption" align={isDesktop ? undefined : 'center'}>
+      Hold a shift to move it. Dashed ones are drafts.
+    </Text>
   );
 
   return (
     <Screen header={header} footer={!isDesktop && actions} onRefresh={query.refetch}>
       {schedule ? (
         <>
-          <Stack gap="sm">
+          <Stack gap={isDesktop ? 'md' : 'sm'}>
             <Suspense fallback={GRID_SKELETON}>
               <WeekGrid
                 schedule={schedule}
@@ -106,12 +108,10 @@ export function ScheduleScreen({navigation, route}) {
                 onSelectDate={selectDate}
                 onPressCell={openCell}
                 onMoveShift={moveShift}
-                onStepWeek={stepperProps.onStep}
+                onStepWeek={stepWeek}
               />
             </Suspense>
-            <Text variant="caption" align="center">
-              Hold a shift to move it. Dashed ones are drafts.
-            </Text>
+            {isDesktop ? <SplitView start={hint} end={actions} /> : hint}
           </Stack>
           <SplitView
             start={<DayShifts schedule={schedule} date={date} onEdit={setSheetProps} />}

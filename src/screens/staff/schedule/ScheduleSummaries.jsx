@@ -9,6 +9,7 @@ import {
   RowGroup,
   Section,
   StatusBadge,
+  Text,
   TextButton,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -89,6 +90,7 @@ export function WeekTotals({schedule: {rows, scheduledMinutes, plannedWages}}) {
         <DetailRow label="Everyone" value={formatMinutes(scheduledMinutes)} />
         {plannedWages && <DetailRow label="Planned wages" value={formatMoney(plannedWages)} />}
       </RowGroup>
+      {plannedWages && <Text variant="caption">Wages include this week’s share of monthly salaries.</Text>}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import {TimeSections} from './TimeSections';
 import {DetailRow, RowGroup, Section, SheetButton, SplitView, TextButton} from '../../../components';
 import {usePermission} from '../../../hooks/useWorkspace';
 import {useAccount} from '../../../services/api/account';
@@ -54,6 +55,7 @@ export function EmployeeProfile({employee}) {
       {employee.payRates && <PaySection employee={employee} />}
     </>
   );
+  const timeSections = !isOwn && employee.active && <TimeSections employeeId={employee.id} />;
   const personalSections = (
     <>
       {employee.email && (
@@ -83,8 +85,20 @@ export function EmployeeProfile({employee}) {
 
   return (
     <>
-      <PersonHeader fullName={employee.fullName} subtitle={describePosition(employee)} />
-      {canManageStaff || isOwn ? <SplitView start={jobSections} end={personalSections} /> : jobSections}
+      <PersonHeader person={employee} subtitle={describePosition(employee)} />
+      {canManageStaff || isOwn ? (
+        <SplitView
+          start={
+            <>
+              {jobSections}
+              {timeSections}
+            </>
+          }
+          end={personalSections}
+        />
+      ) : (
+        <SplitView start={jobSections} end={timeSections} />
+      )}
     </>
   );
 }

@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {Avatar, ListRow} from '../../../components';
+import {ListRow} from '../../../components';
 import {describePosition} from '../../common/hiringLabels';
+import {PersonAvatar} from '../PersonAvatar';
 
 export function EmployeeRow({employee}) {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<Avatar name={employee.fullName} />}
+      leading={<PersonAvatar person={employee} />}
       title={employee.fullName}
       subtitle={describePosition(employee)}
       onPress={() => navigation.navigate('Employee', {employeeId: employee.id})}

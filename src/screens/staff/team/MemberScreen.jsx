@@ -1,25 +1,23 @@
 import {EmployeeProfile} from './EmployeeProfile';
 import {QueryFallback, Screen, ScreenHeader, StatusBadge} from '../../../components';
 import {useEmployee} from '../../../services/api/employees';
+import {getAccessibleData} from '../../../utils/queries';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 export function MemberScreen({route}) {
   const query = useEmployee(route.params.employeeId);
+  const employee = getAccessibleData(query);
   const header = (
     <>
       <ScreenHeader title="Team member">
-        {query.data?.active === false && <StatusBadge label="Former" />}
+        {employee?.active === false && <StatusBadge label="Former" />}
       </ScreenHeader>
       <ConnectionBanner />
     </>
   );
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      {query.data && !query.error?.isRefusal ? (
-        <EmployeeProfile key={query.data.id} employee={query.data} />
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      {employee ? <EmployeeProfile key={employee.id} employee={employee} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }

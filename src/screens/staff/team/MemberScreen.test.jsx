@@ -17,6 +17,7 @@ import {
   setHourlyRate,
   updateEmployee,
 } from '../../../testing/staff';
+import {createLeave} from '../../../testing/timeAndPay';
 
 let shop;
 let cashier;
@@ -100,6 +101,16 @@ describe('the owner', () => {
     expect(screen.getByText('$16.00 an hour')).toBeOnTheScreen();
   });
 
+  test('is told which rate replaces one that is removed', async () => {
+    await setHourlyRate(shop, cashier, '17.00', '2021-03-01');
+    await setHourlyRate(shop, cashier, '18.00', '2022-03-01');
+    await renderMember();
+
+    await pressButton('Remove the pay from Mar 1, 2021');
+
+    expect(screen.getByText('$16.00 an hour will apply from Mar 1, 2021 instead.')).toBeOnTheScreen();
+  });
+
   test('removes a rate', async () => {
     await setHourlyRate(shop, cashier, '170.00', '2021-03-01');
     await renderMember();
@@ -133,6 +144,31 @@ describe('a manager', () => {
 
     expect(await screen.findByText('Mon – Fri')).toBeOnTheScreen();
     expect(screen.queryByText(/^(Pay|Personal details|Access|Edit)$/)).not.toBeOnTheScreen();
+  });
+
+  test('opens a member’s timesheet from their profile', async () => {
+    await renderMember(manager);
+
+    await pressButton('Timesheet');
+
+    expect(await screen.findByLabelText('Add time on Monday')).toBeOnTheScreen();
+  });
+
+  test('sees a member’s leave on their profile', async () => {
+    await createLeave(cashier, {type: 'sick', from: '2027-03-01', to: '2027-03-02'});
+
+    await renderMember(manager);
+
+    expect(await screen.findByText('Sick · 2 days')).toBeOnTheScreen();
+  });
+
+  test('stops seeing the timesheet of a member who moves to another store', async () => {
+    await renderApp({account: manager, path: `hours/${cashier.employeeId}`});
+    await screen.findByLabelText('Worked: 0 h');
+
+    await updateEmployee(shop, cashier, {storeId: (await shop.addStore()).id});
+
+    expect(await screen.findByText('This couldn’t be loaded')).toBeOnTheScreen();
   });
 
   test('stops seeing a member who moves to another store', async () => {

@@ -3,12 +3,8 @@ import {QueryFallback, Screen, ScreenHeader} from '../../../components';
 import {useOwnEmployee} from '../../../services/api/employees';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
-export function OwnProfile() {
-  const query = useOwnEmployee();
-  return query.data ? <EmployeeProfile employee={query.data} /> : <QueryFallback query={query} />;
-}
-
 export function OwnProfileScreen() {
+  const query = useOwnEmployee();
   const header = (
     <>
       <ScreenHeader title="Your profile" />
@@ -16,8 +12,8 @@ export function OwnProfileScreen() {
     </>
   );
   return (
-    <Screen header={header} onRefresh={useOwnEmployee().refetch}>
-      <OwnProfile />
+    <Screen header={header} onRefresh={query.refetch}>
+      {query.data ? <EmployeeProfile employee={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }

@@ -49,18 +49,23 @@ function PayRateSheet({employee, onClose}) {
         name="effectiveFrom"
         component={DateField}
         label="From"
-        hint="Days before this keep the pay they had."
+        hint={
+          employee.payRates.length > 0
+            ? 'Days before this keep the pay they had.'
+            : 'The first pay also covers any earlier days.'
+        }
       />
     </FormSheet>
   );
 }
 
-function RemoveRateSheet({rate, onClose}) {
+function RemoveRateSheet({rate, fallbackRate, onClose}) {
+  const {formatMoney} = useFormatters();
   const removeRate = useTeamMutation(deletePayRate);
   return (
     <ActionSheet
       title="Remove this pay change?"
-      message={`The days from ${formatLocalDate(rate.effectiveFrom)} will be paid at the neighboring rate instead.`}
+      message={`${describePay(fallbackRate, formatMoney)} will apply from ${formatLocalDate(rate.effectiveFrom)} instead.`}
       confirmLabel="Remove"
       onConfirm={() => removeRate.mutateAsync({payRateId: rate.id})}
       onClose={onClose}
@@ -68,7 +73,8 @@ function RemoveRateSheet({rate, onClose}) {
   );
 }
 
-function PayRateRow({rate, canRemove}) {
+/** `fallbackRate` is the rate that would cover the days of `rate` after its removal. */
+function PayRateRow({rate, fallbackRate, canRemove}) {
   const {formatMoney} = useFormatters();
   const startDate = formatLocalDate(rate.effectiveFrom);
   const overtime =
@@ -88,7 +94,9 @@ function PayRateRow({rate, canRemove}) {
             icon="trash-can-outline"
             variant="plain"
             label={`Remove the pay from ${startDate}`}
-            renderSheet={closeSheet => <RemoveRateSheet rate={rate} onClose={closeSheet} />}
+            renderSheet={closeSheet => (
+              <RemoveRateSheet rate={rate} fallbackRate={fallbackRate} onClose={closeSheet} />
+            )}
           />
         )
       }
@@ -112,8 +120,13 @@ export function PaySection({employee}) {
         {payRates.length === 0 && (
           <ListRow leading={<IconTile icon="cash" tone="neutral" />} title="No pay" />
         )}
-        {payRates.map(rate => (
-          <PayRateRow key={rate.id} rate={rate} canRemove={canChange && payRates.length > 1} />
+        {payRates.map((rate, index) => (
+          <PayRateRow
+            key={rate.id}
+            rate={rate}
+            fallbackRate={payRates[index + 1] ?? payRates[index - 1]}
+            canRemove={canChange && payRates.length > 1}
+          />
         ))}
       </RowGroup>
     </Section>

@@ -1,19 +1,20 @@
-import {Avatar, CardList, QueryFallback, Screen, ScreenHeader, SheetButton, Text} from '../../../components';
+import {EmployeeRow} from './EmployeeRow';
+import {CardList, QueryFallback, Screen, ScreenHeader, Text} from '../../../components';
 import {usePermission} from '../../../hooks/useWorkspace';
 import {useEmployees} from '../../../services/api/employees';
 import {formatDateRange, formatLocalDate} from '../../../utils/dates';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {ROLE_LABELS} from '../../common/labels';
-import {NewInviteSheet} from '../invites/NewInviteSheet';
+import {InviteButton} from '../invites/InviteButton';
 import {describeWeekdays} from '../jobTerms';
-import {EmployeeRow} from './EmployeeRow';
+import {PersonAvatar} from '../PersonAvatar';
 
-function renderName({fullName}) {
+function renderName(employee) {
   return (
     <>
-      <Avatar name={fullName} />
+      <PersonAvatar person={employee} />
       <Text variant="strong" numberOfLines={2}>
-        {fullName}
+        {employee.fullName}
       </Text>
     </>
   );
@@ -37,16 +38,7 @@ export function TeamScreen({navigation}) {
   const query = useEmployees({});
   const header = (
     <>
-      <ScreenHeader title="Team">
-        {canInvite && (
-          <SheetButton
-            label="Invite"
-            icon="plus"
-            isSmall
-            renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
-          />
-        )}
-      </ScreenHeader>
+      <ScreenHeader title="Team">{canInvite && <InviteButton label="Invite" isSmall />}</ScreenHeader>
       <ConnectionBanner />
     </>
   );

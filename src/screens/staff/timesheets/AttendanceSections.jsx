@@ -32,6 +32,7 @@ export function WorkingNow() {
     <ListPreview
       title="Working now"
       routeName="Timesheets"
+      linkLabel="Timesheets"
       query={query}
       items={query.data?.working}
       maxRowCount={Infinity}

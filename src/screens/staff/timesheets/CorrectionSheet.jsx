@@ -10,6 +10,7 @@ import {
   SwitchField,
   Text,
 } from '../../../components';
+import {useToday} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useNow} from '../../../hooks/useNow';
 import {useMembership} from '../../../hooks/useWorkspace';
@@ -30,6 +31,7 @@ const REMOVAL_REASONS = ['Clocked twice', 'Clocked by mistake'];
 /** Corrects, confirms or removes `period`. Without one, it adds time on `day`. */
 export function CorrectionSheet({timesheet, day, period, onClose}) {
   const {company, stores} = useMembership();
+  const today = useToday();
   const nowMs = useNow() + useServerOffsetMs();
   const createCorrection = useCreateClockCorrection();
   const isRunning = period?.status === 'running';
@@ -85,7 +87,7 @@ export function CorrectionSheet({timesheet, day, period, onClose}) {
       ) : (
         <>
           <FormField form={form} name="start" component={DateTimeField} label="Clock-in" isPast />
-          {(isRunning || (!period && day.isToday)) && (
+          {(isRunning || (!period && day.date === today)) && (
             <FormField form={form} name="isStillAtWork" component={SwitchField} label="Still at work" />
           )}
           {!isStillAtWork && (

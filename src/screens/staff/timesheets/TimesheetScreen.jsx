@@ -3,25 +3,16 @@ import {useState} from 'react';
 import {CorrectionSheet} from './CorrectionSheet';
 import {describePeriodTimes} from './periodLabels';
 import {TimesheetDay} from './TimesheetDay';
-import {
-  Card,
-  FigureRow,
-  Notice,
-  QueryFallback,
-  RangeStepper,
-  RowGroup,
-  Screen,
-  ScreenHeader,
-  Section,
-} from '../../../components';
-import {useFormatters, useToday} from '../../../hooks/useFormatters';
+import {TimesheetTotals} from './TimesheetTotals';
+import {Notice, QueryFallback, RowGroup, Screen, Section} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useTimesheet} from '../../../services/api/attendance';
-import {formatMinutes} from '../../../utils/dates';
+import {getAccessibleData} from '../../../utils/queries';
 import {formatPlural, joinParts} from '../../../utils/text';
-import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {EventRow} from '../../common/EventRow';
 import {useWeekParam} from '../useWeekParam';
+import {WeekHeader} from '../WeekHeader';
 
 function CorrectionRow({correction: {authorName, createdAt, reason, oldStart, oldEnd, start, end}}) {
   const {company} = useMembership();
@@ -49,15 +40,8 @@ function CorrectionRow({correction: {authorName, createdAt, reason, oldStart, ol
 }
 
 function Timesheet({timesheet, onRefresh}) {
-  const today = useToday();
   const [sheetProps, setSheetProps] = useState(null);
-  const {workedMinutes, scheduledMinutes, overtimeMinutes, reviewCount, canCorrect, days, corrections} =
-    timesheet;
-  const figures = Object.entries({
-    Worked: workedMinutes,
-    Scheduled: scheduledMinutes,
-    Overtime: overtimeMinutes,
-  }).map(([label, minutes]) => ({label, text: formatMinutes(minutes)}));
+  const {reviewCount, canCorrect, days, corrections} = timesheet;
 
   function closeSheet() {
     setSheetProps(null);
@@ -67,9 +51,7 @@ function Timesheet({timesheet, onRefresh}) {
 
   return (
     <>
-      <Card>
-        <FigureRow figures={figures} />
-      </Card>
+      <TimesheetTotals timesheet={timesheet} />
       {reviewCount > 0 && (
         <Notice
           tone="warning"
@@ -86,11 +68,7 @@ function Timesheet({timesheet, onRefresh}) {
           <TimesheetDay
             key={day.date}
             day={day}
-            onCorrect={
-              canCorrect
-                ? period => setSheetProps({day: {...day, isToday: day.date === today}, period})
-                : undefined
-            }
+            onCorrect={canCorrect ? period => setSheetProps({day, period}) : undefined}
           />
         ))}
       </RowGroup>
@@ -112,21 +90,14 @@ function Timesheet({timesheet, onRefresh}) {
 export function TimesheetScreen({route}) {
   const ownEmployeeId = useMembership().employeeId;
   const employeeId = route.params?.employeeId ?? ownEmployeeId;
-  const {weekStart, stepperProps} = useWeekParam();
+  const {weekStart} = useWeekParam();
   const query = useTimesheet({employeeId, weekStart});
-  const header = (
-    <>
-      <ScreenHeader
-        title={employeeId === ownEmployeeId ? 'Your hours' : (query.data?.employeeName ?? 'Timesheet')}
-      />
-      <RangeStepper {...stepperProps} />
-      <ConnectionBanner />
-    </>
-  );
+  const timesheet = getAccessibleData(query);
+  const title = employeeId === ownEmployeeId ? 'Your hours' : (timesheet?.employeeName ?? 'Timesheet');
   return (
-    <Screen isNarrow header={header} onRefresh={query.refetch}>
-      {query.data ? (
-        <Timesheet timesheet={query.data} onRefresh={query.refetch} />
+    <Screen isNarrow header={<WeekHeader title={title} />} onRefresh={query.refetch}>
+      {timesheet ? (
+        <Timesheet timesheet={timesheet} onRefresh={query.refetch} />
       ) : (
         <QueryFallback query={query} />
       )}

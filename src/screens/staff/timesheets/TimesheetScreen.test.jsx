@@ -61,6 +61,15 @@ test('a missing clock-out is corrected from the Staff tab, and stays in the hist
   ).toBeOnTheScreen();
 });
 
+test('an earlier week leads back to the current one', async () => {
+  await createClockEvent(shop, cashier, 'in');
+  await renderApp({account: cashier, path: 'hours?date=2021-03-01'});
+
+  await pressButton('Go to this week');
+
+  expect(await screen.findByText('Working now')).toBeOnTheScreen();
+});
+
 describe('an entry', () => {
   beforeEach(async () => {
     await createWorkPeriod(shop, cashier, {date});

@@ -1,23 +1,21 @@
+import {TimeToCheck} from './AttendanceSections';
 import {
   Avatar,
   CardList,
   EmptyView,
   ListRow,
   QueryFallback,
-  RangeStepper,
   ScopePicker,
   Screen,
-  ScreenHeader,
   StatusBadge,
 } from '../../../components';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useTimesheets} from '../../../services/api/attendance';
 import {formatMinutes} from '../../../utils/dates';
-import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {buildEntityOptions} from '../../common/labels';
 import {PERSON_COLUMN} from '../personColumn';
 import {useWeekParam} from '../useWeekParam';
-import {TimeToCheck} from './AttendanceSections';
+import {WeekHeader} from '../WeekHeader';
 
 function renderReviewBadge({reviewCount}) {
   return reviewCount > 0 ? <StatusBadge label={`${reviewCount} to check`} tone="danger" /> : undefined;
@@ -25,18 +23,25 @@ function renderReviewBadge({reviewCount}) {
 
 const COLUMNS = [
   PERSON_COLUMN,
-  {title: 'Entries', renderCell: renderReviewBadge},
+  {title: 'Entries', renderCell: timesheet => renderReviewBadge(timesheet) ?? 'Nothing to check'},
   {title: 'Scheduled', isNumeric: true, renderCell: timesheet => formatMinutes(timesheet.scheduledMinutes)},
   {title: 'Worked', isNumeric: true, renderCell: timesheet => formatMinutes(timesheet.workedMinutes)},
   {title: 'Overtime', isNumeric: true, renderCell: timesheet => formatMinutes(timesheet.overtimeMinutes)},
 ];
+
+function describeWeek({workedMinutes, scheduledMinutes}) {
+  if (scheduledMinutes > 0) {
+    return `${formatMinutes(workedMinutes)} of ${formatMinutes(scheduledMinutes)} scheduled`;
+  }
+  return workedMinutes > 0 ? `${formatMinutes(workedMinutes)} without a shift` : 'No shifts or hours';
+}
 
 function renderRow(timesheet, onPress) {
   return (
     <ListRow
       leading={<Avatar name={timesheet.employeeName} />}
       title={timesheet.employeeName}
-      subtitle={`${formatMinutes(timesheet.workedMinutes)} of ${formatMinutes(timesheet.scheduledMinutes)} scheduled`}
+      subtitle={describeWeek(timesheet)}
       trailing={renderReviewBadge(timesheet)}
       onPress={onPress}
     />
@@ -46,30 +51,23 @@ function renderRow(timesheet, onPress) {
 export function TimesheetsScreen({navigation, route}) {
   const {stores} = useMembership();
   const storeId = stores.find(({id}) => id === route.params?.storeId)?.id;
-  const {date, weekStart, stepperProps} = useWeekParam();
+  const {date, weekStart} = useWeekParam();
   const query = useTimesheets({storeId, weekStart});
-  const header = (
-    <>
-      <ScreenHeader title="Timesheets" />
-      <RangeStepper
-        {...stepperProps}
-        subtitle={
-          <ScopePicker
-            label="Store"
-            options={buildEntityOptions(stores, 'All stores')}
-            value={storeId ?? null}
-            onChange={value => navigation.setParams({storeId: value ?? undefined})}
-          />
-        }
-      />
-      <ConnectionBanner />
-    </>
+  const timesheets =
+    query.data?.timesheets.map(timesheet => ({...timesheet, id: timesheet.employeeId})) ?? [];
+  const storePicker = (
+    <ScopePicker
+      label="Store"
+      options={buildEntityOptions(stores, 'All stores')}
+      value={storeId ?? null}
+      onChange={value => navigation.setParams({storeId: value ?? undefined})}
+    />
   );
   return (
-    <Screen hasOwnList header={header}>
+    <Screen hasOwnList header={<WeekHeader title="Timesheets" storePicker={storePicker} />}>
       <CardList
         header={<TimeToCheck storeId={storeId} />}
-        items={query.data?.timesheets.map(timesheet => ({...timesheet, id: timesheet.employeeId})) ?? []}
+        items={timesheets}
         columns={COLUMNS}
         renderRow={renderRow}
         onPressItem={({employeeId}) => navigation.navigate('Timesheet', {employeeId, date})}

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 
-import {BottomSheet, SubmitButton, Text} from '../../../components';
+import {BottomSheet, SheetButton, SubmitButton, Text} from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useCreateInvite} from '../../../services/api/invites';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {PositionFields} from '../JobFields';
 
-export function NewInviteSheet({onClose}) {
+function NewInviteSheet({onClose}) {
   const navigation = useNavigation();
   const createInvite = useCreateInvite();
   const form = useForm({defaultValues: {role: 'cashier', storeId: useMembership().stores[0].id}});
@@ -28,5 +28,17 @@ export function NewInviteSheet({onClose}) {
       <OfflineNotice activity="Creating an invite" />
       <PositionFields form={form} />
     </BottomSheet>
+  );
+}
+
+/** Creates an invite and opens it. Takes the props of SheetButton. */
+export function InviteButton(props) {
+  return (
+    <SheetButton
+      label="Invite someone"
+      icon="plus"
+      renderSheet={closeSheet => <NewInviteSheet onClose={closeSheet} />}
+      {...props}
+    />
   );
 }
