@@ -6,7 +6,7 @@ import {useAppStore} from '../../hooks/useAppStore';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {requestPasswordReset, resetPassword} from '../../services/api/auth';
 import {EmailField} from '../common/EmailField';
-import {NewPasswordField} from '../common/IdentityField';
+import {NewPasswordField} from '../common/PasswordFields';
 import {FormFootnote, WelcomeFrame} from '../common/WelcomeFrame';
 
 function EmailStep({initialEmail, onSent, onCancel}) {

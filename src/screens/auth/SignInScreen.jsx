@@ -8,7 +8,7 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAuthOptions} from '../../services/api/account';
 import {signIn} from '../../services/api/auth';
 import {EmailField} from '../common/EmailField';
-import {CurrentPasswordField} from '../common/IdentityField';
+import {CurrentPasswordField} from '../common/PasswordFields';
 import {FormFootnote, WelcomeFrame} from '../common/WelcomeFrame';
 
 export const SignInScreen = observer(function SignInScreen({navigation}) {

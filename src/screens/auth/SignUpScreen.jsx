@@ -6,7 +6,7 @@ import {useAppStore} from '../../hooks/useAppStore';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {signUp} from '../../services/api/auth';
 import {EmailField} from '../common/EmailField';
-import {NewPasswordField} from '../common/IdentityField';
+import {NewPasswordField} from '../common/PasswordFields';
 import {FullNameField} from '../common/PersonalFields';
 import {FormFootnote, WelcomeFrame} from '../common/WelcomeFrame';
 

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {FormSheet, Text} from '../../components';
+import {Divider, FormSheet, Row, Stack, Text} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAuthOptions} from '../../services/api/account';
 import {linkProvider} from '../../services/api/auth';
-import {CurrentPasswordField} from '../common/IdentityField';
+import {CurrentPasswordField} from '../common/PasswordFields';
 import {ProviderButtons} from '../common/ProviderButtons';
 
 function LinkAccountSheet({email, linkToken, onClose}) {
@@ -41,9 +41,15 @@ export function SocialSignIn() {
   }
   return (
     <>
-      <Text variant="caption" align="center">
-        or
-      </Text>
+      <Row>
+        <Stack flex={1}>
+          <Divider />
+        </Stack>
+        <Text variant="caption">or</Text>
+        <Stack flex={1}>
+          <Divider />
+        </Stack>
+      </Row>
       <ProviderButtons onTokens={session.startSession} onPasswordRequired={setPendingLink} />
       {pendingLink && <LinkAccountSheet {...pendingLink} onClose={() => setPendingLink(null)} />}
     </>

@@ -16,7 +16,7 @@ export function StartupScreen({query}) {
       ) : (
         <Stack flex={1} gap="xl" align="center" justify="center">
           <Logo size={72} />
-          <ActivityIndicator aria-label="Loading" />
+          <ActivityIndicator accessibilityLabel="Loading" />
         </Stack>
       )}
     </Screen>

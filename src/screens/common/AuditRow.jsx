@@ -7,7 +7,10 @@ const PROFILE = {icon: 'account-edit-outline', tone: 'primary'};
 const DELETION = {icon: 'eraser', tone: 'danger'};
 const COMPANY = {icon: 'storefront-outline', tone: 'neutral'};
 
-/** `text` follows the actor's name, and "{person}" stands for the person concerned. */
+/**
+ * `text` follows the actor's name, and "{person}" stands for the person concerned.
+ * `ownText` replaces it if that person is the actor.
+ */
 const AUDIT_ACTIONS = {
   invite_created: {...INVITE, text: 'created an invite'},
   invite_revoked: {...INVITE, text: 'revoked an invite'},
@@ -28,8 +31,16 @@ const AUDIT_ACTIONS = {
   member_deactivated: {icon: 'account-off-outline', tone: 'danger', text: 'deactivated {person}'},
   member_reactivated: {icon: 'account-check-outline', tone: 'success', text: 'reactivated {person}'},
   ownership_transferred: {icon: 'key-outline', tone: 'rose', text: 'handed the company over to {person}'},
-  deletion_requested: {...DELETION, text: 'requested the deletion of {person}'},
-  deletion_cancelled: {...PROFILE, text: 'cancelled the deletion of {person}'},
+  deletion_requested: {
+    ...DELETION,
+    text: 'requested the deletion of {person}',
+    ownText: 'asked for their data to be deleted',
+  },
+  deletion_cancelled: {
+    ...PROFILE,
+    text: 'cancelled the deletion of {person}',
+    ownText: 'cancelled their deletion request',
+  },
   data_erased: {...DELETION, text: 'erased the data of {person}', defaultActor: 'Shoplark'},
   company_deletion_scheduled: {...DELETION, text: 'scheduled the company’s deletion'},
   company_deletion_cancelled: {...COMPANY, text: 'cancelled the company’s deletion'},
@@ -46,8 +57,10 @@ export function AuditRow({entry, time}) {
     icon,
     tone,
     text,
+    ownText = text,
     defaultActor = 'An applicant',
   } = AUDIT_ACTIONS[entry.action] ?? {...COMPANY, text: 'made a change'};
-  const sentence = `${entry.actorName ?? defaultActor} ${text.replace('{person}', () => entry.personName ?? 'an applicant')}`;
+  const template = entry.actorName === entry.personName ? ownText : text;
+  const sentence = `${entry.actorName ?? defaultActor} ${template.replace('{person}', () => entry.personName ?? 'an applicant')}`;
   return <EventRow icon={icon} tone={tone} sentence={sentence} time={time} />;
 }

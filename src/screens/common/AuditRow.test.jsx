@@ -19,6 +19,16 @@ test('an action of a newer server gets a general sentence', () => {
   expect(screen.getByText('Sam Patel made a change')).toBeOnTheScreen();
 });
 
+test('a person’s own deletion request names them once', () => {
+  renderEntry({
+    action: 'deletion_requested',
+    actorName: 'Former staff 7F3A',
+    personName: 'Former staff 7F3A',
+  });
+
+  expect(screen.getByText('Former staff 7F3A asked for their data to be deleted')).toBeOnTheScreen();
+});
+
 test('an erased applicant has no name', () => {
   renderEntry({action: 'id_photo_revealed', personName: null});
 

@@ -1,37 +1,10 @@
 import {useState} from 'react';
 
+import {CurrentPasswordField} from './PasswordFields';
 import {ProviderButtons} from './ProviderButtons';
-import {Field, FormTextField, Notice, PasswordField, requireText} from '../../components';
+import {Field, Notice} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useAccount} from '../../services/api/account';
-
-export function CurrentPasswordField(props) {
-  return (
-    <FormTextField
-      name="password"
-      component={PasswordField}
-      label="Password"
-      autoComplete="current-password"
-      validate={password => (password ? undefined : 'Enter your password.')}
-      {...props}
-    />
-  );
-}
-
-export function NewPasswordField(props) {
-  return (
-    <FormTextField
-      name="newPassword"
-      component={PasswordField}
-      label="New password"
-      hint="At least 8 characters."
-      autoComplete="new-password"
-      enterKeyHint="go"
-      validate={requireText('Choose a password.')}
-      {...props}
-    />
-  );
-}
 
 /** Asks the user to prove who they are: with the field `password` of `form`, or by signing in again. */
 export function IdentityField({form}) {

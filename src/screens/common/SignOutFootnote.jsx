@@ -2,10 +2,11 @@ import {FormFootnote} from './WelcomeFrame';
 import {TextButton} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 
-export function SignOutFootnote() {
+/** `email` is missing while the account cannot be loaded. */
+export function SignOutFootnote({email}) {
   const {session} = useAppStore();
   return (
-    <FormFootnote question="Wrong account?">
+    <FormFootnote question={email ? `Not ${email}?` : 'Wrong account?'}>
       <TextButton label="Sign out" variant="strong" onPress={() => session.signOut()} />
     </FormFootnote>
   );

@@ -6,7 +6,7 @@ import {SignOutFootnote} from '../common/SignOutFootnote';
 import {WelcomeFrame} from '../common/WelcomeFrame';
 
 export function WelcomeScreen({navigation}) {
-  const {formerCompanyIds} = useAccount().data;
+  const {email, formerCompanyIds} = useAccount().data;
   const applicationsQuery = useOwnApplications();
   const subtitle =
     applicationsQuery.data?.length > 0
@@ -25,7 +25,7 @@ export function WelcomeScreen({navigation}) {
       <Row justify="center">
         <TextButton label="See or delete your data" onPress={() => navigation.navigate('YourData')} />
       </Row>
-      <SignOutFootnote />
+      <SignOutFootnote email={email} />
     </WelcomeFrame>
   );
 }

@@ -1,5 +1,5 @@
 import {Deadline} from './Deadline';
-import {DeletionRequestRow} from './DeletionRequestsScreen';
+import {DeletionRequestRow} from './DeletionRequestRow';
 import {HeldDataSections} from './HeldDataSections';
 import {
   ActionSheet,
@@ -17,6 +17,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {erasePersonNow, useDeletionMutation, useDeletionRequest} from '../../services/api/privacy';
 import {spacing} from '../../theme';
 import {formatMinutes} from '../../utils/dates';
+import {getAccessibleData} from '../../utils/queries';
 import {OfflineNotice} from '../common/ConnectionBanner';
 
 const TITLE = 'Deletion request';
@@ -26,9 +27,8 @@ export function DeletionRequestScreen({route}) {
   const {formatInstant} = useFormatters();
   const query = useDeletionRequest(requestId);
   const erasePerson = useDeletionMutation(erasePersonNow);
-  const request = query.data;
-  // A request that has been cancelled no longer exists, so its refetch is refused.
-  if (request === undefined || query.error?.isRefusal) {
+  const request = getAccessibleData(query);
+  if (request === undefined) {
     return (
       <Screen isNarrow header={<ScreenHeader title={TITLE} />}>
         {query.error?.status === 404 ? (

@@ -1,31 +1,9 @@
 import {describeDaysLeft} from './Deadline';
-import {
-  CardList,
-  EmptyView,
-  IconTile,
-  ListRow,
-  QueryFallback,
-  Screen,
-  ScreenHeader,
-  StatusBadge,
-} from '../../components';
-import {useFormatters} from '../../hooks/useFormatters';
+import {DeletionRequestRow} from './DeletionRequestRow';
+import {CardList, EmptyView, QueryFallback, Screen, ScreenHeader, StatusBadge} from '../../components';
 import {useNow} from '../../hooks/useNow';
 import {useDeletionRequests} from '../../services/api/privacy';
 import {OfflineNotice} from '../common/ConnectionBanner';
-import {ROLE_LABELS} from '../common/labels';
-
-export function DeletionRequestRow({request, ...rowProps}) {
-  const {formatInstant} = useFormatters();
-  return (
-    <ListRow
-      leading={<IconTile icon="account-off-outline" tone="indigo" />}
-      title={request.label}
-      subtitle={`${ROLE_LABELS[request.role] ?? 'Applicant'} · requested ${formatInstant(request.requestedAt, 'day')}`}
-      {...rowProps}
-    />
-  );
-}
 
 export function DeletionRequestsScreen({navigation}) {
   const nowMs = useNow();

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 
+import {DataSection} from './DataSection';
 import {Deadline} from './Deadline';
 import {DownloadDataButton} from './DownloadDataButton';
 import {ActionSheet, Card, SheetButton, showToast} from '../../components';
@@ -12,10 +13,25 @@ import {OfflineNotice} from '../common/ConnectionBanner';
 import {SignOutFootnote} from '../common/SignOutFootnote';
 import {WelcomeFrame} from '../common/WelcomeFrame';
 
+const NEXT_STEPS = [
+  {
+    icon: 'eraser',
+    tone: 'rose',
+    title: 'Your details are erased',
+    subtitle: 'Your account, name, contact details, ID and bank account. An owner can do it sooner.',
+  },
+  {
+    icon: 'receipt-text-outline',
+    tone: 'success',
+    title: 'The shop’s books stay',
+    subtitle: 'Any sales, hours and pay totals are kept, without your name.',
+  },
+];
+
 /** The only screen of a user whose own deletion request is open. */
 export function DeletionStatusScreen() {
   const {removeTemporaryFiles} = usePlatform();
-  const {deletionDueAt} = useAccount().data;
+  const {deletionDueAt, email} = useAccount().data;
   const cancelDeletion = useDeletionMutation(cancelAccountDeletion);
   useEffect(() => {
     removeTemporaryFiles().catch(ignoreStorageError);
@@ -43,7 +59,8 @@ export function DeletionStatusScreen() {
       )}
       <DownloadDataButton />
       <SheetButton label="Cancel deletion" variant="secondary" renderSheet={renderCancelSheet} />
-      <SignOutFootnote />
+      <DataSection title="What happens next" rows={NEXT_STEPS} />
+      <SignOutFootnote email={email} />
     </WelcomeFrame>
   );
 }

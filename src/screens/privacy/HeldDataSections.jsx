@@ -11,14 +11,14 @@ export function sumHeldData(entries) {
 }
 
 function listErasedRows(erased, includesAccount) {
+  // An ID photo comes only from an application, which also requires the phone and ID numbers.
+  const identity = erased.photoCount > 0 ? 'Name, phone and ID number' : 'Name and contact details';
   return [
     {icon: 'account-key-outline', title: 'Account', subtitle: includesAccount && 'Name, email and sign-in'},
     {
       icon: 'card-account-details-outline',
       title: 'Identity',
-      subtitle:
-        erased.identityFieldCount > 0 &&
-        `${joinCounts({detail: erased.identityFieldCount})}, such as the name`,
+      subtitle: erased.identityFieldCount > 0 && identity,
     },
     {
       icon: 'bank-outline',

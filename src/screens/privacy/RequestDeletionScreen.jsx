@@ -49,6 +49,16 @@ function SoleOwnerView({companyId, companyName}) {
   );
 }
 
+function describeConsequence(companies) {
+  if (companies.length === 0) {
+    return 'No company holds data about you, so your account is erased right away. This can’t be undone.';
+  }
+  const immediateEffect = companies.some(company => company.role)
+    ? 'You lose access to your companies'
+    : 'Your application is closed';
+  return `${immediateEffect} right away, and your data is erased within 30 days. You can cancel until then, unless an owner erases it sooner.`;
+}
+
 export function RequestDeletionScreen() {
   const {session} = useAppStore();
   const accountQuery = useAccount();
@@ -82,11 +92,7 @@ export function RequestDeletionScreen() {
       header={header}
       footer={<SubmitButton label="Delete my data" variant="danger" submission={submission} />}>
       <OfflineNotice activity="Requesting deletion" />
-      <Text>
-        {companies.length > 0
-          ? 'You lose access to your companies right away, and your data is erased within 30 days. You can cancel until then, unless an owner erases it sooner.'
-          : 'No company holds data about you, so your account is erased right away. This can’t be undone.'}
-      </Text>
+      <Text>{describeConsequence(companies)}</Text>
       {companies
         .filter(company => company.unpaidMinutes > 0)
         .map(({companyId, companyName, unpaidMinutes}) => (

@@ -15,11 +15,13 @@ import {
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useMembership} from '../../hooks/useWorkspace';
 import {useLocaleOptions, useUpdateCompany} from '../../services/api/companies';
+import {useLayout} from '../../theme';
 import {CompanyFields} from '../common/CompanyFields';
 import {OfflineNotice} from '../common/ConnectionBanner';
 
 export function CompanySettingsScreen({navigation}) {
   const {name, currency, timezone, payPeriod, payPeriodAnchorDate} = useMembership().company;
+  const {isDesktop} = useLayout();
   const localeQuery = useLocaleOptions();
   const updateCompany = useUpdateCompany();
   const form = useForm({defaultValues: {name, currency, timezone, payPeriod, payPeriodAnchorDate}});
@@ -31,12 +33,10 @@ export function CompanySettingsScreen({navigation}) {
     });
     showToast('Company saved');
   });
+  const saveButton = localeQuery.data && <SubmitButton label="Save" submission={submission} />;
 
   return (
-    <Screen
-      isNarrow
-      header={<ScreenHeader title="Company" />}
-      footer={localeQuery.data && <SubmitButton label="Save" submission={submission} />}>
+    <Screen isNarrow header={<ScreenHeader title="Company" />} footer={!isDesktop && saveButton}>
       <OfflineNotice activity="Changing the company" />
       {localeQuery.data ? (
         <Card gap="lg">
@@ -50,6 +50,7 @@ export function CompanySettingsScreen({navigation}) {
               placeholder="This week’s Monday"
             />
           )}
+          {isDesktop && saveButton}
         </Card>
       ) : (
         <QueryFallback query={localeQuery} />

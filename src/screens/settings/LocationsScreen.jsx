@@ -50,7 +50,9 @@ function LocationSheet({title, form, mutation, onClose, children}) {
 
 function StoreSheet({store, onClose}) {
   const options = buildEntityOptions(useMembership().warehouses);
-  const form = useForm({defaultValues: store ?? {name: '', warehouseId: null}});
+  const form = useForm({
+    defaultValues: {id: store?.id, name: store?.name ?? '', warehouseId: store?.warehouseId ?? null},
+  });
   return (
     <LocationSheet
       title={store ? 'Edit store' : 'New store'}

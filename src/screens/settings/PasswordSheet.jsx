@@ -4,7 +4,7 @@ import {FormSheet, showToast} from '../../components';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useChangePassword} from '../../services/api/account';
 import {OfflineNotice} from '../common/ConnectionBanner';
-import {CurrentPasswordField, NewPasswordField} from '../common/IdentityField';
+import {CurrentPasswordField, NewPasswordField} from '../common/PasswordFields';
 
 export function PasswordSheet({onClose}) {
   const changePassword = useChangePassword();

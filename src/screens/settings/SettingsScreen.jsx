@@ -5,6 +5,7 @@ import {PasswordSheet} from './PasswordSheet';
 import {
   ActionSheet,
   Avatar,
+  Field,
   IconTile,
   ListRow,
   RowGroup,
@@ -31,7 +32,7 @@ const APPEARANCE_OPTIONS = [
 const OWNER_LINKS = [
   {
     title: 'Company',
-    subtitle: 'Name, currency, time zone and pay period',
+    subtitle: 'Currency, time zone and pay period',
     icon: 'domain',
     tone: 'indigo',
     routeName: 'CompanySettings',
@@ -150,12 +151,14 @@ export const SettingsScreen = observer(function SettingsScreen() {
     <>
       <CompanySwitcher />
       <Section title="This device">
-        <SegmentedControl
-          label="Appearance"
-          options={APPEARANCE_OPTIONS}
-          value={preferences.appearance}
-          onChange={preferences.setAppearance}
-        />
+        <Field label="Appearance">
+          <SegmentedControl
+            label="Appearance"
+            options={APPEARANCE_OPTIONS}
+            value={preferences.appearance}
+            onChange={preferences.setAppearance}
+          />
+        </Field>
         <RowGroup>
           <LinkRow
             title="Sync"

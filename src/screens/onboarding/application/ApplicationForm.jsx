@@ -28,6 +28,11 @@ const STEPS = [
   {title: 'Check and send', fieldNames: [], Component: ReviewStep},
 ];
 
+/** Return the index of the first step that has one of the fields `names`, or -1. */
+function findStepIndex(names) {
+  return STEPS.findIndex(({fieldNames}) => fieldNames.some(name => names.includes(name)));
+}
+
 /** The entry application for `position`. With `rejected`, it corrects that one. `onSent` leaves the screen. */
 export function ApplicationForm({position, rejected, onSubmit, onSent}) {
   const navigation = useNavigation();
@@ -66,7 +71,7 @@ export function ApplicationForm({position, rejected, onSubmit, onSent}) {
       });
       setSentApplication(application);
     } catch (error) {
-      const invalidIndex = STEPS.findIndex(({fieldNames}) => fieldNames.some(name => error.fields?.[name]));
+      const invalidIndex = findStepIndex(Object.keys(error.fields ?? {}));
       setStepIndex(invalidIndex === -1 ? stepIndex : invalidIndex);
       throw error;
     }
@@ -119,7 +124,7 @@ export function ApplicationForm({position, rejected, onSubmit, onSent}) {
         rejected={rejected}
         photoUpload={photoUpload}
         onDone={goToNextStep}
-        onEditStep={index => !submission.isSubmitting && setStepIndex(index)}
+        onEditField={name => !submission.isSubmitting && setStepIndex(findStepIndex([name]))}
       />
       <DiscardGuard
         hasEdits={form.formState.isDirty}

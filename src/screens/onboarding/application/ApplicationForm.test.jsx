@@ -70,6 +70,18 @@ test('the review shows the input and who sees it', async () => {
   }
 });
 
+test.each([
+  ['Edit your details', 'About you'],
+  ['Edit your numbers', 'ID and bank account'],
+  ['Edit your ID photo', 'Add a photo of your ID'],
+])('"%s" on the review opens the step "%s"', async (buttonName, expectedTitle) => {
+  await advanceToReviewStep();
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test('a name in any script is sent as typed', async () => {
   await fillField('Full name', 'ليلى 山田 O’Néill');
   await advanceToReviewStep();

@@ -110,18 +110,27 @@ export function PhotoStep({form, photoUpload}) {
   );
 }
 
-export function ReviewStep({form, position, rejected, photoUpload, onEditStep}) {
+export function ReviewStep({form, position, rejected, photoUpload, onEditField}) {
   const values = form.getValues();
+  const renderEditButton = (subject, fieldName) => (
+    <TextButton label="Edit" aria-label={`Edit ${subject}`} onPress={() => onEditField(fieldName)} />
+  );
   return (
     <>
-      <Section title="Your details" action={<TextButton label="Edit" onPress={() => onEditStep(0)} />}>
+      <Section title="Your details" action={renderEditButton('your details', 'fullName')}>
         <RowGroup>
           <DetailRow label="Name" value={values.fullName} />
           <DetailRow label="Phone" value={values.phone} />
           <DetailRow label="Start date" value={formatLocalDate(values.startDate)} />
+        </RowGroup>
+      </Section>
+      <Section title="Your numbers" action={renderEditButton('your numbers', 'idNumber')}>
+        <RowGroup>
           <DetailRow label="ID number" value={values.idNumber.trim() || rejected.idNumber} />
           <DetailRow label="Bank account" value={values.bankAccount.trim() || rejected.bankAccount} />
         </RowGroup>
+      </Section>
+      <Section title="Your ID photo" action={renderEditButton('your ID photo', 'photoPath')}>
         <ApplicationPhoto path={values.photoPath} upload={photoUpload} />
       </Section>
       <Section title="Who sees this, and why">
