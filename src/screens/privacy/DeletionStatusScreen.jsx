@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {DataSection} from './DataSection';
 import {Deadline} from './Deadline';
 import {DownloadDataButton} from './DownloadDataButton';
+import {ErasedAccountView} from './ErasedAccountView';
 import {ActionSheet, Card, SheetButton, showToast} from '../../components';
 import {usePlatform} from '../../platform';
 import {useAccount} from '../../services/api/account';
@@ -31,11 +32,15 @@ const NEXT_STEPS = [
 /** The only screen of a user whose own deletion request is open. */
 export function DeletionStatusScreen() {
   const {removeTemporaryFiles} = usePlatform();
-  const {deletionDueAt, email} = useAccount().data;
+  const {deletionDueAt, email, isErased} = useAccount().data;
   const cancelDeletion = useDeletionMutation(cancelAccountDeletion);
   useEffect(() => {
     removeTemporaryFiles().catch(ignoreStorageError);
   }, [removeTemporaryFiles]);
+
+  if (isErased) {
+    return <ErasedAccountView />;
+  }
 
   const renderCancelSheet = closeSheet => (
     <ActionSheet
