@@ -12,7 +12,7 @@ from shoplark.companies.models import Store
 from shoplark.companies.stores import find_store_scope
 from shoplark.core.database import get_company_entity, insert_entity
 from shoplark.core.errors import ConflictError, IdConflictError, InvalidInputError
-from shoplark.core.money import check_minor_unit, round_money
+from shoplark.core.money import check_minor_unit
 from shoplark.core.pagination import Page, fetch_page
 from shoplark.core.permissions import Member, Permission
 from shoplark.finance.models import Payable, PayableKind, PayablePayment, PayableStatus
@@ -151,11 +151,8 @@ async def update_payable(
     payable = await lock_payable(session, member, payable_id)
     await check_payable_fields(session, member, request)
     if (request.amount or payable.amount) < payable.paid_amount:
-        paid_amount = round_money(payable.paid_amount, member.currency)
         raise ConflictError(
-            "amount_below_paid",
-            f"{paid_amount} has already been paid. Undo a payment first.",
-            field="amount",
+            "amount_below_paid", "More than that has already been paid. Undo a payment first.", field="amount"
         )
     for name in request.model_fields_set:
         setattr(payable, name, getattr(request, name))
@@ -184,8 +181,7 @@ async def add_payment(
     outstanding = payable.amount - payable.paid_amount
     amount = request.amount or outstanding
     if amount > outstanding:
-        message = f"Only {round_money(outstanding, member.currency)} is still owed."
-        raise ConflictError("payment_too_large", message, field="amount")
+        raise ConflictError("payment_too_large", "That’s more than is still owed.", field="amount")
 
     set_paid_amount(payable, payable.paid_amount + amount)
     await insert_entity(
