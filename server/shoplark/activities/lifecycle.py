@@ -1,14 +1,16 @@
 """Moves an activity through its statuses. Every change, like every order, holds the activity's row lock."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.activities.bundles import list_publish_blockers
 from shoplark.activities.models import RUNNING_STATUSES, Activity, ActivityStatus
 from shoplark.activities.queries import load_bundles
 from shoplark.activities.schemas import UpdateActivityRequest
+from shoplark.companies.models import Company
 from shoplark.companies.service import lock_company
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError, InvalidInputError
@@ -20,6 +22,8 @@ from shoplark.notifications.models import NotificationKind
 from shoplark.notifications.service import OWNERS, notify_members
 from shoplark.settings import Settings
 
+# Activities end this long before their company is erased, so that a channel that polls learns of it.
+COMPANY_DELETION_NOTICE = timedelta(hours=1)
 STATUS_MESSAGES = {
     ActivityStatus.draft: "That activity hasn’t been published.",
     ActivityStatus.publishing: "That activity is being published.",
@@ -118,10 +122,15 @@ def schedule_retry(session: AsyncSession, activity: Activity) -> None:
 
 
 async def end_expired_activities(context: JobContext) -> None:
+    now = get_current_time()
+    closing_company_ids = select(Company.id).where(Company.deletion_due_at <= now + COMPANY_DELETION_NOTICE)
     async with context.session_factory.begin() as session:
         activities = await session.scalars(
             select(Activity)
-            .where(Activity.status.in_(RUNNING_STATUSES), Activity.end <= get_current_time())
+            .where(
+                Activity.status.in_(RUNNING_STATUSES),
+                or_(Activity.end <= now, Activity.company_id.in_(closing_company_ids)),
+            )
             .with_for_update(key_share=True, skip_locked=True)
         )
         for activity in activities:

@@ -7,11 +7,12 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.accounts.models import AuthSession, PasswordReset, User
 from shoplark.accounts.tokens import TOKEN_LIFETIMES
+from shoplark.activities.models import RUNNING_STATUSES, Activity
 from shoplark.companies.models import Company
 from shoplark.core.job_context import JobContext
 from shoplark.core.mail import Mail, try_send_mail
@@ -30,6 +31,8 @@ REJECTED_APPLICATION_RETENTION = timedelta(days=90)
 UNATTACHED_FILE_RETENTION = timedelta(days=7)
 # A request is completed this much before its deadline, so that the job's interval never overshoots it.
 DEADLINE_MARGIN = timedelta(hours=1)
+# How long the erasure of a company waits for the online channel to learn that its activities have ended.
+CHANNEL_DELIVERY_TIMEOUT = timedelta(days=1)
 
 
 async def run_erasure(
@@ -70,7 +73,15 @@ async def erase_due_people(context: JobContext) -> None:
 
 
 async def erase_due_companies(context: JobContext) -> None:
-    select_due_ids = select(Company.id).where(Company.deletion_due_at <= get_current_time())
+    now = get_current_time()
+    channel_may_be_selling = exists().where(
+        Activity.company_id == Company.id,
+        or_(Activity.status.in_(RUNNING_STATUSES), Activity.next_attempt_at.is_not(None)),
+    )
+    select_due_ids = select(Company.id).where(
+        Company.deletion_due_at <= now,
+        or_(~channel_may_be_selling, Company.deletion_due_at <= now - CHANNEL_DELIVERY_TIMEOUT),
+    )
 
     async def erase_if_still_due(session: AsyncSession, company_id: UUID) -> None:
         if await session.scalar(select_due_ids.filter_by(id=company_id).with_for_update(skip_locked=True)):

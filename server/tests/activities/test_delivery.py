@@ -13,6 +13,7 @@ from shoplark.activities import channel_client
 from shoplark.activities.delivery import deliver_due_activities, lease_due_activities
 from shoplark.activities.lifecycle import end_expired_activities
 from shoplark.core.time import get_current_time
+from shoplark.privacy.retention import erase_due_companies
 from tests.support.activities import format_time_from_now, place_order
 from tests.support.api import Api, list_values, run_app
 from tests.support.channel_server import (
@@ -23,6 +24,7 @@ from tests.support.channel_server import (
     ChannelServer,
     encode_response,
 )
+from tests.support.privacy import schedule_company_deletion
 
 
 @pytest.fixture
@@ -247,3 +249,39 @@ async def test_order_placed_before_a_refusal_keeps_the_activity_out_of_draft(dra
     await publish
 
     assert await get_delivery_state(draft) == ("publishing", "Tea is not allowed.", False)
+
+
+@pytest.fixture
+async def due_company(shop, draft, advance_time):
+    """The company's deletion is due, and it has a published activity."""
+    await draft.update_fields(end=format_time_from_now(days=90))
+    await draft.run_action("publish")
+    await schedule_company_deletion(shop)
+    advance_time(days=30)
+
+
+async def run_deletion_jobs(api, context):
+    """Run the jobs with an erasure attempt after each, and return the number of companies left."""
+    await erase_due_companies(context)
+    for run_job in (end_expired_activities, deliver_due_activities):
+        await run_job(context)
+        await erase_due_companies(context)
+    return len((await api.dump_tables())["companies"])
+
+
+@pytest.mark.usefixtures("due_company")
+async def test_company_is_erased_once_the_channel_knows_that_its_activity_has_ended(api, server, context):
+    company_count = await run_deletion_jobs(api, context)
+
+    assert (server.list_values("status"), company_count) == (["published", "ended"], 0)
+
+
+@pytest.mark.usefixtures("due_company")
+@pytest.mark.parametrize(("overdue_hours", "expected_company_count"), [(23, 1), (24, 0)])
+async def test_company_erasure_waits_a_day_for_an_unreachable_channel(
+    api, server, context, advance_time, overdue_hours, expected_company_count
+):
+    server.response = OUTAGE
+    advance_time(hours=overdue_hours)
+
+    assert await run_deletion_jobs(api, context) == expected_company_count

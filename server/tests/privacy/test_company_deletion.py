@@ -2,8 +2,15 @@ import asyncio
 
 import pytest
 
+from shoplark.activities.lifecycle import end_expired_activities
 from shoplark.privacy import retention
 from shoplark.privacy.retention import erase_due_companies, erase_due_people
+from tests.support.activities import (
+    FEED_PATH,
+    connect_channel,
+    create_published_activity,
+    format_time_from_now,
+)
 from tests.support.api import PASSWORD, check_no_content, get_json, list_values, read_refusal
 from tests.support.hiring import approve_applicant, create_applicant
 from tests.support.privacy import (
@@ -114,6 +121,20 @@ async def test_company_keeps_selling_until_the_deadline(api, shop, product, job_
     await erase_due_companies(job_context)
 
     assert (await shop.create_sale(product))["total"] == "14.00"
+
+
+@pytest.mark.parametrize(("minutes_left", "expected_status"), [(61, "published"), (59, "ended")])
+async def test_feed_shows_the_companys_activities_as_ended_in_its_last_hour(
+    shop, product, job_context, advance_time, minutes_left, expected_status
+):
+    channel = await connect_channel(shop)
+    await create_published_activity(shop, product, end=format_time_from_now(days=90))
+    await schedule_company_deletion(shop)
+    advance_time(days=30, minutes=-minutes_left)
+
+    await end_expired_activities(job_context)
+
+    assert await list_values(channel, FEED_PATH, "status") == [expected_status]
 
 
 async def test_cancelled_deletion_erases_nothing(api, shop, job_context, advance_time):

@@ -137,7 +137,7 @@ async def test_company_erasure_removes_its_rows_and_no_others(
     company_id = UUID(deleted_shop.company["id"])
     await schedule_company_deletion(deleted_shop)
     tables = await api.dump_tables()
-    advance_time(days=30)
+    advance_time(days=31)
 
     await erase_due_companies(job_context)
 
