@@ -14,8 +14,9 @@ from shoplark.activities.api_keys import replace_api_key
 from shoplark.activities.drafts import create_activity
 from shoplark.activities.lifecycle import end_activity, publish_activity
 from shoplark.activities.models import Activity
-from shoplark.activities.orders import receive_order, settle_orders
+from shoplark.activities.orders import receive_order
 from shoplark.activities.schemas import CreateActivityRequest, OrderRequest, SettlementRequest
+from shoplark.activities.settlements import record_settlement
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Company, Store
 from shoplark.core.money import round_money
@@ -155,6 +156,6 @@ async def book_orders(
 
     settled_count = offer.order_count if offer.order_count == offer.cap else offer.order_count * 2 // 3
     fee = round_money(settled_count * offer.price * FEE_RATE, company.currency)
-    await settle_orders(
+    await record_settlement(
         session, company, SettlementRequest(external_refs=references[:settled_count], fee=fee, settled_at=end)
     )

@@ -18,6 +18,7 @@ from shoplark.activities.schemas import (
     SettlementRequest,
     SettlementResponse,
 )
+from shoplark.activities.settlements import record_settlement
 from shoplark.core.database import DatabaseSession, get_company_entity
 from shoplark.core.dependencies import AppSettings
 from shoplark.core.errors import ConflictError
@@ -79,7 +80,7 @@ async def receive_order(
 async def settle_orders(
     request: SettlementRequest, session: DatabaseSession, company: ApiKeyCompany
 ) -> SettlementResponse:
-    return await orders.settle_orders(session, company, request)
+    return await record_settlement(session, company, request)
 
 
 @router.post("/refunds", status_code=201)

@@ -99,6 +99,17 @@ class OnlineOrder(ActivityPart):
     fee: Mapped[Decimal | None]
 
 
+class RefundSettlement(Base):
+    """When the channel got back the money of a refund, usually by deducting it from a payout."""
+
+    __tablename__ = "refund_settlements"
+    __table_args__ = (build_company_foreign_key("refund_id", "refunds"),)
+
+    company_id: Mapped[UUID]
+    refund_id: Mapped[UUID] = mapped_column(primary_key=True)
+    settled_at: Mapped[datetime]
+
+
 class RefusedOrder(ActivityPart):
     """An order that was paid for but not booked, kept so that the owner can follow it up."""
 

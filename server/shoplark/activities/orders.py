@@ -1,7 +1,6 @@
-"""Books and settles the channel's orders."""
+"""Books the channel's orders."""
 
 from datetime import datetime
-from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -22,15 +21,12 @@ from shoplark.activities.models import (
     RefusalCode,
     RefusedOrder,
 )
-from shoplark.activities.order_refunds import load_receivables
-from shoplark.activities.schemas import OrderRequest, OrderResponse, SettlementRequest, SettlementResponse
+from shoplark.activities.schemas import OrderRequest, OrderResponse
 from shoplark.companies.models import Company
-from shoplark.core.errors import ConflictError, InvalidInputError, NotFoundError
-from shoplark.core.money import allocate_amount, check_minor_unit
-from shoplark.core.time import get_current_time
-from shoplark.live.service import Audience, EventType, publish_event
+from shoplark.core.errors import ConflictError
+from shoplark.core.money import check_minor_unit
 from shoplark.notifications.models import NotificationKind
-from shoplark.sales.models import PaidStatus, Sale
+from shoplark.sales.models import Sale
 from shoplark.sales.online_sales import create_online_sale
 
 REFUSAL_CODES_BY_STATUS = {
@@ -129,47 +125,3 @@ async def record_order(
     if activity.sold == activity.cap:
         await notify_owners(session, activity, NotificationKind.activity_sold_out)
     publish_activity_event(session, activity)
-
-
-async def settle_orders(
-    session: AsyncSession, company: Company, request: SettlementRequest
-) -> SettlementResponse:
-    """Mark the orders paid. Each bears a share of the fee by its payout; a settled order stays as it is."""
-    check_minor_unit(request.fee, company.currency, field="fee")
-    result = await session.execute(
-        select(Sale, OnlineOrder)
-        .join(OnlineOrder, OnlineOrder.sale_id == Sale.id)
-        .where(Sale.company_id == company.id, Sale.external_ref.in_(request.external_refs))
-        .order_by(Sale.id)
-        .with_for_update(key_share=True)
-    )
-    rows = result.all()
-    if unknown_refs := sorted(set(request.external_refs) - {sale.external_ref for sale, _ in rows}):
-        message = f"No order has the reference {unknown_refs[0]}. Nothing was settled."
-        raise NotFoundError("unknown_external_ref", message, details={"externalRefs": unknown_refs})
-
-    sale_ids = [sale.id for sale, _ in rows]
-    receivables = await load_receivables(session, sale_ids)
-    now = get_current_time()
-    settled_orders = []
-    for sale, order in rows:
-        # Whatever the channel's clock says, a settlement lies between its sale and now.
-        settled_at = max(min(request.settled_at or now, now), sale.at)
-        # A full refund closes an order, and a payout from before that refund can be reported after it.
-        is_closed_by_refund = sale.has_refunds and receivables[sale.id] == 0
-        if order.settled_at is None or (is_closed_by_refund and settled_at < order.settled_at):
-            order.settled_at, order.fee, sale.paid_status = settled_at, Decimal(0), PaidStatus.paid
-            settled_orders.append(order)
-
-    # The settlement times decide which refunds reduce the payout, so the amounts are read again.
-    payouts = await load_receivables(session, sale_ids)
-    if request.fee > sum(payouts.values()):
-        raise InvalidInputError("fee_too_large", "The fee can’t be more than the orders’ total.", field="fee")
-    shares = allocate_amount(request.fee, [payouts[sale_id] for sale_id in sale_ids], company.currency)
-    fees = dict(zip(sale_ids, shares, strict=True))
-    for order in settled_orders:
-        order.fee = fees[order.sale_id]
-    publish_event(session, EventType.sale_settled, Audience(company_id=company.id))
-    return SettlementResponse(
-        settled_count=len(settled_orders), already_settled_count=len(rows) - len(settled_orders)
-    )

@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Depends, Query
 from sqlalchemy import select
 
-from shoplark.activities import api_keys, drafts, lifecycle, orders, queries, results
+from shoplark.activities import api_keys, drafts, lifecycle, owed_refunds, queries, results
 from shoplark.activities.delivery import deliver_due_activities
 from shoplark.activities.models import Activity, ActivityStatus, ApiKey, OnlineOrder, RefusedOrder
 from shoplark.activities.schemas import (
@@ -18,11 +18,13 @@ from shoplark.activities.schemas import (
     CreateActivityRequest,
     NewApiKeyResponse,
     OnlineOrderResponse,
+    OwedRefundResponse,
     RefusedOrderResponse,
     SettlementRequest,
     SettlementResponse,
     UpdateActivityRequest,
 )
+from shoplark.activities.settlements import record_settlement
 from shoplark.activities.templates import suggest_templates
 from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
@@ -190,11 +192,19 @@ async def list_receivables(
     return await results.list_orders(session, is_receivable, query, descending=False)
 
 
+@router.get("/owed-refunds")
+async def list_owed_refunds(
+    query: PageParameters, session: DatabaseSession, member: ActivityManager
+) -> Page[OwedRefundResponse]:
+    """List the unsettled refunds of orders that had already been paid out, oldest first."""
+    return await owed_refunds.list_owed_refunds(session, member.company_id, query)
+
+
 @router.post("/settlements")
 async def settle_orders_by_hand(
     request: SettlementRequest, session: DatabaseSession, member: ActivityManager
 ) -> SettlementResponse:
-    return await orders.settle_orders(session, await session.get_one(Company, member.company_id), request)
+    return await record_settlement(session, await session.get_one(Company, member.company_id), request)
 
 
 @router.get("/integrations/online")

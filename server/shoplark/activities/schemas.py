@@ -193,8 +193,21 @@ class OrderRefundResponse(Schema):
     total: Money
 
 
+class OwedRefundResponse(Schema):
+    id: UUID
+    sale_id: UUID
+    external_ref: str = Field(description="Of the order.")
+    total: Money
+    at: datetime
+
+
 class SettlementRequest(Schema):
-    external_refs: list[ExternalRef] = Field(min_length=1, max_length=2000)
+    external_refs: list[ExternalRef] = Field(
+        default=[], max_length=2000, description="Required without `refundIds`."
+    )
+    refund_ids: list[UUID] = Field(
+        default=[], max_length=2000, description="The refunds that the payout deducts."
+    )
     fee: MoneyInput = Field(default=Decimal("0.00"), description="For all of the orders together.")
     settled_at: Instant | None = None
 

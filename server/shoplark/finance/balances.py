@@ -1,21 +1,23 @@
 """What was owed to and by the company at the end of a date."""
 
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.activities.models import OnlineOrder
+from shoplark.activities.models import OnlineOrder, RefundSettlement
 from shoplark.activities.order_refunds import select_receivable
+from shoplark.activities.owed_refunds import select_refunds_after_payout
 from shoplark.core.date_range import DAY
+from shoplark.core.pagination import AnySelect
 from shoplark.core.time import get_day_start, get_local_date
 from shoplark.finance.ageing import AgeBracket, get_age_bracket
 from shoplark.finance.models import Payable, PayablePayment
 from shoplark.finance.schemas import AgeingEntry, Balance, BalancesResponse
 from shoplark.finance.scope import Scope
-from shoplark.sales.models import Sale
+from shoplark.sales.models import Refund, Sale
 
 
 def match_orders_until(scope: Scope) -> ColumnElement[bool]:
@@ -28,10 +30,18 @@ def match_orders_until(scope: Scope) -> ColumnElement[bool]:
     )
 
 
-def match_unsettled_on(scope: Scope, day: date) -> ColumnElement[bool]:
-    return or_(
-        OnlineOrder.settled_at.is_(None),
-        OnlineOrder.settled_at >= get_day_start(day + DAY, scope.member.timezone),
+def match_unsettled_on(
+    settled_at: SQLColumnExpression[datetime | None], scope: Scope, day: date
+) -> ColumnElement[bool]:
+    return or_(settled_at.is_(None), settled_at >= get_day_start(day + DAY, scope.member.timezone))
+
+
+def select_refunds_owed_on(scope: Scope, day: date) -> AnySelect:
+    """Select the refunds after a payout that were made by the end of `scope` and not settled by `day`."""
+    return select_refunds_after_payout(scope.member.company_id).where(
+        Refund.at < scope.dates.get_time_range(scope.member.timezone).end,
+        scope.match_store(Refund.store_id),
+        match_unsettled_on(RefundSettlement.settled_at, scope, day),
     )
 
 
@@ -67,15 +77,24 @@ async def get_balances(session: AsyncSession, scope: Scope) -> BalancesResponse:
     as_of = scope.dates.last
     receivable = select_receivable(scope.dates.get_time_range(scope.member.timezone).end)
     orders = await session.execute(
-        select(Sale.at, receivable).where(match_orders_until(scope), match_unsettled_on(scope, as_of))
+        select(Sale.at, receivable).where(
+            match_orders_until(scope), match_unsettled_on(OnlineOrder.settled_at, scope, as_of)
+        )
+    )
+    refunds = await session.execute(
+        select_refunds_owed_on(scope, as_of).with_only_columns(Refund.at, Refund.total)
+    )
+    receivables, owed_refunds = (
+        summarize_balance([(get_local_date(at, scope.member.timezone), total) for at, total in rows], as_of)
+        for rows in (orders, refunds)
     )
     outstanding = select_outstanding_on(as_of)
     payables = await session.execute(
         select(Payable.due_date, outstanding).where(match_payables_until(scope), outstanding > 0)
     )
     return BalancesResponse(
-        receivables=summarize_balance(
-            [(get_local_date(at, scope.member.timezone), total) for at, total in orders], as_of
-        ),
+        receivables=receivables,
+        owed_refunds=owed_refunds,
+        net_receivable=receivables.total - owed_refunds.total,
         payables=summarize_balance([(due_date, amount) for due_date, amount in payables], as_of),
     )

@@ -108,6 +108,8 @@ class Balance(Schema):
 
 class BalancesResponse(Schema):
     receivables: Balance = Field(description="Aged from the date of the order.")
+    owed_refunds: Balance = Field(description="Refunds after a payout, aged from the date of the refund.")
+    net_receivable: Money = Field(description="The receivables less the owed refunds. It can be negative.")
     payables: Balance = Field(description="Aged from the due date.")
 
 

@@ -2,9 +2,11 @@
 
 from datetime import date
 from decimal import Decimal
+from functools import partial
 
 from sqlalchemy import select
 
+from shoplark.activities.models import OnlineOrder, RefundSettlement
 from shoplark.activities.order_refunds import select_receivable
 from shoplark.core.date_range import DAY
 from shoplark.core.pagination import AnyRow
@@ -16,6 +18,7 @@ from shoplark.finance.balances import (
     match_payables_until,
     match_unsettled_on,
     select_outstanding_on,
+    select_refunds_owed_on,
 )
 from shoplark.finance.models import Payable
 from shoplark.finance.scope import Scope
@@ -23,7 +26,7 @@ from shoplark.payroll.models import PayrollRun, Payslip
 from shoplark.payroll.queries import SELECT_PAYSLIPS
 from shoplark.payroll.schemas import convert_to_hours
 from shoplark.reports.streaming import Cells, Report, ReportSection
-from shoplark.sales.models import Sale
+from shoplark.sales.models import Refund, Sale
 
 
 def build_payslip_cells(row: AnyRow) -> Cells:
@@ -74,8 +77,11 @@ def build_balances_report(scope: Scope) -> Report:
         Sale.external_ref,
         Sale.at,
         select_receivable(scope.dates.get_time_range(scope.member.timezone).end).label("total"),
-        match_unsettled_on(scope, as_of).label("is_unsettled"),
-    ).where(match_orders_until(scope), match_unsettled_on(scope, day_before))
+        match_unsettled_on(OnlineOrder.settled_at, scope, as_of).label("is_unsettled"),
+    ).where(match_orders_until(scope), match_unsettled_on(OnlineOrder.settled_at, scope, day_before))
+    refunds = select_refunds_owed_on(scope, day_before).add_columns(
+        match_unsettled_on(RefundSettlement.settled_at, scope, as_of).label("is_unsettled")
+    )
     payables = select(Payable.__table__, select_outstanding_on(as_of).label("outstanding")).where(
         match_payables_until(scope),
         (Payable.bill_date > day_before) | (select_outstanding_on(day_before) > 0),
@@ -90,16 +96,16 @@ def build_balances_report(scope: Scope) -> Report:
             *((age_days, get_age_bracket(age_days)) if outstanding else (None, None)),
         )
 
-    def build_order_cells(row: AnyRow) -> Cells:
-        order_date = get_local_date(row.at, scope.member.timezone)
+    def build_channel_cells(row_type: str, row: AnyRow) -> Cells:
+        local_date = get_local_date(row.at, scope.member.timezone)
         outstanding = row.total if row.is_unsettled else Decimal("0.00")
         return (
-            "receivable",
+            row_type,
             "Online channel",
             escape_code(row.external_ref),
-            order_date,
+            local_date,
             None,
-            *build_amount_cells(row.total, outstanding, order_date),
+            *build_amount_cells(row.total, outstanding, local_date),
         )
 
     def build_payable_cells(row: AnyRow) -> Cells:
@@ -127,7 +133,8 @@ def build_balances_report(scope: Scope) -> Report:
     return Report(
         header,
         [
-            ReportSection(orders, [Sale.at, Sale.id], build_order_cells),
+            ReportSection(orders, [Sale.at, Sale.id], partial(build_channel_cells, "receivable")),
+            ReportSection(refunds, [Refund.at, Refund.id], partial(build_channel_cells, "owed_refund")),
             ReportSection(payables, [Payable.bill_date, Payable.id], build_payable_cells),
         ],
     )

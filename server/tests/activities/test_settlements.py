@@ -50,13 +50,44 @@ async def test_concurrent_repeats_settle_once(activity, channel):
     assert (await activity.get_results())["fees"] == "3.00"
 
 
-async def test_overlapping_settlement_leaves_the_settled_order_unchanged(activity, channel):
+async def test_overlapping_settlement_books_the_rest_of_its_fee_on_the_new_order(activity, channel):
     await request_settlement(channel, "A", fee="0.50")
 
     response = await request_settlement(channel, "A", "B", fee="3.00")
 
     assert response.json() == {"settledCount": 1, "alreadySettledCount": 1}
-    assert await get_fees(activity) == {"A": "0.50", "B": "2.00"}
+    assert await get_fees(activity) == {"A": "0.50", "B": "2.50"}
+
+
+@pytest.mark.parametrize("settled_refs", [["A"], ["A", "B"]])
+async def test_orders_settled_by_hand_without_a_fee_get_the_channels_fee(
+    owner, activity, channel, settled_refs
+):
+    read_json(await owner.post("/settlements", json={"externalRefs": settled_refs}))
+
+    read_json(await request_settlement(channel, "A", "B", fee="3.00"))
+
+    assert await get_fees(activity) == {"A": "1.00", "B": "2.00"}
+
+
+async def test_fee_below_the_booked_one_adds_nothing(activity, channel):
+    read_json(await request_settlement(channel, "A", fee="2.00"))
+
+    read_json(await request_settlement(channel, "A", "B", fee="1.00"))
+
+    assert await get_fees(activity) == {"A": "2.00", "B": "0.00"}
+
+
+async def test_repeats_of_overlapping_settlements_change_no_fee(activity, channel):
+    for _ in range(2):
+        read_json(await request_settlement(channel, "A", fee="0.50"))
+        read_json(await request_settlement(channel, "A", "B", fee="3.00"))
+
+    assert await get_fees(activity) == {"A": "0.50", "B": "2.50"}
+
+
+async def test_empty_settlement_is_refused(channel):
+    assert read_refusal(await request_settlement(channel)) == (422, "invalid_input")
 
 
 async def test_unknown_reference_settles_nothing(owner, channel):
