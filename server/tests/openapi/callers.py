@@ -17,11 +17,13 @@ from shoplark.core.models import Base
 from shoplark.employees.models import Profile
 from shoplark.files.schemas import parse_file_path
 from shoplark.hiring.models import InviteCode
-from tests.openapi.operations import OPEN_INVITE_CODE
+from tests.openapi.operations import OPEN_INVITE_CODE, ORDER_REF
 from tests.openapi.staff_time import add_staff_time_rows
+from tests.support.activities import ActivityClient, place_order
 from tests.support.api import list_values
 from tests.support.finance import create_payable, pay_payable
 from tests.support.images import upload_photo
+from tests.support.refunds import refund_order
 from tests.support.tax import create_tax_rate
 
 # Who may call an operation, where that is not the owner with a product photo.
@@ -45,6 +47,9 @@ class Caller:
     @property
     def foreign_ids(self):
         return {name: list(map(get_copied_id, ids)) for name, ids in self.own_ids.items()}
+
+    def get_foreign_id(self, table_name):
+        return get_copied_id(self.own_ids[table_name][0])
 
 
 def get_copied_id(row_id):
@@ -80,6 +85,13 @@ async def list_row_ids(api):
     }
 
 
+async def add_refunded_order(channel):
+    """Book the order `ORDER_REF`, refund a part of it, and return that refund's id by table name."""
+    activity = ActivityClient(shop=None, id=str(channel.own_ids["activities"][0]))
+    await place_order(channel.client, activity, externalRef=ORDER_REF, qty=2)
+    return {"refunds": [UUID((await refund_order(channel.client, ORDER_REF))["refundId"])]}
+
+
 async def create_callers(api):
     """Add the rows that the demo company lacks. Return its clients by role and its callers by name."""
     await api.execute_statement(
@@ -107,6 +119,9 @@ async def create_callers(api):
     )
     await pay_payable(clients_by_role["owner"], await create_payable(clients_by_role["owner"]), amount="1.00")
     await create_tax_rate(clients_by_role["owner"])
+    online_refund_ids = await add_refunded_order(callers_by_name["channel"])
+    for name in ("owner", "channel"):
+        callers_by_name[name].own_ids |= online_refund_ids
     own_ids = await list_row_ids(api)
     for caller in callers_by_name.values():
         caller.own_ids = own_ids | caller.own_ids

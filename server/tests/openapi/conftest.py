@@ -1,10 +1,8 @@
 """Two companies with the same data: the demo company, which calls the API, and a copy with other ids."""
 
-from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 import pytest
-from fastapi import Request
 from httpx2 import AsyncClient
 from sqlalchemy import LargeBinary, Text, Uuid, cast, delete, func, select
 
@@ -60,13 +58,9 @@ async def tenants(isolated_settings):
         await copy_all_rows(api)
         copied_ids = {str(get_copied_id(row_id)) for ids in own_ids.values() for row_id in ids}
 
-        async def get_unlimited_session(request: Request):
-            # The rate limiter commits on its own, and its 429 would hide the response under test.
-            await api.execute_statement(delete(RateLimitWindow))
-            async with asynccontextmanager(get_uncommitted_session)(request) as session:
-                yield session
-
-        app.dependency_overrides[get_session] = get_unlimited_session
+        # The rate limiter commits on its own, and its 429 would hide the response under test.
+        app.state.rate_limiter.count_attempt = app.state.rate_limiter.check_limit
+        app.dependency_overrides[get_session] = get_uncommitted_session
         yield Tenants(api.create_client(), clients_by_role, callers_by_name, copied_ids)
 
 

@@ -21,6 +21,7 @@ from tests.support.images import encode_image
 
 DOCUMENT = build_openapi_document()
 OPEN_INVITE_CODE = "ACDE3467"
+ORDER_REF = "WEB-1"
 
 # Values that a valid request needs and its schema does not imply, by operation id and field name.
 FIELD_VALUES = {
@@ -33,9 +34,13 @@ FIELD_VALUES = {
     "list_statement_entries": {"from": "2000-01-01"},
     "look_up_invite": {"inviteCode": OPEN_INVITE_CODE},
     "preview_refund": {"position": 0},
+    "receive_refund": {"externalRef": ORDER_REF},
     "refund_sale": {"position": 0},
+    "rename_category": {"name": "Drinks"},
     "request_account_deletion": {"password": DEMO_LOGINS["password"]},
     "schedule_company_deletion": {"name": "Corner Tea", "password": DEMO_LOGINS["password"]},
+    "settle_orders": {"externalRefs": [ORDER_REF]},
+    "settle_orders_by_hand": {"externalRefs": [ORDER_REF]},
     "sign_in_with_provider": {"provider": PROVIDER_SETTINGS.id},
     "start_authorization": {
         "client_id": PROVIDER_SETTINGS.id,
@@ -123,9 +128,10 @@ class Operation:
     def refers_to_rows(self):
         return any(map(has_reference, self.schemas.values()))
 
-    def list_field_locations(self):
-        locations = (location for location, _ in walk_schema({"properties": self.schemas}))
-        return [location for location in locations if len(location) > 1]
+    def list_fields(self):
+        """Return the location and schema of every field."""
+        fields = walk_schema({"properties": self.schemas})
+        return [(location, schema) for location, schema in fields if len(location) > 1]
 
     def build_template(self):
         return {part: self.build_value(part, schema) for part, schema in self.schemas.items()}

@@ -50,18 +50,28 @@ def encode_parameter(value):
     return value if isinstance(value, bytes) else str(value).encode(errors="surrogatepass")
 
 
-async def send_request(client, operation, request, headers=None):
+def encode_request(client, operation, request, *, headers=None, content=None):
+    """Return the HTTP request for `request`. `content` replaces its encoded body."""
     path = operation.path.format_map(
         {name: quote(encode_parameter(value), safe="") for name, value in request["path"].items()}
     )
     query = urlencode(request["query"], doseq=True, errors="surrogatepass")
-    options = {"headers": headers or {}}
+    body_headers, body = {}, {}
     if operation.is_multipart:
-        options["files"] = {
+        body_headers["Content-Type"] = "multipart/form-data; boundary=boundary"
+        body["files"] = {
             name: ("upload" if isinstance(value, bytes) else None, encode_parameter(value))
             for name, value in request["body"].items()
         }
     elif "body" in request:
-        options["content"] = json.dumps(request["body"])
-        options["headers"] = {"Content-Type": "application/json", **options["headers"]}
-    return await client.request(operation.method, f"{path}?{query}", **options)
+        body_headers["Content-Type"] = "application/json"
+        body["content"] = json.dumps(request["body"])
+    if content is not None:
+        body = {"content": content}
+    return client.build_request(
+        operation.method, f"{path}?{query}", headers=body_headers | (headers or {}), **body
+    )
+
+
+async def send_request(client, operation, request, headers=None):
+    return await client.send(encode_request(client, operation, request, headers=headers))

@@ -79,7 +79,7 @@ async def test_caller_without_the_api_key_is_refused(tenants, caller, operation,
 
 @pytest.mark.parametrize("operation", CHANNEL_OPERATIONS, ids=str)
 async def test_api_key_reveals_no_id_of_another_company(tenants, caller, operation):
-    headers = {"X-Company-Id": str(caller.foreign_ids["companies"][0])}
+    headers = {"X-Company-Id": str(caller.get_foreign_id("companies"))}
 
     response = await send_request(caller.client, operation, build_request(operation, caller.own_ids), headers)
 
@@ -108,7 +108,7 @@ async def test_applicant_is_refused(tenants, caller, operation):
 @pytest.mark.parametrize("operation", COMPANY_OPERATIONS, ids=str)
 async def test_foreign_company_header_is_refused(caller, operation):
     request = build_request(operation, caller.foreign_ids)
-    headers = {"X-Company-Id": str(caller.foreign_ids["companies"][0])}
+    headers = {"X-Company-Id": str(caller.get_foreign_id("companies"))}
 
     response = await send_request(caller.client, operation, request, headers)
 
@@ -128,7 +128,7 @@ async def test_each_foreign_id_is_refused(caller, operation):
     request = build_request(operation, caller.own_ids)
 
     for location, reference in find_references(operation.build_template()):
-        foreign_id = f"{reference.prefix}{caller.foreign_ids[reference.table_name][0]}"
+        foreign_id = f"{reference.prefix}{caller.get_foreign_id(reference.table_name)}"
         response = await send_request(caller.client, operation, replace_value(request, location, foreign_id))
 
         if reference.is_new:
