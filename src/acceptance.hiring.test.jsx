@@ -27,6 +27,7 @@ test('an invited cashier applies with a photo, is approved, signs in and sees Po
 
   await switchDevice({account: shop.owner, path: 'staff'});
   await pressButton(/Nia Bello/);
+  await fillField('Hourly rate', '17.50');
   await pressButton('Approve');
   await screen.findByText('Nothing to approve');
 
