@@ -21,7 +21,7 @@ from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.hiring.schemas import ApproveApplicationRequest
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
-from shoplark.notifications.service import notify_members
+from shoplark.notifications.service import notify_members, resolve_notifications
 
 
 async def lock_undecided_application(
@@ -46,6 +46,7 @@ async def reject_application(
         session, member, application_id, ApplicationStatus.rejected
     ):
         change_status(session, member, application, ApplicationStatus.rejected, reason)
+        await resolve_notifications(session, NotificationKind.application_submitted, application.id)
 
 
 async def approve_application(
@@ -70,6 +71,7 @@ async def approve_application(
     await replace_member_profile(session, application)
 
     change_status(session, member, application, ApplicationStatus.approved)
+    await resolve_notifications(session, NotificationKind.application_submitted, application.id)
     await notify_members(
         session,
         member.company_id,

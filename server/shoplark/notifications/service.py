@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, Delete, Update, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.models import Membership
@@ -45,10 +45,17 @@ async def notify_members(
 
 async def delete_notifications(session: AsyncSession, subject_id: UUID) -> None:
     """Delete the notifications of a subject that no longer exists."""
-    user_ids = await session.scalars(
-        delete(Notification).where(Notification.subject_id == subject_id).returning(Notification.user_id)
-    )
-    for user_id in set(user_ids):
+    await change_notifications(session, delete(Notification).filter_by(subject_id=subject_id))
+
+
+async def resolve_notifications(session: AsyncSession, kind: NotificationKind, subject_id: UUID) -> None:
+    """Mark the notifications that asked for a decision as read, for every recipient."""
+    statement = update(Notification).filter_by(kind=kind, subject_id=subject_id, read_at=None)
+    await change_notifications(session, statement.values(read_at=get_current_time()))
+
+
+async def change_notifications(session: AsyncSession, statement: Delete | Update) -> None:
+    for user_id in set(await session.scalars(statement.returning(Notification.user_id))):
         publish_event(session, EventType.notification_changed, Audience(user_id=user_id))
 
 

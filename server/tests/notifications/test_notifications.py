@@ -32,6 +32,15 @@ async def test_submission_notifies_only_the_owner(shop, owner, manager):
     assert await list_summaries(manager) == []
 
 
+@pytest.mark.parametrize("decide_application", [approve_applicant, reject_applicant])
+async def test_decision_marks_only_its_application_as_read(shop, owner, applicant, decide_application):
+    await create_applicant(shop)
+
+    await decide_application(shop, applicant)
+
+    assert await count_unread(owner) == 1
+
+
 async def test_member_is_notified_of_approval_job_and_pay_newest_first(shop, applicant):
     await approve_applicant(shop, applicant)
     await shop.update_employee(applicant, role="manager")
