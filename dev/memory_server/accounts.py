@@ -49,8 +49,10 @@ def add_company(state: State, request: CreateCompanyRequest) -> Company:
     return state.companies.setdefault(details.id, Company(details))
 
 
-def add_store(company: Company, name: str) -> StoreResponse:
-    store = StoreResponse(id=uuid4(), name=name, warehouse_id=uuid4(), uses_cash_drawer=False)
+def add_store(company: Company, name: str, receipt_note: str | None = None) -> StoreResponse:
+    store = StoreResponse(
+        id=uuid4(), name=name, warehouse_id=uuid4(), uses_cash_drawer=False, receipt_note=receipt_note
+    )
     company.stores[store.id] = store
     company.warehouses[store.warehouse_id] = WarehouseResponse(id=store.warehouse_id, name=name)
     return store
@@ -134,7 +136,7 @@ async def list_companies(user: CurrentUser) -> Page[CompanyResponse]:
 
 @router.post("/stores", status_code=201)
 async def create_store(request: CreateStoreRequest, company: CurrentCompany) -> StoreResponse:
-    return add_store(company, request.name)
+    return add_store(company, request.name, request.receipt_note)
 
 
 @router.get("/stores")

@@ -61,6 +61,7 @@ async def create_demo_stores(session: AsyncSession, company: Company) -> dict[st
     first_store = (await session.scalars(select(Store).where(Store.company_id == company.id))).one()
     first_warehouse = await session.get_one(Warehouse, first_store.warehouse_id)
     first_store.name = first_warehouse.name = "Market Street"
+    first_store.receipt_note = "12 Market Street · 555 010 0100\nThank you, and see you soon!"
     second_store = await create_store(session, company.id, CreateStoreRequest(name="Harbor"))
     return {store.name: store.id for store in (first_store, second_store)}
 

@@ -53,6 +53,7 @@ class Store(CompanyEntity):
     name: Mapped[str]
     warehouse_id: Mapped[UUID]
     uses_cash_drawer: Mapped[bool] = mapped_column(default=False, server_default="false")
+    receipt_note: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

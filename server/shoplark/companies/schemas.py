@@ -8,7 +8,7 @@ from shoplark.companies.locales import UtcOffset, get_currency_codes, get_timezo
 from shoplark.companies.models import PayPeriod
 from shoplark.core.money import get_currency_digits
 from shoplark.core.permissions import Permission, Role
-from shoplark.core.schemas import OMITTED, LocalDate, Name, Schema, limit_text
+from shoplark.core.schemas import OMITTED, LocalDate, Name, OptionalReason, Schema, limit_text
 from shoplark.core.time import get_current_time
 
 
@@ -94,6 +94,9 @@ class CreateStoreRequest(Schema):
     warehouse_id: UUID | None = Field(
         default=None, description="The warehouse that the store sells from. Defaults to a new one."
     )
+    receipt_note: OptionalReason = Field(
+        default=None, description="Shown on every receipt. It can have several lines."
+    )
 
 
 class UpdateStoreRequest(Schema):
@@ -102,6 +105,7 @@ class UpdateStoreRequest(Schema):
     name: Name = OMITTED
     warehouse_id: UUID = OMITTED
     uses_cash_drawer: bool = OMITTED
+    receipt_note: OptionalReason = None
 
 
 class StoreResponse(Schema):
@@ -109,6 +113,7 @@ class StoreResponse(Schema):
     name: str
     warehouse_id: UUID
     uses_cash_drawer: bool
+    receipt_note: str | None
 
 
 class MembershipResponse(Schema):

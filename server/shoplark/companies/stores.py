@@ -54,7 +54,9 @@ async def create_store(session: AsyncSession, company_id: UUID, request: CreateS
         warehouse = await create_warehouse(session, company_id, request.name)
     else:
         warehouse = await get_company_entity(session, Warehouse, request.warehouse_id, company_id)
-    store = Store(company_id=company_id, name=request.name, warehouse_id=warehouse.id)
+    store = Store(
+        company_id=company_id, name=request.name, warehouse_id=warehouse.id, receipt_note=request.receipt_note
+    )
     session.add(store)
     await flush_unique_names(session)
     return store
@@ -73,9 +75,8 @@ async def update_store(
         )
     if request.uses_cash_drawer is False:
         await check_drawer_is_closed(session, store)
-    if request.uses_cash_drawer is not None:
-        store.uses_cash_drawer = request.uses_cash_drawer
-    store.name = request.name or store.name
+    for name in request.model_fields_set - {"warehouse_id"}:
+        setattr(store, name, getattr(request, name))
     await flush_unique_names(session)
     return store
 

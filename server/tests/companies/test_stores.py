@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api import list_items, list_values, read_json, read_refusal
+from tests.support.api import get_json, list_items, list_values, read_json, read_refusal
 
 
 async def test_new_store_gets_its_own_warehouse(shop, owner):
@@ -65,3 +65,27 @@ async def test_void_restocks_the_warehouse_that_the_store_had_at_the_sale(shop, 
     await shop.void_sale(sale)
 
     assert await shop.get_stock_qty(product) == 10
+
+
+async def test_new_store_takes_a_receipt_note(owner):
+    store = read_json(await owner.post("/stores", json={"name": "Kiosk", "receiptNote": "Thank you!"}))
+
+    assert store["receiptNote"] == "Thank you!"
+
+
+async def test_cashiers_account_carries_the_receipt_note_with_its_lines(shop, cashier):
+    await shop.update_store(receiptNote="12 Market Street\nVAT 123")
+
+    [membership] = (await get_json(cashier, "/me"))["memberships"]
+
+    assert membership["stores"][0]["receiptNote"] == "12 Market Street\nVAT 123"
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_note"),
+    [({"name": "Kiosk"}, "Thank you!"), ({"receiptNote": " "}, None), ({"receiptNote": None}, None)],
+)
+async def test_receipt_note_stays_unless_it_is_emptied(shop, fields, expected_note):
+    await shop.update_store(receiptNote="Thank you!")
+
+    assert (await shop.update_store(**fields))["receiptNote"] == expected_note

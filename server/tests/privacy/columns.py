@@ -62,6 +62,7 @@ NON_PERSONAL_COLUMNS = {
     "stock_adjustments.reason",
     "stock_moves.reason",
     "stores.name",
+    "stores.receipt_note",
     "tax_rates.name",
     "warehouses.name",
 }
