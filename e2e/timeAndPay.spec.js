@@ -93,13 +93,12 @@ test.describe('the schedule', () => {
 
   test('moves a shift that is held and dragged', async () => {
     const shiftCell = app.getLabeled(/^Ana Ruiz, Monday: 9:00/);
-    const {width} = await shiftCell.boundingBox();
     const target = await getCenter(app.getLabeled('Sam Patel, Wednesday: no shift'));
 
     await shiftCell.hover();
     await app.page.mouse.down();
-    // A shift grows once it has been picked up.
-    await expect.poll(async () => (await shiftCell.boundingBox()).width).toBeGreaterThan(width);
+    // Once the shift has been picked up, a copy of it follows the pointer.
+    await expect(shiftCell).toHaveCount(2);
     await app.page.mouse.move(target.x, target.y, {steps: 5});
     await app.page.mouse.up();
 

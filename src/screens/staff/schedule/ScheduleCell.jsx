@@ -84,8 +84,8 @@ function CellButton({cell, isDragging = false, ...pressableProps}) {
   );
 }
 
-/** One person's day. If it has exactly one shift, `dragProps` are those of its DraggableShift. */
-export function ScheduleCell({cell, onPress, ...dragProps}) {
+/** One person's day. If it has exactly one shift, `onDrop` is that of its DraggableShift. */
+export function ScheduleCell({cell, onPress, onDrop}) {
   if (cell.shifts.length !== 1) {
     return (
       <Stack flex={1}>
@@ -94,17 +94,17 @@ export function ScheduleCell({cell, onPress, ...dragProps}) {
     );
   }
   return (
-    <DraggableShift shiftId={cell.shifts[0].id} {...dragProps}>
-      {isDragging => (
-        <CellButton
-          cell={cell}
-          isDragging={isDragging}
-          onPress={onPress}
-          // With a long-press handler, releasing a dragged shift is not also a press.
-          delayLongPress={LONG_PRESS_MS}
-          onLongPress={() => {}}
-        />
-      )}
+    <DraggableShift
+      shiftId={cell.shifts[0].id}
+      preview={<CellButton cell={cell} isDragging tabIndex={-1} />}
+      onDrop={onDrop}>
+      <CellButton
+        cell={cell}
+        onPress={onPress}
+        // With a long-press handler, releasing a dragged shift is not also a press.
+        delayLongPress={LONG_PRESS_MS}
+        onLongPress={() => {}}
+      />
     </DraggableShift>
   );
 }

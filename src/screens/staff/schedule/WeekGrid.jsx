@@ -1,7 +1,8 @@
-import {Fragment, memo, useState} from 'react';
+import {Fragment, memo} from 'react';
 import {Pressable} from 'react-native';
 import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-native-gesture-handler';
 
+import {DragLayer} from './DragLayer';
 import {ScheduleCell} from './ScheduleCell';
 import {getCell} from './scheduleCells';
 import {Avatar, Card, Row, Stack, Text} from '../../../components';
@@ -65,9 +66,7 @@ function PersonCell({row: {employeeName, scheduledMinutes}}) {
 
 /** Memoized, so that selecting a day or opening a sheet does not render a large team's cells again. */
 const PersonRow = memo(function PersonRow({rows, rowIndex, weekStart, onPressCell, onMoveShift}) {
-  const styles = useStyles();
   const {company} = useMembership();
-  const [isDragging, setIsDragging] = useState(false);
   const dates = listWeekDates(weekStart);
   const cells = dates.map(date => getCell(rows[rowIndex], date, company));
 
@@ -78,14 +77,14 @@ const PersonRow = memo(function PersonRow({rows, rowIndex, weekStart, onPressCel
   }
 
   return (
-    <Row style={isDragging && styles.draggedRow}>
+    <Row>
       <PersonCell row={rows[rowIndex]} />
       {cells.map((cell, columnIndex) => (
         <ScheduleCell
           key={cell.date}
           cell={cell}
           onPress={() => onPressCell(cell)}
-          onDragChange={setIsDragging}
+
           onDrop={(columnOffset, rowOffset) =>
             dropShift(cell, {row: rows[rowIndex + rowOffset], date: dates[columnIndex + columnOffset]})
           }
@@ -132,12 +131,14 @@ export function WeekGrid({schedule: {rows, weekStart}, selectedDate, onSelectDat
     <GestureHandlerRootView style={styles.root}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Card collapsable={false} style={isPhone && styles.phoneCard}>
-          {rows.map((row, rowIndex) => (
-            <Fragment key={row.employeeId}>
-              {rowIndex % ROWS_PER_HEADER === 0 && dayHeaders}
-              <PersonRow rows={rows} rowIndex={rowIndex} weekStart={weekStart} {...rowProps} />
-            </Fragment>
-          ))}
+          <DragLayer>
+            {rows.map((row, rowIndex) => (
+              <Fragment key={row.employeeId}>
+                {rowIndex % ROWS_PER_HEADER === 0 && dayHeaders}
+                <PersonRow rows={rows} rowIndex={rowIndex} weekStart={weekStart} {...rowProps} />
+              </Fragment>
+            ))}
+          </DragLayer>
         </Card>
       </GestureDetector>
     </GestureHandlerRootView>
@@ -149,7 +150,6 @@ const useStyles = createStyles(({colors}) => ({
   phoneCard: {padding: spacing.sm - 2},
   phonePerson: {width: 44},
   widePerson: {width: 190, paddingEnd: spacing.sm},
-  draggedRow: {zIndex: 1},
   dayHeader: {flex: 1, minHeight: sizes.field, alignItems: 'center', justifyContent: 'center'},
   dayNumber: {
     width: '90%',
