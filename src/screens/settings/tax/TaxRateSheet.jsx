@@ -16,12 +16,7 @@ import {
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useCatalog} from '../../../hooks/useWorkspace';
-import {
-  assignTaxRate,
-  createTaxRate,
-  updateTaxRate,
-  useTaxRateMutation,
-} from '../../../services/api/taxRates';
+import {createTaxRate, updateTaxRate, useTaxRateMutation} from '../../../services/api/taxRates';
 import {listCategories} from '../../../services/catalog/catalog';
 import {parseTaxPercent} from '../../../utils/tax';
 import {formatPlural} from '../../../utils/text';
@@ -35,48 +30,70 @@ const MODE_OPTIONS = [
 const ALL_PRODUCTS = null;
 const NO_PRODUCTS = '';
 
-async function saveTaxRate(http, {isNew, category, ...taxRate}) {
-  if (isNew) {
-    await createTaxRate(http, taxRate);
-  }
-  // If an earlier attempt created the rate and its answer was lost, this applies the edits since.
-  const savedRate = await updateTaxRate(http, taxRate);
-  return category === NO_PRODUCTS ? savedRate : assignTaxRate(http, {id: taxRate.id, category});
+async function saveTaxRate(http, {isNew, isRetry, category, ...terms}) {
+  const taxRate = {...terms, assignment: category === NO_PRODUCTS ? null : {category}};
+  const createdRate = isNew && (await createTaxRate(http, taxRate));
+  // For a repeated id the server returns the first attempt's rate, without any edits made since.
+  return isNew && !isRetry ? createdRate : updateTaxRate(http, taxRate);
 }
 
-/** Edits `taxRate`, or else adds one. The company's first rate applies to everything by default. */
-export function TaxRateSheet({taxRate, isFirst = false, onClose}) {
+/** The first rate applies to everything. A later one is charged in the same way as the company's main rate. */
+function buildNewRateValues(existingRates) {
+  const mainRate = existingRates.find(rate => rate.isDefault) ?? existingRates[0];
+  return {
+    name: '',
+    percent: '',
+    mode: mainRate?.isIncluded ? 'included' : 'added',
+    isDefault: !mainRate,
+    category: mainRate ? NO_PRODUCTS : ALL_PRODUCTS,
+  };
+}
+
+function buildRateValues({name, percent, isIncluded, isDefault}) {
+  return {
+    name,
+    percent: String(Number(percent)),
+    mode: isIncluded ? 'included' : 'added',
+    isDefault,
+    category: NO_PRODUCTS,
+  };
+}
+
+/** Edits `taxRate`, or else adds one to `existingRates`. */
+export function TaxRateSheet({taxRate, existingRates, onClose}) {
   const [id] = useState(() => taxRate?.id ?? createUuid());
+  // Another choice of products would not undo an assignment that was applied without a response.
+  const [isAssignmentUnconfirmed, setIsAssignmentUnconfirmed] = useState(false);
   const categories = listCategories(useCatalog().data?.products ?? []);
   const save = useTaxRateMutation(saveTaxRate);
   const form = useForm({
-    defaultValues: {
-      name: taxRate?.name ?? '',
-      percent: taxRate ? String(Number(taxRate.percent)) : '',
-      mode: taxRate?.isIncluded ? 'included' : 'added',
-      isDefault: taxRate?.isDefault ?? isFirst,
-      category: isFirst ? ALL_PRODUCTS : NO_PRODUCTS,
-    },
+    defaultValues: taxRate ? buildRateValues(taxRate) : buildNewRateValues(existingRates),
   });
-  const isIncluded = useWatch({control: form.control, name: 'mode'}) === 'included';
-  const submission = useFormSubmit(form, async ({name, percent, isDefault, category}) => {
-    const {productCount} = await save.mutateAsync({
-      id,
-      isNew: !taxRate,
-      name,
-      percent: parseTaxPercent(percent).value,
-      isIncluded,
-      isDefault,
-      category,
-    });
+  const {mode, category} = useWatch({control: form.control});
+  const isIncluded = mode === 'included';
+
+  function handleSaveError(error) {
+    if (!error.isRefusal && category !== NO_PRODUCTS) {
+      setIsAssignmentUnconfirmed(true);
+    }
+  }
+
+  const submission = useFormSubmit(form, async ({name, percent, isDefault}) => {
+    const terms = {id, name, percent: parseTaxPercent(percent).value, isIncluded, isDefault};
+    const {productCount} = await save.mutateAsync(
+      {...terms, category, isNew: !taxRate, isRetry: save.isError},
+      {onError: handleSaveError},
+    );
     onClose();
-    showToast(`Tax rate saved for ${formatPlural(productCount, 'product')}`);
+    showToast(
+      productCount > 0 ? `Tax rate saved for ${formatPlural(productCount, 'product')}` : 'Tax rate saved',
+    );
   });
   const productOptions = [
-    {value: NO_PRODUCTS, label: 'No other products'},
+    {value: NO_PRODUCTS, label: taxRate ? 'No other products' : 'No products yet'},
     {value: ALL_PRODUCTS, label: 'All products'},
     ...categories.map(name => ({value: name, label: name})),
-  ];
+  ].filter(option => !isAssignmentUnconfirmed || option.value === category);
 
   return (
     <FormSheet
@@ -122,7 +139,11 @@ export function TaxRateSheet({taxRate, isFirst = false, onClose}) {
         name="category"
         component={SelectField}
         label="Give this rate to"
-        hint="It replaces the rate that they have. Past sales don’t change."
+        hint={
+          isAssignmentUnconfirmed
+            ? 'Your first try may have reached them. Save again to be sure.'
+            : 'It replaces the rate that they have. Past sales don’t change.'
+        }
         options={productOptions}
       />
       <FormField form={form} name="isDefault" component={SwitchField} label="Use for new products" />

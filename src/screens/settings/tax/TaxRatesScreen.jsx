@@ -6,6 +6,7 @@ import {
   Button,
   CardList,
   EmptyView,
+  HeaderButton,
   IconButton,
   IconTile,
   ListRow,
@@ -24,7 +25,7 @@ export function TaxRatesScreen() {
   const removeRate = useTaxRateMutation(deleteTaxRate);
   const [sheetProps, setSheetProps] = useState(null);
   const [deletedRate, setDeletedRate] = useState(null);
-  const addProps = {icon: 'plus', onPress: () => setSheetProps({isFirst: query.data?.length === 0})};
+  const addProps = {icon: 'plus', onPress: () => setSheetProps({existingRates: query.data})};
 
   const renderRow = taxRate => (
     <ListRow
@@ -71,7 +72,7 @@ export function TaxRatesScreen() {
       header={
         <>
           <ScreenHeader title="Tax rates">
-            <IconButton label="New tax rate" {...addProps} />
+            {query.data?.length > 0 && <HeaderButton label="New tax rate" variant="primary" {...addProps} />}
           </ScreenHeader>
           <ConnectionBanner />
         </>

@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
+import {pickOption} from '../../../testing/pickers';
 import {fillField, pressButton, pressControl, renderApp} from '../../../testing/renderApp';
 import {createStockedShop, submitWithLostResponse} from '../../../testing/selling';
+import {listAuditActions} from '../../../testing/staff';
 
 let shop;
 let product;
@@ -46,6 +48,46 @@ describe('the first rate', () => {
     const {items} = await shop.owner.callApi('GET /tax-rates');
     expect(items.map(rate => Number(rate.percent))).toEqual([20]);
   });
+
+  test('is on every product even if the response is lost and never retried', async () => {
+    await submitWithLostResponse('Save tax rate', 'POST /tax-rates');
+
+    expect((await shop.getProduct(product)).taxRate).toMatchObject({name: 'VAT'});
+  });
+
+  test('offers no other products after a lost response, since it may already be on all of them', async () => {
+    await submitWithLostResponse('Save tax rate', 'POST /tax-rates');
+
+    await pressButton('Give this rate to: All products');
+
+    expect(screen.getByRole('radio', {name: 'All products'})).toBeChecked();
+    expect(screen.queryByRole('radio', {name: 'No products yet'})).not.toBeOnTheScreen();
+  });
+
+  test('can be saved for no products', async () => {
+    await pickOption('Give this rate to', 'No products yet');
+
+    await pressButton('Save tax rate');
+
+    await screen.findByText('Tax rate saved');
+    expect((await shop.getProduct(product)).taxRate).toBeNull();
+  });
+
+  test('makes one entry in the audit log', async () => {
+    await pressButton('Save tax rate');
+
+    await screen.findByText('Tax rate saved for 1 product');
+    expect(await listAuditActions(shop)).toEqual(['tax_changed']);
+  });
+});
+
+test('a second rate is included in prices if the first one is', async () => {
+  await shop.addTaxRate({isIncluded: true});
+  await renderTaxRates();
+
+  await pressButton('New tax rate');
+
+  expect(screen.getByRole('radio', {name: 'Included in prices'})).toBeChecked();
 });
 
 test('deleting a rate takes it off its products', async () => {
