@@ -1,8 +1,18 @@
 import {useState} from 'react';
 
-import {ActionSheet, showToast} from '../../../components';
+import {PAYSLIP_ISSUES} from './payrollLabels';
+import {ActionSheet, Notice, showToast} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {finalizePayrollRun, usePayrollMutation} from '../../../services/api/payroll';
+
+function IssueNotices({payslips}) {
+  return Object.entries(PAYSLIP_ISSUES).map(([issue, {label}]) => {
+    const names = payslips.filter(({issues}) => issues.includes(issue)).map(payslip => payslip.employeeName);
+    return (
+      names.length > 0 && <Notice key={issue} tone="warning" message={label} detail={names.join(', ')} />
+    );
+  });
+}
 
 /** Finalizes `run` at the total that it had when the sheet opened, which is the one that the user reviewed. */
 export function FinalizeSheet({run, onRefresh, onClose}) {
@@ -22,7 +32,8 @@ export function FinalizeSheet({run, onRefresh, onClose}) {
       confirmLabel="Finalize"
       variant="primary"
       onConfirm={finalizeRun}
-      onClose={onClose}
-    />
+      onClose={onClose}>
+      <IssueNotices payslips={run.payslips} />
+    </ActionSheet>
   );
 }

@@ -14,6 +14,7 @@ import {useAddPayItem} from '../../../services/api/payroll';
 import {parsePositiveAmount} from '../../../utils/numberInput';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {AmountField} from '../../common/NumberFields';
+import {useIdempotentSave} from '../../common/useIdempotentSave';
 
 const KIND_OPTIONS = [
   {value: 'bonus', label: 'Bonus'},
@@ -23,14 +24,17 @@ const KIND_OPTIONS = [
 export function PayItemSheet({payslip: {runId, employeeId}, onClose}) {
   const {currencyDigits} = useMembership().company;
   const addItem = useAddPayItem();
+  const saveOnce = useIdempotentSave();
   const form = useForm({defaultValues: {kind: 'bonus', label: '', amount: ''}});
-  const submission = useFormSubmit(form, async values => {
-    await addItem.mutateAsync({
+  const submission = useFormSubmit(form, async ({kind, label, amount}) => {
+    const item = {
       runId,
       employeeId,
-      ...values,
-      amount: parsePositiveAmount(values.amount, currencyDigits).value,
-    });
+      kind,
+      label: label.trim(),
+      amount: parsePositiveAmount(amount, currencyDigits).value,
+    };
+    await saveOnce(['payItem', item], id => addItem.mutateAsync({id, ...item}));
     onClose();
     showToast('Added to the payslip');
   });

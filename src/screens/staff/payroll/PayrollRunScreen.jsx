@@ -8,6 +8,7 @@ import {
   CardList,
   EmptyView,
   Figure,
+  HeaderButton,
   Notice,
   QueryFallback,
   Row,
@@ -128,6 +129,15 @@ export function PayrollRunScreen({navigation, route}) {
       <ScreenHeader title={run ? formatPeriod(run.periodStart, run.periodEnd) : 'Payroll'}>
         {run && <StatusBadge {...RUN_BADGES[run.status]} />}
         {isDesktop && finalizeButton}
+        {run?.status === 'final' && (
+          <HeaderButton
+            icon="export-variant"
+            label="Export"
+            onPress={() =>
+              navigation.navigate('Reports', {type: 'payroll', from: run.periodStart, to: run.periodEnd})
+            }
+          />
+        )}
       </ScreenHeader>
       <ConnectionBanner />
     </>

@@ -4,6 +4,7 @@ import {network} from '../../../testing/network';
 import {pressButton, renderApp} from '../../../testing/renderApp';
 import {
   addBonus,
+  createLeave,
   createNoonShop,
   createPayrollRun,
   createWorkPeriod,
@@ -60,6 +61,23 @@ test('finalizing locks the run', async () => {
   expect(await screen.findByText('Payroll finalized')).toBeOnTheScreen();
   expect(await screen.findByText('Final')).toBeOnTheScreen();
   expect(await getRunStatus()).toBe('final');
+});
+
+test('the confirmation names those whose leave is undecided', async () => {
+  await createLeave(cashier, {from: addDays(getLastMonth(shop).date, 1)});
+
+  await openConfirmation();
+
+  expect(screen.getByLabelText('Finalize $80.00?')).toHaveTextContent(/Leave to decideAna Ruiz/);
+});
+
+test('a final run leads to the payroll report', async () => {
+  await openConfirmation();
+  await pressButton('Finalize');
+
+  await pressButton('Export');
+
+  expect(await screen.findByRole('radio', {name: /Payroll/})).toBeChecked();
 });
 
 test('a total that changes live under the confirmation is not finalized', async () => {

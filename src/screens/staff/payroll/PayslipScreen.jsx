@@ -4,7 +4,9 @@ import {NetPayCard} from './NetPayCard';
 import {PayItemSheet} from './PayItemSheet';
 import {PayLineRow} from './PayLineRow';
 import {describeHours, PAYSLIP_ISSUES, RUN_BADGES, TAX_NOTE} from './payrollLabels';
+import {formatPayslipText} from './payslipText';
 import {
+  HeaderButton,
   ListRow,
   Notice,
   QueryFallback,
@@ -18,6 +20,7 @@ import {
   Text,
   TextButton,
 } from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {usePayslip} from '../../../services/api/payroll';
 import {formatLocalDate, formatMinutes, formatPeriod} from '../../../utils/dates';
@@ -25,6 +28,7 @@ import {getAccessibleData} from '../../../utils/queries';
 import {joinParts} from '../../../utils/text';
 import {Amount, AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {useShareText} from '../../common/useShareText';
 import {LEAVE_TYPES} from '../leave/leaveLabels';
 
 function describeDay(day) {
@@ -40,6 +44,8 @@ function describeDay(day) {
 function Payslip({payslip}) {
   const navigation = useNavigation();
   const {employeeId, periodStart, periodEnd, status, net, issues, lines, days} = payslip;
+  const hasLine = kind => lines.some(line => line.kind === kind);
+  const isOvertimeInSalary = payslip.overtimeMinutes > 0 && hasLine('salary') && !hasLine('overtime');
   const addButton = status === 'draft' && (
     <SheetButton
       component={TextButton}
@@ -66,6 +72,7 @@ function Payslip({payslip}) {
           ))}
           <ListRow title="Net pay" trailing={<Amount value={net} variant="heading" />} />
         </RowGroup>
+        {isOvertimeInSalary && <Text variant="caption">The salary covers the overtime.</Text>}
         <Text variant="caption">{TAX_NOTE}</Text>
       </Section>
     </>
@@ -88,6 +95,21 @@ function Payslip({payslip}) {
   return <SplitView start={paySections} end={daySection} />;
 }
 
+function SharePayslipButton({payslip}) {
+  const {company} = useMembership();
+  const {formatMoney} = useFormatters();
+  const shareText = useShareText('Payslip');
+  return (
+    <HeaderButton
+      icon="share-variant-outline"
+      label="Share payslip"
+      onPress={() =>
+        shareText({title: 'Payslip', text: formatPayslipText(payslip, company.name, formatMoney)})
+      }
+    />
+  );
+}
+
 /** The payslip of the route's `employeeId`, or else the user's own. */
 export function PayslipScreen({route}) {
   const ownEmployeeId = useMembership().employeeId;
@@ -98,6 +120,7 @@ export function PayslipScreen({route}) {
     <>
       <ScreenHeader title={payslip?.employeeName ?? 'Payslip'}>
         {payslip && <StatusBadge {...RUN_BADGES[payslip.status]} />}
+        {payslip?.status === 'final' && <SharePayslipButton payslip={payslip} />}
       </ScreenHeader>
       <ConnectionBanner />
     </>

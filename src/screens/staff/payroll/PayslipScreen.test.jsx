@@ -6,6 +6,7 @@ import {
   pressControl,
   pressWithLostResponse,
   renderApp,
+  restartApp,
   waitUntilTextIsGone,
 } from '../../../testing/renderApp';
 import {hireMember} from '../../../testing/staff';
@@ -52,11 +53,17 @@ test('shows the arithmetic of each line, and each day', async () => {
 });
 
 describe('a new line', () => {
-  beforeEach(async () => {
-    await renderPayslip();
+  let platform;
+
+  async function enterLine() {
     await pressButton('Add bonus or deduction');
     await fillField('What it’s for', 'Uniform');
     await fillField('Amount', '12,50');
+  }
+
+  beforeEach(async () => {
+    platform = await renderPayslip();
+    await enterLine();
   });
 
   test.each([
@@ -74,6 +81,17 @@ describe('a new line', () => {
     await pressWithLostResponse('Add to payslip', `POST /payroll-runs/${run.id}/items`);
 
     await pressButton('Retry');
+
+    await screen.findByText('Added to the payslip');
+    expect(await getNet()).toBe('122.50');
+  });
+
+  test('is added once when it is entered again after a lost answer and a restart', async () => {
+    await pressWithLostResponse('Add to payslip', `POST /payroll-runs/${run.id}/items`);
+    await restartApp(platform, {path: `payslips/${run.id}/${cashier.employeeId}`});
+    await enterLine();
+
+    await pressButton('Add to payslip');
 
     await screen.findByText('Added to the payslip');
     expect(await getNet()).toBe('122.50');
@@ -114,6 +132,24 @@ describe('a final payslip', () => {
 
     expect(await screen.findByText('8 h × $10.00')).toBeOnTheScreen();
     expect(screen.queryByText('Add bonus or deduction')).not.toBeOnTheScreen();
+  });
+
+  test('is shared as text', async () => {
+    const {shareText} = await renderPayslip(cashier);
+
+    await pressButton('Share payslip');
+
+    expect(shareText.mock.lastCall[0].text.split('\n')).toEqual([
+      'Corner Tea',
+      `Payslip of Ana Ruiz, ${getLastMonth(shop).title}`,
+      '8 h regular + 2 h overtime',
+      '',
+      'Regular hours (8 h × $10.00): $80.00',
+      'Overtime (2 h × $10.00 × 1.5): $30.00',
+      'Net pay: $110.00',
+      '',
+      'Income tax and contributions aren’t calculated.',
+    ]);
   });
 
   test('does not open for their manager', async () => {
