@@ -1,31 +1,24 @@
 import {useState} from 'react';
 
-import {BottomSheet, Button, DateField, Field, OptionSheet, PickerField, Row, Stack} from '../../components';
+import {TimeGrid} from './TimeGrid';
+import {BottomSheet, Button, DateField, Field, PickerField, Row, Stack} from '../../components';
 import {useToday} from '../../hooks/useFormatters';
 import {useMembership} from '../../hooks/useWorkspace';
 import {usePlatform} from '../../platform';
-import {useTheme} from '../../theme';
+import {useLayout, useTheme} from '../../theme';
 import {formatClockTime, getClockMinutes, getLocalDate, toInstant} from '../../utils/dates';
 
 const DEFAULT_CLOCK_MINUTES = 9 * 60;
-const LIST_STEP_MINUTES = 15;
 
-function listTimeOptions(stepMinutes) {
-  return Array.from({length: (24 * 60) / stepMinutes}, (_, index) => ({
-    value: index * stepMinutes,
-    label: formatClockTime(index * stepMinutes),
-  }));
-}
-
-/** Picks a time of day, as minutes after midnight, with the device's picker or else from a list. */
-export function TimeField({label, value, onChange, stepMinutes = LIST_STEP_MINUTES}) {
+/** Picks a time of day, as minutes after midnight, with the device's picker or else on a grid. */
+export function TimeField({label, value, onChange}) {
   const {TimePicker} = usePlatform();
   const {isDark} = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const pickerProps = {value: value ?? DEFAULT_CLOCK_MINUTES, onChange, onClose: () => setIsOpen(false)};
 
   function confirmTime() {
-    // A spinner reports only changes, not the time that it opened on.
+    // A picker reports only changes, not the time that it opened on.
     if (value === null) {
       onChange(DEFAULT_CLOCK_MINUTES);
     }
@@ -49,23 +42,23 @@ export function TimeField({label, value, onChange, stepMinutes = LIST_STEP_MINUT
         onPress={() => setIsOpen(true)}
       />
       {isOpen && TimePicker && <TimePicker isDark={isDark} renderSheet={renderSheet} {...pickerProps} />}
-      {isOpen && !TimePicker && (
-        <OptionSheet title={label} options={listTimeOptions(stepMinutes)} {...pickerProps} />
-      )}
+      {isOpen && !TimePicker && renderSheet(<TimeGrid value={pickerProps.value} onChange={onChange} />)}
     </>
   );
 }
 
-/** Picks an instant in the company's time zone: from today on, or with `isPast` until today and to the minute. */
+/** Picks an instant in the company's time zone: from today on, or with `isPast` until today. */
 export function DateTimeField({label, value, onChange, error, hint, isPast = false}) {
   const {company} = useMembership();
   const today = useToday();
+  const {isCompact} = useLayout();
+  const Container = isCompact ? Stack : Row;
   const date = value && getLocalDate(value, company);
   const minutes = value ? getClockMinutes(value, company) : null;
   return (
     <Field error={error} hint={hint}>
-      <Row gap="md" align="flex-end">
-        <Stack flex={6}>
+      <Container gap="md" align={isCompact ? 'stretch' : 'flex-end'}>
+        <Stack flex={isCompact ? undefined : 6}>
           <DateField
             label={`${label} date`}
             value={date}
@@ -73,15 +66,14 @@ export function DateTimeField({label, value, onChange, error, hint, isPast = fal
             onChange={newDate => onChange(toInstant(newDate, minutes ?? DEFAULT_CLOCK_MINUTES, company))}
           />
         </Stack>
-        <Stack flex={5}>
+        <Stack flex={isCompact ? undefined : 5}>
           <TimeField
             label={`${label} time`}
             value={minutes}
-            stepMinutes={isPast ? 1 : undefined}
             onChange={newMinutes => onChange(toInstant(date || today, newMinutes, company))}
           />
         </Stack>
-      </Row>
+      </Container>
     </Field>
   );
 }

@@ -1,20 +1,12 @@
 import {useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 
 import {formatWeekday, ISO_WEEKDAYS, validateFactor} from './jobTerms';
-import {
-  Columns,
-  Field,
-  FormField,
-  FormTextField,
-  Row,
-  SegmentedControl,
-  SelectField,
-  Text,
-  Touchable,
-} from '../../components';
+import {Columns, Field, FormField, FormTextField, Row, SegmentedControl, SelectField} from '../../components';
 import {useMembership} from '../../hooks/useWorkspace';
-import {createStyles, radii, sizes, useLayout} from '../../theme';
+import {useLayout} from '../../theme';
 import {parseAmount, parseQty} from '../../utils/numberInput';
+import {ChoiceCell} from '../common/ChoiceCell';
 import {STAFF_ROLE_OPTIONS} from '../common/hiringLabels';
 import {buildEntityOptions} from '../common/labels';
 import {AmountField, QtyField} from '../common/NumberFields';
@@ -25,33 +17,23 @@ const PAY_KIND_OPTIONS = [
 ];
 
 function WeekdayField({value, onChange, error}) {
-  const styles = useStyles();
   const {isCompact} = useLayout();
   const toggleWeekday = toggled =>
     onChange(ISO_WEEKDAYS.filter(weekday => value.includes(weekday) !== (weekday === toggled)));
   return (
     <Field label="Work days" error={error}>
       <Row gap="xs" canWrap>
-        {ISO_WEEKDAYS.map(weekday => {
-          const isSelected = value.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-label={formatWeekday(weekday, 'weekday')}
-              aria-checked={isSelected}
-              onPress={() => toggleWeekday(weekday)}
-              style={[
-                styles.weekday,
-                isCompact && styles.compactWeekday,
-                isSelected && styles.selectedWeekday,
-              ]}>
-              <Text variant="badge" color={isSelected ? 'onFill' : 'text'}>
-                {formatWeekday(weekday)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {ISO_WEEKDAYS.map(weekday => (
+          <ChoiceCell
+            key={weekday}
+            role="checkbox"
+            label={formatWeekday(weekday)}
+            aria-label={formatWeekday(weekday, 'weekday')}
+            isSelected={value.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            style={isCompact ? styles.compactWeekday : styles.weekday}
+          />
+        ))}
       </Row>
     </Field>
   );
@@ -143,17 +125,8 @@ export function PayFields({form}) {
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
-  weekday: {
-    flexGrow: 1,
-    flexBasis: 42,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-    backgroundColor: colors.surfaceMuted,
-  },
+const styles = StyleSheet.create({
+  weekday: {flexGrow: 1, flexBasis: 42},
   // Four to a row.
-  compactWeekday: {flexGrow: 0, flexBasis: '23.5%'},
-  selectedWeekday: {backgroundColor: colors.primaryFill},
-}));
+  compactWeekday: {flexBasis: '23.5%'},
+});

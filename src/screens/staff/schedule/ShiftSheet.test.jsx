@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
+import {createFakePlatform} from '../../../testing/fakePlatform';
 import {network} from '../../../testing/network';
 import {pickDay, pickTime} from '../../../testing/pickers';
-import {pressButton, pressControl, pressWithLostResponse} from '../../../testing/renderApp';
+import {pressButton, pressControl, pressWithLostResponse, renderApp} from '../../../testing/renderApp';
 import {pressCell, renderSchedule} from '../../../testing/scheduling';
 import {createShop} from '../../../testing/shop';
 import {hireMember} from '../../../testing/staff';
@@ -79,6 +80,19 @@ describe('a new shift', () => {
 
     expect(await screen.findByText('Changing the schedule needs a connection.')).toBeOnTheScreen();
   });
+});
+
+test('a device without a time picker offers a grid of hours and minutes', async () => {
+  const platform = {...createFakePlatform(), TimePicker: null};
+  await renderApp({account: shop.owner, path: `schedule?date=${monday}`, platform});
+  await pressCell('Ana Ruiz, Tuesday');
+
+  await pressButton(/^Starts: /);
+  await pressControl('radio', /^7\sAM$/);
+  await pressControl('radio', ':45');
+  await pressButton('Done');
+
+  expect(screen.getByLabelText('Starts: 7:45 AM')).toBeOnTheScreen();
 });
 
 describe('an existing shift', () => {
