@@ -1,15 +1,14 @@
-import {IconTile, RowFrame, Stack, Text} from '../../components';
+import {IconTile, RowFrame, Text, TrailingLayout} from '../../components';
 
 /** Something that happened at `time`. Unlike the title of a ListRow, its `sentence` is never truncated. */
 export function EventRow({icon, tone, sentence, time, trailing, onPress}) {
   return (
     <RowFrame onPress={onPress}>
       <IconTile icon={icon} tone={tone} />
-      <Stack flex={1}>
+      <TrailingLayout trailing={trailing}>
         <Text variant="strong">{sentence}</Text>
         <Text variant="caption">{time}</Text>
-      </Stack>
-      {trailing}
+      </TrailingLayout>
     </RowFrame>
   );
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 
 import {OfflineNotice} from './ConnectionBanner';
 import {AmountField} from './NumberFields';
@@ -23,7 +23,7 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useMembership} from '../../hooks/useWorkspace';
 import {useSettleOrders} from '../../services/api/activities';
 import {toInstant} from '../../utils/dates';
-import {sumAmounts} from '../../utils/money';
+import {subtractAmounts, sumAmounts} from '../../utils/money';
 import {parseAmount} from '../../utils/numberInput';
 import {formatCount, formatPlural} from '../../utils/text';
 
@@ -33,15 +33,18 @@ function listReferences(orders) {
   return orders.map(order => order.externalRef);
 }
 
+function sumChosenOrders(orders, references) {
+  return sumAmounts(orders.filter(order => references.includes(order.externalRef)).map(order => order.total));
+}
+
 function OrdersField({orders, value: references, onChange, error}) {
   const {formatMoney} = useFormatters();
-  const chosenOrders = orders.filter(order => references.includes(order.externalRef));
-  const chosenTotal = sumAmounts(chosenOrders.map(order => order.total));
-  const areAllChosen = chosenOrders.length === orders.length;
+  const chosenTotal = sumChosenOrders(orders, references);
+  const areAllChosen = references.length === orders.length;
   return (
     <Field error={error}>
       <Row gap="md" justify="space-between">
-        <Text variant="label">{`${formatPlural(chosenOrders.length, 'order')} · ${formatMoney(chosenTotal)}`}</Text>
+        <Text variant="label">{`${formatPlural(references.length, 'order')} · ${formatMoney(chosenTotal)}`}</Text>
         <TextButton
           label={areAllChosen ? 'Clear all' : 'Select all'}
           onPress={() => onChange(areAllChosen ? [] : listReferences(orders))}
@@ -85,11 +88,15 @@ export function SettlementSheet({orders: initialOrders, hasMore, onClose}) {
   const today = useToday();
   const settle = useSettleOrders();
   const form = useForm({defaultValues: {date: today, fee: '', externalRefs: listReferences(orders)}});
-  const submission = useFormSubmit(form, async ({date, fee, externalRefs}) => {
+  const {formatMoney} = useFormatters();
+  const values = useWatch({control: form.control});
+  const feeAmount = parseAmount(values.fee || '0', currencyDigits).value;
+  const payout = feeAmount && subtractAmounts(sumChosenOrders(orders, values.externalRefs), feeAmount);
+  const submission = useFormSubmit(form, async ({date, externalRefs}) => {
     const {settledCount, alreadySettledCount} = await settle.mutateAsync({
       externalRefs,
       settledAt: date === today ? null : toInstant(date, NOON_MINUTES, company),
-      fee: parseAmount(fee || '0', currencyDigits).value,
+      fee: feeAmount,
     });
     onClose();
     // The channel, or an attempt whose response was lost, may have settled some of the orders first.
@@ -122,6 +129,7 @@ export function SettlementSheet({orders: initialOrders, hasMore, onClose}) {
         name="fee"
         component={AmountField}
         label="Fee kept by the channel"
+        hint={payout && `Paid to you: ${formatMoney(payout)}`}
         validate={text => parseAmount(text || '0', currencyDigits).error}
       />
       <FormField

@@ -1,4 +1,5 @@
 import {DataSection} from './DataSection';
+import {Text} from '../../components';
 import {joinCounts} from '../../utils/text';
 
 /** Add up the `erased` and `kept` counts of several companies. */
@@ -63,6 +64,9 @@ export function HeldDataSections({
     <>
       <DataSection title={erasedTitle} rows={listErasedRows(erased, includesAccount)} />
       <DataSection title="Kept without a name" rows={listKeptRows(kept)} />
+      {kept.saleCount + kept.stockChangeCount > 0 && (
+        <Text variant="caption">Reasons typed for voids, refunds, stock and cash stay as written.</Text>
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   DateField,
   DiscardGuard,
   FormField,
+  Notice,
   QueryFallback,
   Screen,
   ScreenHeader,
@@ -33,6 +34,7 @@ export function CompanySettingsScreen({navigation}) {
     });
     showToast('Company saved');
   });
+  const {dirtyFields} = form.formState;
   const saveButton = localeQuery.data && <SubmitButton label="Save" submission={submission} />;
 
   return (
@@ -48,6 +50,13 @@ export function CompanySettingsScreen({navigation}) {
               component={DateField}
               label="A pay period starts on"
               placeholder="This week’s Monday"
+            />
+          )}
+          {(dirtyFields.payPeriod || (isBiweekly && dirtyFields.payPeriodAnchorDate)) && (
+            <Notice
+              tone="warning"
+              message="Finalize ended pay periods first"
+              detail="Every period that isn’t final gets new dates and is calculated again, past ones too."
             />
           )}
           {isDesktop && saveButton}

@@ -92,6 +92,14 @@ describe('the company', () => {
     });
   });
 
+  test('warns that another pay period changes past periods too', async () => {
+    await openSetting('Company');
+
+    await pressControl('radio', 'Every two weeks');
+
+    expect(await screen.findByText('Finalize ended pay periods first')).toBeOnTheScreen();
+  });
+
   test('keeps its currency once there is a sale', async () => {
     await shop.createSale(await shop.createProduct());
     await openSetting('Company');

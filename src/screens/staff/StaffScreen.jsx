@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 
 import {
-  IconButton,
+  HeaderButton,
   IconTile,
   ListRow,
   RowGroup,
@@ -16,7 +16,6 @@ import {
 import {useMembership, usePermission} from '../../hooks/useWorkspace';
 import {HIRING_QUERY_ROOTS, SCHEDULE_QUERY_ROOTS} from '../../services/api/queryKeys';
 import {refetchQueryRoots} from '../../services/queryClient';
-import {useLayout} from '../../theme';
 import {ClockCard} from '../common/clock/ClockCard';
 import {ConnectionBanner} from '../common/ConnectionBanner';
 import {InviteButton} from './invites/InviteButton';
@@ -41,7 +40,6 @@ const SHORTCUTS_BY_ROLE = {
 const OWN_ROUTE_NAMES = ['OwnShifts', 'Timesheet', 'OwnPayslips', 'OwnProfile'];
 
 export function StaffScreen({navigation}) {
-  const {isDesktop} = useLayout();
   const queryClient = useQueryClient();
   const {company, role, storeId, stores} = useMembership();
   const canManageStaff = usePermission('manage_staff');
@@ -58,10 +56,7 @@ export function StaffScreen({navigation}) {
           </Text>
         }>
         {canManageStaff && (
-          <InviteButton
-            icon="account-plus-outline"
-            {...(isDesktop ? {isSmall: true} : {component: IconButton})}
-          />
+          <InviteButton icon="account-plus-outline" component={HeaderButton} variant="primary" />
         )}
       </TabHeader>
       <ConnectionBanner />

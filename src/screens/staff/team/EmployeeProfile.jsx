@@ -49,7 +49,7 @@ export function EmployeeProfile({employee}) {
             <DetailRow key={startDate} label="Also employed" value={formatDateRange(startDate, endDate)} />
           ))}
           <DetailRow label="Work days" value={describeWeekdays(employee.workWeekdays)} />
-          <DetailRow label="Annual leave" value={formatPlural(employee.annualLeaveDays, 'day')} />
+          <DetailRow label="Leave allowance" value={formatPlural(employee.annualLeaveDays, 'day')} />
         </RowGroup>
       </Section>
       {employee.payRates && <PaySection employee={employee} />}

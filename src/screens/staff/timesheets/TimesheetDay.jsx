@@ -14,7 +14,7 @@ function selectBadge({status, isCorrected, isQueued}) {
   if (status === 'running') {
     return {label: 'Working now', tone: 'success'};
   }
-  return (isCorrected && {label: 'Corrected', tone: 'indigo'}) || (isQueued && {label: 'Clocked offline'});
+  return (isCorrected && {label: 'Checked', tone: 'indigo'}) || (isQueued && {label: 'Clocked offline'});
 }
 
 function PeriodRow({period, onPress}) {
