@@ -29,13 +29,13 @@ ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 def split_records(text: str, delimiter: str, *, strict: bool) -> Iterator[Iterator[str]]:
     """Without `strict`, an unclosed quotation mark takes the rows after it into its cell."""
     # With the cache, equal cells share one string, which halves the memory of a table.
-    read_text = lru_cache(maxsize=CELL_CACHE_SIZE)(strip_text)
+    strip_cell = lru_cache(maxsize=CELL_CACHE_SIZE)(strip_text)
     row_number = 1
     try:
         for record in csv.reader(
             io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=strict
         ):
-            yield map(read_text, record)
+            yield map(strip_cell, record)
             row_number += 1
     except csv.Error as error:
         raise InvalidInputError(

@@ -1,8 +1,8 @@
 """Reads the products of a table. It knows nothing of the catalog."""
 
+import dataclasses
 import re
 from collections.abc import Callable, Iterator
-from dataclasses import dataclass, field
 from functools import lru_cache
 from typing import Any
 
@@ -42,17 +42,17 @@ REPLACED_LETTERS = re.compile(r"^\?|\?\w| \?\?")
 SHORTENED_UPC = re.compile(r"[0-9]{11}")
 
 
-@dataclass(slots=True)
+@dataclasses.dataclass(slots=True)
 class ParsedRow:
     number: int
     name: str
-    values: dict[ImportField, Any] = field(default_factory=dict)  # Without the empty cells.
-    notes: list[str] = field(default_factory=list)
-    errors: list[str] = field(default_factory=list)
+    values: dict[ImportField, Any] = dataclasses.field(default_factory=dict)  # Without the empty cells.
+    notes: list[str] = dataclasses.field(default_factory=list)
+    errors: list[str] = dataclasses.field(default_factory=list)
 
 
 def is_totals_row(cells: ProductCells) -> bool:
-    labels = [format_cell(cells[name]) for name in LABEL_FIELDS if name in cells]
+    labels = [format_cell(cells[field]) for field in LABEL_FIELDS if field in cells]
     return bool(labels) and all(map(TOTAL_LABEL.fullmatch, labels))
 
 
@@ -62,10 +62,10 @@ def find_row_error(table: Table, row: SheetRow, cells: ProductCells) -> str | No
     if is_totals_row(cells):
         return "This looks like a row of totals. If it’s a product, give it a SKU."
     if table.encoding is not TextEncoding.unicode:
-        for name in TEXT_FIELDS:
-            if name in cells and REPLACED_LETTERS.search(format_cell(cells[name])):
+        for field in TEXT_FIELDS:
+            if field in cells and REPLACED_LETTERS.search(format_cell(cells[field])):
                 return (
-                    f"The {FIELD_LABELS[name]} “{shorten_cell(cells[name])}” seems to have lost letters. "
+                    f"The {FIELD_LABELS[field]} “{shorten_cell(cells[field])}” seems to have lost letters. "
                     "Save the original list as “CSV UTF-8”."
                 )
     return None
@@ -73,8 +73,8 @@ def find_row_error(table: Table, row: SheetRow, cells: ProductCells) -> str | No
 
 def list_warnings(cells: ProductCells) -> list[str]:
     notes = [
-        f"The {FIELD_LABELS[name]} runs over several lines. Check that it holds no other product."
-        for name, cell in cells.items()
+        f"The {FIELD_LABELS[field]} runs over several lines. Check that it holds no other product."
+        for field, cell in cells.items()
         if isinstance(cell, str) and ("\n" in cell or "\r" in cell)
     ]
     if SHORTENED_UPC.fullmatch(format_cell(cells.get(ImportField.barcode, ""))):
@@ -85,7 +85,7 @@ def list_warnings(cells: ProductCells) -> list[str]:
 def build_readers(
     table: Table, mapping: ColumnMapping, currency: str
 ) -> dict[ImportField, Callable[[Cell], Any]]:
-    number_columns = [mapping[name] for name in AMOUNT_FIELDS + QTY_FIELDS]
+    number_columns = [mapping[field] for field in AMOUNT_FIELDS + QTY_FIELDS]
     number_cells = {row.get_cell(index) for row in table.rows for index in number_columns}
     numbers = NumberReader(currency, find_decimal_separator(number_cells, currency))
     return {
@@ -102,9 +102,9 @@ def parse_rows(table: Table, mapping: ColumnMapping, currency: str) -> Iterator[
 
     # Prices, quantities and categories repeat from row to row.
     @lru_cache(maxsize=CELL_CACHE_SIZE)
-    def read_cell(name: ImportField, cell: Cell) -> Any:
+    def read_cell(field: ImportField, cell: Cell) -> Any:
         check_cell(cell)
-        return readers[name](cell)
+        return readers[field](cell)
 
     for row, cells in iterate_product_cells(table, mapping):
         label = cells.get(ImportField.name_, cells.get(ImportField.sku, ""))
@@ -113,9 +113,9 @@ def parse_rows(table: Table, mapping: ColumnMapping, currency: str) -> Iterator[
             parsed_row.errors.append(row_error)
         else:
             parsed_row.notes = list_warnings(cells)
-            for name, cell in cells.items():
+            for field, cell in cells.items():
                 try:
-                    parsed_row.values[name] = read_cell(name, cell)
+                    parsed_row.values[field] = read_cell(field, cell)
                 except CellError as error:
-                    parsed_row.errors.append(f"The {FIELD_LABELS[name]} “{shorten_cell(cell)}” {error}")
+                    parsed_row.errors.append(f"The {FIELD_LABELS[field]} “{shorten_cell(cell)}” {error}")
         yield parsed_row

@@ -3,19 +3,9 @@
 from collections import defaultdict
 from collections.abc import Iterator
 
-from shoplark.product_imports.columns import (
-    find_group_column,
-    find_option_columns,
-    normalize_header,
-)
+from shoplark.product_imports.columns import find_group_column, find_option_columns, normalize_header
 from shoplark.product_imports.schemas import ColumnMapping, ImportField
-from shoplark.product_imports.tables import (
-    Cell,
-    InvalidCell,
-    SheetRow,
-    Table,
-    format_cell,
-)
+from shoplark.product_imports.tables import Cell, InvalidCell, SheetRow, Table, format_cell
 
 # Loyverse and Shopify fill these only on the first row of an item's variants.
 INHERITED_FIELDS = (ImportField.name_, ImportField.category, ImportField.track_stock)

@@ -64,7 +64,8 @@ def convert_cell(cell: Any) -> Cell:
         case None:
             return ""
         case str() | bool():
-            return strip_text(str(value))
+            # openpyxl does not decode Excel's escape of a carriage return.
+            return strip_text(str(value).replace("_x000D_", "\r"))
         case int() | float():
             return convert_number(value, cell.number_format)
     return InvalidCell(str(value).removesuffix(" 00:00:00"), DATE_CAUSE)

@@ -106,6 +106,12 @@ def test_formula_gives_its_saved_result(cell_xml, expected_values):
     assert list_results(read_workbook(content))[1] == {"sku": "B"} | expected_values
 
 
+def test_escaped_carriage_return_does_not_become_part_of_a_code():
+    content = replace_xml(encode_rows(HEADER, ["TEA-1", 4]), b"TEA-1", b"TEA-1_x000D_")
+
+    assert list_results(read_workbook(content)) == [{"sku": "TEA-1", "price": "4.00"}]
+
+
 def test_rows_beyond_the_declared_size_are_read():
     content = replace_xml(encode_rows(HEADER, ["A", 1], ["B", 2]), b"A1:B3", b"A1:B2")
 
