@@ -113,17 +113,15 @@ async def check_clock_state(
 
 
 async def get_clock_state(session: AsyncSession, member: Member, employee_id: UUID) -> ClockState:
-    today = member.get_today()
-    record = (await load_time_records(session, [employee_id], DateRange(today, today), member.timezone))[
-        employee_id
-    ]
+    today, timezone = member.get_today(), member.timezone
+    [record] = (await load_time_records(session, [employee_id], DateRange(today, today), timezone)).values()
     period = await find_open_period(session, employee_id)
     shifts = await fetch_shifts(
         session,
         Shift.employee_id == employee_id,
         Shift.published,
-        DateRange(today - DAY, today + WEEK).match_instants(Shift.start, member.timezone),
-        Shift.end > get_day_start(today, member.timezone),
+        DateRange(today - DAY, today + WEEK).match_instants(Shift.start, timezone),
+        Shift.end > get_day_start(today, timezone),
     )
     return ClockState(
         server_time=get_current_time(),

@@ -90,9 +90,9 @@ class DraftPayslip:
                     regular_minutes=work_day.regular_minutes,
                     overtime_minutes=work_day.overtime_minutes,
                     break_minutes=work_day.break_minutes,
-                    leave_type=leave and leave.type,
-                    leave_days=leave and leave.days,
-                    amount=self.pay_by_date.get(day, 0),
+                    leave_type=leave.type if leave else None,
+                    leave_days=leave.days if leave else None,
+                    amount=self.pay_by_date.get(day) or Decimal(0),
                 )
             )
         return days
@@ -152,9 +152,9 @@ async def calculate_drafts(
         earnings = calculate_earnings(inputs, period, member.currency)
         lines = [build_earning_line(earning, dates, member.currency) for earning in earnings]
         lines += late_changes[person.id].lines + item_lines[person.id]
+        review_count = record.count_reviews(dates) + late_changes[person.id].review_count
         has_issue = {
-            PayslipIssue.unreviewed_time: record.count_reviews(dates) + late_changes[person.id].review_count
-            > 0,
+            PayslipIssue.unreviewed_time: review_count > 0,
             PayslipIssue.still_clocked_in: record.has_running_period(),
             PayslipIssue.pending_leave: person.active and person.id in ids_with_pending_leave,
             # An owner has no pay by default.

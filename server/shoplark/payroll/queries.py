@@ -192,9 +192,8 @@ async def count_unpaid_minutes(session: AsyncSession, company_id: UUID, user_id:
     dates = DateRange(
         await find_first_pay_date(session, company_id), get_local_date(get_current_time(), timezone)
     )
-    record = (await load_time_records(session, [person.id], dates, timezone, counts_running_time=True))[
-        person.id
-    ]
+    records = await load_time_records(session, [person.id], dates, timezone, counts_running_time=True)
+    record = records[person.id]
     adjustments = (await find_late_changes(session, company_id, staff))[person.id].lines
     return (
         sum(

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Query
 from shoplark.companies.access import AnyMember, require_permission
 from shoplark.companies.stores import find_store_scope
 from shoplark.core.database import DatabaseSession
-from shoplark.core.date_range import parse_date_range
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.core.permissions import Member, Permission
 from shoplark.payroll import pay_items, queries, service
@@ -102,7 +101,6 @@ async def get_wages(
 ) -> WagesResponse:
     """Return the pay for a date range: as finalized, or else as earned until now."""
     await find_store_scope(session, member, query.store_id)
-    dates = parse_date_range(query.from_date, query.to_date, max_days=366)
-    return WagesResponse(
-        wages=(await load_wage_ledger(session, member, dates)).sum_wages(dates, query.store_id)
-    )
+    dates = query.parse_dates(max_days=366)
+    ledger = await load_wage_ledger(session, member, dates)
+    return WagesResponse(wages=ledger.sum_wages(dates, query.store_id))

@@ -1,11 +1,13 @@
 import datetime
+from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum, auto
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, PlainSerializer, computed_field
+from pydantic import Field, PlainSerializer, computed_field, with_config
 
+from shoplark.core.date_range import DateRangeQuery
 from shoplark.core.schemas import LocalDate, Money, Name, PositiveMoneyInput, Schema, describe_decimal
 from shoplark.leave.models import LeaveType
 from shoplark.leave.schemas import Days
@@ -75,7 +77,10 @@ class PayLine(Schema):
     adjusted_minutes: int | None = Field(default=None, description="An adjustment's change in worked time.")
 
 
-class PayslipDay(Schema):
+# Not a model, because finalizing creates one for each person and date, and they need no validation.
+@with_config(Schema.model_config)
+@dataclass(slots=True)
+class PayslipDay:
     date: datetime.date
     regular_minutes: int
     overtime_minutes: int
@@ -148,9 +153,7 @@ class PeriodSummary(Schema):
     net: Money | None = Field(description="Set once the period is final.")
 
 
-class WagesQuery(Schema):
-    from_date: LocalDate = Field(alias="from")
-    to_date: LocalDate = Field(alias="to")
+class WagesQuery(DateRangeQuery):
     store_id: UUID | None = None
 
 

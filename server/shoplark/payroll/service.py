@@ -7,6 +7,7 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
+from pydantic import TypeAdapter
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,8 +39,10 @@ from shoplark.payroll.models import (
 )
 from shoplark.payroll.periods import PayrollPeriod
 from shoplark.payroll.queries import get_draft_period, list_blockers
-from shoplark.payroll.schemas import PayslipTotals
+from shoplark.payroll.schemas import PayslipDay, PayslipTotals
 from shoplark.payroll.wages import WageLedger, add_pay_items
+
+PAYSLIP_DAYS = TypeAdapter(list[PayslipDay])
 
 
 class RunFinalError(ConflictError):
@@ -128,7 +131,7 @@ async def store_payslips(session: AsyncSession, run: PayrollRun, drafts: Sequenc
             {name: getattr(summary, name) for name in PayslipTotals.model_fields}
             | {
                 "company_id": run.company_id,
-                "days": draft.list_days(),
+                "days": PAYSLIP_DAYS.dump_python(draft.list_days(), mode="json"),
                 "work_weekdays": draft.person.work_weekdays,
             }
         )

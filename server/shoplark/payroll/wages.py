@@ -82,24 +82,23 @@ async def add_pay_items(
         ledger.amounts[day, store_id] += amount
 
 
-async def load_wage_ledger(session: AsyncSession, member: Member, dates: DateRange) -> WageLedger:
-    """Return a ledger that covers `dates`: what final runs paid, or else what has been earned until now."""
-    ledger = WageLedger(member.currency)
+async def list_open_periods(session: AsyncSession, member: Member, dates: DateRange) -> list[PayrollPeriod]:
+    """Return the periods that touch `dates` and are not final, each from its first date until today."""
     today = member.get_today()
     calendar = await load_pay_calendar(session, member.company_id)
-    elapsed_dates = DateRange(
-        max(
-            dates.first,
-            calendar.get_period(await find_first_pay_date(session, member.company_id)).dates.first,
-        ),
-        min(dates.last, today),
-    )
-    open_periods = [
+    first_period = calendar.get_period(await find_first_pay_date(session, member.company_id))
+    elapsed_dates = DateRange(max(dates.first, first_period.dates.first), min(dates.last, today))
+    return [
         period._replace(dates=DateRange(period.dates.first, min(period.dates.last, today)))
         for period in calendar.list_periods(elapsed_dates)
         if period not in calendar.final_periods
     ]
-    if open_periods:
+
+
+async def load_wage_ledger(session: AsyncSession, member: Member, dates: DateRange) -> WageLedger:
+    """Return a ledger that covers `dates`: what final runs paid, or else what has been earned until now."""
+    ledger = WageLedger(member.currency)
+    if open_periods := await list_open_periods(session, member, dates):
         open_dates = DateRange(open_periods[0].dates.first, open_periods[-1].dates.last)
         staff = await list_staff(session, member.company_id)
         records = await load_time_records(

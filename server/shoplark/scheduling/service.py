@@ -120,12 +120,8 @@ async def update_shift(
             min(shift.start, times.start),
             NotificationKind.shift_changed,
         )
-    shift.employee_id, shift.start, shift.end, shift.break_min = (
-        employee_id,
-        times.start,
-        times.end,
-        times.break_min,
-    )
+    shift.employee_id = employee_id
+    shift.start, shift.end, shift.break_min = times.start, times.end, times.break_min
     await session.flush()
 
 

@@ -2,13 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.api import (
-    gather_statuses,
-    get_json,
-    list_items,
-    list_values,
-    read_refusal,
-)
+from tests.support.api import gather_statuses, get_json, list_items, list_values, read_refusal
 from tests.support.fixed_date import format_instant, format_wall_time
 from tests.support.locks import run_behind_employee_lock
 from tests.support.staff_time import (

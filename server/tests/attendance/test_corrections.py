@@ -4,11 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.api import (
-    gather_statuses,
-    list_values,
-    read_refusal,
-)
+from tests.support.api import gather_statuses, list_values, read_refusal
 from tests.support.fixed_date import format_instant, format_wall_time
 from tests.support.staff_time import (
     correct_time,

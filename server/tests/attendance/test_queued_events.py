@@ -1,9 +1,6 @@
 import pytest
 
-from tests.support.api import (
-    get_json,
-    read_refusal,
-)
+from tests.support.api import get_json, read_refusal
 from tests.support.fixed_date import format_instant, format_wall_time
 from tests.support.staff_time import (
     build_queued_fields,

@@ -1,9 +1,6 @@
 import pytest
 
-from tests.support.api import (
-    get_json,
-    list_items,
-)
+from tests.support.api import get_json, list_items
 from tests.support.staff_time import (
     build_store_week,
     create_clock_event,

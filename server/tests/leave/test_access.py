@@ -1,9 +1,4 @@
-from tests.support.api import (
-    get_json,
-    list_items,
-    list_values,
-    read_refusal,
-)
+from tests.support.api import get_json, list_items, list_values, read_refusal
 from tests.support.staff_time import (
     create_approved_leave,
     create_leave,

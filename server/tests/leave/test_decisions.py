@@ -2,16 +2,9 @@ import asyncio
 
 import pytest
 
-from tests.support.api import (
-    get_json,
-    read_json,
-    read_refusal,
-)
+from tests.support.api import get_json, read_json, read_refusal
 from tests.support.locks import run_behind_employee_lock
-from tests.support.payroll import (
-    MARCH,
-    finalize_period,
-)
+from tests.support.payroll import MARCH, finalize_period
 from tests.support.staff_time import (
     create_approved_leave,
     create_leave,

@@ -1,21 +1,8 @@
 import pytest
 
-from tests.support.api import (
-    get_json,
-    list_items,
-    read_refusal,
-)
-from tests.support.payroll import (
-    APRIL,
-    MARCH,
-    build_payslip_path,
-    finalize_period,
-    open_run,
-)
-from tests.support.staff_time import (
-    get_schedule,
-    list_notification_kinds,
-)
+from tests.support.api import get_json, list_items, read_refusal
+from tests.support.payroll import APRIL, MARCH, build_payslip_path, finalize_period, open_run
+from tests.support.staff_time import get_schedule, list_notification_kinds
 
 
 async def test_person_reads_their_payslip_only_once_it_is_final(shop, salaried_cashier):

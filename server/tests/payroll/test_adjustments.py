@@ -1,9 +1,6 @@
 import pytest
 
-from tests.support.api import (
-    check_no_content,
-    read_refusal,
-)
+from tests.support.api import check_no_content, read_refusal
 from tests.support.fixed_date import NEW_YORK, NOW, format_instant
 from tests.support.payroll import (
     APRIL,

@@ -2,14 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.api import (
-    gather_statuses,
-    get_json,
-    list_items,
-    list_values,
-    read_json,
-    read_refusal,
-)
+from tests.support.api import gather_statuses, get_json, list_items, list_values, read_json, read_refusal
 from tests.support.locks import run_behind_employee_lock
 from tests.support.payroll import (
     APRIL,

@@ -4,10 +4,7 @@ from decimal import Decimal
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from tests.support.api import (
-    list_values,
-    read_json,
-)
+from tests.support.api import list_values, read_json
 from tests.support.fixed_date import NEW_YORK, format_instant
 from tests.support.payroll import (
     APRIL,

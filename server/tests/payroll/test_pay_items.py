@@ -2,10 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.api import (
-    check_no_content,
-    read_refusal,
-)
+from tests.support.api import check_no_content, read_refusal
 from tests.support.payroll import (
     APRIL,
     MARCH,

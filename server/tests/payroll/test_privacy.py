@@ -4,11 +4,7 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.support.api import (
-    get_json,
-    list_values,
-    read_json,
-)
+from tests.support.api import get_json, list_values, read_json
 from tests.support.fixed_date import format_instant
 from tests.support.payroll import (
     APRIL,

@@ -1,8 +1,6 @@
 from sqlalchemy import Engine, event
 
-from tests.support.api import (
-    get_json,
-)
+from tests.support.api import get_json
 from tests.support.payroll import (
     APRIL,
     FEBRUARY,
@@ -14,12 +12,7 @@ from tests.support.payroll import (
     set_pay,
 )
 from tests.support.shop import create_shop
-from tests.support.staff_time import (
-    correct_time,
-    create_approved_leave,
-    get_schedule,
-    publish_shift,
-)
+from tests.support.staff_time import correct_time, create_approved_leave, get_schedule, publish_shift
 
 
 async def count_statements(request):

@@ -1,11 +1,6 @@
 import pytest
 
-from tests.support.api import (
-    get_json,
-    list_items,
-    read_json,
-    read_refusal,
-)
+from tests.support.api import get_json, list_items, read_json, read_refusal
 from tests.support.fixed_date import format_instant
 from tests.support.payroll import (
     APRIL,

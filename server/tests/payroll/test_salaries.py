@@ -1,15 +1,7 @@
 import pytest
 
 from tests.support.fixed_date import format_instant
-from tests.support.payroll import (
-    APRIL,
-    FEBRUARY,
-    MARCH,
-    open_run,
-    preview_lines,
-    preview_payslip,
-    set_pay,
-)
+from tests.support.payroll import APRIL, FEBRUARY, MARCH, open_run, preview_lines, preview_payslip, set_pay
 from tests.support.staff_time import (
     create_approved_leave,
     erase_member,

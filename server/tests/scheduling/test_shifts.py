@@ -2,13 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.api import (
-    gather_statuses,
-    list_items,
-    list_values,
-    read_json,
-    read_refusal,
-)
+from tests.support.api import gather_statuses, list_items, list_values, read_json, read_refusal
 from tests.support.fixed_date import format_instant, format_wall_time, parse_interval
 from tests.support.staff_time import (
     build_store_week,

@@ -2,11 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.api import (
-    check_no_content,
-    list_values,
-    read_json,
-)
+from tests.support.api import check_no_content, list_values, read_json
 from tests.support.fixed_date import format_wall_time
 from tests.support.staff_time import (
     build_store_week,
