@@ -6,13 +6,14 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import case, func, or_, select
+from sqlalchemy import Float, case, cast, desc, false, func, or_, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.activities.schemas import ActivityItemRequest, ActivityTemplate
 from shoplark.catalog.models import Product
 from shoplark.companies.models import Store
 from shoplark.core.money import round_money
+from shoplark.core.pagination import AnySelect
 from shoplark.core.schemas import MAX_MONEY, MAX_QTY
 from shoplark.inventory.models import StockLevel
 from shoplark.sales.income import SalesFilter, select_income_by_product
@@ -28,8 +29,6 @@ class Candidate(NamedTuple):
     name: str
     price: Decimal
     stock_qty: int | None  # None if the product is not tracked.
-    sold_qty: int
-    income: Decimal
 
 
 class TemplateTerms(NamedTuple):
@@ -53,18 +52,18 @@ TERMS_BY_KIND = {
 }
 
 
-async def list_candidates(session: AsyncSession, store: Store, now: datetime) -> list[Candidate]:
-    """Return the products that `store` can sell now, highest recent income first."""
+def select_candidates(store: Store, now: datetime) -> AnySelect:
+    """Select the products that `store` can sell now, with their recent sales."""
     sales_filter = SalesFilter(store.company_id, store.id, now - SALES_WINDOW, now + timedelta.resolution)
     sales = select_income_by_product(sales_filter).subquery()
-    rows = await session.execute(
+    return (
         select(
             Product.id,
             Product.name,
             Product.price,
-            case((Product.track_stock, StockLevel.qty)),
-            func.coalesce(sales.c.qty, 0),
-            func.coalesce(sales.c.income, 0),
+            case((Product.track_stock, StockLevel.qty)).label("stock_qty"),
+            func.coalesce(sales.c.qty, 0).label("sold_qty"),
+            sales.c.income,
         )
         .outerjoin(
             StockLevel,
@@ -77,22 +76,32 @@ async def list_candidates(session: AsyncSession, store: Store, now: datetime) ->
             Product.price > 0,
             or_(~Product.track_stock, StockLevel.qty > 0),
         )
-        .order_by(sales.c.income.desc().nulls_last(), Product.name)
     )
-    return [Candidate(*row) for row in rows]
 
 
-def choose_products(candidates: Sequence[Candidate]) -> dict[str, Sequence[Candidate]]:
+async def choose_products(
+    session: AsyncSession, store: Store, now: datetime
+) -> dict[str, Sequence[Candidate]]:
     """Return the products of each kind of template; none where the store has nothing that fits."""
-    stocked = [candidate for candidate in candidates if candidate.stock_qty]
+    # Both rankings read one CTE, so the sales are summed once.
+    columns = select_candidates(store, now).cte().c
+    by_income = (columns.income.desc().nulls_last(), columns.name)
     # The slowest product has the most stock for each unit that it sells.
-    slowest_first = sorted(
-        stocked, key=lambda candidate: (candidate.sold_qty + 1) / (candidate.stock_qty or 1)
+    by_turnover = (cast(columns.sold_qty + 1, Float) / cast(columns.stock_qty, Float), *by_income)
+    candidates = select(*(columns[name] for name in Candidate._fields), columns.income)
+    chosen = union_all(
+        candidates.add_columns(false().label("is_slowest")).order_by(*by_income).limit(BUNDLE_SIZE),
+        candidates.add_columns(true()).where(columns.stock_qty > 0).order_by(*by_turnover).limit(1),
     )
+    best_sellers, slowest_products = list[Candidate](), list[Candidate]()
+    for *values, _income, is_slowest in await session.execute(
+        chosen.order_by(desc("income").nulls_last(), "name")
+    ):
+        (slowest_products if is_slowest else best_sellers).append(Candidate(*values))
     return {
-        "flash_sale": candidates[:1],
-        "bundle": candidates[:BUNDLE_SIZE] if len(candidates) > 1 else [],
-        "clearance": slowest_first[:1],
+        "flash_sale": best_sellers[:1],
+        "bundle": best_sellers if len(best_sellers) > 1 else [],
+        "clearance": slowest_products,
     }
 
 
@@ -119,7 +128,7 @@ def build_template(
 async def suggest_templates(
     session: AsyncSession, store: Store, currency: str, now: datetime
 ) -> list[ActivityTemplate]:
-    products_by_kind = choose_products(await list_candidates(session, store, now))
+    products_by_kind = await choose_products(session, store, now)
     return [
         build_template(kind, products, store.id, currency, now)
         for kind, products in products_by_kind.items()
