@@ -1,63 +1,67 @@
-"""Packs a user's data as a ZIP file: a page to read, the same data as JSON, and the photos."""
+"""Streams a user's data as a ZIP file: all of it as JSON, a page to read, and the photos."""
 
-from datetime import datetime
-from enum import StrEnum
-from html import escape
-from io import BytesIO
-from typing import Any
-from zipfile import ZIP_DEFLATED, ZipFile
+import time
+from collections.abc import AsyncIterator
+from typing import IO, cast
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from pydantic_core import to_json
 
-Tables = dict[str, list[dict[str, Any]]]
+from shoplark.privacy.export_page import MAX_TABLE_ROWS, Records, render_page
 
-PAGE_START = """<!doctype html><html lang="en"><meta charset="utf-8">
-<meta name="viewport" content="width=device-width"><title>Your Shoplark data</title>
-<style>
-  body { max-width: 60rem; margin: 2rem auto; padding: 0 1rem; font: 1rem/1.5 system-ui, sans-serif; }
-  section { margin-top: 2rem; border-top: 2px solid; overflow-x: auto; }
-  th, td { padding: 0.25rem 1.5rem 0.25rem 0; text-align: left; }
-  img { max-width: 100%; margin-top: 2rem; }
-</style><h1>Your Shoplark data</h1>"""
+Table = AsyncIterator[Records]  # No batch is empty.
+Tables = dict[str, Table]
 
 
-def format_heading(name: str) -> str:
-    return name.replace("_", " ").capitalize()
+class ChunkBuffer:
+    """A file that cannot seek, so ZipFile never goes back to change bytes that have been sent."""
+
+    def __init__(self) -> None:
+        self.chunks: list[bytes] = []
+
+    def write(self, chunk: bytes) -> int:
+        self.chunks.append(chunk)
+        return len(chunk)
+
+    def flush(self) -> None:
+        pass
+
+    def take_bytes(self) -> bytes:
+        content, self.chunks = b"".join(self.chunks), []
+        return content
 
 
-def format_value(value: object) -> str:
-    if isinstance(value, datetime):
-        return f"{value:%Y-%m-%d %H:%M %Z}"
-    if isinstance(value, StrEnum):
-        return format_heading(value)
-    return "" if value is None else escape(str(value))
+async def stream_json(sections: list[Tables], previews: list[dict[str, Records]]) -> AsyncIterator[bytes]:
+    """Yield `sections` as one JSON array, and append each section's first records to `previews`."""
+    yield b"["
+    for section_index, tables in enumerate(sections):
+        yield b",\n{" if section_index else b"\n{"
+        previews.append({})
+        for table_index, (name, batches) in enumerate(tables.items()):
+            yield (b",\n" if table_index else b"\n") + to_json(name) + b": ["
+            preview = previews[-1].setdefault(name, [])
+            async for records in batches:
+                yield (b"," if preview else b"") + to_json(records, indent=2).removeprefix(b"[").removesuffix(
+                    b"\n]"
+                )
+                preview += records[: MAX_TABLE_ROWS + 1 - len(preview)]
+            yield b"\n]"
+        yield b"\n}"
+    yield b"\n]\n"
 
 
-def render_table(name: str, rows: list[dict[str, Any]]) -> str:
-    header = "".join(f"<th>{format_heading(column_name)}</th>" for column_name in rows[0])
-    body = "".join(
-        "<tr>" + "".join(f"<td>{format_value(value)}</td>" for value in row.values()) + "</tr>"
-        for row in rows
-    )
-    return f"<h2>{format_heading(name)}</h2><table><tr>{header}</tr>{body}</table>"
-
-
-def build_archive(sections: list[Tables], photos: list[bytes]) -> bytes:
-    """This is CPU-bound: call it in a worker thread."""
+async def stream_archive(sections: list[Tables], photos: list[bytes]) -> AsyncIterator[bytes]:
     photos_by_name = {f"id-photo-{number}.jpg": photo for number, photo in enumerate(photos, 1)}
-    page_parts = [PAGE_START]
-    for tables in sections:
-        page_parts += [
-            "<section>",
-            *(render_table(name, rows) for name, rows in tables.items() if rows),
-            "</section>",
-        ]
-    page_parts += [f'<img src="{name}" alt="ID photo">' for name in photos_by_name]
-
-    output = BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        archive.writestr("your-data.html", "\n".join(page_parts))
-        archive.writestr("your-data.json", to_json(sections, indent=2))
+    previews: list[dict[str, Records]] = []
+    buffer = ChunkBuffer()
+    json_entry = ZipInfo("your-data.json", time.localtime()[:6])
+    json_entry.compress_type = ZIP_DEFLATED
+    with ZipFile(cast(IO[bytes], buffer), "w", ZIP_DEFLATED) as archive:
+        with archive.open(json_entry, "w") as json_file:
+            async for chunk in stream_json(sections, previews):
+                json_file.write(chunk)
+                yield buffer.take_bytes()
+        archive.writestr("your-data.html", render_page(previews, photos_by_name))
         for name, photo in photos_by_name.items():
             archive.writestr(name, photo)
-    return output.getvalue()
+    yield buffer.take_bytes()

@@ -1,15 +1,15 @@
-import asyncio
 from collections.abc import Callable
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Depends, Query
+from fastapi.responses import StreamingResponse
 
 from shoplark.accounts.access import IdentityCheck, LockedPossiblyRestrictedUser, PossiblyRestrictedUser
 from shoplark.accounts.schemas import ConfirmedRequest
 from shoplark.companies.access import require_permission
-from shoplark.core.database import DatabaseSession, get_company_entity
+from shoplark.core.database import AppSessionFactory, DatabaseSession, get_company_entity
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, OptionalMailer
 from shoplark.core.mail import Mail, try_send_mail
 from shoplark.core.pagination import Page
@@ -17,7 +17,7 @@ from shoplark.core.permissions import Member, Permission
 from shoplark.core.rate_limits import RateLimit
 from shoplark.core.time import get_current_time
 from shoplark.privacy import company_deletion, erasure, export, queries, requests
-from shoplark.privacy.archive import build_archive
+from shoplark.privacy.archive import stream_archive
 from shoplark.privacy.mails import build_request_mail
 from shoplark.privacy.models import DeletionRequest, DeletionStatus
 from shoplark.privacy.schemas import (
@@ -37,7 +37,7 @@ CompanyManager = Annotated[Member, require_permission(Permission.manage_company)
 EXPORTS_PER_USER = RateLimit("exports_per_user", 20, timedelta(hours=1))
 
 
-class ZipResponse(Response):
+class ZipResponse(StreamingResponse):
     media_type = "application/zip"
 
 
@@ -63,14 +63,15 @@ async def get_data_summary(session: DatabaseSession, user: PossiblyRestrictedUse
 @router.get("/me/data/export", response_class=ZipResponse)
 async def export_data(
     session: DatabaseSession,
+    session_factory: AppSessionFactory,
     settings: AppSettings,
     rate_limiter: AppRateLimiter,
     user: PossiblyRestrictedUser,
 ) -> ZipResponse:
     await rate_limiter.count_attempt(EXPORTS_PER_USER, user.id)
-    sections = await export.collect_tables(session, user, settings)
+    sections = await export.collect_tables(session, session_factory, user, settings)
     photos = await export.collect_id_photos(session, user.id, settings)
-    return ZipResponse(await asyncio.to_thread(build_archive, sections, photos))
+    return ZipResponse(stream_archive(sections, photos))
 
 
 @router.post("/deletion-requests", status_code=201)

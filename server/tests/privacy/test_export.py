@@ -1,5 +1,8 @@
 import json
+from secrets import token_hex
 
+from shoplark.privacy import export, export_page
+from shoplark.privacy.archive import stream_archive
 from tests.support.api import read_json, read_refusal
 from tests.support.cash_drawers import add_movement, close_drawer, open_drawer
 from tests.support.hiring import BANK_ACCOUNT, ID_NUMBER, create_applicant, request_rejection, request_reveal
@@ -19,7 +22,7 @@ async def download_sections(client):
 async def test_export_holds_a_page_its_data_and_the_photo(member):
     files = await download_export(member)
 
-    assert list(files) == ["your-data.html", "your-data.json", "id-photo-1.jpg"]
+    assert set(files) == {"your-data.html", "your-data.json", "id-photo-1.jpg"}
     assert files["id-photo-1.jpg"] == (await member.get(member.application["photoPath"])).content
 
 
@@ -62,6 +65,44 @@ async def test_export_holds_only_own_sales(shop, member, product):
     ]
 
 
+async def test_sales_with_equal_times_are_each_exported_once_across_batches(
+    shop, product, set_time, monkeypatch
+):
+    monkeypatch.setattr(export, "BATCH_ROW_COUNT", 2)
+    receipt_codes = []
+    for day in (1, 2, 2, 3, 4, 5):
+        set_time(f"2025-03-0{day}T12:00Z")
+        receipt_codes.append((await shop.create_sale(product))["receiptCode"])
+
+    _, company = await download_sections(shop.owner)
+
+    assert sorted(row["receipt_code"] for row in company["sales"]) == sorted(receipt_codes)
+
+
+async def test_page_refers_to_the_json_file_for_the_rest_of_a_long_table(shop, product, monkeypatch):
+    monkeypatch.setattr(export_page, "MAX_TABLE_ROWS", 2)
+    sales = [await shop.create_sale(product) for _ in range(3)]
+
+    page = (await download_export(shop.owner))["your-data.html"].decode()
+
+    assert [sale["receiptCode"] in page for sale in sales] == [True, True, False]
+    assert "These are the first 2. All are in your-data.json." in page
+
+
+async def test_archive_sends_a_batch_before_it_reads_the_next():
+    sent_byte_counts = [0]
+
+    async def generate_batches():
+        for _ in range(3):
+            yield [{"text": token_hex(100_000)}]
+            sent_byte_counts.append(0)
+
+    async for chunk in stream_archive([{"notes": generate_batches()}], []):
+        sent_byte_counts[-1] += len(chunk)
+
+    assert min(sent_byte_counts[:3]) > 50_000
+
+
 async def test_export_holds_only_own_voids(shop, manager, product):
     read_json(await request_void(manager, await shop.create_sale(product), reason="Wrong tin"))
     await shop.void_sale(await shop.create_sale(product))
@@ -102,7 +143,7 @@ async def test_owners_export_holds_nothing_of_their_staff(owner, member):
 
     text = b"".join(files.values()).decode()
     staff_values = ["Nia", member.account["email"], member.account["id"], ID_NUMBER, '"16.00"']
-    assert list(files) == ["your-data.html", "your-data.json"]
+    assert set(files) == {"your-data.html", "your-data.json"}
     assert [value for value in staff_values if value in text] == []
 
 
