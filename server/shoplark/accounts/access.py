@@ -40,9 +40,20 @@ async def get_access_claims(
 AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
 
 
-async def get_current_user(claims: AccessClaims, session: DatabaseSession) -> User:
+async def get_session_user(claims: AccessClaims, session: DatabaseSession) -> User:
     await check_auth_session(session, claims)
     return await session.get_one(User, claims.user_id)
+
+
+# An erased account keeps its sessions while its devices may still send queued items.
+PossiblyErasedUser = Annotated[User, Security(get_session_user, scopes=[SIGNED_IN_SCOPE])]
+
+
+async def get_current_user(claims: AccessClaims, session: DatabaseSession) -> User:
+    user = await get_session_user(claims, session)
+    if user.is_erased:
+        raise InvalidTokenError
+    return user
 
 
 # For the few routes that stay open during the user's own deletion request.

@@ -2,10 +2,14 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shoplark.core.models import Base, Entity
 from shoplark.core.time import get_current_time
+
+# Sign-up refuses this reserved domain.
+ERASED_EMAIL_SUFFIX = "@erased.invalid"
 
 
 class User(Entity):
@@ -14,9 +18,13 @@ class User(Entity):
     email: Mapped[str] = mapped_column(unique=True)  # Lowercase.
     password_hash: Mapped[str | None]  # None if the user signs in only through a provider.
     full_name: Mapped[str]
-    # Set while the user's own deletion request is open, which restricts the account.
+    # Restricts the account. It is set from the user's own deletion request until their sessions are revoked.
     deletion_due_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @hybrid_property
+    def is_erased(self) -> bool:
+        return self.email.endswith(ERASED_EMAIL_SUFFIX)
 
 
 class AuthSession(Entity):

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from shoplark.accounts import service
-from shoplark.accounts.access import PossiblyRestrictedUser
+from shoplark.accounts.access import PossiblyErasedUser
 from shoplark.accounts.limits import limit_password_attempts
 from shoplark.accounts.schemas import (
     AccountResponse,
@@ -61,13 +61,14 @@ async def sign_out(request: RefreshTokenRequest, session: DatabaseSession, setti
 
 
 @router.get("/me")
-async def get_account(user: PossiblyRestrictedUser, session: DatabaseSession) -> AccountResponse:
+async def get_account(user: PossiblyErasedUser, session: DatabaseSession) -> AccountResponse:
     """Return the signed-in user and everything the app needs to open each of their companies."""
     return AccountResponse(
         id=user.id,
         email=user.email,
         full_name=user.full_name,
         deletion_due_at=user.deletion_due_at,
+        is_erased=user.is_erased,
         has_password=user.password_hash is not None,
         memberships=await list_memberships(session, user.id),
         former_company_ids=await list_former_company_ids(session, user.id),

@@ -110,6 +110,9 @@ class AccountResponse(Schema):
     full_name: str
     has_password: bool
     deletion_due_at: datetime | None = Field(description="Set while the user's deletion request is open.")
+    is_erased: bool = Field(
+        default=False, description="The session can only send queued items. Send them, then sign out."
+    )
     memberships: list[MembershipResponse]
     former_company_ids: list[UUID] = Field(
         description="Companies that have deactivated the user, but still accept items queued before that."

@@ -6,10 +6,11 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shoplark.accounts.models import AuthSession, PasswordReset, SocialIdentity
+from shoplark.accounts.models import ERASED_EMAIL_SUFFIX, AuthSession, PasswordReset, SocialIdentity, User
 from shoplark.accounts.service import lock_user
 from shoplark.audit.models import AuditAction, AuditEntry
 from shoplark.companies.models import Company, Membership
+from shoplark.companies.queue_access import list_former_company_ids
 from shoplark.core.mail import Mail
 from shoplark.core.models import Base
 from shoplark.core.time import get_current_time, get_local_date
@@ -19,7 +20,8 @@ from shoplark.employees.staff import list_staff
 from shoplark.files.service import delete_file, delete_unattached_id_photos
 from shoplark.hiring.applications import erase_application
 from shoplark.live.service import Audience, EventType, publish_event
-from shoplark.notifications.models import Notification
+from shoplark.notifications.models import Notification, NotificationKind
+from shoplark.notifications.service import resolve_notifications
 from shoplark.privacy.held_data import count_personal_data
 from shoplark.privacy.mails import build_completion_mail
 from shoplark.privacy.models import IS_OPEN_OWN_REQUEST, DeletionRequest, DeletionStatus
@@ -51,6 +53,7 @@ async def erase_person(
     await erase_staff_notes(session, company_id, user_id)
     await end_employment(session, company, request)
     await session.execute(delete(Notification).filter_by(company_id=company_id, user_id=user_id))
+    await resolve_notifications(session, NotificationKind.deletion_requested, request.id)
     request.status, request.completed_at = DeletionStatus.done, get_current_time()
     request.erased_counts = counts.model_dump()
 
@@ -80,9 +83,8 @@ async def erase_hidden_profiles(session: AsyncSession, company_id: UUID, user_id
         # A member's row stays, so that their sales and hours keep the neutral label.
         photo_id = profile.id_photo_id
         profile.full_name, profile.is_erased = "", True
-        profile.phone = profile.encrypted_id_number = profile.encrypted_bank_account = profile.id_photo_id = (
-            None
-        )
+        profile.phone = profile.id_photo_id = None
+        profile.encrypted_id_number = profile.encrypted_bank_account = None
         await delete_file(session, photo_id)
 
 
@@ -100,14 +102,23 @@ async def erase_account_if_released(session: AsyncSession, user_id: UUID) -> Mai
     has_open_request = exists().where(DeletionRequest.user_id == user.id, IS_OPEN_OWN_REQUEST)
     if user.deletion_due_at is None or await session.scalar(select(has_open_request)):
         return None
+    mail = None if user.is_erased else await erase_account(session, user)
+    # Sessions hold no personal data. They stay while a device may send queued items; a job then repeats this.
+    if not await list_former_company_ids(session, user.id):
+        await session.execute(delete(AuthSession).filter_by(user_id=user.id))
+        user.deletion_due_at = None
+        publish_event(session, EventType.access_changed, Audience(user_id=user.id))
+    return mail
+
+
+async def erase_account(session: AsyncSession, user: User) -> Mail:
     mail = build_completion_mail(user.email)
-    for model in (AuthSession, SocialIdentity, PasswordReset):
+    for model in (SocialIdentity, PasswordReset):
         await session.execute(delete(model).filter_by(user_id=user.id))
     await delete_unattached_id_photos(session, user.id)
     # The row stays, because sales and audit entries refer to its id.
-    user.email, user.full_name = f"{user.id}@erased.invalid", ""
-    user.password_hash = user.deletion_due_at = None
-    publish_event(session, EventType.access_changed, Audience(user_id=user.id))
+    user.email, user.full_name, user.password_hash = f"{user.id}{ERASED_EMAIL_SUFFIX}", "", None
+    publish_event(session, EventType.account_changed, Audience(user_id=user.id))
     return mail
 
 

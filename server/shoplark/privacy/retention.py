@@ -57,7 +57,7 @@ async def erase_due_people(context: JobContext) -> None:
             .where(DeletionRequest.due_at <= get_current_time() + DEADLINE_MARGIN)
             .order_by(DeletionRequest.due_at)
         )
-        # The last open request of these accounts has gone with its company.
+        # The last open request of these accounts has gone with its company, or their sessions remain.
         released_user_ids = await session.scalars(
             select(User.id).where(
                 User.deletion_due_at.is_not(None),

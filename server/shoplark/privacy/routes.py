@@ -87,7 +87,7 @@ async def request_account_deletion(
     is_new_request = user.deletion_due_at is None
     await requests.request_account_deletion(session, user.id)
     schedule_mail(await erasure.erase_account_if_released(session, user.id))
-    if user.deletion_due_at is None:
+    if user.is_erased or user.deletion_due_at is None:
         return AccountDeletionResponse(status=DeletionStatus.done, due_at=get_current_time())
     if is_new_request:
         schedule_mail(build_request_mail(user.email, user.deletion_due_at))

@@ -1,4 +1,4 @@
-"""What a user can still do while their own request is open."""
+"""What a user can still do after their own request."""
 
 from collections import defaultdict
 from uuid import uuid4
@@ -6,9 +6,10 @@ from uuid import uuid4
 import pytest
 
 from shoplark.core.time import get_current_time
+from shoplark.privacy.retention import erase_due_people
 from tests.openapi.operations import OPERATIONS
 from tests.openapi.requests import build_request, send_request
-from tests.support.api import read_refusal
+from tests.support.api import get_json, read_json, read_refusal, use_tokens
 from tests.support.privacy import erase_open_request, renew_tokens, submit_deletion
 
 ALLOWED_OPERATION_IDS = {
@@ -40,15 +41,25 @@ async def queued_sale(shop, product, member, advance_time):
     return sale
 
 
-async def test_every_other_operation_is_forbidden(shop, member):
-    await submit_deletion(member)
+async def request_refresh(client):
+    return await client.post("/auth/refresh", json={"refreshToken": client.tokens["refreshToken"]})
+
+
+async def call_protected_operations(shop, client, *, excluded_ids):
+    """Return the status of each operation that needs a token."""
     ids_by_table = defaultdict(lambda: [uuid4(), uuid4()], stores=[shop.store["id"]])
     statuses = {}
-
     for operation in OPERATIONS:
-        if operation.scopes and operation.id not in ALLOWED_OPERATION_IDS:
-            response = await send_request(member, operation, build_request(operation, ids_by_table))
+        if operation.scopes and operation.id not in excluded_ids:
+            response = await send_request(client, operation, build_request(operation, ids_by_table))
             statuses[str(operation)] = response.status_code
+    return statuses
+
+
+async def test_every_other_operation_is_forbidden(shop, member):
+    await submit_deletion(member)
+
+    statuses = await call_protected_operations(shop, member, excluded_ids=ALLOWED_OPERATION_IDS)
 
     assert statuses == dict.fromkeys(statuses, 403) != {}
 
@@ -76,6 +87,62 @@ async def test_sale_made_after_the_request_is_refused(shop, product, member):
     response = await send_queued_sale(member, build_queued_sale(shop, product, member))
 
     assert read_refusal(response) == (403, "access_ended")
+
+
+async def test_erased_persons_own_device_sends_its_queued_sale_days_later(
+    shop, member, queued_sale, job_context, advance_time
+):
+    await erase_open_request(shop)
+    advance_time(days=6)
+    await erase_due_people(job_context)
+    use_tokens(member, read_json(await request_refresh(member)))
+
+    sale = read_json(await send_queued_sale(member, queued_sale))
+
+    assert sale["cashierName"].startswith("Former staff")
+
+
+@pytest.mark.usefixtures("queued_sale")
+async def test_erased_account_tells_its_device_where_to_send_the_queue(shop, member):
+    await erase_open_request(shop)
+
+    account = await get_json(member, "/me")
+
+    assert (account["isErased"], account["fullName"]) == (True, "")
+    assert (account["memberships"], account["formerCompanyIds"]) == ([], [shop.company["id"]])
+
+
+@pytest.mark.usefixtures("queued_sale")
+async def test_erased_account_can_call_nothing_else(shop, member):
+    await erase_open_request(shop)
+
+    statuses = await call_protected_operations(shop, member, excluded_ids={"get_account"})
+
+    assert set(statuses.values()) == {401, 403}
+
+
+@pytest.mark.usefixtures("queued_sale")
+async def test_erased_account_loses_its_sessions_after_7_days(shop, member, job_context, advance_time, mails):
+    await erase_open_request(shop)
+    mails.clear()
+    advance_time(days=7, minutes=1)
+
+    await erase_due_people(job_context)
+
+    assert read_refusal(await request_refresh(member)) == (401, "invalid_token")
+    assert mails == []
+
+
+async def test_queued_clock_event_of_an_erased_person_stores_no_device_id(api, shop, member, advance_time):
+    event = {"id": str(uuid4()), "storeId": shop.store["id"], "kind": "in", "deviceId": "nias-phone"}
+    event |= {"isQueued": True, "occurredAt": get_current_time().isoformat()}
+    advance_time(minutes=1)
+    await submit_deletion(member)
+    await erase_open_request(shop)
+
+    read_json(await member.post("/clock-events", json=event))
+
+    assert "nias-phone" not in await api.dump_text()
 
 
 async def test_colleague_sends_the_queued_sale_of_an_erased_person(shop, cashier, queued_sale):
