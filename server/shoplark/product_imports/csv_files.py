@@ -6,8 +6,6 @@ import math
 from collections.abc import Iterator
 from functools import lru_cache
 
-from charset_normalizer import CharsetMatch, from_bytes
-
 from shoplark.core.errors import InvalidInputError
 from shoplark.product_imports.tables import (
     CELL_CACHE_SIZE,
@@ -63,21 +61,24 @@ def mark_extra_cells(table: Table) -> Table:
     return table._replace(rows=rows)
 
 
-def classify_encoding(decoded: CharsetMatch) -> TextEncoding:
-    if decoded.raw.isascii():
-        return TextEncoding.ascii
-    return TextEncoding.legacy if decoded.encoding == "cp1252" else TextEncoding.unicode
+def decode_text(content: bytes) -> tuple[str, TextEncoding]:
+    # Imported on demand, because it adds 3 MiB to a worker that may never need it.
+    from charset_normalizer import from_bytes
 
-
-def read_csv(content: bytes) -> Table:
     # The sample size and threshold turn off the statistics, which mistake some valid UTF-8 for cp1252.
     decoded = from_bytes(
         content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, threshold=math.inf, preemptive_behaviour=False
     ).best()
     if decoded is None or "\0" in str(decoded):
         raise UnreadableFileError("That file isn’t text, or uses a character encoding that can’t be read.")
-    text = str(decoded)
+    if content.isascii():
+        return str(decoded), TextEncoding.ascii
+    return str(decoded), TextEncoding.legacy if decoded.encoding == "cp1252" else TextEncoding.unicode
+
+
+def read_csv(content: bytes) -> Table:
+    text, encoding = decode_text(content)
     delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
     rows = number_rows(split_records(text, delimiter, strict=True))
     table = mark_extra_cells(build_table(read_first_rows(rows), rows))
-    return table._replace(encoding=classify_encoding(decoded))
+    return table._replace(encoding=encoding)
