@@ -28,7 +28,7 @@ from shoplark.leave.schemas import CreateLeaveRequest
 from shoplark.leave.working_days import count_days_by_year
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
-from shoplark.notifications.service import OWNERS, delete_notifications, notify_members
+from shoplark.notifications.service import OWNERS, delete_notifications, notify_members, resolve_notifications
 
 DECISION_NOTIFICATIONS = {
     LeaveStatus.approved: NotificationKind.leave_approved,
@@ -105,6 +105,7 @@ async def decide_leave(
     request.status, request.decided_by = decision, member.user_id
     request.reject_reason = None if person.is_hidden else reject_reason
     await mark_pay_changed(session, [person.id], request.from_date)
+    await resolve_notifications(session, NotificationKind.leave_requested, request.id)
     await notify_members(
         session,
         member.company_id,

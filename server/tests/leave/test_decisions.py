@@ -2,7 +2,9 @@ import asyncio
 
 import pytest
 
-from tests.support.api import get_json, read_json, read_refusal
+from tests.support.api import get_json,
+    list_items,
+    read_json, read_refusal
 from tests.support.locks import run_behind_employee_lock
 from tests.support.payroll import MARCH, finalize_period
 from tests.support.staff_time import (
@@ -141,6 +143,14 @@ async def test_repeated_decision_notifies_the_requester_once(owner, cashier, lea
     await asyncio.gather(*(request_leave_action(owner, leave, decision) for _ in range(2)))
 
     assert (await list_notification_kinds(cashier)).count(expected_kind) == 1
+
+
+async def test_decision_marks_the_other_approvers_notification_as_read(owner, manager, cashier, leave):
+    await request_leave_action(manager, leave, "approve")
+
+    [notification] = await list_items(owner, "/notifications")
+
+    assert notification["readAt"] is not None
 
 
 async def test_cancellation_removes_the_approvers_notification(owner, cashier, leave):
