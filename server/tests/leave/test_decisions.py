@@ -2,9 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.api import get_json,
-    list_items,
-    read_json, read_refusal
+from tests.support.api import get_json, list_items, read_json, read_refusal
 from tests.support.locks import run_behind_employee_lock
 from tests.support.payroll import MARCH, finalize_period
 from tests.support.staff_time import (
