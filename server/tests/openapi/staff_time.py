@@ -5,15 +5,15 @@ from uuid import UUID, uuid4
 from tests.support.api import check_no_content, list_items, read_json
 
 PAST_INTERVAL = {"start": "2025-03-03T09:00:00Z", "end": "2025-03-03T17:00:00Z"}
-PAST_LEAVE = {"type": "sick", "from": "2025-03-10", "to": "2025-03-16"}
+FUTURE_LEAVE = {"type": "sick", "from": "2125-03-10", "to": "2125-03-16"}
 
 STAFF_TIME_VALUES = {
     # Any `periodId` that is not the employee's gets 409 `period_changed`, which has its own test.
     "create_clock_correction": PAST_INTERVAL | {"periodId": None},
     "create_clock_event": {"isQueued": True},
-    "create_leave": PAST_LEAVE,
+    "create_leave": FUTURE_LEAVE,
     "create_shift": PAST_INTERVAL,
-    "preview_leave": PAST_LEAVE,
+    "preview_leave": FUTURE_LEAVE,
 }
 STAFF_TIME_TABLES = {
     ("add_pay_item", "id"): "pay_items",
@@ -37,6 +37,6 @@ async def add_staff_time_rows(owner):
     check_no_content(await owner.post(f"/payroll-runs/{run['id']}/items", json=bonus))
 
     leave = read_json(
-        await owner.post("/leave", json=PAST_LEAVE | {"from": "2025-03-17", "to": "2025-03-23"})
+        await owner.post("/leave", json=FUTURE_LEAVE | {"from": "2125-03-17", "to": "2125-03-23"})
     )
     return {"leave_requests": [UUID(leave["id"])]}
