@@ -11,8 +11,10 @@ import {
 } from './money';
 import {calculateTax, formatTaxRate} from './tax';
 
-const BANKNOTE_FACTORS = [1, 5, 10, 20];
-const QUICK_CASH_COUNT = 2;
+// Banknotes as multiples of the total's power of ten. Those below that power count only from `MIN_BANKNOTE`.
+const BANKNOTE_FACTORS = [0.1, 0.5, 1, 5, 10, 20];
+const MIN_BANKNOTE = 5;
+const QUICK_CASH_COUNT = 3;
 
 /**
  * Return the amount that `discount` takes off a line, never more than the line itself.
@@ -57,12 +59,11 @@ export function calculateTotals(lines, currencyDigits) {
   return {subtotal, discount, addedTaxes, includedTaxes, total};
 }
 
-/** Return the round amounts above `total` that a customer is likely to hand over: 19.00 → 20, 50. */
+/** Return the round amounts above `total` that a customer is likely to hand over: 20.69 → 25, 30, 50. */
 export function suggestCashAmounts(total) {
   const magnitude = new Big(10).pow(Math.max(new Big(total).e, 0));
-  const amounts = BANKNOTE_FACTORS.map(factor => {
-    const banknote = magnitude.times(factor);
-    return toAmount(new Big(total).div(banknote).round(0, Big.roundUp).times(banknote));
-  });
+  const amounts = BANKNOTE_FACTORS.map(factor => magnitude.times(factor))
+    .filter(banknote => banknote.gte(magnitude) || banknote.gte(MIN_BANKNOTE))
+    .map(banknote => toAmount(new Big(total).div(banknote).round(0, Big.roundUp).times(banknote)));
   return [...new Set(amounts)].filter(amount => compareAmounts(amount, total) > 0).slice(0, QUICK_CASH_COUNT);
 }
