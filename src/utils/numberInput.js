@@ -85,7 +85,8 @@ export function parseQty(input, {min = 1} = {}) {
   return qty > MAX_QTY ? {error: `Enter ${formatCount(MAX_QTY)} or less.`} : {value: qty};
 }
 
-/** Return `amount` as the initial text of an amount field. */
+/** Return `amount` as the initial text of an amount field, with the decimal mark of the device's keypad. */
 export function formatAmountInput(amount, currencyDigits) {
-  return new Big(amount).toFixed(currencyDigits);
+  const decimalMark = formatCount(0.5).includes(',') ? ',' : '.';
+  return new Big(amount).toFixed(currencyDigits).replace('.', decimalMark);
 }

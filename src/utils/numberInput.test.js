@@ -94,3 +94,15 @@ describe('parseQty', () => {
 test('formatAmountInput uses the digits of the currency and no grouping', () => {
   expect(formatAmountInput('1200.00', 0)).toBe('1200');
 });
+
+test.each([
+  ['en-US', '1219.90'],
+  ['de-DE', '1219,90'],
+])('formatAmountInput uses the decimal mark of the locale %s', (locale, expectedText) => {
+  const formatter = new Intl.NumberFormat(locale);
+  jest.spyOn(Intl, 'NumberFormat').mockReturnValueOnce(formatter);
+
+  jest.isolateModules(() => {
+    expect(require('./numberInput').formatAmountInput('1219.90', 2)).toBe(expectedText);
+  });
+});

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import {toAmount, ZERO_AMOUNT} from './money';
+import {parsePercent} from './numberInput';
 import {formatCount} from './text';
 
 /** @typedef {import('../services/api/schema').components['schemas']['TaxTerms']} TaxTerms */
@@ -21,8 +22,8 @@ export function formatTaxRate({name, percent}) {
 
 /** @returns {{value: string} | {error: string}} */
 export function parseTaxPercent(input) {
-  const value = input.replace('%', '').trim().replace(',', '.');
-  return /^\d{1,3}(\.\d{1,3})?$/.test(value) && Number(value) <= 100
+  const {value} = parsePercent(input);
+  return value !== undefined && new Big(value).round(3).eq(value)
     ? {value}
     : {error: 'Enter 0 to 100, with up to 3 decimals.'};
 }
