@@ -1,6 +1,6 @@
 import {CachesDirectoryPath, exists, mkdir, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
-import {Share} from 'react-native';
+import {Platform, Share} from 'react-native';
 import FileShare from 'react-native-share';
 import {v4 as createUuid} from 'uuid';
 
@@ -27,7 +27,8 @@ export async function shareDownloadedFile({directory, baseName, mimeType}) {
     type: mimeType,
     failOnCancel: false,
   });
-  return success ? 'shared' : 'canceled';
+  // On Android, `success` is the receiving app's result code, which most apps leave at "canceled".
+  return success || Platform.OS === 'android' ? 'shared' : 'canceled';
 }
 
 /** Resolve to the path of a new, empty directory that `removeSharedFiles` deletes. */

@@ -1,5 +1,5 @@
 import {exists, mkdir, unlink, writeFile} from '@dr.pogodin/react-native-fs';
-import {Share} from 'react-native';
+import {Platform, Share} from 'react-native';
 import FileShare from 'react-native-share';
 
 import {removeSharedFiles, shareFile, shareText} from './sharing';
@@ -83,9 +83,11 @@ describe('shareFile', () => {
   });
 
   test.each([
-    ['shared', {success: true}],
-    ['canceled', {success: false, dismissedAction: true}],
-  ])('resolves to "%s" when the share sheet reports %j', async (expectedResult, sheetResult) => {
+    ['shared', 'ios', {success: true}],
+    ['canceled', 'ios', {success: false, dismissedAction: true}],
+    ['shared', 'android', {success: false, dismissedAction: true}],
+  ])('resolves to "%s" when the share sheet on %s reports %j', async (expectedResult, os, sheetResult) => {
+    jest.replaceProperty(Platform, 'OS', os);
     FileShare.open.mockResolvedValue(sheetResult);
 
     expect(await shareFile(FILE)).toBe(expectedResult);
