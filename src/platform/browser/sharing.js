@@ -16,8 +16,9 @@ export async function shareFile({fileName, mimeType, content}) {
 
 export async function downloadFile({url, headers, fileName, mimeType, signal, onProgress}) {
   const {status, headers: responseHeaders, body} = await fetch(url, {headers, signal});
+  const contentType = responseHeaders.get('Content-Type');
   if (status !== 200) {
-    return {status};
+    return {status, contentType};
   }
   let byteCount = 0;
   const byteCounter = new TransformStream({
@@ -28,5 +29,5 @@ export async function downloadFile({url, headers, fileName, mimeType, signal, on
     },
   });
   const content = await new Response(body.pipeThrough(byteCounter)).blob();
-  return {status, contentType: responseHeaders.get('Content-Type'), file: {fileName, mimeType, content}};
+  return {status, contentType, file: {fileName, mimeType, content}};
 }

@@ -55,9 +55,9 @@ describe('downloadFile', () => {
     expect(onProgress.mock.calls).toEqual([[2], [3]]);
   });
 
-  test('resolves to only the status of a refusal', async () => {
+  test('resolves without a file on a refusal', async () => {
     globalThis.fetch = async () => Response.json({}, {status: 401});
 
-    expect(await downloadFile(REQUEST)).toEqual({status: 401});
+    expect(await downloadFile(REQUEST)).toEqual({status: 401, contentType: 'application/json'});
   });
 });

@@ -139,3 +139,13 @@ test('a tab does not use the tokens of a user who signed in on another tab', asy
 
   expect(network.requestLog).toEqual([]);
 });
+
+test.each([
+  ['the API', () => createRefusal(404), {isRefusal: true, message: 'This file no longer exists.'}],
+  ['a proxy', () => new Response('Not found', {status: 404}), {isRefusal: false, code: 'unreachable'}],
+])('a binary download recognizes a 404 from %s', async (_description, interceptor, expectedError) => {
+  const {http} = await createClient(NEW_TOKENS);
+  network.interceptRoute('GET /files/1', interceptor);
+
+  await expect(http.get('/files/1', {}, {responseType: 'arraybuffer'})).rejects.toMatchObject(expectedError);
+});

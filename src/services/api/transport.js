@@ -8,6 +8,8 @@ const UNREACHABLE_ERROR = {code: 'unreachable', message: "Can't reach server"};
 const INTERRUPTED_ERROR = {code: 'download_interrupted', message: 'The download didn’t finish'};
 const DOWNLOAD_ERRORS = {
   401: {code: 'invalid_token', message: 'Sign in again to continue.'},
+  403: {code: 'forbidden', message: 'You don’t have access to this file.'},
+  404: {code: 'not_found', message: 'This file no longer exists.'},
   429: {code: 'rate_limited', message: 'That’s too many downloads for now. Try again later.'},
 };
 
@@ -27,8 +29,10 @@ function isTimeout(response) {
   return response.problem === TIMEOUT_ERROR || response.originalError?.code === 'ETIMEDOUT';
 }
 
-function buildDownloadError(status) {
-  return new ApiError(status in DOWNLOAD_ERRORS ? {...DOWNLOAD_ERRORS[status], status} : UNREACHABLE_ERROR);
+/** The error body of a download is not parsed, so the error follows from its `status`. */
+function buildDownloadError(status, contentType) {
+  const isKnownRefusal = status in DOWNLOAD_ERRORS && isApiContentType(contentType);
+  return new ApiError(isKnownRefusal ? {...DOWNLOAD_ERRORS[status], status} : UNREACHABLE_ERROR);
 }
 
 async function runTransfer(transfer, request) {
@@ -36,7 +40,7 @@ async function runTransfer(transfer, request) {
     Promise.reject(new ApiError(INTERRUPTED_ERROR)),
   );
   if (status !== 200 || !isApiContentType(contentType)) {
-    throw buildDownloadError(status);
+    throw buildDownloadError(status, contentType);
   }
   return file;
 }
@@ -66,7 +70,7 @@ export function createTransport({baseUrl, onReachabilityChange}) {
     if (!hasAnswered) {
       throw config.responseType === undefined
         ? new ApiError(UNREACHABLE_ERROR)
-        : buildDownloadError(response.status);
+        : buildDownloadError(response.status, response.headers?.['content-type']);
     }
     if (!response.ok) {
       throw new ApiError({...response.data, status: response.status});
