@@ -46,7 +46,7 @@ const releaseZones = [
 ];
 
 const HERMES_MESSAGE = 'Hermes does not provide this on both phones.';
-const HERMES_RULES = {
+const PHONE_RULES = {
   'no-restricted-properties': [
     'error',
     ...['toSorted', 'groupBy', 'formatToParts'].map(property => ({property, message: HERMES_MESSAGE})),
@@ -64,6 +64,11 @@ const HERMES_RULES = {
     {
       selector: 'Property[key.name=/^(notation|signDisplay)$/], Literal[value="narrowSymbol"]',
       message: HERMES_MESSAGE,
+    },
+    {
+      selector:
+        'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name="aria-label"]',
+      message: 'On a phone, this component ignores aria-label. Use accessibilityLabel.',
     },
   ],
 };
@@ -128,7 +133,7 @@ export default [
     files: ['src/**', 'web/**', 'index.js'],
     ignores: TEST_FILES,
     rules: {
-      ...HERMES_RULES,
+      ...PHONE_RULES,
       'import/no-restricted-paths': ['error', {zones: [...layerZones, ...featureZones, ...releaseZones]}],
     },
   },

@@ -1,4 +1,4 @@
-// Runs autolinking and codegen for both platforms. Neither needs a platform SDK.
+// Runs autolinking and codegen for both platforms, and checks Android's permissions. None needs a platform SDK.
 import {execFileSync} from 'node:child_process';
 import {existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
@@ -83,6 +83,22 @@ function findCodegenErrors(linkedPackages, generatedNames) {
     .map(specName => `codegen produced no output for spec "${specName}"`);
 }
 
+function listPermissions(moduleDirectory) {
+  const manifestPath = path.join(moduleDirectory, 'src/main/AndroidManifest.xml');
+  const manifest = existsSync(manifestPath) ? readFileSync(manifestPath, 'utf8') : '';
+  return [...manifest.matchAll(/<uses-permission\s[^>]*android:name="([^"]+)"/g)].map(([, name]) => name);
+}
+
+/** Gradle merges the permissions of every library into the app, unless the app's manifest removes them. */
+function findPermissionErrors(linkedPackages) {
+  const appPermissions = listPermissions(path.join(PROJECT_ROOT, 'android/app'));
+  return linkedPackages.flatMap(name =>
+    listPermissions(path.join(getPackageDirectory(name), 'android'))
+      .filter(permission => !appPermissions.includes(permission))
+      .map(permission => `package "${name}" adds ${permission}; declare or remove it in AndroidManifest.xml`),
+  );
+}
+
 const autolinkingConfig = JSON.parse(runReactNativeScript('cli.js', ['config']));
 
 for (const platform of PLATFORMS) {
@@ -92,6 +108,7 @@ for (const platform of PLATFORMS) {
   const errors = [
     ...findLinkingErrors(platform, linkedPackages),
     ...findCodegenErrors(linkedPackages, runCodegen(platform, autolinkingConfig)),
+    ...(platform === 'android' ? findPermissionErrors(linkedPackages) : []),
   ];
   if (errors.length > 0) {
     errors.forEach(error => console.error(`${platform}: ${error}`));
