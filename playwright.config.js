@@ -16,8 +16,6 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only on its retry is reported as flaky.
-  retries: 1,
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 10_000},

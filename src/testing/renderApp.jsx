@@ -1,8 +1,9 @@
-import {render, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Dimensions, Linking} from 'react-native';
 
 import {App} from '../App';
 import {createFakePlatform, createMemoryStorage} from './fakePlatform';
+import {renderWithMountedQueries} from './mountedQueries';
 import {loseResponse, network} from './network';
 import {createSession, PASSWORD} from './shop';
 import {createLockManager} from '../utils/async';
@@ -27,7 +28,7 @@ export async function renderApp({
   platform.runExclusive = createLockManager();
   Dimensions.set({window, screen: window});
   Linking.getInitialURL.mockResolvedValue(path ? `shoplark://app/${path}` : null);
-  render(<App platform={platform} apiUrl={process.env.TEST_API_URL} />);
+  renderWithMountedQueries(<App platform={platform} apiUrl={process.env.TEST_API_URL} />);
   return platform;
 }
 
@@ -54,7 +55,7 @@ export function pressButton(name) {
 export async function pressWithLostResponse(name, route) {
   const restoreRoute = network.interceptRoute(route, loseResponse);
   await pressButton(name);
-  await screen.findByText('Retry');
+  await screen.findAllByRole('button', {name: 'Retry'});
   restoreRoute();
 }
 

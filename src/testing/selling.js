@@ -1,8 +1,8 @@
 // Steps of selling on the phone layout, for tests that render the whole app.
 import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
 
-import {loseResponse, network} from './network';
-import {fillField, pressButton, renderApp, waitUntilTextIsGone} from './renderApp';
+import {network} from './network';
+import {fillField, pressButton, pressWithLostResponse, renderApp, waitUntilTextIsGone} from './renderApp';
 import {createShop} from './shop';
 
 /** Resolve to a shop with one product: by default ten units of "Oolong Tin" at 14.00. */
@@ -40,12 +40,9 @@ export async function addPartPayment(methodLabel, amount, tendered) {
 }
 
 /** Press the button `name`, and lose the answer to its request to `route`, and any live event. */
-export async function submitWithLostResponse(name, route) {
+export function submitWithLostResponse(name, route) {
   network.setAllowsSockets(false);
-  const restoreRoute = network.interceptRoute(route, loseResponse);
-  await pressButton(name);
-  await screen.findAllByRole('button', {name: 'Retry'});
-  restoreRoute();
+  return pressWithLostResponse(name, route);
 }
 
 export async function completeSale() {

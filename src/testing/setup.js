@@ -12,8 +12,10 @@ jest.mock(
 
 setUpTests();
 configure({asyncUtilTimeout: 20_000});
-// A live event can remount an element between a query and its assertion. The first failure is still printed.
-jest.retryTimes(1, {logErrorsBeforeRetry: true});
+
+// A test can end during a request. Its timeout, or a cache's expiry, must not keep the worker from exiting.
+const setNodeTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (...args) => setNodeTimeout(...args).unref();
 
 const consoleMessages = [];
 
