@@ -21,6 +21,10 @@ const STORAGE_FAILURE = {
 };
 const CART_FULL_MESSAGE = `A sale holds up to ${MAX_CART_LINES} different products. Complete this one, then sell the rest.`;
 
+function describeShortageAdvice(productName, availableQty) {
+  return availableQty > 0 ? `Lower the quantity of ${productName}.` : `Take ${productName} out of the cart.`;
+}
+
 /** Turns the cart into a sale. */
 export const CheckoutModel = types
   .model('Checkout', {
@@ -69,7 +73,10 @@ export const CheckoutModel = types
           // Until the catalog has loaded, only the server can check a restored cart.
           const availableQty = product ? self.getAvailableQty(product, store) : Infinity;
           if (line.qty > availableQty) {
-            return {message: describeShortage(availableQty), detail: `Lower the quantity of ${line.name}.`};
+            return {
+              message: describeShortage(availableQty),
+              detail: describeShortageAdvice(line.name, availableQty),
+            };
           }
         }
         return null;
@@ -108,7 +115,7 @@ export const CheckoutModel = types
 
     function describeRefusal({message, details}) {
       catalogSync.refreshCatalog();
-      const detail = details.productName && `Lower the quantity of ${details.productName}.`;
+      const detail = details.productName && describeShortageAdvice(details.productName, details.availableQty);
       return {message, detail, newPrices: details.prices, newTaxRates: details.taxRates};
     }
 

@@ -50,6 +50,15 @@ describe('a keyboard scanner', () => {
     expect(screen.getByLabelText('Check out $14.00, 1 item')).toBeOnTheScreen();
   });
 
+  test('warns when the cart holds more than the stock', async () => {
+    await shop.createProduct({name: 'Glass Teapot', sku: 'POT', stockQty: 0});
+    await renderPointOfSale(shop.owner);
+
+    scanWithKeyboard('POT');
+
+    expect(screen.getByText('1 in the cart, but 0 in stock')).toBeOnTheScreen();
+  });
+
   test('does not add an archived product', async () => {
     await shop.createProduct({name: 'Winter Blend', sku: 'WINTER', archived: true});
     await renderPointOfSale(shop.owner);

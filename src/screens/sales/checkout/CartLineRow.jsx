@@ -6,7 +6,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useSellingStore} from '../../../hooks/useSellingStore';
 import {useCatalog, useWorkspace} from '../../../hooks/useWorkspace';
 import {findProduct} from '../../../services/catalog/catalog';
-import {sizes, spacing} from '../../../theme';
+import {sizes, spacing, useLayout} from '../../../theme';
 import {isPositive} from '../../../utils/money';
 import {calculateLineAmount} from '../../../utils/saleTotals';
 import {formatCount} from '../../../utils/text';
@@ -20,13 +20,14 @@ export const CartLineRow = observer(function CartLineRow({onEdit, onChangeQty, .
   const product = catalog && findProduct(catalog, line.productId);
   const availableQty = product ? Math.max(checkout.getAvailableQty(product, store), 0) : Infinity;
   const hasDiscount = isPositive(line.discount);
+  const {isCompact} = useLayout();
 
   return (
     <RowFrame style={styles.row}>
       <Touchable
         aria-label={`Change quantity or discount of ${line.name}`}
         onPress={() => onEdit(line.productId)}
-        style={styles.description}>
+        style={[styles.description, isCompact && styles.fullWidth]}>
         <Text variant="strong" numberOfLines={2}>
           {line.name}
         </Text>
@@ -38,11 +39,11 @@ export const CartLineRow = observer(function CartLineRow({onEdit, onChangeQty, .
         </Text>
         {line.qty > availableQty && (
           <Text variant="label" color="danger">
-            {formatCount(availableQty)} in stock
+            {availableQty === 0 ? 'Sold out' : `${formatCount(availableQty)} in stock`}
           </Text>
         )}
       </Touchable>
-      <Row gap="sm" canWrap justify="flex-end" style={styles.amounts}>
+      <Row gap="sm" canWrap justify="space-between" style={[styles.amounts, isCompact && styles.fullWidth]}>
         <Stepper name={line.name} value={line.qty} onChange={qty => onChangeQty(line.productId, qty)} />
         <Text variant="strong" align="right" isTabular style={styles.total}>
           {formatMoney(calculateLineAmount(line))}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: spacing.xs,
   },
   amounts: {flexShrink: 1},
+  fullWidth: {flexBasis: '100%'},
   total: {minWidth: 58},
 });

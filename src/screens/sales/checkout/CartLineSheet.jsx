@@ -9,6 +9,7 @@ import {
   FormField,
   FormTextField,
   SegmentedControl,
+  SwitchField,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useMembership, useWorkspace} from '../../../hooks/useWorkspace';
@@ -23,7 +24,7 @@ const KIND_OPTIONS = [
 ];
 const PERCENT_OPTIONS = [
   {value: '', label: 'None'},
-  ...['5', '10', '20', '50'].map(value => ({value, label: `${value}%`})),
+  ...['10', '20', '50'].map(value => ({value, label: `${value}%`})),
 ];
 
 /** Edits the quantity and discount of one cart line. */
@@ -38,6 +39,7 @@ export function CartLineSheet({line, onClose}) {
       kind: rule?.kind ?? 'percent',
       percent: rule?.kind === 'percent' ? rule.value : '',
       amount: rule?.kind === 'amount' ? formatAmountInput(line.discount, currencyDigits) : '',
+      appliesToAll: false,
     },
   });
   const values = useWatch({control: form.control});
@@ -57,7 +59,8 @@ export function CartLineSheet({line, onClose}) {
 
   const applyChanges = form.handleSubmit(() => {
     cart.setQty(line.productId, qty);
-    cart.setDiscountRule(line.productId, discountRule);
+    const discountedLines = values.kind === 'percent' && values.appliesToAll ? cart.lines : [line];
+    discountedLines.forEach(({productId}) => cart.setDiscountRule(productId, discountRule));
     onClose();
   });
 
@@ -113,6 +116,14 @@ export function CartLineSheet({line, onClose}) {
             validate={text => parsePercent(text || '0').error}
             {...fieldProps}
           />
+          {cart.lines.length > 1 && (
+            <FormField
+              form={form}
+              name="appliesToAll"
+              component={SwitchField}
+              label="Use it for the whole cart"
+            />
+          )}
         </>
       ) : (
         <FormTextField

@@ -1,12 +1,18 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 
-import {CartContents, CompleteSaleButton, EmptyCartView} from './Cart';
+import {CartLines, EmptyCartView} from './CartLines';
+import {CartTotals} from './CartTotals';
 import {ClearCartButton} from './ClearCart';
 import {CompletedSale, CompletedSaleActions} from './CompletedSale';
+import {CompleteSaleButton} from './CompleteSaleButton';
 import {HoldCartButton} from './HoldCartButton';
-import {Button, Row, Screen, ScreenHeader} from '../../../components';
+import {PaymentSection} from './PaymentSection';
+import {Button, Row, Screen, ScreenHeader, Stack} from '../../../components';
 import {useWorkspace} from '../../../hooks/useWorkspace';
+
+// With more rows the payment method is out of view, and a card sale is easily recorded as cash.
+const MAX_ROW_COUNT = 4;
 
 /** The phone's cart, which turns into the receipt once it is sold. */
 export const CheckoutScreen = observer(function CheckoutScreen({navigation}) {
@@ -42,7 +48,13 @@ export const CheckoutScreen = observer(function CheckoutScreen({navigation}) {
           <Button label="Add products" icon="plus" onPress={navigation.goBack} />
         </EmptyCartView>
       ) : (
-        <CartContents />
+        <>
+          <Stack gap="md">
+            <CartLines maxRowCount={MAX_ROW_COUNT} />
+            <CartTotals />
+          </Stack>
+          <PaymentSection />
+        </>
       )}
     </Screen>
   );

@@ -127,6 +127,18 @@ test('a refusal for short stock keeps the cart and queues nothing', async () => 
   expect(listQueueKeys(platform)).toEqual([]);
 });
 
+test.each([
+  [1, 'Lower the quantity of Oolong Tin.'],
+  [2, 'Take Oolong Tin out of the cart.'],
+])('after %i of 2 units sell elsewhere, the refusal says %j', async (qty, advice) => {
+  await pressButton('One more Oolong Tin');
+  await shop.createSale(product, {qty});
+
+  await pressButton(/^Complete Sale/);
+
+  expect(await screen.findByText(advice)).toBeOnTheScreen();
+});
+
 test('a shortage in the cached level is checked again before it blocks the sale', async () => {
   await pressButton('One more Oolong Tin');
   await pressButton('One more Oolong Tin');

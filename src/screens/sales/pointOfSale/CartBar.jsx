@@ -4,8 +4,8 @@ import {observer} from 'mobx-react-lite';
 import {Icon, Row, Text, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useWorkspace} from '../../../hooks/useWorkspace';
-import {createStyles, radii, spacing} from '../../../theme';
-import {formatPlural} from '../../../utils/text';
+import {createStyles, radii, spacing, useLayout} from '../../../theme';
+import {formatCount, formatPlural} from '../../../utils/text';
 
 /** The space to leave under the grid, so that its last row can scroll clear of the bar. */
 export const CART_BAR_CLEARANCE = 96;
@@ -15,6 +15,7 @@ export const CartBar = observer(function CartBar() {
   const navigation = useNavigation();
   const {formatMoney} = useFormatters();
   const {cart} = useWorkspace();
+  const {isCompact} = useLayout();
   if (cart.isEmpty) {
     return null;
   }
@@ -29,7 +30,7 @@ export const CartBar = observer(function CartBar() {
       <Row gap="sm">
         <Icon name="cart" color="onFill" />
         <Text variant="strong" color="onFill" maxFontSizeMultiplier={1.4}>
-          {itemCount}
+          {isCompact ? formatCount(cart.itemCount) : itemCount}
         </Text>
       </Row>
       <Row gap="xs" flex={1} justify="flex-end">

@@ -74,7 +74,6 @@ const HeldCartsSheet = observer(function HeldCartsSheet({onClose}) {
                 label && summary,
                 snapshot.partPayments.length > 0 && 'part paid',
               ])}
-
               disabled={resume.isPending}
               onPress={() => resume.mutate(entry)}
             />

@@ -6,6 +6,7 @@ import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {useCatalog, useWorkspace} from '../../../hooks/useWorkspace';
 import {createIncrementalSearch, listCategories} from '../../../services/catalog/catalog';
 import {spacing, useLayout} from '../../../theme';
+import {formatCount} from '../../../utils/text';
 import {NoProductsView} from '../../common/NoProductsView';
 import {ProductFinder} from '../../common/scanning/ProductFinder';
 
@@ -80,11 +81,13 @@ export function ProductBrowser({store}) {
     if (refusalMessage) {
       return {tone: 'warning', message: refusalMessage};
     }
-    return {
-      tone: 'success',
-      message: `Added ${product.name}`,
-      detail: `${cart.getQty(product.id)} in the cart`,
-    };
+    const message = `Added ${product.name}`;
+    const cartQty = cart.getQty(product.id);
+    const availableQty = Math.max(checkout.getAvailableQty(product, store), 0);
+    const detail = `${formatCount(cartQty)} in the cart`;
+    return cartQty > availableQty
+      ? {tone: 'warning', message, detail: `${detail}, but ${formatCount(availableQty)} in stock`}
+      : {tone: 'success', message, detail};
   }
 
   function renderEmptyView() {
