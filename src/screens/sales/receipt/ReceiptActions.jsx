@@ -1,18 +1,13 @@
+import {useReceipt} from './useReceipt';
 import {Button} from '../../../components';
-import {useMembership} from '../../../hooks/useWorkspace';
 import {usePlatform} from '../../../platform';
-import {buildReceipt, formatReceiptText} from '../../../utils/receipt';
+import {formatReceiptText} from '../../../utils/receipt';
 import {useShareText} from '../../common/useShareText';
 
-/** Share and, where the device can, Print. */
-export function ReceiptActions({sale, flex}) {
+/** Share and, where the device can, Print. `contentName` names `receipt` in a toast, and `title` in the share sheet. */
+export function ShareAndPrintButtons({receipt, contentName, title = contentName, flex}) {
   const {printReceipt} = usePlatform();
-  const shareText = useShareText('Receipt');
-  const receipt = buildReceipt(sale, useMembership().company);
-
-  const shareReceipt = () =>
-    shareText({title: `Receipt ${sale.receiptCode}`, text: formatReceiptText(receipt)});
-
+  const shareText = useShareText(contentName);
   return (
     <>
       <Button
@@ -20,7 +15,7 @@ export function ReceiptActions({sale, flex}) {
         icon="share-variant-outline"
         variant="secondary"
         flex={flex}
-        onPress={shareReceipt}
+        onPress={() => shareText({title, text: formatReceiptText(receipt)})}
       />
       {printReceipt && (
         <Button
@@ -32,5 +27,17 @@ export function ReceiptActions({sale, flex}) {
         />
       )}
     </>
+  );
+}
+
+export function ReceiptActions({sale, flex}) {
+  const receipt = useReceipt(sale);
+  return (
+    <ShareAndPrintButtons
+      receipt={receipt}
+      contentName="Receipt"
+      title={`Receipt ${sale.receiptCode}`}
+      flex={flex}
+    />
   );
 }

@@ -1,15 +1,9 @@
 import Svg, {Line} from 'react-native-svg';
 
-import {Card, Row, Stack, Text} from '../../../components';
-import {useMembership} from '../../../hooks/useWorkspace';
+import {useReceipt} from './useReceipt';
+import {Card, Stack, Text} from '../../../components';
 import {useTheme} from '../../../theme';
-import {buildReceipt} from '../../../utils/receipt';
-
-const ROW_VARIANTS = {
-  normal: {label: 'body', value: 'strong'},
-  minor: {label: 'caption', value: 'caption'},
-  total: {label: 'heading', value: 'heading'},
-};
+import {LabeledAmount} from '../LabeledAmount';
 
 function DashedDivider() {
   const {colors} = useTheme();
@@ -20,21 +14,8 @@ function DashedDivider() {
   );
 }
 
-function ReceiptRow({label, value, emphasis = 'normal'}) {
-  return (
-    <Row gap="md" align="flex-start" accessible role="listitem" aria-label={`${label}: ${value}`}>
-      <Stack flex={1}>
-        <Text variant={ROW_VARIANTS[emphasis].label}>{label}</Text>
-      </Stack>
-      <Text variant={ROW_VARIANTS[emphasis].value} isTabular>
-        {value}
-      </Text>
-    </Row>
-  );
-}
-
 export function ReceiptCard({sale}) {
-  const {title, headerLines, sections} = buildReceipt(sale, useMembership().company);
+  const {title, headerLines, sections} = useReceipt(sale);
   return (
     <>
       <Card gap="md">
@@ -42,8 +23,8 @@ export function ReceiptCard({sale}) {
           <Text variant="heading" align="center">
             {title}
           </Text>
-          {headerLines.map(line => (
-            <Text key={line} variant="caption" align="center" selectable>
+          {headerLines.map((line, index) => (
+            <Text key={index} variant="caption" align="center" selectable>
               {line}
             </Text>
           ))}
@@ -52,7 +33,13 @@ export function ReceiptCard({sale}) {
           <Stack key={sectionIndex} gap="md" role="list">
             <DashedDivider />
             {rows.map((row, rowIndex) => (
-              <ReceiptRow key={rowIndex} {...row} />
+              <LabeledAmount
+                key={rowIndex}
+                {...row}
+                accessible
+                role="listitem"
+                aria-label={`${row.label}: ${row.value}`}
+              />
             ))}
           </Stack>
         ))}

@@ -75,14 +75,9 @@ export const ReceiptScreen = observer(function ReceiptScreen({route}) {
   const footer = sale && (
     <Row gap="sm" canWrap>
       {sale.canVoid && (
-        <Button
-          label="Void"
-          icon="cancel"
-          variant="destructive"
-          flex={1}
-          onPress={() => setIsVoiding(true)}
-        />
+        <Button label="Void" variant="destructive" flex={1} onPress={() => setIsVoiding(true)} />
       )}
+      {canRefund && <Button label="Refund" variant="secondary" flex={1} onPress={refundSheet.openSheet} />}
       <ReceiptActions sale={sale} flex={1} />
     </Row>
   );
@@ -100,9 +95,6 @@ export const ReceiptScreen = observer(function ReceiptScreen({route}) {
           <SaleNotices sale={sale} />
           <ReceiptCard sale={sale} />
           <SaleDetails sale={sale} />
-          {canRefund && (
-            <Button label="Refund" icon="cash-refund" variant="secondary" onPress={refundSheet.openSheet} />
-          )}
           {refundSheet.isOpen && <RefundSheet sale={sale} {...refundSheet.sheetProps} />}
           {isVoiding && <VoidSheet sale={sale} onClose={() => setIsVoiding(false)} />}
         </>

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
 import {
@@ -26,7 +26,8 @@ import {ReasonField} from '../../common/SuggestionField';
 import {EarlierAttemptNotice} from '../EarlierAttemptNotice';
 import {PaymentMethodField} from '../PaymentMethodField';
 
-const COMMON_REASONS = ['Changed their mind', 'Faulty', 'Wrong item'];
+const FAULTY_REASON = 'Faulty';
+const COMMON_REASONS = ['Changed their mind', FAULTY_REASON, 'Wrong item'];
 
 function RefundLinesField({lines, maxQtys, value: qtys, onChange, error}) {
   const changeQty = (position, qty) =>
@@ -63,9 +64,21 @@ export function RefundSheet({id, sale, onSaved, onClose}) {
   const {formatMoney} = useFormatters();
   const [maxQtys] = useState(() => listRefundableQtys(sale));
   const refundSale = useRefundSale();
+  const isSingleUnit = maxQtys.reduce((sum, qty) => sum + qty) === 1;
   const form = useForm({
-    defaultValues: {qtys: maxQtys.map(() => 0), method: sale.payment, restock: true, reason: ''},
+    defaultValues: {
+      qtys: isSingleUnit ? maxQtys : maxQtys.map(() => 0),
+      method: sale.payment,
+      restock: true,
+      reason: '',
+    },
   });
+  const isFaulty = useWatch({control: form.control, name: 'reason'}) === FAULTY_REASON;
+  useEffect(() => {
+    if (isFaulty) {
+      form.setValue('restock', false);
+    }
+  }, [form, isFaulty]);
   const lines = useWatch({control: form.control, name: 'qtys'})
     .map((qty, position) => ({position, qty}))
     .filter(line => line.qty > 0);
@@ -107,6 +120,7 @@ export function RefundSheet({id, sale, onSaved, onClose}) {
         validate={qtys => (qtys.some(qty => qty > 0) ? undefined : 'Choose what to refund.')}
       />
       {!submission.submitError && <ErrorNotice error={preview.error} onRetry={preview.refetch} />}
+      <ReasonField form={form} suggestions={COMMON_REASONS} />
       <FormField
         form={form}
         name="restock"
@@ -123,7 +137,6 @@ export function RefundSheet({id, sale, onSaved, onClose}) {
           <FormField form={form} name="method" component={PaymentMethodField} label="Refund method" />
         </Field>
       )}
-      <ReasonField form={form} suggestions={COMMON_REASONS} />
     </FormSheet>
   );
 }

@@ -20,7 +20,7 @@ beforeEach(async () => {
 async function fillRefundSheet() {
   await pressButton('Refund');
   await pressButton('One more Oolong Tin');
-  await pressControl('radio', 'Faulty');
+  await pressControl('radio', 'Wrong item');
   await screen.findByRole('button', {name: /^Refund \$/});
 }
 
@@ -56,6 +56,25 @@ test('everything is refunded by card without restocking', async () => {
   expect(await screen.findByText('Refunded')).toBeOnTheScreen();
   expect(await listRefunds()).toMatchObject([{method: 'card', total: '42.00'}]);
   expect(await shop.getStockQty(product)).toBe(7);
+});
+
+test('a faulty unit is not restocked', async () => {
+  await startRefund();
+  await pressControl('radio', 'Faulty');
+
+  await pressButton('Refund $14.00');
+
+  expect(await screen.findByText('Faulty · not restocked')).toBeOnTheScreen();
+  expect(await shop.getStockQty(product)).toBe(7);
+});
+
+test('the only unit of a sale is already selected', async () => {
+  const {id} = await shop.createSale(product);
+  await renderApp({account: shop.owner, path: `receipts/${id}`});
+
+  await pressButton('Refund');
+
+  expect(await screen.findByRole('button', {name: 'Refund $14.00'})).toBeOnTheScreen();
 });
 
 test('refunding a whole online order closes its receivable', async () => {

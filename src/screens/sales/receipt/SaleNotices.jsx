@@ -12,7 +12,7 @@ export function SaleNotices({sale}) {
       .filter(line => line.unitPrice !== line.listPrice)
       .map(
         line =>
-          `${line.name}: charged ${formatMoney(line.unitPrice)}, listed at ${formatMoney(line.listPrice)}`,
+          `${line.name}: charged ${formatMoney(line.unitPrice)}, listed at ${formatMoney(line.listPrice)} when it synced`,
       )
       .join('\n');
   }

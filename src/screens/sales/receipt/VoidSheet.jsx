@@ -7,7 +7,7 @@ import {useVoidSale} from '../../../services/api/sales';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {ReasonField} from '../../common/SuggestionField';
 
-const COMMON_REASONS = ['Rung up by mistake', 'Customer changed their mind', 'Payment failed'];
+const COMMON_REASONS = ['Rung up by mistake', 'Changed their mind', 'Payment failed'];
 
 export function VoidSheet({sale, onClose}) {
   const {formatMoney} = useFormatters();
