@@ -51,7 +51,7 @@ test('a day with tax, a split payment and a refund closes on the expected cash',
 
   await test.step('count the drawer', async () => {
     await openPath('cash-up/drawer');
-    await app.pressButton(/\$103\.40 expected/);
+    await app.pressButton(/\$103\.40/);
     await app.pressButton('Count and close');
     await app.fillField('Cash counted', '103');
     await app.pressButton('Close drawer');

@@ -49,15 +49,22 @@ export function useCashDrawers(storeId) {
   return usePagedQuery([QUERY_ROOTS.cashDrawers, 'list'], listCashDrawers, {storeId, limit: 20});
 }
 
-/** Unlike the drawer's figures, this is not fetched again after each sale. */
-export function useIsDrawerClosed({id: storeId, usesCashDrawer = false}) {
+/**
+ * Return whether the store's drawer `isClosed`, and the amount `lastCounted`, if any.
+ * Unlike the drawer's figures, this is not fetched again after each sale.
+ */
+export function useDrawerState({id: storeId, usesCashDrawer = false}) {
   const {data} = useApiQuery(
     [QUERY_ROOTS.drawerState],
     listCashDrawers,
     {storeId, limit: 1},
     {enabled: usesCashDrawer},
   );
-  return usesCashDrawer && data !== undefined && data.items[0]?.closedAt !== null;
+  const lastDrawer = data?.items[0];
+  return {
+    isClosed: usesCashDrawer && data !== undefined && lastDrawer?.closedAt !== null,
+    lastCounted: lastDrawer?.counted ?? null,
+  };
 }
 
 export function useCashDrawer(drawerId) {

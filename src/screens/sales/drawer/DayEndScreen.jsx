@@ -2,12 +2,14 @@ import {observer} from 'mobx-react-lite';
 
 import {DaySummary} from './DaySummary';
 import {DrawerList} from './DrawerList';
-import {ScopePicker, ScreenHeader, SegmentedControl} from '../../../components';
+import {ScopePicker, ScreenHeader, SegmentedControl, Stack} from '../../../components';
 import {useSellingStore} from '../../../hooks/useSellingStore';
 import {useMembership} from '../../../hooks/useWorkspace';
+import {useLayout} from '../../../theme';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {buildEntityOptions} from '../../common/labels';
 
+const DESKTOP_SEGMENTS_WIDTH = 300;
 const VIEWS = [
   {value: 'summary', label: 'Day summary', Component: DaySummary},
   {value: 'drawer', label: 'Cash drawer', Component: DrawerList},
@@ -18,22 +20,29 @@ export const DayEndScreen = observer(function DayEndScreen({navigation, route}) 
   const sellingStore = useSellingStore();
   const store = stores.find(({id}) => id === route.params?.storeId) ?? sellingStore;
   const {value, Component} = VIEWS.find(view => view.value === route.params?.view) ?? VIEWS[0];
+  const {isDesktop} = useLayout();
+  const storePicker = (
+    <ScopePicker
+      label="Store"
+      options={buildEntityOptions(stores)}
+      value={store.id}
+      onChange={storeId => navigation.setParams({storeId})}
+    />
+  );
+  const segments = (
+    <SegmentedControl
+      label="View"
+      options={VIEWS}
+      value={value}
+      onChange={view => navigation.setParams({view})}
+    />
+  );
   const header = (
     <>
-      <ScreenHeader title="Cash up">
-        <ScopePicker
-          label="Store"
-          options={buildEntityOptions(stores)}
-          value={store.id}
-          onChange={storeId => navigation.setParams({storeId})}
-        />
+      <ScreenHeader title="Cash up" eyebrow={storePicker}>
+        {isDesktop && <Stack style={{width: DESKTOP_SEGMENTS_WIDTH}}>{segments}</Stack>}
       </ScreenHeader>
-      <SegmentedControl
-        label="View"
-        options={VIEWS}
-        value={value}
-        onChange={view => navigation.setParams({view})}
-      />
+      {!isDesktop && segments}
       <ConnectionBanner />
     </>
   );

@@ -33,6 +33,23 @@ describe('the day summary', () => {
     expect(screen.getAllByText('$30.80')).toHaveLength(3);
   });
 
+  test('is shared as text', async () => {
+    const shop = await createShop({timezone: findMiddayTimezone()});
+    await shop.refundSale(await shop.createSale(await shop.createProduct(), {qty: 3}), 1);
+    const platform = await renderApp({account: shop.owner, path: 'cash-up'});
+
+    await pressButton('Share');
+
+    expect(platform.shareText.mock.lastCall[0].text.split('\n')).toEqual(
+      expect.arrayContaining([
+        'Money taken: $28.00',
+        'Refunds (1): −$14.00',
+        'Cash: $28.00',
+        'Sam Patel: $28.00',
+      ]),
+    );
+  });
+
   test('says that a sale on this device is not counted yet', async () => {
     const {shop} = await createStockedShop();
     await renderPointOfSale(shop.owner);
@@ -80,6 +97,17 @@ describe('opening the drawer', () => {
     await pressButton('Start with this');
 
     expect(await screen.findByText('Your first try was saved')).toBeOnTheScreen();
+  });
+
+  test('shows the last count', async () => {
+    const shop = await createShop();
+    const drawer = await shop.openDrawer('100.00');
+    await shop.owner.callApi(`POST /cash-drawers/${drawer.id}/close`, {counted: '98.50'});
+    await renderApp({account: shop.owner, path: 'cash-up/drawer'});
+
+    await pressButton('Open it');
+
+    expect(await screen.findByText('Last counted: $98.50')).toBeOnTheScreen();
   });
 
   test('cannot be turned on by a cashier', async () => {

@@ -1,5 +1,11 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 
+import {
+  buildSummaryReceipt,
+  calculateCashierTotal,
+  getCashierLabel,
+  listSummaryAmounts,
+} from './daySummaryReceipt';
 import {UnsyncedSalesNotice} from './UnsyncedSalesNotice';
 import {
   Avatar,
@@ -8,37 +14,52 @@ import {
   GradientCard,
   IconTile,
   ListRow,
+  LoadingView,
   QueryFallback,
   RangeStepper,
+  Row,
   RowGroup,
   Screen,
   Section,
+  Skeleton,
+  SplitView,
   Text,
 } from '../../../components';
 import {useFormatters, useToday} from '../../../hooks/useFormatters';
+import {useMembership} from '../../../hooks/useWorkspace';
 import {useDaySummary} from '../../../services/api/cashDrawers';
+import {radii} from '../../../theme';
 import {addDays, formatRelativeDay, parseLocalDate} from '../../../utils/dates';
-import {isPositive, negateAmount, subtractAmounts} from '../../../utils/money';
-import {formatCount, formatPlural, joinCounts, joinParts} from '../../../utils/text';
+import {isPositive} from '../../../utils/money';
+import {formatPlural, joinCounts, joinParts} from '../../../utils/text';
 import {Amount} from '../../common/Amount';
 import {PAYMENT_METHODS} from '../../common/labels';
+import {ShareAndPrintButtons} from '../receipt/ReceiptActions';
 
-function CashierRow({totals: {cashierName, saleCount, sales, discounts, voidCount, refundCount, refunds}}) {
+const SKELETON = (
+  <LoadingView>
+    <Skeleton height={110} radius={radii.sheet} />
+    <Skeleton height={198} />
+  </LoadingView>
+);
+
+function CashierRow({totals}) {
   const {formatMoney} = useFormatters();
+  const {cashierName, saleCount, discounts, voidCount, refundCount} = totals;
   return (
     <ListRow
       leading={cashierName ? <Avatar name={cashierName} /> : <IconTile icon="web" tone="teal" />}
-      title={cashierName ?? 'Online shop'}
+      title={getCashierLabel(totals)}
       subtitle={joinParts([
         joinCounts({sale: saleCount, void: voidCount, refund: refundCount}),
         isPositive(discounts) && `${formatMoney(discounts)} off`,
       ])}
-      trailing={<Amount value={subtractAmounts(sales, refunds)} />}
+      trailing={<Amount value={calculateCashierTotal(totals)} />}
     />
   );
 }
 
-function SummaryFigures({summary}) {
+function SummaryTotals({summary}) {
   const {formatMoney} = useFormatters();
   return (
     <>
@@ -55,21 +76,21 @@ function SummaryFigures({summary}) {
         </Text>
       </GradientCard>
       <RowGroup>
-        <DetailRow label="Sales" value={formatMoney(summary.sales)} />
-        <DetailRow
-          label={`Refunds (${formatCount(summary.refundCount)})`}
-          value={formatMoney(negateAmount(summary.refunds))}
-        />
-        <DetailRow label="Discounts given" value={formatMoney(summary.discounts)} />
-        <DetailRow
-          label={`Voided, not counted (${formatCount(summary.voidCount)})`}
-          value={formatMoney(summary.voids)}
-        />
+        {listSummaryAmounts(summary).map(({label, amount}) => (
+          <DetailRow key={label} label={label} value={formatMoney(amount)} />
+        ))}
       </RowGroup>
-      {summary.payments.length > 0 && (
+    </>
+  );
+}
+
+function SummaryBreakdowns({summary: {payments, cashiers}}) {
+  return (
+    <>
+      {payments.length > 0 && (
         <Section title="By payment method">
           <RowGroup>
-            {summary.payments.map(({method, amount}) => (
+            {payments.map(({method, amount}) => (
               <ListRow
                 key={method}
                 leading={<IconTile icon={PAYMENT_METHODS[method].icon} tone={PAYMENT_METHODS[method].tone} />}
@@ -80,10 +101,10 @@ function SummaryFigures({summary}) {
           </RowGroup>
         </Section>
       )}
-      {summary.cashiers.length > 0 && (
+      {cashiers.length > 0 && (
         <Section title="By cashier">
           <RowGroup>
-            {summary.cashiers.map(totals => (
+            {cashiers.map(totals => (
               <CashierRow key={String(totals.cashierId)} totals={totals} />
             ))}
           </RowGroup>
@@ -95,18 +116,39 @@ function SummaryFigures({summary}) {
 
 export function DaySummary({header, store}) {
   const navigation = useNavigation();
+  const {company} = useMembership();
   const today = useToday();
   const date = parseLocalDate(useRoute().params?.date) ?? today;
   const query = useDaySummary({storeId: store.id, date});
-  return (
-    <Screen isNarrow header={header} onRefresh={query.refetch}>
+  const summary = query.data;
+
+  const totals = (
+    <>
       <RangeStepper
         unit="day"
         title={formatRelativeDay(date, today)}
         onStep={step => navigation.setParams({date: addDays(date, step)})}
       />
       <UnsyncedSalesNotice storeId={store.id} />
-      {query.data ? <SummaryFigures summary={query.data} /> : <QueryFallback query={query} />}
+      {summary ? (
+        <>
+          <SummaryTotals summary={summary} />
+          <Row gap="sm" canWrap>
+            <ShareAndPrintButtons
+              receipt={buildSummaryReceipt(summary, {company, store, date})}
+              contentName="Day summary"
+              flex={1}
+            />
+          </Row>
+        </>
+      ) : (
+        <QueryFallback query={query} skeleton={SKELETON} />
+      )}
+    </>
+  );
+  return (
+    <Screen header={header} onRefresh={query.refetch}>
+      <SplitView start={totals} end={summary && <SummaryBreakdowns summary={summary} />} />
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import {
   IconTile,
   ListRow,
   QueryFallback,
-  Row,
   Screen,
   SwitchField,
 } from '../../../components';
@@ -51,19 +50,25 @@ export function DrawerList({header, store}) {
           ? `${formatMoney(drawer.counted)} counted`
           : `${formatMoney(drawer.expected)} expected`
       }
-      onPress={onPress}>
-      <Row>
-        <DrawerBadge drawer={drawer} />
-      </Row>
-    </ListRow>
+      trailing={<DrawerBadge drawer={drawer} />}
+      onPress={onPress}
+    />
   );
+  const columns = [
+    {title: 'Opened', flex: 1.2, renderCell: drawer => formatInstant(drawer.openedAt, 'dayAndTime')},
+    {title: 'Counted by', flex: 1.2, renderCell: drawer => drawer.closedByName ?? ''},
+    {title: 'Cash sales', isNumeric: true, renderCell: drawer => formatMoney(drawer.cashSales)},
+    {title: 'Expected', isNumeric: true, renderCell: drawer => formatMoney(drawer.expected)},
+    {title: 'Counted', isNumeric: true, renderCell: ({counted}) => (counted ? formatMoney(counted) : '')},
+    {title: 'Result', flex: 1.2, isNumeric: true, renderCell: drawer => <DrawerBadge drawer={drawer} />},
+  ];
   const message =
     store.usesCashDrawer || isOwner
       ? 'Open the drawer in the morning and count it at night, to see whether cash is short.'
       : 'The owner can turn on cash counts for this store.';
 
   return (
-    <Screen isNarrow hasOwnList header={header}>
+    <Screen hasOwnList header={header}>
       <CardList
         header={
           <>
@@ -73,6 +78,7 @@ export function DrawerList({header, store}) {
           </>
         }
         items={query.data ?? []}
+        columns={columns}
         renderRow={renderRow}
         onPressItem={drawer => navigation.navigate('CashDrawer', {drawerId: drawer.id})}
         emptyView={

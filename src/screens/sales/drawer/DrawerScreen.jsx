@@ -10,6 +10,7 @@ import {
   DetailRow,
   Figure,
   ListRow,
+  LoadingView,
   Notice,
   QueryFallback,
   Row,
@@ -17,6 +18,7 @@ import {
   Screen,
   ScreenHeader,
   Section,
+  Skeleton,
   Text,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -25,6 +27,13 @@ import {isPositive, negateAmount} from '../../../utils/money';
 import {Amount} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {useRecordSheet} from '../useRecordSheet';
+
+const SKELETON = (
+  <LoadingView>
+    <Skeleton height={116} />
+    <Skeleton height={246} />
+  </LoadingView>
+);
 
 function DrawerDetails({drawer}) {
   const {formatInstant, formatMoney} = useFormatters();
@@ -101,7 +110,11 @@ export function DrawerScreen({route}) {
   );
   return (
     <Screen isNarrow header={header} footer={footer} onRefresh={query.refetch}>
-      {query.data ? <DrawerDetails drawer={query.data} /> : <QueryFallback query={query} />}
+      {query.data ? (
+        <DrawerDetails drawer={query.data} />
+      ) : (
+        <QueryFallback query={query} skeleton={SKELETON} />
+      )}
       {movementSheet.isOpen && (
         <CashMovementSheet
           drawerId={drawerId}

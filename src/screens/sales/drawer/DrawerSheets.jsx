@@ -1,9 +1,10 @@
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 
 import {UnsyncedSalesNotice} from './UnsyncedSalesNotice';
 import {FormField, FormSheet, FormTextField, SegmentedControl, showToast, Text} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {
@@ -22,7 +23,7 @@ const DIRECTION_OPTIONS = [
   {value: 'out', label: 'Take out'},
   {value: 'in', label: 'Put in'},
 ];
-const COMMON_REASONS = ['Bank deposit', 'Supplies', 'More change'];
+const REASONS_BY_DIRECTION = {out: ['Bank deposit', 'Supplies'], in: ['More change', 'From the safe']};
 
 /**
  * A form with the amount `amountName`, which sends its values and `fixedValues` through `sendRequest`.
@@ -34,6 +35,7 @@ function DrawerSheet({
   defaultValues,
   amountName,
   amountLabel,
+  amountHint,
   parseText = parseAmount,
   nextName,
   successMessage,
@@ -44,12 +46,10 @@ function DrawerSheet({
   ...sheetProps
 }) {
   const {currencyDigits} = useMembership().company;
-  const [id] = useState(() => createUuid());
   const mutation = useDrawerMutation(sendRequest);
   const form = useForm({defaultValues: {[amountName]: '', ...defaultValues}});
   const submission = useFormSubmit(form, async values => {
     await mutation.mutateAsync({
-      id,
       ...fixedValues,
       ...values,
       [amountName]: parseText(values[amountName], currencyDigits).value,
@@ -73,6 +73,7 @@ function DrawerSheet({
         name={amountName}
         component={AmountField}
         label={amountLabel}
+        hint={amountHint}
         autoFocus
         validate={text => parseText(text, currencyDigits).error}
         {...(nextName ? {nextName} : {enterKeyHint: 'done', onSubmitEditing: submission.submitForm})}
@@ -82,23 +83,27 @@ function DrawerSheet({
   );
 }
 
-export function OpenDrawerSheet({storeId, onClose}) {
+export function OpenDrawerSheet({storeId, lastCounted, onClose}) {
+  const {formatMoney} = useFormatters();
+  const [id] = useState(() => createUuid());
   return (
     <DrawerSheet
       title="Open the drawer"
       submitLabel="Start with this"
       sendRequest={openCashDrawer}
-      fixedValues={{storeId}}
+      fixedValues={{id, storeId}}
       amountName="openingBalance"
       amountLabel="Cash in the drawer now"
+      amountHint={lastCounted && `Last counted: ${formatMoney(lastCounted)}`}
       successMessage="Drawer opened"
       onClose={onClose}
     />
   );
 }
 
-export function CashMovementSheet({id, drawerId, movements = [], onSaved, onClose}) {
-  const renderFields = form => (
+function MovementFields({form}) {
+  const direction = useWatch({control: form.control, name: 'direction'});
+  return (
     <>
       <FormField
         form={form}
@@ -107,9 +112,12 @@ export function CashMovementSheet({id, drawerId, movements = [], onSaved, onClos
         label="Direction"
         options={DIRECTION_OPTIONS}
       />
-      <ReasonField form={form} suggestions={COMMON_REASONS} />
+      <ReasonField form={form} suggestions={REASONS_BY_DIRECTION[direction]} />
     </>
   );
+}
+
+export function CashMovementSheet({id, drawerId, movements = [], onSaved, onClose}) {
   return (
     <DrawerSheet
       title="Cash in or out"
@@ -122,7 +130,7 @@ export function CashMovementSheet({id, drawerId, movements = [], onSaved, onClos
       nextName="reason"
       successMessage="Recorded"
       isRecordSaved={movements.some(movement => movement.id === id)}
-      renderFields={renderFields}
+      renderFields={form => <MovementFields form={form} />}
       onSaved={onSaved}
       onClose={onClose}
     />
