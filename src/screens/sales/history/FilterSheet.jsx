@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {listDatePresets, NO_FILTERS} from './saleFilters';
+import {CHOICE_FILTERS, listDatePresets, NO_FILTERS} from './saleFilters';
 import {
   BottomSheet,
   Button,
@@ -15,32 +15,15 @@ import {useToday} from '../../../hooks/useFormatters';
 import {usePermission} from '../../../hooks/useWorkspace';
 import {useCashiers} from '../../../services/api/sales';
 import {formatDateRange} from '../../../utils/dates';
-import {PAYMENT_METHODS} from '../../common/labels';
 
 const CUSTOM_DATES = 'Pick dates';
-const CHIP_FILTERS = [
-  {
-    name: 'payment',
-    label: 'Payment',
-    options: Object.entries(PAYMENT_METHODS).map(([value, {label}]) => ({value, label})),
-  },
-  {
-    name: 'channel',
-    label: 'Sold',
-    options: [
-      {value: 'offline', label: 'In store'},
-      {value: 'online', label: 'Online'},
-    ],
-  },
-  {
-    name: 'status',
-    label: 'Status',
-    options: [
-      {value: 'completed', label: 'Completed'},
-      {value: 'voided', label: 'Voided'},
-    ],
-  },
-];
+
+function buildChoiceOptions(labelsByValue) {
+  return [
+    {value: null, label: 'Any'},
+    ...Object.entries(labelsByValue).map(([value, label]) => ({value, label})),
+  ];
+}
 
 function DateFilter({from, to, onChange}) {
   const today = useToday();
@@ -92,11 +75,11 @@ export function FilterSheet({filters, onApply, onClose}) {
   return (
     <BottomSheet title="Filter sales" footer={footer} onClose={onClose}>
       <DateFilter from={draft.from} to={draft.to} onChange={updateDraft} />
-      {CHIP_FILTERS.map(({name, label, options}) => (
+      {CHOICE_FILTERS.map(({name, label, labelsByValue}) => (
         <Field key={name} label={label}>
           <ChipGroup
             label={label}
-            options={[{value: null, label: 'Any'}, ...options]}
+            options={buildChoiceOptions(labelsByValue)}
             value={draft[name]}
             onChange={value => updateDraft({[name]: value})}
           />

@@ -1,13 +1,16 @@
-import {NO_FILTERS} from './saleFilters';
+import {CHOICE_FILTERS, NO_FILTERS} from './saleFilters';
 import {SalesHistory} from './SalesHistory';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {parseRange} from '../../../utils/dateRanges';
-import {PAYMENT_METHODS} from '../../common/labels';
 
 /** The sales behind a figure: the history as an inner screen, starting from the filters in the route. */
 export function SaleListScreen({route: {params = {}}}) {
   const storeIds = useMembership().stores.map(store => store.id);
   const parseParam = (name, allowedValues) => (allowedValues.includes(params[name]) ? params[name] : null);
+  const choices = CHOICE_FILTERS.map(({name, labelsByValue}) => [
+    name,
+    parseParam(name, Object.keys(labelsByValue)),
+  ]);
   return (
     <SalesHistory
       key={JSON.stringify(params)}
@@ -15,9 +18,7 @@ export function SaleListScreen({route: {params = {}}}) {
       initialFilters={{
         ...NO_FILTERS,
         ...parseRange(params),
-        payment: parseParam('payment', Object.keys(PAYMENT_METHODS)),
-        channel: parseParam('channel', ['offline', 'online']),
-        status: parseParam('status', ['completed', 'voided']),
+        ...Object.fromEntries(choices),
       }}
     />
   );

@@ -3,13 +3,14 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
 import {FilterSheet} from './FilterSheet';
-import {countFilters, mergeQueuedSales, NO_FILTERS} from './saleFilters';
+import {listFilterLabels, mergeQueuedSales, NO_FILTERS} from './saleFilters';
 import {
   Button,
   CardList,
   EmptyView,
   IconButton,
   NoResultsView,
+  Notice,
   QueryFallback,
   Row,
   ScopePicker,
@@ -24,8 +25,9 @@ import {useFormatters, useToday} from '../../../hooks/useFormatters';
 import {useOpenTab} from '../../../hooks/useOpenTab';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useSales} from '../../../services/api/sales';
-import {sizes} from '../../../theme';
+import {sizes, useLayout} from '../../../theme';
 import {formatRelativeDay, getLocalDate} from '../../../utils/dates';
+import {joinParts} from '../../../utils/text';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {buildEntityOptions} from '../../common/labels';
 import {SaleRow, useSaleColumns} from '../../common/SaleRows';
@@ -52,7 +54,9 @@ export const SalesHistory = observer(function SalesHistory({
   const sales = mergeQueuedSales(query.data ?? [], useQueuedSales(), params, company);
   const formatTime = instant => formatInstant(instant, 'time');
   const columns = useSaleColumns(formatTime);
-  const filterCount = countFilters(filters);
+  const filterLabels = listFilterLabels(filters);
+  const filterCount = filterLabels.length;
+  const {isCompact} = useLayout();
 
   function clearFilters() {
     setSearch('');
@@ -83,6 +87,13 @@ export const SalesHistory = observer(function SalesHistory({
     );
   }
 
+  const filterNotice = (
+    <Notice
+      icon="tune-variant"
+      message={joinParts(filterLabels)}
+      action={{label: 'Show all', onPress: () => setFilters(NO_FILTERS)}}
+    />
+  );
   const storePicker = (
     <ScopePicker
       label="Store"
@@ -103,7 +114,7 @@ export const SalesHistory = observer(function SalesHistory({
         <Stack flex={1}>
           <SearchField
             label="Search sales"
-            placeholder="Receipt code or product"
+            placeholder={isCompact ? 'Code or item' : 'Receipt code or product'}
             value={search}
             onChangeText={setSearch}
           />
@@ -122,6 +133,7 @@ export const SalesHistory = observer(function SalesHistory({
   return (
     <Screen header={header} hasOwnList>
       <CardList
+        header={filterCount > 0 && filterNotice}
         items={sales}
         columns={columns}
         renderRow={(sale, onPress) => (

@@ -63,6 +63,14 @@ describe('with sales', () => {
     await waitFor(() => expect(listTotals()).toEqual(expectedTotals));
   });
 
+  test('the notice about a filter removes it', async () => {
+    await applyFilter('Status', 'Voided');
+
+    await pressButton('Show all');
+
+    await waitFor(() => expect(listTotals()).toHaveLength(4));
+  });
+
   test('the cashier filter shows only their sales', async () => {
     await pressButton('Filters');
     await pressButton('Cashier: Anyone');

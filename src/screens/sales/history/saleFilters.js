@@ -1,5 +1,13 @@
-import {addDays, getLocalDate} from '../../../utils/dates';
+import {addDays, formatDateRange, getLocalDate} from '../../../utils/dates';
+import {PAYMENT_LABELS} from '../../../utils/receipt';
 import {filterBySearch, normalizeSearchText} from '../../../utils/text';
+
+/** The filters that choose one of a few values. */
+export const CHOICE_FILTERS = [
+  {name: 'payment', label: 'Payment', labelsByValue: PAYMENT_LABELS},
+  {name: 'channel', label: 'Sold', labelsByValue: {offline: 'In store', online: 'Online'}},
+  {name: 'status', label: 'Status', labelsByValue: {completed: 'Completed', voided: 'Voided'}},
+];
 
 export const NO_FILTERS = {
   from: null,
@@ -12,9 +20,14 @@ export const NO_FILTERS = {
 };
 const EXACT_FILTER_NAMES = ['storeId', 'cashierId', 'payment', 'channel', 'status'];
 
-/** A date range counts as one filter. */
-export function countFilters(filters) {
-  return Object.values({...filters, to: null}).filter(Boolean).length;
+/** Return a label for each of the `filters` that is set. A date range is one filter. */
+export function listFilterLabels(filters) {
+  return [
+    filters.from && formatDateRange(filters.from, filters.to),
+    ...CHOICE_FILTERS.map(({name, labelsByValue}) => labelsByValue[filters[name]]),
+    filters.cashierId && 'One cashier',
+    filters.isFlagged && 'Flagged',
+  ].filter(Boolean);
 }
 
 export function listDatePresets(today) {

@@ -1,4 +1,4 @@
-import {countFilters, mergeQueuedSales, NO_FILTERS} from './saleFilters';
+import {listFilterLabels, mergeQueuedSales, NO_FILTERS} from './saleFilters';
 
 const COMPANY = {utcOffsets: [{since: '2027-03-14T07:00:00Z', minutes: -240}]};
 const QUEUED_SALE = {
@@ -46,5 +46,5 @@ test('a sale that is both queued and booked is listed once', () => {
 });
 
 test('a date range counts as one filter', () => {
-  expect(countFilters({...NO_FILTERS, from: '2027-03-01', to: '2027-03-31'})).toBe(1);
+  expect(listFilterLabels({...NO_FILTERS, from: '2027-03-01', to: '2027-03-31'})).toHaveLength(1);
 });
