@@ -61,7 +61,29 @@ function PhoneFigures({dashboard, store, isCurrent, canSeeWages}) {
   );
 }
 
-function DesktopFigures({dashboard, store, isCurrent, canSeeWages}) {
+/** For a tablet, or a desktop window that is too narrow for five cards in a row. */
+function MediumFigures({dashboard, store, isCurrent, canSeeWages}) {
+  return (
+    <>
+      <RevenueCard dashboard={dashboard} isCurrent={isCurrent}>
+        {dashboard.onboarding.hasSales && <SalesChart dashboard={dashboard} background="fill" height={110} />}
+      </RevenueCard>
+      <StatCards dashboard={dashboard} store={store} />
+      <Columns gap="lg">
+        <ClockCard isCompact />
+        {canSeeWages && <WagesCard dashboard={dashboard} store={store} />}
+      </Columns>
+      <OnboardingChecklist progress={dashboard.onboarding} />
+      <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
+      <Columns gap="lg">
+        <LatestSales sales={dashboard.latestSales} />
+        <BestSellers products={dashboard.bestSellers} />
+      </Columns>
+    </>
+  );
+}
+
+function WideFigures({dashboard, store, isCurrent, canSeeWages}) {
   return (
     <>
       <StatCards dashboard={dashboard} store={store}>
@@ -86,6 +108,14 @@ function DesktopFigures({dashboard, store, isCurrent, canSeeWages}) {
   );
 }
 
+function Figures(props) {
+  const {isPhone, isWide} = useLayout();
+  if (isPhone) {
+    return <PhoneFigures {...props} />;
+  }
+  return isWide ? <WideFigures {...props} /> : <MediumFigures {...props} />;
+}
+
 export const DashboardScreen = observer(function DashboardScreen({navigation, route}) {
   const {isDesktop} = useLayout();
   const {isLive} = useAppStore().connection;
@@ -97,7 +127,6 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
   const period = PERIOD_OPTIONS.find(({value}) => value === route.params?.period)?.value ?? 'today';
   const store = stores.find(({id}) => id === route.params?.storeId);
   const query = useDashboard({period, storeId: store?.id}, {isLive, isVisible: useIsFocused()});
-  const Figures = isDesktop ? DesktopFigures : PhoneFigures;
 
   const header = (
     <>

@@ -48,6 +48,23 @@ test('the checklist shows until the first sale', async () => {
   expect(screen.queryByText('Get ready to sell')).not.toBeOnTheScreen();
 });
 
+test('the checklist leads the owner to the tax rates', async () => {
+  await renderApp({account: shop.owner});
+
+  await pressButton(/Do you charge tax/);
+
+  expect(await screen.findByRole('heading', {name: 'Tax rates'})).toBeOnTheScreen();
+});
+
+test('a company that charges tax is told that the total is without it', async () => {
+  await shop.addTaxRate({percent: '20', isIncluded: true});
+  await shop.createSale(await shop.createProduct({name: 'Teapot', price: '12.00'}));
+
+  await renderApp({account: shop.owner});
+
+  expect(await screen.findByLabelText('Sales today, without tax: $10.00')).toBeOnTheScreen();
+});
+
 test('a voided sale counts in no figure', async () => {
   await shop.createSale(product, {qty: 2});
   await shop.voidSale(await shop.createSale(product));

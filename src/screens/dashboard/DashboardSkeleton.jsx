@@ -2,17 +2,17 @@ import {ListSkeleton, Row, Skeleton} from '../../components';
 import {radii, useLayout} from '../../theme';
 
 export function DashboardSkeleton() {
-  const {isDesktop} = useLayout();
-  const chart = <Skeleton height={isDesktop ? 320 : 220} radius={radii.sheet} />;
+  const {isWide} = useLayout();
+  const chart = <Skeleton height={isWide ? 320 : 220} radius={radii.sheet} />;
   return (
     <>
-      {!isDesktop && chart}
+      {!isWide && chart}
       <Row gap="md">
-        {Array.from({length: isDesktop ? 4 : 3}, (_, index) => (
-          <Skeleton key={index} flex={1} height={isDesktop ? 126 : 76} />
+        {Array.from({length: isWide ? 4 : 3}, (_, index) => (
+          <Skeleton key={index} flex={1} height={isWide ? 126 : 76} />
         ))}
       </Row>
-      {isDesktop && chart}
+      {isWide && chart}
       <ListSkeleton rowCount={4} />
     </>
   );

@@ -9,13 +9,14 @@ import {useOpenTab} from '../../hooks/useOpenTab';
 import {useMembership} from '../../hooks/useWorkspace';
 import {motionDurationMs, useLayout} from '../../theme';
 import {formatRecentInstant} from '../../utils/dates';
+import {joinParts} from '../../utils/text';
 import {SaleRow, useSaleColumns} from '../common/SaleRows';
 
 export function LatestSales({sales}) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const {isDesktop} = useLayout();
-  const {company} = useMembership();
+  const {isWide} = useLayout();
+  const {company, stores} = useMembership();
   const today = useToday();
   const formatTime = instant => formatRecentInstant(instant, today, company);
   const columns = useSaleColumns(formatTime);
@@ -28,13 +29,13 @@ export function LatestSales({sales}) {
       <Animated.View
         key={sale.id}
         entering={initialSaleIds.includes(sale.id) ? undefined : FadeInUp.duration(motionDurationMs)}>
-        {(index > 0 || isDesktop) && <Divider />}
-        {isDesktop ? (
+        {(index > 0 || isWide) && <Divider />}
+        {isWide ? (
           <TableRow columns={columns} item={sale} onPress={openReceipt} />
         ) : (
           <SaleRow
             sale={sale}
-            subtitle={`${formatTime(sale.at)} · ${sale.storeName}`}
+            subtitle={joinParts([formatTime(sale.at), stores.length > 1 ? sale.storeName : sale.cashierName])}
             onPress={openReceipt}
           />
         )}
@@ -50,7 +51,7 @@ export function LatestSales({sales}) {
       }
       isEmpty={sales.length === 0}
       emptyMessage="Sales show up here the moment they’re made.">
-      {isDesktop && <TableHeader columns={columns} />}
+      {isWide && <TableHeader columns={columns} />}
       {sales.map(renderSale)}
     </Panel>
   );

@@ -2,7 +2,45 @@ import {useNavigation} from '@react-navigation/native';
 
 import {IconTile, ListRow, RowGroup, Section, StatusBadge, Text} from '../../components';
 import {useOpenTab} from '../../hooks/useOpenTab';
-import {usePermission} from '../../hooks/useWorkspace';
+import {useMembership, usePermission} from '../../hooks/useWorkspace';
+
+const OPTIONAL_STEPS = [
+  {
+    title: 'Do you charge tax?',
+    subtitle: 'Add your rates before the first sale.',
+    icon: 'percent-outline',
+    routeName: 'TaxRates',
+    permission: 'manage_company',
+  },
+  {
+    title: 'Do you have staff?',
+    subtitle: 'Invite them to sell and clock in.',
+    icon: 'account-plus-outline',
+    routeName: 'Invites',
+    permission: 'manage_staff',
+  },
+];
+
+function OptionalSteps() {
+  const navigation = useNavigation();
+  const {permissions} = useMembership();
+  const steps = OPTIONAL_STEPS.filter(step => permissions.includes(step.permission));
+  return (
+    steps.length > 0 && (
+      <RowGroup>
+        {steps.map(({title, subtitle, icon, routeName}) => (
+          <ListRow
+            key={routeName}
+            leading={<IconTile icon={icon} tone="neutral" />}
+            title={title}
+            subtitle={subtitle}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </RowGroup>
+    )
+  );
+}
 
 /** The steps to a new company's first sale. */
 export function OnboardingChecklist({progress}) {
@@ -50,6 +88,7 @@ export function OnboardingChecklist({progress}) {
           />
         ))}
       </RowGroup>
+      <OptionalSteps />
     </Section>
   );
 }

@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {Card, Section, Stack, Text} from '../../components';
 import {spacing, useLayout} from '../../theme';
 
-/** A titled card of rows. The title is above the card on the phone and inside it on the desktop. */
+/** A titled card of rows. The title is inside the card in a wide window, and above it elsewhere. */
 export function Panel({title, action, emptyMessage, isEmpty, children}) {
-  const {isDesktop} = useLayout();
+  const {isWide} = useLayout();
   const content = isEmpty ? (
     <Stack justify="center" style={styles.empty}>
       <Text color="textMuted" align="center">
@@ -15,7 +15,7 @@ export function Panel({title, action, emptyMessage, isEmpty, children}) {
   ) : (
     children
   );
-  if (!isDesktop) {
+  if (!isWide) {
     return (
       <Section title={title} action={action}>
         <Card style={styles.card}>{content}</Card>
@@ -23,8 +23,8 @@ export function Panel({title, action, emptyMessage, isEmpty, children}) {
     );
   }
   return (
-    <Card style={[styles.card, styles.desktopCard]}>
-      <Stack style={styles.desktopTitle}>
+    <Card style={[styles.card, styles.wideCard]}>
+      <Stack style={styles.innerTitle}>
         <Section title={title} action={action} />
       </Stack>
       {content}
@@ -34,7 +34,7 @@ export function Panel({title, action, emptyMessage, isEmpty, children}) {
 
 const styles = StyleSheet.create({
   card: {padding: 0, overflow: 'hidden'},
-  desktopCard: {flexGrow: 1},
-  desktopTitle: {padding: spacing.lg, paddingBottom: spacing.sm},
+  wideCard: {flexGrow: 1},
+  innerTitle: {padding: spacing.lg, paddingBottom: spacing.sm},
   empty: {flexGrow: 1, padding: spacing.xl},
 });

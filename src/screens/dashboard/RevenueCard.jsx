@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import {describeTrend, getPeriodLabels} from './periodLabels';
+import {useChargesTax} from './useChargesTax';
 import {Figure, GradientCard, Icon, Row, Stack, Text} from '../../components';
 import {useFormatters, useToday} from '../../hooks/useFormatters';
 import {useMembership} from '../../hooks/useWorkspace';
@@ -15,14 +16,15 @@ export function RevenueCard({dashboard, isCurrent, children}) {
   const today = useToday();
   const labels = getPeriodLabels(dashboard, today);
   const trend = describeTrend(dashboard, labels);
+  const title = useChargesTax() ? `${labels.title}, without tax` : labels.title;
   const total = formatMoney(dashboard.salesTotal);
 
   return (
     <GradientCard gap="md" style={styles.card}>
       <Stack>
-        <Row gap="sm" justify="space-between">
+        <Row canWrap gap="xs" justify="space-between">
           <Text variant="label" color="onFill">
-            {labels.title}
+            {title}
           </Text>
           <Row gap="xs" style={styles.freshness}>
             {isCurrent && <View style={styles.liveIndicator} />}
@@ -31,7 +33,7 @@ export function RevenueCard({dashboard, isCurrent, children}) {
             </Text>
           </Row>
         </Row>
-        <View accessible role="status" aria-label={`${labels.title}: ${total}`}>
+        <View accessible role="status" aria-label={`${title}: ${total}`}>
           <Figure color="onFill">{total}</Figure>
         </View>
         <Row gap="xs">

@@ -2,15 +2,16 @@ import {getPeriodLabels} from './periodLabels';
 import {Card, ComparisonChart, Text} from '../../components';
 import {useFormatters, useToday} from '../../hooks/useFormatters';
 import {formatHour, formatLocalDate} from '../../utils/dates';
-import {isPositive} from '../../utils/money';
 
 const USUAL_FIRST_HOUR = 8;
 const USUAL_LAST_HOUR = 19;
 
-/** Drop the night hours in which neither day had a sale. */
+/** Drop the night hours in which neither day had a sale or a refund. */
 function trimHours(buckets) {
   const isShown = ({hour, total, previousTotal}) =>
-    (hour >= USUAL_FIRST_HOUR && hour <= USUAL_LAST_HOUR) || isPositive(total) || isPositive(previousTotal);
+    (hour >= USUAL_FIRST_HOUR && hour <= USUAL_LAST_HOUR) ||
+    Number(total) !== 0 ||
+    Number(previousTotal) !== 0;
   return buckets.slice(buckets.findIndex(isShown), buckets.findLastIndex(isShown) + 1);
 }
 

@@ -9,10 +9,38 @@ import {radii, spacing, useLayout} from '../../theme';
 import {calculatePercent} from '../../utils/money';
 import {formatCount, formatPlural, joinCounts} from '../../utils/text';
 
-function StatCard({label, value, detail, icon, tone, onPress}) {
-  const {isDesktop} = useLayout();
+function StatContent({label, value, detail, icon, tone}) {
+  const {hasLargeText, isCompact, isPhone} = useLayout();
   const iconTile = <IconTile icon={icon} tone={tone} size={30} />;
-  const card = isDesktop ? (
+  if (hasLargeText) {
+    return (
+      <Card>
+        <Row gap="md">
+          {iconTile}
+          <Stack flex={1}>
+            <Text>{label}</Text>
+          </Stack>
+          <Text variant="strong" isTabular>
+            {value}
+          </Text>
+        </Row>
+      </Card>
+    );
+  }
+  if (isPhone) {
+    return (
+      <Card flex={1} style={[styles.phoneCard, isCompact && styles.compactCard]}>
+        <Row gap="xs">
+          <Stack flex={1}>
+            <Figure variant="title">{value}</Figure>
+          </Stack>
+          {!isCompact && iconTile}
+        </Row>
+        <Text variant="caption">{label}</Text>
+      </Card>
+    );
+  }
+  return (
     <Card flex={1}>
       <Row justify="space-between">
         <Text variant="caption">{label}</Text>
@@ -21,18 +49,16 @@ function StatCard({label, value, detail, icon, tone, onPress}) {
       <Figure>{value}</Figure>
       <Text variant="caption">{detail}</Text>
     </Card>
-  ) : (
-    <Card flex={1} style={styles.phoneCard}>
-      <Row gap="xs">
-        <Stack flex={1}>
-          <Figure variant="title">{value}</Figure>
-        </Stack>
-        {iconTile}
-      </Row>
-      <Text variant="caption">{label}</Text>
-    </Card>
   );
-  const frameProps = {'aria-label': `${label}: ${value}`, style: styles.stat};
+}
+
+function StatCard({onPress, ...stat}) {
+  const {hasLargeText} = useLayout();
+  const card = <StatContent {...stat} />;
+  const frameProps = {
+    'aria-label': `${stat.label}: ${stat.value}`,
+    style: [styles.stat, !hasLargeText && styles.column],
+  };
   return onPress ? (
     <Touchable onPress={onPress} {...frameProps}>
       {card}
@@ -53,9 +79,10 @@ function describeApprovals({pendingApprovalCount, pendingLeaveCount}) {
   return joinCounts({'new hire': hireCount, 'leave request': pendingLeaveCount}) || 'Nothing waiting';
 }
 
-/** The row of key figures for `store`, or for all stores. On the desktop, `children` come first. */
+/** The row of key figures for `store`, or for all stores. `children` come first. */
 export function StatCards({dashboard, store, children}) {
-  const {isDesktop} = useLayout();
+  const {hasLargeText, isPhone} = useLayout();
+  const Container = hasLargeText ? Stack : Row;
   const {formatMoney} = useFormatters();
   const openTab = useOpenTab();
   const navigation = useNavigation();
@@ -64,7 +91,7 @@ export function StatCards({dashboard, store, children}) {
   const marginPercent = grossProfit && calculatePercent(grossProfit, salesTotal);
 
   return (
-    <Row gap={isDesktop ? 'lg' : 'md'} align="stretch">
+    <Container gap={isPhone ? 'md' : 'lg'} align="stretch">
       {children && <Stack flex={1.8}>{children}</Stack>}
       <StatCard
         label="Orders"
@@ -92,7 +119,7 @@ export function StatCards({dashboard, store, children}) {
           onPress={() => navigation.navigate('Approvals')}
         />
       )}
-      {isDesktop && grossProfit && (
+      {!isPhone && grossProfit && (
         <StatCard
           label="Gross profit"
           value={formatMoney(grossProfit)}
@@ -103,11 +130,13 @@ export function StatCards({dashboard, store, children}) {
           tone="success"
         />
       )}
-    </Row>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  stat: {flex: 1, minWidth: 0, borderRadius: radii.card},
+  stat: {borderRadius: radii.card},
+  column: {flex: 1, minWidth: 0},
   phoneCard: {padding: spacing.md},
+  compactCard: {paddingRight: spacing.xs},
 });

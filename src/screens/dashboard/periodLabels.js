@@ -8,18 +8,21 @@ export function getPeriodLabels(dashboard, today) {
   const labels = {
     today: {
       title: 'Sales today',
+      wagesTitle: 'Wages today',
       series: 'Today',
       previousSeries: `Last ${weekday}`,
       comparison: `last ${weekday}`,
     },
     week: {
       title: 'Sales this week',
+      wagesTitle: 'Wages this week',
       series: 'This week',
       previousSeries: 'Last week',
       comparison: 'last week',
     },
     month: {
       title: 'Sales this month',
+      wagesTitle: 'Wages this month',
       series: 'This month',
       previousSeries: 'Last month',
       comparison: 'last month',
@@ -32,6 +35,7 @@ export function getPeriodLabels(dashboard, today) {
   const unit = dashboard.period === 'month' ? 'month' : 'week';
   return {
     title: `Sales, ${dates}`,
+    wagesTitle: `Wages, ${dates}`,
     series: dates,
     previousSeries: `A ${unit} earlier`,
     comparison: `a ${unit} earlier`,
