@@ -1,6 +1,7 @@
 """What a request costs, and whether the dates and the annual balance allow it."""
 
 from collections.abc import Iterable
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -11,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.core.date_range import DateRange, get_year, parse_date_range
 from shoplark.core.errors import ConflictError, InvalidInputError
 from shoplark.core.time import get_local_date
+from shoplark.employees.models import Employee
 from shoplark.employees.staff import StaffMember
 from shoplark.leave.models import ACTIVE_STATUSES, LeaveRequest, LeaveStatus, LeaveType
 from shoplark.leave.schemas import LeaveBalance, LeaveDates, LeavePreview, YearCost
@@ -53,6 +55,11 @@ async def list_annual_costs(
     ]
 
 
+async def limit_to_employment(session: AsyncSession, person: StaffMember, dates: DateRange) -> DateRange:
+    employee = await session.get_one(Employee, person.id)
+    return DateRange(max(dates.first, employee.start_date), min(dates.last, employee.end_date or date.max))
+
+
 async def preview_leave(
     session: AsyncSession, person: StaffMember, request: LeaveDates, timezone: ZoneInfo
 ) -> LeavePreview:
@@ -60,13 +67,14 @@ async def preview_leave(
     dates = parse_date_range(request.from_date, request.to_date, max_days=MAX_LEAVE_DAYS)
     if request.half_day and dates.count_days() > 1:
         raise InvalidInputError("invalid_half_day", "A half day is for a single date.", field="halfDay")
+    employed_dates = await limit_to_employment(session, person, dates)
     shift_starts = await session.scalars(
         select(Shift.start).where(
             Shift.employee_id == person.id, Shift.published, dates.match_instants(Shift.start, timezone)
         )
     )
     working_dates = list_working_dates(
-        dates, person.work_weekdays, {get_local_date(start, timezone) for start in shift_starts}
+        employed_dates, person.work_weekdays, {get_local_date(start, timezone) for start in shift_starts}
     )
     if not working_dates:
         raise InvalidInputError("no_working_days", "You don’t work on any of these days.", field="to")

@@ -125,6 +125,7 @@ async def test_only_the_approver_sees_which_current_staff_of_the_store_are_away(
 ):
     former_member = await shop.add_member("cashier")
     for client in (manager, former_member, await shop.add_member("cashier", store=other_store)):
+        await shop.update_employee(client, startDate="2027-01-01")
         await create_approved_leave(shop, client, "2027-03-12")
     await shop.deactivate_member(former_member)
 

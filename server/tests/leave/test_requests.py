@@ -89,6 +89,20 @@ async def test_only_a_published_shift_makes_sunday_a_working_day(shop, cashier, 
     assert leave["days"] == expected_days
 
 
+async def test_days_before_the_start_date_cost_nothing(shop, cashier):
+    await shop.update_employee(cashier, startDate="2027-04-14")
+
+    leave = await create_leave(cashier, "2027-04-12", "2027-04-16")
+
+    assert leave["days"] == "3.0"
+
+
+async def test_request_that_ends_before_the_start_date_is_refused(shop, cashier):
+    await shop.update_employee(cashier, startDate="2027-04-14")
+
+    assert read_refusal(await request_leave(cashier, "2027-04-12", "2027-04-13")) == (422, "no_working_days")
+
+
 async def test_cost_is_fixed_when_the_request_is_made(shop, cashier):
     await create_leave(cashier, "2027-04-12", "2027-04-18")
 
