@@ -42,13 +42,13 @@ async def test_leave_request_is_an_approval_only_for_approvers(
 ):
     await socket.subscribe_as(await shop.add_member(role))
 
-    await create_leave(cashier, "2027-04-12", type="sick")
+    await create_leave(cashier, "2127-04-14", type="sick")
 
     assert await drain_event_types(api, socket) == expected_types
 
 
 async def test_leave_decision_reaches_the_requester(api, owner, cashier, socket):
-    leave = await create_leave(cashier, "2027-04-12", type="sick")
+    leave = await create_leave(cashier, "2127-04-14", type="sick")
     await socket.subscribe_as(cashier)
     await socket.drain_events(api)
 
@@ -60,7 +60,7 @@ async def test_leave_decision_reaches_the_requester(api, owner, cashier, socket)
 async def test_published_week_reaches_the_scheduled_person(api, shop, cashier, socket):
     await socket.subscribe_as(cashier)
 
-    await publish_shift(shop, cashier, "2027-04-12 09:00-17:00")
+    await publish_shift(shop, cashier, "2127-04-14 09:00-17:00")
 
     assert await drain_event_types(api, socket) == {"schedule.changed", "notification.changed"}
 
