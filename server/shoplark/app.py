@@ -81,8 +81,9 @@ ROUTERS = [
     health_router,
 ]
 
-
 OUTBOUND_TIMEOUT_SECONDS = 10
+# At the default of 700, collections that free nothing take a fifth of a large payroll's CPU time.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def create_app(
@@ -105,6 +106,7 @@ def create_app(
         await check_schema_revision(settings.database_url)
         # Otherwise each full garbage collection traverses every imported module, stalling all requests.
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         async with http_client, event_broker.run_listener():
             with run_scheduler(job_context):
                 yield

@@ -12,7 +12,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import false, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -89,22 +89,30 @@ RECORD_MOVES = CompiledQuery(
     ).returning(*LEVEL_COLUMNS)
 )
 
+KEYS = build_row_table(StockLevel, "keys").c
+# Unlike SELECT FOR UPDATE, an upsert also covers new levels. It locks even the rows that it does not update.
+LOCK_LEVELS = CompiledQuery(
+    insert(StockLevel)
+    .from_select(
+        ["company_id", "product_id", "warehouse_id"],
+        select(KEYS.company_id, KEYS.product_id, KEYS.warehouse_id).order_by(
+            KEYS.product_id, KEYS.warehouse_id
+        ),
+    )
+    .on_conflict_do_update(constraint="pk_stock_levels", set_={"version": StockLevel.version}, where=false())
+)
+SELECT_LEVELS = CompiledQuery(
+    select(*LEVEL_COLUMNS).where(
+        StockLevel.product_id == KEYS.product_id, StockLevel.warehouse_id == KEYS.warehouse_id
+    )
+)
+
 
 async def lock_stock_levels(session: AsyncSession, company_id: UUID, keys: Iterable[LevelKey]) -> Levels:
-    """Lock the levels of the distinct `keys`. Unlike SELECT FOR UPDATE, an upsert also covers new ones."""
-    key_table = build_row_table(StockLevel, "keys")
-    sorted_keys = select(key_table.c.company_id, key_table.c.product_id, key_table.c.warehouse_id).order_by(
-        key_table.c.product_id, key_table.c.warehouse_id
-    )
-    connection = await session.connection()
-    rows = await connection.execute(
-        insert(StockLevel)
-        .from_select(sorted_keys.selected_columns.keys(), sorted_keys)
-        .on_conflict_do_update(constraint="pk_stock_levels", set_={"version": StockLevel.version})
-        .returning(*LEVEL_COLUMNS),
-        {"keys": encode_rows([{"company_id": company_id, **key._asdict()} for key in keys])},
-    )
-    return index_levels(rows)
+    """Lock and return the levels of the distinct `keys`."""
+    key_rows = encode_rows([{"company_id": company_id, **key._asdict()} for key in keys])
+    await LOCK_LEVELS.fetch_rows(session, keys=key_rows)
+    return index_levels(await SELECT_LEVELS.fetch_rows(session, keys=key_rows))
 
 
 def index_levels(rows: Iterable[AnyRow]) -> Levels:
