@@ -1,4 +1,5 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 from uuid import UUID
 
@@ -11,6 +12,9 @@ from shoplark.files.images import encode_photo
 from shoplark.files.models import File, FilePurpose
 from shoplark.files.schemas import parse_file_path
 from shoplark.settings import Settings
+
+# A decoded photo can take hundreds of megabytes, and the default executor is needed for password hashes.
+PHOTO_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photos")
 
 
 class FileForbiddenError(ForbiddenError):
@@ -32,7 +36,9 @@ async def create_file(
     uploader_id: UUID,
     company_id: UUID | None,
 ) -> File:
-    content, thumbnail = await asyncio.to_thread(encode_photo, source)
+    content, thumbnail = await asyncio.get_running_loop().run_in_executor(
+        PHOTO_EXECUTOR, encode_photo, source
+    )
     if purpose is FilePurpose.id_photo:
         content, thumbnail = map(build_cipher(settings).encrypt, (content, thumbnail))
     file = File(
