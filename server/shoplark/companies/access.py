@@ -88,3 +88,5 @@ def require_permission(permission: Permission) -> Any:
 
 AnyMember = Annotated[Member, require_permission(Permission.view_company)]
 TimeManager = Annotated[Member, require_permission(Permission.manage_time)]
+StaffManager = Annotated[Member, require_permission(Permission.manage_staff)]
+CompanyManager = Annotated[Member, require_permission(Permission.manage_company)]

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from shoplark.accounts.access import CurrentUser, LockedUser
 from shoplark.audit.models import AuditAction
 from shoplark.companies import company_settings, locales, service, stores
-from shoplark.companies.access import AnyMember, require_permission
+from shoplark.companies.access import AnyMember, CompanyManager
 from shoplark.companies.locales import LocaleOptionsResponse
 from shoplark.companies.models import Company, Membership, Store, Warehouse
 from shoplark.companies.schemas import (
@@ -22,12 +22,8 @@ from shoplark.companies.schemas import (
 )
 from shoplark.core.database import DatabaseSession
 from shoplark.core.pagination import Page, PageQuery, fetch_page
-from shoplark.core.permissions import Member, Permission
 
 router = APIRouter(tags=["companies"])
-
-
-CompanyManager = Annotated[Member, require_permission(Permission.manage_company)]
 
 
 @router.get("/locale-options")

@@ -14,6 +14,7 @@ from shoplark.employees.models import Employee, PastEmployment, PayRate
 from shoplark.employees.people import MEMBER_IS_PERSON, PEOPLE, PERSONAL_COLUMNS
 from shoplark.employees.profiles import build_personal_fields
 from shoplark.employees.schemas import EmployeeQuery, EmployeeResponse, EmployeeSummary, PayRateResponse
+from shoplark.employees.staff import select_employee_id
 from shoplark.settings import Settings
 
 SELECT_EMPLOYEES = (
@@ -49,12 +50,7 @@ async def list_employees(
 
 
 async def get_own_employee_id(session: AsyncSession, member: Member) -> UUID:
-    employee_ids = await session.scalars(
-        select(Employee.id)
-        .join(Membership, Membership.id == Employee.membership_id)
-        .where(Membership.company_id == member.company_id, Membership.user_id == member.user_id)
-    )
-    return employee_ids.one()
+    return (await session.scalars(select(select_employee_id(member.company_id, member.user_id)))).one()
 
 
 async def get_employee(

@@ -4,12 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from shoplark.accounts.access import IdentityCheck
-from shoplark.companies.access import AnyMember, require_permission
+from shoplark.companies.access import AnyMember, StaffManager, require_permission
 from shoplark.core.database import DatabaseSession
 from shoplark.core.dependencies import AppSettings
 from shoplark.core.pagination import Page
 from shoplark.core.permissions import Member, Permission
-from shoplark.employees import profiles, queries, service
+from shoplark.employees import pay_rates, profiles, queries, service
 from shoplark.employees.schemas import (
     EmployeeQuery,
     EmployeeResponse,
@@ -26,7 +26,6 @@ from shoplark.privacy.requests import cancel_request_for_rehire
 router = APIRouter(tags=["employees"])
 
 TeamViewer = Annotated[Member, require_permission(Permission.view_team)]
-StaffManager = Annotated[Member, require_permission(Permission.manage_staff)]
 
 
 @router.get("/me/employee")
@@ -108,9 +107,9 @@ async def set_pay_rate(
     employee_id: UUID, request: PayRateRequest, session: DatabaseSession, member: StaffManager
 ) -> None:
     """Add a dated pay rate, or replace the one with the same `effectiveFrom`."""
-    await service.set_pay_rate(session, member, employee_id, request)
+    await pay_rates.set_pay_rate(session, member, employee_id, request)
 
 
 @router.delete("/pay-rates/{pay_rate_id}", status_code=204)
 async def delete_pay_rate(pay_rate_id: UUID, session: DatabaseSession, member: StaffManager) -> None:
-    await service.delete_pay_rate(session, member, pay_rate_id)
+    await pay_rates.delete_pay_rate(session, member, pay_rate_id)

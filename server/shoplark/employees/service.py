@@ -1,10 +1,10 @@
-"""Changes a member's job, pay and access. Every change holds the company's lock."""
+"""Changes a member's job and access. Every change holds the company's lock."""
 
 from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.audit.models import AuditAction
@@ -15,11 +15,10 @@ from shoplark.companies.service import lock_company
 from shoplark.companies.stores import get_store
 from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError, InvalidInputError
-from shoplark.core.money import check_minor_unit
 from shoplark.core.permissions import Member, Permission, Role
-from shoplark.employees.models import Employee, PastEmployment, PayRate
+from shoplark.employees.models import Employee, PastEmployment
 from shoplark.employees.profiles import get_profile
-from shoplark.employees.schemas import PayRateRequest, UpdateEmployeeRequest
+from shoplark.employees.schemas import UpdateEmployeeRequest
 from shoplark.employees.staff import mark_pay_changed
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
@@ -198,38 +197,3 @@ async def transfer_ownership(session: AsyncSession, owner: Member, employee_id: 
     change_access(session, own_memberships.one(), role=Role.manager, store_id=store_id, active=True)
     change_access(session, employment.membership, role=Role.owner, store_id=None, active=True)
     await report_change(session, owner, employment, AuditAction.ownership_transferred)
-
-
-async def set_pay_rate(
-    session: AsyncSession, member: Member, employee_id: UUID, request: PayRateRequest
-) -> None:
-    employment = await lock_employment(session, member, employee_id)
-    await store_pay_rate(session, member, employee_id, request)
-    await report_change(session, member, employment, AuditAction.pay_changed)
-
-
-async def store_pay_rate(
-    session: AsyncSession, member: Member, employee_id: UUID, request: PayRateRequest
-) -> None:
-    """Add the rate, or replace the one that starts on the same date."""
-    check_minor_unit(request.hourly_rate, member.currency, field="hourlyRate")
-    check_minor_unit(request.monthly_salary, member.currency, field="monthlySalary")
-    await session.execute(
-        delete(PayRate).filter_by(employee_id=employee_id, effective_from=request.effective_from)
-    )
-    session.add(PayRate(company_id=member.company_id, employee_id=employee_id, **dict(request)))
-    earlier_rate_exists = exists().where(
-        PayRate.employee_id == employee_id, PayRate.effective_from < request.effective_from
-    )
-    if await session.scalar(select(earlier_rate_exists)):
-        await mark_pay_changed(session, [employee_id], request.effective_from)
-    else:
-        await mark_pay_changed(session, [employee_id])
-
-
-async def delete_pay_rate(session: AsyncSession, member: Member, pay_rate_id: UUID) -> None:
-    pay_rate = await get_company_entity(session, PayRate, pay_rate_id, member.company_id)
-    employment = await lock_employment(session, member, pay_rate.employee_id)
-    await session.execute(delete(PayRate).filter_by(id=pay_rate_id))
-    await mark_pay_changed(session, [pay_rate.employee_id])
-    await report_change(session, member, employment, AuditAction.pay_changed)

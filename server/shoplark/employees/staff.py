@@ -5,7 +5,7 @@ from datetime import UTC, date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, false, func, select, true, update
+from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, false, func, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.models import Membership
@@ -45,6 +45,17 @@ SELECT_STAFF = (
     .join_from(Employee, Membership, Membership.id == Employee.membership_id)
     .join(PEOPLE, MEMBER_IS_PERSON)
 )
+
+
+def select_employee_id(
+    company_id: UUID | SQLColumnExpression[UUID], user_id: UUID | SQLColumnExpression[UUID]
+) -> ScalarSelect[UUID]:
+    return (
+        select(Employee.id)
+        .join(Membership, Membership.id == Employee.membership_id)
+        .where(Membership.company_id == company_id, Membership.user_id == user_id)
+        .scalar_subquery()
+    )
 
 
 def join_employee(statement: AnySelect, employee_id: SQLColumnExpression[UUID]) -> AnySelect:

@@ -4,11 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from shoplark.accounts.access import CurrentUser, LockedUser
+from shoplark.companies.access import StaffManager
 from shoplark.core.database import DatabaseSession, get_company_entity
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.hiring import applications, decisions, queries
-from shoplark.hiring.invite_routes import StaffManager, lock_invite_within_limits
+from shoplark.hiring.invite_routes import lock_invite_within_limits
 from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.hiring.schemas import (
     ApplicationQuery,

@@ -13,9 +13,10 @@ from shoplark.core.database import get_company_entity
 from shoplark.core.errors import ConflictError
 from shoplark.core.permissions import Member, Role
 from shoplark.employees.models import Employee, PayRate
+from shoplark.employees.pay_rates import store_pay_rate
 from shoplark.employees.profiles import delete_profile, get_profile
 from shoplark.employees.schemas import PayRateRequest
-from shoplark.employees.service import lock_team, resume_employment, store_pay_rate
+from shoplark.employees.service import lock_team, resume_employment
 from shoplark.hiring.applications import ApplicationDecidedError, change_status
 from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.hiring.schemas import ApproveApplicationRequest

@@ -9,13 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.accounts.access import CurrentUser
 from shoplark.accounts.limits import FAILURES_PER_ADDRESS
 from shoplark.accounts.schemas import EmailRequest
-from shoplark.companies.access import require_permission
+from shoplark.companies.access import StaffManager
 from shoplark.core.database import DatabaseSession
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, ClientAddress, RequiredMailer
 from shoplark.core.errors import UnavailableError
 from shoplark.core.mail import try_send_mail
 from shoplark.core.pagination import Page, PageQuery
-from shoplark.core.permissions import Member, Permission
 from shoplark.core.rate_limits import RateLimit, RateLimiter
 from shoplark.hiring import invites
 from shoplark.hiring.models import InviteCode
@@ -23,7 +22,6 @@ from shoplark.hiring.schemas import CreateInviteRequest, InviteLookupRequest, In
 
 router = APIRouter(tags=["hiring"])
 
-StaffManager = Annotated[Member, require_permission(Permission.manage_staff)]
 
 UNKNOWN_CODES_PER_USER = RateLimit("unknown_codes_per_user", 10, timedelta(minutes=15))
 INVITE_MAILS_PER_USER = RateLimit("invite_mails_per_user", 30, timedelta(hours=1))

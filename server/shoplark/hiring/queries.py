@@ -17,6 +17,7 @@ from shoplark.employees.models import Employee
 from shoplark.employees.people import PEOPLE, PERSONAL_COLUMNS, mask_if_hidden
 from shoplark.employees.profiles import build_personal_fields
 from shoplark.employees.queries import SELECT_EMPLOYEES
+from shoplark.employees.staff import select_employee_id
 from shoplark.hiring.applications import ApplicationMissingError
 from shoplark.hiring.models import ApplicationStatus, EntryApplication, InviteCode
 from shoplark.hiring.schemas import (
@@ -30,14 +31,6 @@ from shoplark.settings import Settings
 IS_OPEN = EntryApplication.status != ApplicationStatus.approved
 IS_SUBMITTED = EntryApplication.status == ApplicationStatus.submitted
 SORT_KEY = (EntryApplication.changed_at, EntryApplication.id)
-EMPLOYEE_ID = (
-    select(Employee.id)
-    .join(Membership, Membership.id == Employee.membership_id)
-    .where(
-        Membership.company_id == EntryApplication.company_id, Membership.user_id == EntryApplication.user_id
-    )
-    .scalar_subquery()
-)
 SELECT_APPLICATIONS = (
     select(
         EntryApplication.id,
@@ -52,7 +45,7 @@ SELECT_APPLICATIONS = (
         InviteCode.store_id,
         Store.name.label("store_name"),
         Company.name.label("company_name"),
-        EMPLOYEE_ID.label("employee_id"),
+        select_employee_id(EntryApplication.company_id, EntryApplication.user_id).label("employee_id"),
         *PERSONAL_COLUMNS,
     )
     .join_from(EntryApplication, InviteCode, InviteCode.id == EntryApplication.invite_code_id)

@@ -10,11 +10,11 @@ from shoplark.cash_drawers.models import CashDrawer, CashMovement
 from shoplark.companies.models import Membership, Store
 from shoplark.core.pagination import AnySelect
 from shoplark.employees.models import Employee, PastEmployment, PayRate
+from shoplark.employees.staff import select_employee_id
 from shoplark.hiring.models import EntryApplication
 from shoplark.inventory.models import MoveKind, StockMove
 from shoplark.leave.models import LeaveRequest
 from shoplark.payroll.models import PayItem, PayrollRun, Payslip, PayslipLine
-from shoplark.privacy.staff_notes import select_employee_id
 from shoplark.sales.models import Refund, Sale
 from shoplark.scheduling.models import Shift
 

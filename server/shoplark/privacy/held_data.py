@@ -7,12 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.attendance.models import WorkPeriod
 from shoplark.employees.models import PayRate, Profile
+from shoplark.employees.staff import select_employee_id
 from shoplark.hiring.models import ApplicationStatus, EntryApplication
 from shoplark.inventory.models import MoveKind, StockMove
 from shoplark.leave.models import LeaveRequest
 from shoplark.payroll.models import Payslip
 from shoplark.privacy.schemas import KeptRecordCounts, PersonalDataCounts
-from shoplark.privacy.staff_notes import count_staff_notes, select_employee_id
+from shoplark.privacy.staff_notes import count_staff_notes
 from shoplark.sales.models import Sale
 
 

@@ -8,12 +8,11 @@ from fastapi.responses import StreamingResponse
 
 from shoplark.accounts.access import IdentityCheck, LockedPossiblyRestrictedUser, PossiblyRestrictedUser
 from shoplark.accounts.schemas import ConfirmedRequest
-from shoplark.companies.access import require_permission
+from shoplark.companies.access import CompanyManager, StaffManager
 from shoplark.core.database import AppSessionFactory, DatabaseSession, get_company_entity
 from shoplark.core.dependencies import AppRateLimiter, AppSettings, OptionalMailer
 from shoplark.core.mail import Mail, try_send_mail
 from shoplark.core.pagination import Page
-from shoplark.core.permissions import Member, Permission
 from shoplark.core.rate_limits import RateLimit
 from shoplark.core.time import get_current_time
 from shoplark.privacy import company_deletion, erasure, export, queries, requests
@@ -31,8 +30,6 @@ from shoplark.privacy.schemas import (
 
 router = APIRouter(tags=["privacy"])
 
-StaffManager = Annotated[Member, require_permission(Permission.manage_staff)]
-CompanyManager = Annotated[Member, require_permission(Permission.manage_company)]
 
 EXPORTS_PER_USER = RateLimit("exports_per_user", 20, timedelta(hours=1))
 

@@ -2,27 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from shoplark.attendance.models import ClockCorrection, ClockEvent
-from shoplark.companies.models import Membership
-from shoplark.employees.models import Employee
+from shoplark.employees.staff import select_employee_id
 from shoplark.leave.models import LeaveRequest
 from shoplark.payroll.models import PayItem, Payslip, PayslipLine
-
-
-def select_employee_id(company_id: UUID, user_id: UUID) -> ScalarSelect[UUID]:
-    return (
-        select(Employee.id)
-        .where(
-            Employee.membership_id == Membership.id,
-            Membership.company_id == company_id,
-            Membership.user_id == user_id,
-        )
-        .scalar_subquery()
-    )
 
 
 def list_note_columns(

@@ -11,6 +11,7 @@ from sqlalchemy import select
 from shoplark.accounts.models import PasswordReset, User
 from shoplark.core.date_range import DAY, get_month
 from shoplark.core.time import get_current_time
+from tests.support.activities import create_published_activity
 from tests.support.api import PASSWORD, check_no_content, get_json, read_json
 from tests.support.cash_drawers import add_movement, close_drawer, open_drawer
 from tests.support.finance import create_payable, pay_payable
@@ -158,23 +159,6 @@ async def transfer_ownership(shop, owner, new_owner):
     check_no_content(await owner.post(f"{new_owner.employee_path}/transfer-ownership", json=request))
 
 
-async def publish_activity(shop):
-    now = get_current_time()
-    request = {
-        "title": "Tea week",
-        "description": "One tin",
-        "coverPath": await upload_photo(shop.owner, purpose="cover"),
-        "storeId": shop.store["id"],
-        "items": [{"productId": (await shop.create_product(stock_qty=10))["id"], "qty": 1}],
-        "price": "12.00",
-        "cap": 5,
-        "start": now.isoformat(),
-        "end": (now + timedelta(days=7)).isoformat(),
-    }
-    activity = read_json(await shop.owner.post("/activities", json=request))
-    (await shop.owner.post(f"/activities/{activity['id']}/publish")).raise_for_status()
-
-
 async def act_as_owner(shop, person):
     await transfer_ownership(shop, shop.owner, person)
     own_shop = Shop(shop.api, person, shop.company, shop.store)
@@ -184,7 +168,7 @@ async def act_as_owner(shop, person):
     await reject_applicant(own_shop, applicant)
     await submit_deletion_by_owner(own_shop, applicant)
     await erase_open_request(own_shop)
-    await publish_activity(own_shop)
+    await create_published_activity(own_shop, await own_shop.create_product(stock_qty=10))
     await pay_payable(person, await create_payable(person))
     await transfer_ownership(shop, person, shop.owner)
 

@@ -8,7 +8,7 @@ from shoplark.privacy.retention import erase_due_companies
 from tests.privacy.columns import PERSONAL_COLUMNS
 from tests.privacy.scanning import find_sentinels, read_every_column, read_every_route, record_live_events
 from tests.privacy.sentinel_person import use_every_feature
-from tests.support.api import read_json
+from tests.support.activities import connect_channel
 from tests.support.privacy import (
     cancel_deletion,
     erase_open_request,
@@ -41,11 +41,9 @@ async def person(shop, other_shop, provider):
 
 
 @pytest.fixture
-async def readers(api, shop, other_shop):
+async def readers(shop, other_shop):
     """Both owners and the online channel, who between them may call every route."""
-    channel = api.create_client()
-    channel.headers["X-Api-Key"] = read_json(await shop.owner.post("/integrations/online/api-keys"))["apiKey"]
-    return [shop.owner, other_shop.owner, channel]
+    return [shop.owner, other_shop.owner, await connect_channel(shop)]
 
 
 async def erase_person(person, *shops):
