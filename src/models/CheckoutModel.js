@@ -21,8 +21,13 @@ const STORAGE_FAILURE = {
 };
 const CART_FULL_MESSAGE = `A sale holds up to ${MAX_CART_LINES} different products. Complete this one, then sell the rest.`;
 
-function describeShortageAdvice(productName, availableQty) {
-  return availableQty > 0 ? `Lower the quantity of ${productName}.` : `Take ${productName} out of the cart.`;
+function buildShortageFailure({productId, productName, availableQty}) {
+  return {
+    message: describeShortage(availableQty),
+    detail:
+      availableQty > 0 ? `Lower the quantity of ${productName}.` : `Take ${productName} out of the cart.`,
+    shortProductId: productId,
+  };
 }
 
 /** Turns the cart into a sale. */
@@ -30,7 +35,7 @@ export const CheckoutModel = types
   .model('Checkout', {
     // The sale that was just completed, until its receipt is dismissed.
     receiptSaleId: types.maybeNull(types.string),
-    /** `{saleId, message, detail?}` of the last attempt, if it failed. */
+    /** `{saleId, message, detail?, shortProductId?}` of the last attempt, if it failed. */
     lastFailure: types.maybeNull(types.frozen()),
   })
   .views(self => {
@@ -73,10 +78,7 @@ export const CheckoutModel = types
           // Until the catalog has loaded, only the server can check a restored cart.
           const availableQty = product ? self.getAvailableQty(product, store) : Infinity;
           if (line.qty > availableQty) {
-            return {
-              message: describeShortage(availableQty),
-              detail: describeShortageAdvice(line.name, availableQty),
-            };
+            return buildShortageFailure({productId: line.productId, productName: line.name, availableQty});
           }
         }
         return null;
@@ -113,10 +115,11 @@ export const CheckoutModel = types
       return null;
     }
 
-    function describeRefusal({message, details}) {
+    function describeRefusal({code, message, details}) {
       catalogSync.refreshCatalog();
-      const detail = details.productName && describeShortageAdvice(details.productName, details.availableQty);
-      return {message, detail, newPrices: details.prices, newTaxRates: details.taxRates};
+      return code === 'insufficient_stock'
+        ? buildShortageFailure(details)
+        : {message, newPrices: details.prices, newTaxRates: details.taxRates};
     }
 
     return {
@@ -186,6 +189,10 @@ export const CheckoutModel = types
           },
         );
         return null;
+      },
+
+      dismissFailure() {
+        self.lastFailure = null;
       },
 
       dismissReceipt() {

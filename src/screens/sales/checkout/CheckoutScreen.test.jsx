@@ -139,6 +139,15 @@ test.each([
   expect(await screen.findByText(advice)).toBeOnTheScreen();
 });
 
+test('a shortage leads the owner to receive that product', async () => {
+  await shop.createSale(product, {qty: 2});
+  await pressButton(/^Complete Sale/);
+
+  await pressButton('Add stock');
+
+  expect(await screen.findByLabelText('Quantity, Oolong Tin')).toBeOnTheScreen();
+});
+
 test('a shortage in the cached level is checked again before it blocks the sale', async () => {
   await pressButton('One more Oolong Tin');
   await pressButton('One more Oolong Tin');

@@ -44,7 +44,7 @@ export const CompletedSaleActions = observer(function CompletedSaleActions({sale
   return (
     <Row gap="sm" canWrap>
       {sale && <ReceiptActions sale={sale} />}
-      <Button label="New Sale" flex={1} onPress={onNewSale} />
+      <Button label="New Sale" flex={6} onPress={onNewSale} />
     </Row>
   );
 });

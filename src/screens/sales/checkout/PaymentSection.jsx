@@ -6,12 +6,13 @@ import {
   BottomSheet,
   Button,
   ChipGroup,
-  SheetButton,
-  TextButton,
   FormTextField,
   Row,
   Section,
+  SheetButton,
+  Stack,
   Text,
+  TextButton,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useMembership, useWorkspace} from '../../../hooks/useWorkspace';
@@ -25,6 +26,8 @@ import {AmountField} from '../../common/NumberFields';
 // The server takes 10 payments, and the last one pays the rest.
 const MAX_PART_PAYMENTS = 9;
 const CUSTOM_AMOUNT = 'custom';
+// That of the cash amounts, so that choosing a method does not move the tiles in the cart panel.
+const METHOD_DETAILS_HEIGHT = 70;
 
 function CashReceivedSheet({total, onChange, onClose}) {
   const {currencyDigits} = useMembership().company;
@@ -85,6 +88,7 @@ const CashAmounts = observer(function CashAmounts() {
         onChange={value => (value === CUSTOM_AMOUNT ? setIsEnteringAmount(true) : setTendered(value))}
       />
       <Row
+        canWrap
         gap="md"
         justify="space-between"
         accessible
@@ -125,11 +129,13 @@ export const PaymentSection = observer(function PaymentSection() {
       {!cart.isPaidByParts && (
         <>
           <PaymentMethodField value={cart.paymentMethod} onChange={method => cart.setPayment(method)} />
-          {cart.paymentMethod === 'cash' ? (
-            <CashAmounts />
-          ) : (
-            <Text variant="caption">Take the payment as usual. Shoplark only records it.</Text>
-          )}
+          <Stack gap="md" style={{minHeight: METHOD_DETAILS_HEIGHT}}>
+            {cart.paymentMethod === 'cash' ? (
+              <CashAmounts />
+            ) : (
+              <Text variant="caption">Take the payment as usual. Shoplark only records it.</Text>
+            )}
+          </Stack>
         </>
       )}
     </Section>

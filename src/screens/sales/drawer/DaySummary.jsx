@@ -10,6 +10,7 @@ import {UnsyncedSalesNotice} from './UnsyncedSalesNotice';
 import {
   Avatar,
   DetailRow,
+  EmptyView,
   Figure,
   GradientCard,
   IconTile,
@@ -85,6 +86,15 @@ function SummaryTotals({summary}) {
 }
 
 function SummaryBreakdowns({summary: {payments, cashiers}}) {
+  if (cashiers.length === 0) {
+    return (
+      <EmptyView
+        icon="receipt-text-outline"
+        title="No sales on this day"
+        message="Sales are added up here by payment method and by cashier."
+      />
+    );
+  }
   return (
     <>
       {payments.length > 0 && (
@@ -101,15 +111,13 @@ function SummaryBreakdowns({summary: {payments, cashiers}}) {
           </RowGroup>
         </Section>
       )}
-      {cashiers.length > 0 && (
-        <Section title="By cashier">
-          <RowGroup>
-            {cashiers.map(totals => (
-              <CashierRow key={String(totals.cashierId)} totals={totals} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <Section title="By cashier">
+        <RowGroup>
+          {cashiers.map(totals => (
+            <CashierRow key={String(totals.cashierId)} totals={totals} />
+          ))}
+        </RowGroup>
+      </Section>
     </>
   );
 }
@@ -137,7 +145,6 @@ export function DaySummary({header, store}) {
             <ShareAndPrintButtons
               receipt={buildSummaryReceipt(summary, {company, store, date})}
               contentName="Day summary"
-              flex={1}
             />
           </Row>
         </>

@@ -5,7 +5,7 @@ import {formatReceiptText} from '../../../utils/receipt';
 import {useShareText} from '../../common/useShareText';
 
 /** Share and, where the device can, Print. `contentName` names `receipt` in a toast, and `title` in the share sheet. */
-export function ShareAndPrintButtons({receipt, contentName, title = contentName, flex}) {
+export function ShareAndPrintButtons({receipt, contentName, title = contentName}) {
   const {printReceipt} = usePlatform();
   const shareText = useShareText(contentName);
   return (
@@ -14,7 +14,7 @@ export function ShareAndPrintButtons({receipt, contentName, title = contentName,
         label="Share"
         icon="share-variant-outline"
         variant="secondary"
-        flex={flex}
+        flex={1}
         onPress={() => shareText({title, text: formatReceiptText(receipt)})}
       />
       {printReceipt && (
@@ -22,7 +22,7 @@ export function ShareAndPrintButtons({receipt, contentName, title = contentName,
           label="Print"
           icon="printer-outline"
           variant="secondary"
-          flex={flex}
+          flex={1}
           onPress={() => printReceipt(receipt)}
         />
       )}
@@ -30,14 +30,9 @@ export function ShareAndPrintButtons({receipt, contentName, title = contentName,
   );
 }
 
-export function ReceiptActions({sale, flex}) {
+export function ReceiptActions({sale}) {
   const receipt = useReceipt(sale);
   return (
-    <ShareAndPrintButtons
-      receipt={receipt}
-      contentName="Receipt"
-      title={`Receipt ${sale.receiptCode}`}
-      flex={flex}
-    />
+    <ShareAndPrintButtons receipt={receipt} contentName="Receipt" title={`Receipt ${sale.receiptCode}`} />
   );
 }

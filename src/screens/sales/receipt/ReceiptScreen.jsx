@@ -78,7 +78,7 @@ export const ReceiptScreen = observer(function ReceiptScreen({route}) {
         <Button label="Void" variant="destructive" flex={1} onPress={() => setIsVoiding(true)} />
       )}
       {canRefund && <Button label="Refund" variant="secondary" flex={1} onPress={refundSheet.openSheet} />}
-      <ReceiptActions sale={sale} flex={1} />
+      <ReceiptActions sale={sale} />
     </Row>
   );
   const skeleton = (

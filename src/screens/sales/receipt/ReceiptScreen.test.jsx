@@ -98,6 +98,24 @@ test('Share hands the receipt to the share sheet as text', async () => {
   });
 });
 
+describe('the receipt note of the store', () => {
+  beforeEach(() => shop.owner.callApi(`PATCH /stores/${shop.store.id}`, {receiptNote: '1 Main St\nVAT 123'}));
+
+  test('is shown', async () => {
+    await renderReceipt();
+
+    expect(screen.getByText('VAT 123')).toBeOnTheScreen();
+  });
+
+  test('is shared', async () => {
+    const platform = await renderReceipt();
+
+    await pressButton('Share');
+
+    expect(platform.shareText.mock.lastCall[0].text).toMatch(/^Corner Tea\n1 Main St\nVAT 123\n/);
+  });
+});
+
 test('a failure of the share sheet is shown', async () => {
   const platform = await renderReceipt();
   platform.shareText.mockRejectedValue(new Error('No activity found'));
