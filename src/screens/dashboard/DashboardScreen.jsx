@@ -50,10 +50,10 @@ function PhoneFigures({dashboard, store, isCurrent, canSeeWages}) {
           )}
         </RevenueCard>
         <StatCards dashboard={dashboard} store={store} />
+        <OnboardingChecklist progress={dashboard.onboarding} />
         <ClockCard isCompact />
         {canSeeWages && <WagesCard dashboard={dashboard} store={store} />}
       </Stack>
-      <OnboardingChecklist progress={dashboard.onboarding} />
       <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
       <LatestSales sales={dashboard.latestSales} />
       <BestSellers products={dashboard.bestSellers} />
@@ -95,14 +95,16 @@ function WideFigures({dashboard, store, isCurrent, canSeeWages}) {
       </Columns>
       <OnboardingChecklist progress={dashboard.onboarding} />
       <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
-      <Row gap="lg" align="stretch">
-        <Stack flex={2}>
-          <SalesChartCard dashboard={dashboard} />
-        </Stack>
-        <Stack flex={1}>
-          <BestSellers products={dashboard.bestSellers} />
-        </Stack>
-      </Row>
+      {dashboard.onboarding.hasSales && (
+        <Row gap="lg" align="stretch">
+          <Stack flex={2}>
+            <SalesChartCard dashboard={dashboard} />
+          </Stack>
+          <Stack flex={1}>
+            <BestSellers products={dashboard.bestSellers} />
+          </Stack>
+        </Row>
+      )}
       <LatestSales sales={dashboard.latestSales} />
     </>
   );
