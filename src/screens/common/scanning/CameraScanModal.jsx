@@ -73,6 +73,7 @@ const useStyles = createStyles(({colors}) => ({
   viewfinder: {
     width: 280,
     height: 170,
+    flexShrink: 1,
     alignSelf: 'center',
     borderRadius: radii.sheet,
     borderWidth: 3,

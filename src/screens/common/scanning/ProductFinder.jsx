@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useImperativeHandle, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {IconButton, Notice, Row, SearchField, Stack} from '../../../components';
@@ -17,9 +17,9 @@ const BARCODE_PATTERN = /^\d{8,}$/;
 /**
  * The search field with both scanners. A scan, or Enter on a name with one match among `products`,
  * calls `onFindProduct(product)`. That returns the props of a Notice about what it did, and the camera
- * keeps scanning; or it returns nothing, and the camera closes.
+ * keeps scanning; or it returns nothing, and the camera closes. `ref` receives `{dismissNotices}`.
  */
-export function ProductFinder({catalog, products, search, onSearchChange, onFindProduct}) {
+export function ProductFinder({ref, catalog, products, search, onSearchChange, onFindProduct}) {
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
   const {isDesktop, isPhone} = useLayout();
@@ -28,6 +28,18 @@ export function ProductFinder({catalog, products, search, onSearchChange, onFind
   const camera = useCameraScanner();
   const [outcome, setOutcome] = useState(null);
   const [scannedCode, setScannedCode] = useState(null);
+
+  function dismissNotices() {
+    setOutcome(null);
+    setScannedCode(null);
+  }
+
+  useImperativeHandle(ref, () => ({dismissNotices}));
+
+  function openCamera() {
+    dismissNotices();
+    camera.openScanner();
+  }
 
   function acceptProduct(product) {
     const newOutcome = onFindProduct(product);
@@ -77,10 +89,10 @@ export function ProductFinder({catalog, products, search, onSearchChange, onFind
       message={`No product has the code ${scannedCode}`}
       detail={canCreateProducts ? undefined : 'Search by name, or ask a manager to add it.'}
       action={canCreateProducts && {label: 'Create product', onPress: createScannedProduct}}
-      onDismiss={() => setScannedCode(null)}
+      onDismiss={dismissNotices}
     />
   );
-  const outcomeNotice = outcome && <Notice {...outcome} onDismiss={() => setOutcome(null)} />;
+  const outcomeNotice = outcome && <Notice {...outcome} onDismiss={dismissNotices} />;
 
   return (
     <Stack>
@@ -100,7 +112,7 @@ export function ProductFinder({catalog, products, search, onSearchChange, onFind
               label="Scan a barcode"
               variant="primary"
               size={sizes.field}
-              onPress={camera.openScanner}
+              onPress={openCamera}
             />
           )}
         </Row>

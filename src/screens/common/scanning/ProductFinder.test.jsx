@@ -4,6 +4,7 @@ import {Vibration} from 'react-native';
 import {network} from '../../../testing/network';
 import {DESKTOP_WINDOW, fillField, pressButton} from '../../../testing/renderApp';
 import {
+  completeSale,
   createStockedShop,
   renderPointOfSale,
   scanWithCamera,
@@ -57,6 +58,16 @@ describe('a keyboard scanner', () => {
     scanWithKeyboard('POT');
 
     expect(screen.getByText('1 in the cart, but 0 in stock')).toBeOnTheScreen();
+  });
+
+  test('leaves no warning for the next sale', async () => {
+    await renderPointOfSale(shop.owner, {window: DESKTOP_WINDOW});
+    scanWithKeyboard('60002914');
+    await pressButton(/^Add Oolong Tin/);
+
+    await completeSale();
+
+    expect(screen.queryByText(/^No product has the code/)).toBeNull();
   });
 
   test('does not add an archived product', async () => {

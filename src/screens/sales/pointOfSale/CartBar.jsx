@@ -53,6 +53,7 @@ const useStyles = createStyles(({colors, shadows}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radii.card,

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {
   BottomSheet,
   ErrorNotice,
+  IconButton,
   IconTile,
   ListRow,
   Notice,
@@ -89,7 +90,7 @@ const HeldCartsSheet = observer(function HeldCartsSheet({onClose}) {
   );
 });
 
-export const HeldCartsNotice = observer(function HeldCartsNotice() {
+export const HeldCartsButton = observer(function HeldCartsButton() {
   const {heldCarts} = useWorkspace();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -101,11 +102,11 @@ export const HeldCartsNotice = observer(function HeldCartsNotice() {
   return (
     <>
       {heldCarts.entries.length > 0 && (
-        <Notice
-          tone="indigo"
+        <IconButton
           icon="pause-circle-outline"
-          message={formatPlural(heldCarts.entries.length, 'held cart')}
-          action={{label: 'Resume', onPress: openSheet}}
+          label={formatPlural(heldCarts.entries.length, 'held cart')}
+          badgeCount={heldCarts.entries.length}
+          onPress={openSheet}
         />
       )}
       {isOpen && <HeldCartsSheet onClose={() => setIsOpen(false)} />}

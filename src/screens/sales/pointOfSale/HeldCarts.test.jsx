@@ -24,7 +24,7 @@ async function holdCart() {
   await pressButton('Hold');
   await fillField('Name or table (optional)', 'Table 4');
   await pressButton('Hold cart');
-  await screen.findByText('1 held cart');
+  await screen.findByRole('button', {name: '1 held cart'});
 }
 
 test('a cart that is held offline survives a restart and is sold once', async () => {
@@ -32,7 +32,7 @@ test('a cart that is held offline survives a restart and is sold once', async ()
   await holdCart();
   await restartApp(platform, {path: 'sales'});
 
-  await pressButton('Resume');
+  await pressButton('1 held cart');
   await pressButton(/Table 4/);
   await pressButton(/^Check out/);
   await completeSale();
@@ -46,7 +46,7 @@ test('resuming after a price change says the new total', async () => {
   await shop.updateProduct(product, {price: '15.00'});
   await screen.findByLabelText(/^Add Oolong Tin, \$15\.00/);
 
-  await pressButton('Resume');
+  await pressButton('1 held cart');
   await pressButton(/Table 4/);
 
   expect(await screen.findByText('Prices have changed. The total is now $15.00.')).toBeOnTheScreen();
@@ -55,7 +55,7 @@ test('resuming after a price change says the new total', async () => {
 test('choosing a cart that another tab has resumed says so', async () => {
   const {entries} = platform.keyValueStorage;
   await holdCart();
-  await pressButton('Resume');
+  await pressButton('1 held cart');
   entries.delete([...entries.keys()].find(key => key.startsWith('held:')));
 
   await pressButton(/Table 4/);

@@ -3,7 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 
 import {CartBar} from './CartBar';
-import {HeldCartsNotice} from './HeldCarts';
+import {HeldCartsButton} from './HeldCarts';
 import {ProductBrowser} from './ProductBrowser';
 import {IconButton, Row, ScopePicker, Screen, TabHeader} from '../../../components';
 import {useAppStore} from '../../../hooks/useAppStore';
@@ -49,11 +49,11 @@ export const PointOfSale = observer(function PointOfSale({segments}) {
         }
         segments={segments}
         isBesidePanel>
+        <HeldCartsButton />
         <IconButton icon="cash-register" label="Cash up" onPress={() => navigation.navigate('DayEnd')} />
       </TabHeader>
       <ConnectionBanner />
       <DrawerNotice store={store} />
-      <HeldCartsNotice />
     </>
   );
 

@@ -1,4 +1,5 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {autorun} from 'mobx';
+import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 
 import {GridSkeleton, ProductGrid} from './ProductGrid';
 import {ChipGroup, NoResultsView, QueryFallback, Stack} from '../../../components';
@@ -73,6 +74,18 @@ export function ProductBrowser({store}) {
   const allProducts = catalogQuery.data?.products;
   const products = useMemo(() => allProducts?.filter(product => !product.archived) ?? [], [allProducts]);
 
+  const finderRef = useRef(null);
+  // What was said about one sale's scans must not be read as being about the next.
+  useEffect(
+    () =>
+      autorun(() => {
+        if (checkout.receiptSaleId !== null) {
+          finderRef.current?.dismissNotices();
+        }
+      }),
+    [checkout],
+  );
+
   function addFoundProduct(product) {
     if (product.archived) {
       return {tone: 'warning', message: `${product.name} is no longer for sale`};
@@ -102,6 +115,7 @@ export function ProductBrowser({store}) {
       {allProducts && (
         <ToolbarRow>
           <ProductFinder
+            ref={finderRef}
             catalog={catalogQuery.data}
             products={products}
             search={search}
