@@ -65,6 +65,12 @@ export const NOTIFICATION_KINDS = {
     tone: 'indigo',
     getTarget: () => ['Timesheet'],
   },
+  time_needs_review: {
+    text: '{actor} has hours that need checking',
+    icon: 'clock-alert-outline',
+    tone: 'warning',
+    getTarget: () => ['Timesheets'],
+  },
   payslip_ready: {
     text: 'Your payslip is ready',
     icon: 'cash-multiple',
