@@ -1,22 +1,11 @@
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
 import {createStyles, radii, spacing, useLayout} from '../theme';
 import {Divider} from './Card';
-import {ErrorNotice} from './Notice';
 import {TableHeader, TableRow} from './Table';
 import {Text} from './Text';
 import {useRefreshControl} from './useRefreshControl';
 import {VirtualList} from './VirtualList';
-
-function NextPageStatus({query}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.nextPageStatus}>
-      {query.isFetchingNextPage && <ActivityIndicator accessibilityLabel="Loading more" />}
-      {query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />}
-    </View>
-  );
-}
 
 /**
  * A virtualized list drawn as a card, or as one card per `getSectionTitle(item)`. Items need an `id`.
@@ -39,8 +28,6 @@ export function CardList({
   const {isDesktop, gutter} = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
   const isTable = isDesktop && columns !== undefined;
-  // React Query keeps a property current only if it is read while rendering.
-  const isRefetching = pagedQuery?.isRefetching;
 
   function renderItem({item, index}) {
     const sectionTitle = getSectionTitle?.(item);
@@ -73,16 +60,6 @@ export function CardList({
     );
   }
 
-  async function loadNextPage() {
-    // `fetchNextPage` would cancel a refetch, and the rows above would stay out of date.
-    if (isRefetching) {
-      await pagedQuery.refetch({cancelRefetch: false});
-    }
-    if (pagedQuery?.hasNextPage) {
-      pagedQuery.fetchNextPage({cancelRefetch: false});
-    }
-  }
-
   return (
     <VirtualList
       // A list without pressable rows could otherwise not be scrolled by keyboard.
@@ -92,8 +69,7 @@ export function CardList({
       keyExtractor={item => item.id}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyView}
-      ListFooterComponent={pagedQuery && <NextPageStatus query={pagedQuery} />}
-      onEndReached={loadNextPage}
+      pagedQuery={pagedQuery}
       refreshControl={refreshControl}
       contentContainerStyle={{paddingHorizontal: gutter, paddingBottom: gutter}}
     />
@@ -113,5 +89,4 @@ const useStyles = createStyles(({colors}) => ({
   },
   firstItem: {borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
   lastItem: {borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
-  nextPageStatus: {paddingTop: spacing.md},
 }));

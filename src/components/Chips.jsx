@@ -5,7 +5,7 @@ import {createStyles, radii, sizes, spacing, useLayout} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const Chip = memo(function Chip({label, value, isSelected, isStretched, onSelect}) {
+const Chip = memo(function Chip({label, value, isSelected, layout, onSelect}) {
   const styles = useStyles();
   return (
     <Touchable
@@ -13,9 +13,16 @@ const Chip = memo(function Chip({label, value, isSelected, isStretched, onSelect
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onSelect(value)}
-      style={[styles.target, isStretched && styles.stretched]}>
+      style={[
+        styles.target,
+        layout === 'stretch' && styles.stretched,
+        layout === 'scroll' && styles.scrolled,
+      ]}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <Text variant="label" color={isSelected ? 'surface' : 'text'} numberOfLines={1}>
+        <Text
+          variant="label"
+          color={isSelected ? 'surface' : 'text'}
+          numberOfLines={layout === 'scroll' ? 1 : 2}>
           {label}
         </Text>
       </View>
@@ -41,7 +48,7 @@ export function ChipGroup({label, options, value, onChange, layout = 'wrap'}) {
           label={option.label}
           value={option.value}
           isSelected={option.value === value}
-          isStretched={layout === 'stretch'}
+          layout={layout}
           onSelect={onChange}
         />
       ))}
@@ -68,13 +75,14 @@ const useStyles = createStyles(({colors}) => ({
   wrappingGroup: {flexWrap: 'wrap', marginVertical: -spacing.xs},
   scroller: {flexGrow: 0, flexShrink: 0, marginVertical: -spacing.xs},
   target: {
-    maxWidth: 280,
+    maxWidth: '100%',
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     outlineOffset: -2,
   },
-  stretched: {maxWidth: '100%', flexGrow: 1},
+  stretched: {flexGrow: 1},
+  scrolled: {maxWidth: 280},
   chip: {
     minHeight: 36,
     alignItems: 'center',

@@ -7,10 +7,18 @@ import {Text} from './Text';
 import {listAxisTicks} from '../utils/chartAxis';
 
 const AXIS_LABEL_WIDTH = 56;
+// A shorter negative bar fits in the gap above the labels, and needs no axis below zero.
+const MIN_NEGATIVE_AXIS_RATIO = 0.03;
 const PALETTES = {
   surface: {current: 'chartBar', previous: 'chartComparison', text: 'textMuted'},
   fill: {current: 'onFill', previous: 'onFillFaint', text: 'onFill'},
 };
+
+function calculateExtent(points) {
+  const values = points.flatMap(point => [Number(point.value), Number(point.previousValue)]);
+  const [min, max] = [Math.min(0, ...values), Math.max(1, ...values)];
+  return {min: -min / max < MIN_NEGATIVE_AXIS_RATIO ? 0 : min, max};
+}
 
 /** A negative `value` extends downward from the zero line. */
 function Bar({value, axis: {min, max}, color}) {
@@ -54,8 +62,7 @@ export function ComparisonChart({
   const [selectedName, setSelectedName] = useState(null);
   const palette = PALETTES[background];
   const hasValueAxis = background === 'surface';
-  const values = points.flatMap(point => [Number(point.value), Number(point.previousValue)]);
-  const extent = {min: Math.min(0, ...values), max: Math.max(1, ...values)};
+  const extent = calculateExtent(points);
   const ticks = listAxisTicks(extent);
   const axis = hasValueAxis ? {min: ticks.at(-1), max: ticks[0]} : extent;
   const gridLineTops = ticks.slice(1).map((_, index) => (index * height) / (ticks.length - 1));

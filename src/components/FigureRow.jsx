@@ -1,33 +1,32 @@
-import {useLayout} from '../theme';
-import {Figure} from './Figure';
+import {StyleSheet} from 'react-native';
+
 import {Row, Stack} from './Layout';
 import {Skeleton} from './Skeleton';
 import {Text} from './Text';
 
-/**
- * Labeled numbers side by side, or stacked with large text.
- * A figure without `text` is loading, unless `hasFailed`.
- */
+/** Labeled numbers side by side, on as many lines as they need. One without `text` is loading, unless `hasFailed`. */
 export function FigureRow({figures, hasFailed}) {
-  const {hasLargeText} = useLayout();
-  const Container = hasLargeText ? Stack : Row;
   return (
-    <Container gap="md" align={hasLargeText ? 'stretch' : 'flex-end'}>
-      {figures.map(({label, text, flex = 1}) => (
+    <Row canWrap gap="md" align="flex-start">
+      {figures.map(({label, text}) => (
         <Stack
           key={label}
-          flex={hasLargeText ? undefined : flex}
           accessible
           role="group"
-          aria-label={`${label}: ${text ?? 'not loaded'}`}>
+          aria-label={`${label}: ${text ?? 'not loaded'}`}
+          style={styles.figure}>
           <Text variant="caption">{label}</Text>
           {text || hasFailed ? (
-            <Figure variant="heading">{text ?? '–'}</Figure>
+            <Text variant="heading">{text ?? '–'}</Text>
           ) : (
-            <Skeleton width="70%" height={22} />
+            <Skeleton width={48} height={22} />
           )}
         </Stack>
       ))}
-    </Container>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: {flexGrow: 1, maxWidth: '100%'},
+});

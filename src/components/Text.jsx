@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 
-import {maxFontScales, typography, useTheme} from '../theme';
+import {createStyles, maxFontScales, typography} from '../theme';
 
 const DEFAULT_COLORS = {body: 'text', label: 'text', badge: 'text', caption: 'textMuted', axis: 'textMuted'};
 
@@ -10,7 +10,7 @@ export const MaxFontScaleContext = createContext(null);
 
 /** `variant` names a style in `typography`, and `color` a color of the theme. */
 export function Text({variant = 'body', color, align, isTabular = false, style, ...textProps}) {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
   const maxFontScale = useContext(MaxFontScaleContext) ?? maxFontScales[variant];
   return (
     <NativeText
@@ -18,7 +18,8 @@ export function Text({variant = 'body', color, align, isTabular = false, style, 
       style={[
         styles.text,
         styles[variant],
-        {color: colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'], textAlign: align},
+        colorStyles[color ?? DEFAULT_COLORS[variant] ?? 'heading'],
+        align && {textAlign: align},
         isTabular && styles.tabular,
         style,
       ]}
@@ -26,6 +27,11 @@ export function Text({variant = 'body', color, align, isTabular = false, style, 
     />
   );
 }
+
+// react-native-web would parse an inline color again on every render.
+const useColorStyles = createStyles(({colors}) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, {color}])),
+);
 
 const styles = StyleSheet.create({
   ...typography,

@@ -7,10 +7,14 @@ import {Field, useFieldStyles} from './Field';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-/** A labeled text input. `prefix` is text, `icon` an icon name, and `accessory` an IconButton at the end. */
+/**
+ * A labeled text input. `prefix` is text, `icon` an icon name, and `accessory` an IconButton at the end.
+ * With `isErrorHidden`, `error` only marks the frame, and the caller shows its text.
+ */
 export function TextField({
   label,
   isLabelHidden = false,
+  isErrorHidden = false,
   error,
   hint,
   icon,
@@ -28,7 +32,7 @@ export function TextField({
     : isFocused && fieldStyles.focusedFrame;
 
   return (
-    <Field label={isLabelHidden ? null : label} error={error} hint={hint}>
+    <Field label={isLabelHidden ? null : label} error={!isErrorHidden && error} hint={hint}>
       <View style={[fieldStyles.frame, stateStyle]}>
         {icon && <Icon name={icon} color="textMuted" />}
         {prefix && (

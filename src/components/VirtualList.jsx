@@ -1,7 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
 import {useImperativeHandle, useLayoutEffect, useRef} from 'react';
-import {Keyboard, View} from 'react-native';
+import {ActivityIndicator, Keyboard, View} from 'react-native';
 
+import {spacing} from '../theme';
+import {ErrorNotice} from './Notice';
 import {useScrollToTopRequest} from './useScrollToTopRequest';
 
 // New rows appear at the top of live lists and must come into view, not be scrolled past.
@@ -23,14 +25,38 @@ function Cell({onLayout, ref, style, children}) {
   );
 }
 
+function NextPageStatus({query}) {
+  return (
+    <View style={{paddingTop: spacing.md}}>
+      {query.isFetchingNextPage && <ActivityIndicator accessibilityLabel="Loading more" />}
+      {query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />}
+    </View>
+  );
+}
+
 /**
- * Takes the props of FlashList. Do not derive `data` from `useDeferredValue` or a transition: FlashList
+ * Takes the props of FlashList. With `pagedQuery`, scrolling loads the next page.
+ *
+ * Do not derive `data` from `useDeferredValue` or a transition: FlashList
  * changes its layouts while rendering, and throws if React then interrupts that render.
  */
-export function VirtualList({ref, ...props}) {
+export function VirtualList({ref, pagedQuery, ...props}) {
   const listRef = useRef(null);
   useImperativeHandle(ref, () => listRef.current);
   useScrollToTopRequest(() => listRef.current.scrollToTop({animated: true}));
+  // React Query keeps a property current only if it is read while rendering.
+  const isRefetching = pagedQuery?.isRefetching;
+
+  async function loadNextPage() {
+    // `fetchNextPage` would cancel a refetch, and the rows above would stay out of date.
+    if (isRefetching) {
+      await pagedQuery.refetch({cancelRefetch: false});
+    }
+    if (pagedQuery.hasNextPage) {
+      pagedQuery.fetchNextPage({cancelRefetch: false});
+    }
+  }
+
   return (
     <FlashList
       ref={listRef}
@@ -39,6 +65,8 @@ export function VirtualList({ref, ...props}) {
       keyboardShouldPersistTaps="handled"
       // With `keyboardDismissMode`, react-native-web would blur a search field whenever its results scroll.
       onScrollBeginDrag={Keyboard.dismiss}
+      ListFooterComponent={pagedQuery && <NextPageStatus query={pagedQuery} />}
+      onEndReached={pagedQuery && loadNextPage}
       {...props}
     />
   );
