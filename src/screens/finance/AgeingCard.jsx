@@ -1,5 +1,5 @@
 import {StaleDataNotice} from './StaleDataNotice';
-import {Card, ErrorNotice, Figure, Row, Skeleton, Stack, Text} from '../../components';
+import {Card, ErrorNotice, Figure, Row, Skeleton, Stack, Text, TrailingLayout} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {radii, useTheme} from '../../theme';
 import {Amount} from '../common/Amount';
@@ -42,10 +42,9 @@ export function AgeingCard({title, query, name, describeBracket}) {
       {entries.map(({bracket, total, backgroundColor}) => (
         <Row key={bracket} gap="sm">
           <Stack style={{width: 10, height: 10, borderRadius: 3, backgroundColor}} />
-          <Stack flex={1}>
+          <TrailingLayout trailing={<Amount value={total} />}>
             <Text>{describeBracket(bracket)}</Text>
-          </Stack>
-          <Amount value={total} />
+          </TrailingLayout>
         </Row>
       ))}
     </Card>

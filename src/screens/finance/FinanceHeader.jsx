@@ -1,19 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {Button, IconButton, TabHeader, Text} from '../../components';
+import {HeaderButton, TabHeader, Text} from '../../components';
 import {useMembership} from '../../hooks/useWorkspace';
-import {useLayout} from '../../theme';
 import {ConnectionBanner} from '../common/ConnectionBanner';
 
 /** `reportParams` describe what is on screen, for the Export button. */
 export function FinanceHeader({eyebrow, segments, reportParams, children}) {
   const navigation = useNavigation();
   const {company} = useMembership();
-  const exportProps = {
-    icon: 'export-variant',
-    label: 'Export',
-    onPress: () => navigation.navigate('Reports', reportParams),
-  };
   return (
     <>
       <TabHeader
@@ -26,11 +20,11 @@ export function FinanceHeader({eyebrow, segments, reportParams, children}) {
           )
         }
         segments={segments}>
-        {useLayout().isDesktop ? (
-          <Button isSmall variant="secondary" {...exportProps} />
-        ) : (
-          <IconButton {...exportProps} />
-        )}
+        <HeaderButton
+          icon="export-variant"
+          label="Export"
+          onPress={() => navigation.navigate('Reports', reportParams)}
+        />
         {children}
       </TabHeader>
       <ConnectionBanner />

@@ -7,6 +7,7 @@ import {
   DateRangePicker,
   RangeStepper,
   SheetButton,
+  Text,
   TextButton,
 } from '../../components';
 import {useToday} from '../../hooks/useFormatters';
@@ -31,7 +32,7 @@ function RangeSheet({range, onChange, onClose}) {
 
   const footer = (
     <Button
-      label={customRange ? `Show ${formatRange(customRange)}` : 'Or tap a first and last day'}
+      label={customRange ? `Show ${formatRange(customRange)}` : 'Show these days'}
       disabled={customRange === null}
       onPress={() => applyRange(customRange)}
     />
@@ -45,6 +46,7 @@ function RangeSheet({range, onChange, onClose}) {
         value={customRange ? null : findRangeUnit(range)}
         onChange={unit => applyRange(getRange(unit, anchorDate))}
       />
+      <Text variant="caption">Or choose a first and a last day.</Text>
       <DateRangePicker
         initialDate={anchorDate}
         from={customRange?.from ?? null}

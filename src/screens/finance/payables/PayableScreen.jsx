@@ -15,6 +15,7 @@ import {
   ListRow,
   ProgressBar,
   QueryFallback,
+  Row,
   RowGroup,
   Screen,
   ScreenHeader,
@@ -92,40 +93,40 @@ function DeletePayableButton({payable}) {
     <SheetButton
       label="Delete bill"
       icon="trash-can-outline"
+      component={IconButton}
       variant="destructive"
       renderSheet={renderSheet}
     />
   );
 }
 
-function PayableDetails({payable}) {
-  const {stores} = useMembership();
+function OutstandingCard({payable}) {
   const {formatMoney} = useFormatters();
-  const {
-    supplier,
-    kind,
-    storeId,
-    note,
-    billDate,
-    dueDate,
-    amount,
-    paidAmount,
-    outstanding,
-    status,
-    payments,
-  } = payable;
+  const today = useToday();
+  const {supplier, amount, paidAmount, outstanding, status, payments} = payable;
   return (
-    <>
-      <Card gap="md">
-        <Stack>
-          <Text variant="heading">{supplier}</Text>
-          <Figure>{formatMoney(status === 'open' ? outstanding : amount)}</Figure>
+    <Card gap="md">
+      <Stack>
+        <Text variant="heading">{supplier}</Text>
+        <Figure>{formatMoney(status === 'open' ? outstanding : amount)}</Figure>
+        <Row canWrap gap="sm" justify="space-between">
           <Text variant="caption">
             {status === 'open' ? `Left to pay of ${formatMoney(amount)}` : 'Paid in full'}
           </Text>
-        </Stack>
-        {payments.length > 0 && <ProgressBar progress={Number(paidAmount) / Number(amount)} />}
-      </Card>
+          <StatusBadge {...selectPayableBadge(payable, today)} />
+        </Row>
+      </Stack>
+      {payments.length > 0 && <ProgressBar progress={Number(paidAmount) / Number(amount)} />}
+    </Card>
+  );
+}
+
+function PayableDetails({payable}) {
+  const {stores} = useMembership();
+  const {kind, storeId, note, billDate, dueDate, payments} = payable;
+  return (
+    <>
+      <OutstandingCard payable={payable} />
       <RowGroup>
         <DetailRow label="Due date" value={formatLocalDate(dueDate)} />
         <DetailRow label="Bill date" value={formatLocalDate(billDate)} />
@@ -133,9 +134,7 @@ function PayableDetails({payable}) {
         {storeId && <DetailRow label="Store" value={stores.find(({id}) => id === storeId)?.name} />}
         {note && <DetailRow label="Note" value={note} />}
       </RowGroup>
-      {payments.length === 0 ? (
-        <DeletePayableButton payable={payable} />
-      ) : (
+      {payments.length > 0 && (
         <Section title="Payments">
           <RowGroup>
             {payments.map(payment => (
@@ -161,13 +160,12 @@ function PayableFallback({query}) {
 }
 
 export function PayableScreen({route}) {
-  const today = useToday();
   const query = usePayable(route.params.payableId);
   const payable = query.error?.isRefusal ? undefined : query.data;
   const header = (
     <>
       <ScreenHeader title="Bill">
-        {payable && <StatusBadge {...selectPayableBadge(payable, today)} />}
+        {payable?.payments.length === 0 && <DeletePayableButton payable={payable} />}
         {payable && (
           <SheetButton
             component={IconButton}

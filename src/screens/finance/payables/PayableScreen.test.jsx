@@ -60,7 +60,7 @@ describe('payments', () => {
 
     await pressButton('Save payment');
 
-    expect(await screen.findByText(/still owed/)).toBeOnTheScreen();
+    expect(await screen.findByText('Only $100.00 is still owed.')).toBeOnTheScreen();
   });
 
   test('Mark paid pays the rest', async () => {
@@ -98,6 +98,17 @@ describe('after the lost response of a payment', () => {
     await savePartPayment();
 
     expect(await listBillPayments(shop, bill)).toMatchObject([{amount}]);
+  });
+
+  test('the same payment in a new form leaves one payment', async () => {
+    await pressButton('Close');
+    await pressButton('Discard');
+    await pressButton('Pay part');
+    await fillField('Amount paid', '30');
+
+    await savePartPayment();
+
+    expect(await listBillPayments(shop, bill)).toMatchObject([{amount: '30.00'}]);
   });
 
   test('a repeat with another date leaves one payment on that date', async () => {

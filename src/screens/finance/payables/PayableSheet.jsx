@@ -1,9 +1,6 @@
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
 
 import {PAYABLE_KINDS} from './payableLabels';
-import {saveNewPayable} from './payableRequests';
 import {
   Columns,
   DateField,
@@ -19,12 +16,14 @@ import {useToday} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {updatePayable, usePayableMutation} from '../../../services/api/finance';
+import {saveNewPayable} from '../../../services/api/payableRequests';
 import {addDays} from '../../../utils/dates';
 import {formatAmountInput, parsePositiveAmount} from '../../../utils/numberInput';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {buildEntityOptions} from '../../common/labels';
 import {AmountField} from '../../common/NumberFields';
 import {DEFAULT_PAYMENT_TERM_DAYS, SupplierField} from '../../common/SupplierField';
+import {useIdempotentSave} from '../../common/useIdempotentSave';
 
 const KIND_OPTIONS = Object.entries(PAYABLE_KINDS).map(([value, {label}]) => ({value, label}));
 
@@ -35,7 +34,7 @@ export function PayableSheet({payable, onClose}) {
     stores,
   } = useMembership();
   const today = useToday();
-  const [id] = useState(() => payable?.id ?? createUuid());
+  const saveOnce = useIdempotentSave();
   const savePayable = usePayableMutation(payable ? updatePayable : saveNewPayable);
   const {
     supplier = '',
@@ -56,13 +55,15 @@ export function PayableSheet({payable, onClose}) {
     },
   });
   const submission = useFormSubmit(form, async values => {
-    await savePayable.mutateAsync({
-      id,
+    const fields = {
       ...values,
       supplier: values.supplier.trim(),
       note: values.note.trim() || null,
       amount: parsePositiveAmount(values.amount, currencyDigits).value,
-    });
+    };
+    const saveFields = id => savePayable.mutateAsync({id, ...fields});
+    const identity = ['bill', fields.supplier, fields.amount, fields.billDate, fields.storeId];
+    await (payable ? saveFields(payable.id) : saveOnce(identity, saveFields));
     onClose();
     showToast('Bill saved');
   });

@@ -37,18 +37,21 @@ export function PayablesView({segments}) {
 
   const header = (
     <FinanceHeader segments={segments} reportParams={{type: 'receivable_payable', from: today, to: today}}>
-      {isDesktop ? <Button isSmall {...addProps} /> : <IconButton {...addProps} />}
+      {!isDesktop && <IconButton {...addProps} />}
     </FinanceHeader>
   );
   const summary = !query.isLoadingError && (
-    <AgeingCard
-      title="You owe"
-      query={balancesQuery}
-      name="payables"
-      describeBracket={bracket =>
-        bracket === 'current' ? 'Not overdue' : `${bracket.replace('over', 'Over')} days overdue`
-      }
-    />
+    <>
+      <AgeingCard
+        title="You owe"
+        query={balancesQuery}
+        name="payables"
+        describeBracket={bracket =>
+          bracket === 'current' ? 'Not overdue' : `${bracket.replace('over', 'Over')} days overdue`
+        }
+      />
+      {isDesktop && <Button {...addProps} />}
+    </>
   );
   const emptyView = (
     <EmptyView

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {createBill, createMiddayShop, listBills, payBill} from '../../../testing/finance';
 import {submitWithLostResponse} from '../../../testing/lostResponses';
 import {network} from '../../../testing/network';
-import {fillField, pressButton, pressControl, renderApp} from '../../../testing/renderApp';
+import {fillField, pressButton, pressControl, renderApp, restartApp} from '../../../testing/renderApp';
 import {addDays} from '../../../utils/dates';
 
 let shop;
@@ -16,11 +16,16 @@ function renderPayables() {
   return renderApp({account: shop.owner, path: 'finance/payables'});
 }
 
-async function startBill(supplier, amount) {
-  await renderPayables();
+async function enterBill(supplier, amount) {
   await pressButton('Add bill');
   await fillField('Supplier', supplier);
   await fillField('Amount', amount);
+}
+
+async function startBill(supplier, amount) {
+  const platform = await renderPayables();
+  await enterBill(supplier, amount);
+  return platform;
 }
 
 async function saveBill() {
@@ -78,6 +83,17 @@ test('a bill needs a supplier', async () => {
   await pressButton('Save bill');
 
   expect(await screen.findByText('Enter the supplier.')).toBeOnTheScreen();
+});
+
+test('a bill that is entered again after a lost response and a restart is saved once', async () => {
+  const platform = await startBill('Leaf Traders', '80');
+  await submitWithLostResponse('Save bill', 'POST /payables');
+  await restartApp(platform, {path: 'finance/payables'});
+
+  await enterBill('Leaf Traders', '80');
+  await saveBill();
+
+  expect(await listBills(shop)).toHaveLength(1);
 });
 
 test('an edit after a lost response changes the one bill', async () => {

@@ -2,13 +2,13 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 
 import {ENTRY_KINDS} from './entryKinds';
 import {EntryRow} from './EntryRow';
-import {ErrorNotice, ListSkeleton, RowGroup, Section, TextButton} from '../../../components';
+import {ErrorNotice, ListSkeleton, RowGroup, Section, Text, TextButton} from '../../../components';
 import {useStatementEntries} from '../../../services/api/finance';
 
 const ROW_COUNT = 5;
 
-/** The largest entries of `kind`. Renders nothing if there are none. */
-export function Breakdown({kind, scope}) {
+/** The largest entries of `kind`, above any `footnote`. Renders nothing if there are none. */
+export function Breakdown({kind, scope, footnote}) {
   const navigation = useNavigation();
   const {data, error, hasNextPage, refetch} = useStatementEntries(
     {...scope, kind, limit: ROW_COUNT},
@@ -38,6 +38,7 @@ export function Breakdown({kind, scope}) {
         </RowGroup>
       )}
       {!data && (error ? <ErrorNotice error={error} onRetry={refetch} /> : <ListSkeleton rowCount={2} />)}
+      {footnote && <Text variant="caption">{footnote}</Text>}
     </Section>
   );
 }

@@ -7,8 +7,12 @@ import {AmountRow} from '../../common/Amount';
 
 export function EntryRow({kind, entry, scope}) {
   const navigation = useNavigation();
-  const {describe, getTarget, ...defaults} = ENTRY_KINDS[kind];
-  const {title, subtitle, icon, tone} = {...defaults, title: entry.name, ...describe(entry, useFormatters())};
+  const {describeEntry, getTarget, ...defaults} = ENTRY_KINDS[kind];
+  const {title, subtitle, icon, tone} = {
+    ...defaults,
+    title: entry.name,
+    ...describeEntry(entry, useFormatters()),
+  };
   return (
     <AmountRow
       leading={<IconTile icon={icon} tone={tone} />}

@@ -1,15 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
-import {Icon, RowFrame, RowGroup, Stack, Text} from '../../../components';
+import {Icon, Row, RowFrame, RowGroup, Stack, Text, TrailingLayout} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../theme';
 import {formatRange} from '../../../utils/dateRanges';
 import {negateAmount} from '../../../utils/money';
 
 const ICON_SIZE = 18;
-const linkToSales = channel => ['SaleList', {channel, status: 'completed'}];
-const linkToEntries = kind => ['StatementEntries', {kind}];
+const COLUMN_WIDTH = 120;
+const linkToSales = channel => ({routeName: 'SaleList', params: {channel, status: 'completed'}});
+const linkToEntries = kind => ({routeName: 'StatementEntries', params: {kind}});
 
 const LINES = [
   {name: 'storeSales', label: 'Store sales', link: linkToSales('offline')},
@@ -25,64 +26,77 @@ const LINES = [
   {name: 'operatingProfit', label: 'Operating profit', isTotal: true},
 ];
 
-/** The statement's lines. Wider screens show the previous period beside them. */
-export function StatementLines({statement, scope}) {
+function StatementLine({line: {name, label, isCost, isTotal, link}, statement, scope, showsPrevious}) {
   const navigation = useNavigation();
-  const {isPhone} = useLayout();
   const {formatMoney} = useFormatters();
-
-  function renderLine({name, label, isCost, isTotal, link}) {
-    const formatFigure = figures => formatMoney(isCost ? negateAmount(figures[name]) : figures[name]);
-    return (
-      <RowFrame
-        key={name}
-        accessible
-        role={link ? 'button' : 'group'}
-        aria-label={`${label}: ${formatFigure(statement)}`}
-        onPress={link && (() => navigation.navigate(link[0], {...scope, ...link[1]}))}>
-        <Text variant={isTotal ? 'strong' : 'body'} style={styles.label}>
-          {label}
+  const formatFigure = figures => formatMoney(isCost ? negateAmount(figures[name]) : figures[name]);
+  const variant = isTotal ? 'strong' : 'body';
+  const columnStyle = showsPrevious && styles.column;
+  const amounts = (
+    <Row gap="md">
+      {showsPrevious && (
+        <Text color="textMuted" isTabular align="right" style={columnStyle}>
+          {formatFigure(statement.previous)}
         </Text>
-        {!isPhone && (
-          <Text color="textMuted" isTabular align="right" style={styles.column}>
-            {formatFigure(statement.previous)}
-          </Text>
-        )}
-        <Text
-          variant={isTotal ? 'strong' : 'body'}
-          color="heading"
-          isTabular
-          align="right"
-          style={!isPhone && styles.column}>
-          {formatFigure(statement)}
-        </Text>
-        <Stack style={styles.icon}>
-          {link && <Icon name="chevron-right" size={ICON_SIZE} color="textMuted" />}
-        </Stack>
-      </RowFrame>
-    );
-  }
+      )}
+      <Text variant={variant} color="heading" isTabular align="right" style={columnStyle}>
+        {formatFigure(statement)}
+      </Text>
+    </Row>
+  );
+  return (
+    <RowFrame
+      accessible
+      role={link ? 'button' : 'group'}
+      aria-label={`${label}: ${formatFigure(statement)}`}
+      onPress={link && (() => navigation.navigate(link.routeName, {...scope, ...link.params}))}>
+      <TrailingLayout trailing={amounts}>
+        <Text variant={variant}>{label}</Text>
+      </TrailingLayout>
+      <Stack style={styles.icon}>
+        {link && <Icon name="chevron-right" size={ICON_SIZE} color="textMuted" />}
+      </Stack>
+    </RowFrame>
+  );
+}
 
+/** The statement's lines, with the previous period beside them if their card is wide enough. */
+export function StatementLines({statement, scope}) {
+  const {isPhone, isDesktop, isWide} = useLayout();
+  const showsPrevious = isDesktop ? isWide : !isPhone;
   return (
     <RowGroup>
-      {!isPhone && (
+      {showsPrevious && (
         <RowFrame aria-hidden>
-          <Stack style={styles.label} />
+          <Stack flex={1} />
           {[statement.previous, statement].map(figures => (
-            <Text key={figures.from} variant="badge" color="textMuted" align="right" style={styles.column}>
+            <Text
+              key={figures.from}
+              variant="badge"
+              color="textMuted"
+              align="right"
+              style={styles.columnTitle}>
               {formatRange(figures)}
             </Text>
           ))}
           <Stack style={styles.icon} />
         </RowFrame>
       )}
-      {LINES.map(renderLine)}
+      {LINES.map(line => (
+        <StatementLine
+          key={line.name}
+          line={line}
+          statement={statement}
+          scope={scope}
+          showsPrevious={showsPrevious}
+        />
+      ))}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {flex: 1},
-  column: {flex: 1},
+  column: {minWidth: COLUMN_WIDTH},
+  columnTitle: {width: COLUMN_WIDTH},
   icon: {width: ICON_SIZE, marginHorizontal: -6},
 });

@@ -56,12 +56,20 @@ test.each([
 test.each([
   ['Income: $38.00', '3 sold · $18.00 cost'],
   ['Cost of goods: −$18.00', '3 sold · $18.00 cost'],
-  ['Stock losses: −$6.00', /−1 · Dented$/],
+  ['Stock losses: −$6.00', /1 lost · Dented$/],
 ])('%s opens its products', async (name, expectedCaption) => {
   await openFigure(name);
 
   await screen.findByLabelText('Back');
   expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
+});
+
+test('a list of entries shows the figure that it adds up to', async () => {
+  await renderApp({account: shop.owner, path: 'statement/stock_losses'});
+
+  await screen.findByText('Total');
+
+  expect(screen.getAllByText('$6.00')).toHaveLength(2);
 });
 
 test('expenses lead to the bill', async () => {

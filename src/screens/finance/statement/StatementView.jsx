@@ -55,6 +55,7 @@ export function StatementView({segments}) {
       )}
     </>
   );
+  const hasTax = Number(query.data?.taxCollected ?? 0) !== 0;
   const details = query.data && (
     <>
       {storeId === undefined && <BalanceCards onOpen={segments.onChange} />}
@@ -66,8 +67,12 @@ export function StatementView({segments}) {
           onPress={() => navigation.navigate('Reports', scope)}
         />
       </RowGroup>
-      <Breakdown kind="payment_methods" scope={scope} />
-      {Number(query.data.taxCollected) !== 0 && <Breakdown kind="tax_rates" scope={scope} />}
+      <Breakdown
+        kind="payment_methods"
+        scope={scope}
+        footnote={hasTax && 'Payments include tax. Sales, income and profit don’t.'}
+      />
+      {hasTax && <Breakdown kind="tax_rates" scope={scope} />}
       {storeId === undefined && stores.length > 1 && <Breakdown kind="stores" scope={scope} />}
       <Breakdown kind="products" scope={scope} />
     </>

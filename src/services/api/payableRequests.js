@@ -1,11 +1,6 @@
 // The server answers a known id with the first attempt's record. If that attempt's response was lost and
 // the user has edited the form since, these functions bring the record up to date.
-import {
-  addPayablePayment,
-  createPayable,
-  undoPayablePayment,
-  updatePayable,
-} from '../../../services/api/finance';
+import {addPayablePayment, createPayable, undoPayablePayment, updatePayable} from './finance';
 
 export async function saveNewPayable(http, payable) {
   const stored = await createPayable(http, payable);
