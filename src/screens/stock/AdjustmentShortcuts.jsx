@@ -5,7 +5,7 @@ import {ShortcutRow, ShortcutTile} from '../../components';
 import {useMembership, usePermission} from '../../hooks/useWorkspace';
 
 /** Starts a stock adjustment, prefilled with `productId` and `warehouseId` if they are given. */
-export function AdjustmentShortcuts({productId, warehouseId}) {
+export function AdjustmentShortcuts({productId, warehouseId, flex}) {
   const navigation = useNavigation();
   const {warehouses} = useMembership();
   if (!usePermission('adjust_stock')) {
@@ -13,7 +13,7 @@ export function AdjustmentShortcuts({productId, warehouseId}) {
   }
   const kinds = Object.keys(ADJUSTMENT_KINDS).filter(kind => kind !== 'transfer' || warehouses.length > 1);
   return (
-    <ShortcutRow>
+    <ShortcutRow flex={flex}>
       {kinds.map(kind => (
         <ShortcutTile
           key={kind}

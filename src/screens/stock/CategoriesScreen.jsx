@@ -80,6 +80,7 @@ function CategorySheet({category, onClose}) {
         name="newName"
         label="Name"
         hint="Give it the name of another category to merge the two."
+        maxLength={120}
         enterKeyHint="done"
         onSubmitEditing={submission.submitForm}
         validate={requireText('Enter a name.')}

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
 import {encodeLinesParam} from './adjustment/linesParam';
-import {useOwnWarehouses} from './useWarehouses';
+import {useWarehouseParam, WarehousePicker} from './WarehousePicker';
 import {
   Button,
   CardList,
@@ -12,7 +12,6 @@ import {
   Icon,
   ListRow,
   QueryFallback,
-  ScopePicker,
   Screen,
   ScreenHeader,
   SegmentedControl,
@@ -23,7 +22,6 @@ import {useMembership} from '../../hooks/useWorkspace';
 import {useReorderList} from '../../services/api/stock';
 import {formatCount, formatPlural} from '../../utils/text';
 import {ConnectionBanner} from '../common/ConnectionBanner';
-import {buildEntityOptions} from '../common/labels';
 import {useShareText} from '../common/useShareText';
 
 // The Receive form renders all of its lines at once, and they are part of its URL.
@@ -38,13 +36,11 @@ function describeStock({qty, daysLeft}) {
   return `${formatCount(qty)} left · ${daysLeft === null ? 'no recent sales' : duration}`;
 }
 
-export const ReorderScreen = observer(function ReorderScreen({navigation, route}) {
+export const ReorderScreen = observer(function ReorderScreen({navigation}) {
   const {company} = useMembership();
-  const warehouses = useOwnWarehouses();
   const sellingStore = useSellingStore();
   const shareText = useShareText('Order');
-  const warehouseId =
-    warehouses.find(({id}) => id === route.params?.warehouseId)?.id ?? sellingStore.warehouseId;
+  const warehouseId = useWarehouseParam() ?? sellingStore.warehouseId;
   const [coverDays, setCoverDays] = useState(14);
   const [excludedIds, setExcludedIds] = useState([]);
   const query = useReorderList({warehouseId, coverDays});
@@ -87,24 +83,19 @@ export const ReorderScreen = observer(function ReorderScreen({navigation, route}
 
   const header = (
     <>
-      <ScreenHeader title="Reorder">
-        <ScopePicker
-          label="Warehouse"
-          options={buildEntityOptions(warehouses)}
-          value={warehouseId}
-          onChange={id => navigation.setParams({warehouseId: id})}
-        />
-      </ScreenHeader>
-      <Field label="Order enough for">
-        <SegmentedControl
-          label="Order enough for"
-          options={COVER_OPTIONS}
-          value={coverDays}
-          onChange={setCoverDays}
-        />
-      </Field>
+      <ScreenHeader title="Reorder" eyebrow={<WarehousePicker warehouseId={warehouseId} isRequired />} />
       <ConnectionBanner />
     </>
+  );
+  const coverField = (
+    <Field label="Order enough for">
+      <SegmentedControl
+        label="Order enough for"
+        options={COVER_OPTIONS}
+        value={coverDays}
+        onChange={setCoverDays}
+      />
+    </Field>
   );
   const lines = encodeLinesParam(
     chosenItems.slice(0, MAX_RECEIVE_LINES).map(({id, suggestedQty}) => ({productId: id, qty: suggestedQty})),
@@ -135,6 +126,7 @@ export const ReorderScreen = observer(function ReorderScreen({navigation, route}
   return (
     <Screen isNarrow hasOwnList header={header} footer={footer}>
       <CardList
+        header={coverField}
         items={query.data ?? []}
         renderRow={renderRow}
         emptyView={query.data ? emptyView : <QueryFallback query={query} />}

@@ -2,23 +2,24 @@ import {useState} from 'react';
 
 import {MOVE_KINDS} from './moveKinds';
 import {MoveList} from './MoveList';
-import {ChipGroup, EmptyView, Screen, ScreenHeader} from '../../components';
+import {useWarehouseParam, WarehousePicker} from './WarehousePicker';
+import {ChipGroup, EmptyView, NoResultsView, Screen, ScreenHeader} from '../../components';
 import {useStockMoves} from '../../services/api/stock';
+import {ConnectionBanner} from '../common/ConnectionBanner';
 
 const KIND_OPTIONS = [
   {value: null, label: 'All'},
-  ...['receive', 'count', 'transfer', 'damage', 'sale', 'refund', 'void'].map(kind => ({
-    value: kind,
-    label: MOVE_KINDS[kind].label,
-  })),
+  ...Object.entries(MOVE_KINDS).map(([value, {label}]) => ({value, label})),
 ];
 
-export function StockHistoryScreen({route}) {
+export function StockHistoryScreen() {
+  const warehouseId = useWarehouseParam();
   const [kind, setKind] = useState(null);
-  const query = useStockMoves({kind, warehouseId: route.params?.warehouseId});
+  const query = useStockMoves({kind, warehouseId});
   const header = (
     <>
-      <ScreenHeader title="Stock history" />
+      <ScreenHeader title="Stock history" eyebrow={<WarehousePicker warehouseId={warehouseId} />} />
+      <ConnectionBanner />
       <ChipGroup
         label="Kind of change"
         layout="scroll"
@@ -28,7 +29,13 @@ export function StockHistoryScreen({route}) {
       />
     </>
   );
-  const emptyView = (
+  const emptyView = kind ? (
+    <NoResultsView
+      message="There’s no change of this kind."
+      clearLabel="Show all changes"
+      onClear={() => setKind(null)}
+    />
+  ) : (
     <EmptyView
       icon="history"
       sideIcons={['truck-outline', 'clipboard-check-outline']}

@@ -1,12 +1,20 @@
 import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
 
-import {useStockQty} from './useWarehouses';
+import {useOwnWarehouses, useStockQty} from './useWarehouses';
 import {Stack, StatusBadge, Text} from '../../components';
+import {spacing, useLayout} from '../../theme';
 import {isLowStock} from '../../utils/stock';
-import {formatCount} from '../../utils/text';
+import {formatCount, formatPlural} from '../../utils/text';
+
+function describeLowWarehouses(warehouses) {
+  return `low in ${warehouses.length === 1 ? warehouses[0].name : formatPlural(warehouses.length, 'warehouse')}`;
+}
 
 /** The units of `product` in `warehouseId`, or in all warehouses, as a badge when they need attention. */
 export const StockQty = observer(function StockQty({product, warehouseId}) {
+  const {hasLargeText} = useLayout();
+  const warehouses = useOwnWarehouses();
   const getQty = useStockQty();
   const qty = getQty(product, warehouseId);
   if (!product.trackStock) {
@@ -19,15 +27,24 @@ export const StockQty = observer(function StockQty({product, warehouseId}) {
     return <StatusBadge tone="warning" label={`${formatCount(qty)} left`} />;
   }
   // The sum over all warehouses can hide that one of them is low.
-  const isLowSomewhere = isLowStock(product, warehouseId, getQty);
+  const lowWarehouses = warehouseId ? [] : warehouses.filter(({id}) => isLowStock(product, id, getQty));
   return (
-    <Stack align="flex-end">
+    <Stack style={[styles.qty, hasLargeText && styles.inlineQty]}>
       <Text variant="strong" isTabular>
         {formatCount(qty)}
       </Text>
-      <Text variant="caption" color={isLowSomewhere ? 'warning' : undefined}>
-        {isLowSomewhere ? 'running low' : 'in stock'}
-      </Text>
+      {lowWarehouses.length > 0 ? (
+        <Text variant="caption" color="warning" align="right">
+          {describeLowWarehouses(lowWarehouses)}
+        </Text>
+      ) : (
+        <Text variant="caption">in stock</Text>
+      )}
     </Stack>
   );
+});
+
+const styles = StyleSheet.create({
+  qty: {maxWidth: '100%', alignItems: 'flex-end'},
+  inlineQty: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
 });

@@ -2,23 +2,20 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
 import {AdjustmentShortcuts} from './AdjustmentShortcuts';
+import {StockHeader} from './StockHeader';
 import {StockQty} from './StockQty';
 import {StockValueCard} from './StockValueCard';
 import {useStockFilters} from './useStockFilters';
-import {useOwnWarehouses} from './useWarehouses';
+import {useWarehouseParam} from './WarehousePicker';
 import {
-  Button,
   CardList,
   ChipGroup,
-  IconButton,
   ListRow,
   NoResultsView,
   QueryFallback,
   Row,
-  ScopePicker,
   Screen,
   Stack,
-  TabHeader,
   Text,
 } from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -27,7 +24,6 @@ import {searchProducts} from '../../services/catalog/catalog';
 import {useLayout} from '../../theme';
 import {formatCount} from '../../utils/text';
 import {ConnectionBanner} from '../common/ConnectionBanner';
-import {buildEntityOptions} from '../common/labels';
 import {NoProductsView} from '../common/NoProductsView';
 import {ProductImage} from '../common/ProductImage';
 import {ProductFinder} from '../common/scanning/ProductFinder';
@@ -60,7 +56,7 @@ function useProductColumns(warehouseId) {
 
 function StockOverview({warehouseId}) {
   const {isPhone} = useLayout();
-  const shortcuts = <AdjustmentShortcuts warehouseId={warehouseId} />;
+  const shortcuts = <AdjustmentShortcuts warehouseId={warehouseId} flex={isPhone ? undefined : 1} />;
   const valueCard = <StockValueCard warehouseId={warehouseId} />;
   return isPhone ? (
     <>
@@ -76,28 +72,18 @@ function StockOverview({warehouseId}) {
 }
 
 export const StockScreen = observer(function StockScreen({navigation, route}) {
-  const {isCompact, isDesktop} = useLayout();
   const {formatMoney} = useFormatters();
-  const canManageProducts = usePermission('manage_products');
   const canViewCosts = usePermission('view_costs');
-  const warehouses = useOwnWarehouses();
+  const warehouseId = useWarehouseParam();
   const catalogQuery = useCatalog();
   const [search, setSearch] = useState('');
 
   const catalog = catalogQuery.data;
-  const warehouseId = warehouses.find(({id}) => id === route.params?.warehouseId)?.id;
   const columns = useProductColumns(warehouseId);
   const filters = useStockFilters(catalog?.products, warehouseId);
   const filter = filters.find(({value}) => value === route.params?.filter) ?? filters[0];
   const hasProducts = catalog?.products.length > 0;
   const openProduct = product => navigation.navigate('Product', {productId: product.id});
-  const addProductProps = {
-    icon: 'plus',
-    label: 'New product',
-    onPress: () => navigation.navigate('ProductForm'),
-  };
-  const openCategories = () => navigation.navigate('Categories');
-  const openImport = () => navigation.navigate('ProductImport', {warehouseId});
 
   function showAllProducts() {
     setSearch('');
@@ -118,30 +104,7 @@ export const StockScreen = observer(function StockScreen({navigation, route}) {
 
   const header = (
     <>
-      <TabHeader
-        title="Stock"
-        eyebrow={
-          <ScopePicker
-            label="Warehouse"
-            options={buildEntityOptions(warehouses, 'All warehouses')}
-            value={warehouseId ?? null}
-            onChange={id => navigation.setParams({warehouseId: id ?? undefined})}
-          />
-        }>
-        <IconButton
-          icon="history"
-          label="Stock history"
-          onPress={() => navigation.navigate('StockHistory', {warehouseId})}
-        />
-        {canManageProducts && !isCompact && (
-          <>
-            <IconButton icon="shape-outline" label="Categories" onPress={openCategories} />
-            <IconButton icon="tray-arrow-down" label="Import products" onPress={openImport} />
-          </>
-        )}
-        {canManageProducts &&
-          (isDesktop ? <Button isSmall {...addProductProps} /> : <IconButton {...addProductProps} />)}
-      </TabHeader>
+      <StockHeader warehouseId={warehouseId} />
       <ConnectionBanner />
       {hasProducts && (
         <ProductFinder
@@ -157,12 +120,6 @@ export const StockScreen = observer(function StockScreen({navigation, route}) {
   const listHeader = hasProducts ? (
     <>
       {canViewCosts && search === '' && <StockOverview warehouseId={warehouseId} />}
-      {canManageProducts && isCompact && search === '' && (
-        <Row canWrap gap="sm">
-          <Button isSmall flex={1} variant="secondary" label="Categories" onPress={openCategories} />
-          <Button isSmall flex={1} variant="secondary" label="Import products" onPress={openImport} />
-        </Row>
-      )}
       <ChipGroup
         label="Show"
         layout="scroll"

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {v4 as createUuid} from 'uuid';
 
 import {createRefusal, network} from '../../testing/network';
-import {DESKTOP_WINDOW, pressControl, renderApp} from '../../testing/renderApp';
+import {DESKTOP_WINDOW, pressButton, pressControl, renderApp} from '../../testing/renderApp';
 import {createStockedShop, scanWithKeyboard} from '../../testing/selling';
 import {createShop} from '../../testing/shop';
 import {hireMember} from '../../testing/staff';
@@ -31,6 +32,40 @@ test.each([
   await pressControl('radio', filter);
 
   expect(screen.getAllByText(PRODUCT_NAME).map(text => text.props.children)).toEqual(expectedNames);
+});
+
+test('the sum of all warehouses names the one that is low', async () => {
+  const {shop: twoStoreShop, product: lowProduct} = await createStockedShop({lowStockAt: 3});
+  const harbor = await twoStoreShop.addStore('Harbor');
+  await twoStoreShop.owner.callApi('POST /stock-moves', {
+    id: createUuid(),
+    kind: 'receive',
+    warehouseId: harbor.warehouseId,
+    reason: 'Delivery',
+    lines: [{productId: lowProduct.id, qty: 2, unitCost: '6.00'}],
+  });
+
+  await renderApp({account: twoStoreShop.owner, path: 'stock'});
+
+  expect(await screen.findByText('low in Harbor')).toBeOnTheScreen();
+});
+
+test('the phone’s menu leads to the import', async () => {
+  await renderApp({account: shop.owner, path: 'stock'});
+
+  await pressButton('Manage products');
+  await pressButton(/Import/);
+
+  expect(await screen.findByText('Choose a file')).toBeOnTheScreen();
+});
+
+test('a history filter without results can be cleared', async () => {
+  await renderApp({account: shop.owner, path: 'stock/history'});
+  await pressControl('radio', 'Damaged');
+
+  await pressButton('Show all changes');
+
+  expect(await screen.findByText('Sencha')).toBeOnTheScreen();
 });
 
 test('a scan opens the product', async () => {

@@ -10,9 +10,9 @@ export function StockValueCard({warehouseId}) {
   const {formatMoney} = useFormatters();
   const {data, error} = useStockValue({warehouseId}, {enabled: useIsFocused()});
   const figures = [
-    {label: 'Value at cost', text: data && formatMoney(data.costValue), flex: 3},
-    {label: 'At retail', text: data && formatMoney(data.retailValue), flex: 3},
-    {label: 'Units', text: data && formatCount(data.unitCount), flex: 2},
+    {label: 'Value at cost', text: data && formatMoney(data.costValue)},
+    {label: 'At retail', text: data && formatMoney(data.retailValue)},
+    {label: 'Units', text: data && formatCount(data.unitCount)},
   ];
   return (
     <Card gap="md" justify="center" style={{flexGrow: 1}}>

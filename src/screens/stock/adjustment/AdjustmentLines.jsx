@@ -1,84 +1,13 @@
-import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
-import {useWatch} from 'react-hook-form';
 
-import {
-  Button,
-  Card,
-  Columns,
-  FormTextField,
-  IconButton,
-  Row,
-  RowGroup,
-  Section,
-  Stack,
-  Text,
-  TextButton,
-} from '../../../components';
-import {useMembership} from '../../../hooks/useWorkspace';
-import {findProduct, searchProducts} from '../../../services/catalog/catalog';
-import {parseAmount, parseQty} from '../../../utils/numberInput';
-import {formatCount, formatPlural} from '../../../utils/text';
-import {AmountField, QtyField} from '../../common/NumberFields';
-import {ProductImage} from '../../common/ProductImage';
+import {LineList} from './LineList';
+import {Button, Card, RowGroup, Section, Text, TextButton} from '../../../components';
+import {searchProducts} from '../../../services/catalog/catalog';
+import {formatPlural} from '../../../utils/text';
 import {ProductChoiceRow, ProductPickerSheet} from '../../common/ProductPickerSheet';
 import {ProductFinder} from '../../common/scanning/ProductFinder';
-import {ADJUSTMENT_KINDS} from '../moveKinds';
-import {useStockQty} from '../useWarehouses';
 
 const MAX_SEARCH_RESULTS = 6;
-
-const LineCard = observer(function LineCard({kind, product, index, adjustment}) {
-  const {form} = adjustment;
-  const {currencyDigits} = useMembership().company;
-  const warehouseId = useWatch({control: form.control, name: 'warehouseId'});
-  const stockQty = useStockQty()(product, warehouseId);
-  const {qtyLabel} = ADJUSTMENT_KINDS[kind];
-  const nextQtyName = index + 1 < adjustment.lines.length ? `lines.${index + 1}.qty` : undefined;
-
-  return (
-    <Card gap="md">
-      <Row gap="md">
-        <ProductImage product={product} />
-        <Stack flex={1}>
-          <Text variant="strong">{product.name}</Text>
-          <Text variant="caption">{`${product.sku} · ${formatCount(stockQty)} in stock`}</Text>
-        </Stack>
-        <IconButton
-          icon="trash-can-outline"
-          label={`Remove ${product.name}`}
-          variant="plain"
-          onPress={() => adjustment.removeLine(product)}
-        />
-      </Row>
-      <Columns>
-        <FormTextField
-          form={form}
-          name={`lines.${index}.qty`}
-          nextName={kind === 'receive' ? `lines.${index}.unitCost` : nextQtyName}
-          component={QtyField}
-          label={qtyLabel}
-          aria-label={`${qtyLabel}, ${product.name}`}
-          onChange={() => adjustment.recordEntry(product)}
-          validate={text =>
-            text ? parseQty(text, {min: kind === 'count' ? 0 : 1}).error : 'Enter how many.'
-          }
-        />
-        {kind === 'receive' && (
-          <FormTextField
-            form={form}
-            name={`lines.${index}.unitCost`}
-            nextName={nextQtyName}
-            component={AmountField}
-            label="Cost each"
-            aria-label={`Cost each, ${product.name}`}
-            validate={text => parseAmount(text, currencyDigits).error}
-          />
-        )}
-      </Columns>
-    </Card>
-  );
-});
 
 /** The lines of `adjustment`, and the three ways to add one: search, scan and browse. */
 export function AdjustmentLines({kind, catalog, adjustment}) {
@@ -149,15 +78,7 @@ export function AdjustmentLines({kind, catalog, adjustment}) {
           />
         </Card>
       )}
-      {lines.map((line, index) => (
-        <LineCard
-          key={line.id}
-          kind={kind}
-          product={findProduct(catalog, line.productId)}
-          index={index}
-          adjustment={adjustment}
-        />
-      ))}
+      {lines.length > 0 && <LineList kind={kind} catalog={catalog} adjustment={adjustment} />}
       {isBrowsing && (
         <ProductPickerSheet
           products={products}

@@ -1,67 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useWatch} from 'react-hook-form';
 
 import {BillFields} from './BillFields';
 import {decodeLinesParam} from './linesParam';
 import {
   Button,
   Card,
-  Columns,
   DiscardGuard,
   EmptyView,
-  FormField,
   QueryFallback,
-  requireText,
   Screen,
   ScreenHeader,
-  SelectField,
   showToast,
   SubmitButton,
 } from '../../../components';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
-import {useCatalog, useMembership, usePermission} from '../../../hooks/useWorkspace';
+import {useCatalog, usePermission} from '../../../hooks/useWorkspace';
 import {findProduct} from '../../../services/catalog/catalog';
 import {OfflineNotice} from '../../common/ConnectionBanner';
-import {buildEntityOptions} from '../../common/labels';
 import {NoProductsView} from '../../common/NoProductsView';
 import {ReasonField} from '../../common/SuggestionField';
 import {ADJUSTMENT_KINDS} from '../moveKinds';
-import {useOwnWarehouses} from '../useWarehouses';
 import {AdjustmentLines} from './AdjustmentLines';
 import {CountReviewSheet} from './CountReviewSheet';
 import {useAdjustmentForm} from './useAdjustmentForm';
 import {useSaveAdjustment} from './useSaveAdjustment';
-
-function WarehouseFields({form, isTransfer}) {
-  const ownWarehouses = useOwnWarehouses();
-  const {warehouses} = useMembership();
-  const sourceId = useWatch({control: form.control, name: 'warehouseId'});
-  if (!isTransfer && ownWarehouses.length === 1) {
-    return null;
-  }
-  return (
-    <Columns>
-      <FormField
-        form={form}
-        name="warehouseId"
-        component={SelectField}
-        label={isTransfer ? 'From' : 'Warehouse'}
-        options={buildEntityOptions(ownWarehouses)}
-      />
-      {isTransfer && (
-        <FormField
-          form={form}
-          name="toWarehouseId"
-          component={SelectField}
-          label="To"
-          options={buildEntityOptions(warehouses.filter(({id}) => id !== sourceId))}
-          validate={requireText('Choose where it goes.')}
-        />
-      )}
-    </Columns>
-  );
-}
+import {WarehouseFields} from './WarehouseFields';
 
 /** Attach a refusal that names a product, such as "Only 3 left", to the quantity field of its line. */
 function attachErrorToLine(error, lines) {
@@ -132,7 +96,7 @@ function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}
       <OfflineNotice activity="Saving a stock change" />
       <Card gap="lg">
         <WarehouseFields form={form} isTransfer={kind === 'transfer'} />
-        <ReasonField form={form} suggestions={labels.reasons} />
+        <ReasonField form={form} suggestions={labels.reasons} suggestionLayout="scroll" />
       </Card>
       <AdjustmentLines kind={kind} catalog={catalog} adjustment={adjustment} />
       {kind === 'receive' && canAddBill && adjustment.lines.length > 0 && <BillFields form={form} />}

@@ -1,11 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {loseResponse, network} from '../../../testing/network';
-import {fillField, pressButton, pressControl, renderApp} from '../../../testing/renderApp';
+import {pickOption} from '../../../testing/pickers';
+import {fillField, pressButton, pressControl, renderApp, restartApp} from '../../../testing/renderApp';
 import {createStockedShop, scanWithKeyboard} from '../../../testing/selling';
 
 let shop;
 let product;
+let platform;
 
 beforeEach(async () => {
   ({shop, product} = await createStockedShop({sku: 'TIN-1', cost: '4.00'}));
@@ -13,7 +15,7 @@ beforeEach(async () => {
 
 /** Open an adjustment of "Oolong Tin", and enter `qtyText` on its line. */
 async function startAdjustment(kind, qtyText) {
-  await renderApp({account: shop.owner, path: `stock/${kind}?productId=${product.id}`});
+  platform = await renderApp({account: shop.owner, path: `stock/${kind}?productId=${product.id}`});
   await fillField(/^(Quantity|Counted), Oolong Tin$/, qtyText);
 }
 
@@ -31,6 +33,14 @@ describe('receiving', () => {
 
     expect(await shop.getProduct(product)).toMatchObject({cost: '5.00', stockLevels: [{qty: 20}]});
     expect(await screen.findByLabelText('Value at cost: $100.00')).toBeOnTheScreen();
+  });
+
+  test('shows the total of its lines', async () => {
+    await startAdjustment('receive', '12');
+
+    await fillField('Cost each, Oolong Tin', '4,25');
+
+    expect(screen.getByText('12 units · $51.00')).toBeOnTheScreen();
   });
 
   test('takes many lines, and a scan adds one unit to its own line', async () => {
@@ -83,6 +93,15 @@ describe('after a lost response', () => {
     expect(await shop.getStockQty(product)).toBe(15);
   });
 
+  test('the same delivery after a restart moves the stock once', async () => {
+    await restartApp(platform, {path: `stock/receive?productId=${product.id}`});
+    await fillField('Quantity, Oolong Tin', '5');
+
+    await submitDelivery();
+
+    expect(await shop.getStockQty(product)).toBe(15);
+  });
+
   test.each([
     ['Quantity, Oolong Tin', '6'],
     ['Reason', 'Found in the back'],
@@ -104,7 +123,7 @@ describe('a count', () => {
     await pressButton('Review count');
 
     expect(await screen.findByText('Expected 10 · counted 8')).toBeOnTheScreen();
-    expect(screen.getByText(/^That’s −\$8\.00 at cost/)).toBeOnTheScreen();
+    expect(screen.getByText(/^That’s a loss of \$8\.00 at cost/)).toBeOnTheScreen();
     expect(await shop.getStockQty(product)).toBe(10);
   });
 
@@ -154,12 +173,11 @@ describe('a transfer', () => {
 
   beforeEach(async () => {
     harborStore = await shop.addStore('Harbor');
-    await startAdjustment('transfer', '4');
   });
 
-  test('moves units between two warehouses', async () => {
-    await pressButton('To: Choose');
-    await pressControl('radio', /Harbor/);
+  test('moves units to the only other warehouse', async () => {
+    await startAdjustment('transfer', '4');
+
     await pressButton('Transfer');
     await screen.findByText('Stock transferred');
 
@@ -167,7 +185,18 @@ describe('a transfer', () => {
     expect(await shop.getStockQty(product, harborStore)).toBe(4);
   });
 
-  test('needs a destination', async () => {
+  test('is reversed by choosing its destination as the source', async () => {
+    await startAdjustment('transfer', '4');
+
+    await pickOption('From', 'Harbor');
+
+    expect(screen.getByLabelText('To: Main warehouse')).toBeOnTheScreen();
+  });
+
+  test('needs a choice among several destinations', async () => {
+    await shop.addStore('Airport');
+    await startAdjustment('transfer', '4');
+
     await pressButton('Transfer');
 
     expect(await screen.findByText('Choose where it goes.')).toBeOnTheScreen();

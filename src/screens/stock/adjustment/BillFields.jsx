@@ -1,20 +1,14 @@
 import {useWatch} from 'react-hook-form';
 
+import {calculateLineTotals} from './lineTotals';
 import {Card, Columns, DateField, FormField, FormTextField, SwitchField} from '../../../components';
 import {useMembership} from '../../../hooks/useWorkspace';
-import {multiplyAmount, sumAmounts, ZERO_AMOUNT} from '../../../utils/money';
-import {formatAmountInput, parseAmount, parsePositiveAmount, parseQty} from '../../../utils/numberInput';
+import {formatAmountInput, parsePositiveAmount} from '../../../utils/numberInput';
 import {AmountField} from '../../common/NumberFields';
 import {SupplierField} from '../../common/SupplierField';
 
 function formatLinesTotal(lines, currencyDigits) {
-  const totals = lines.map(line =>
-    multiplyAmount(
-      parseAmount(line.unitCost, currencyDigits).value ?? ZERO_AMOUNT,
-      parseQty(line.qty).value ?? 0,
-    ),
-  );
-  return formatAmountInput(sumAmounts(totals), currencyDigits);
+  return formatAmountInput(calculateLineTotals(lines, currencyDigits).cost, currencyDigits);
 }
 
 /** An empty amount stands for the cost of the received lines. */

@@ -60,6 +60,17 @@ test('a manager is not offered a bill', async () => {
   expect(screen.queryByLabelText(SWITCH_LABEL)).not.toBeOnTheScreen();
 });
 
+test('a bill that is added after a lost response is saved', async () => {
+  await startDelivery(shop.owner);
+  await submitWithLostResponse('Add to stock', 'POST /stock-moves');
+
+  setHasBill(true);
+  await fillField('Supplier', 'Leaf Traders');
+  await submitDelivery();
+
+  expect(await listBills(shop)).toMatchObject([{amount: '30.00', kind: 'stock'}]);
+});
+
 describe('after a lost response', () => {
   beforeEach(async () => {
     await startBilledDelivery();

@@ -1,7 +1,7 @@
 import {ConfirmSheet, ListRow, Notice, RowGroup, StatusBadge} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {findProduct} from '../../../services/catalog/catalog';
-import {multiplyAmount, sumAmounts} from '../../../utils/money';
+import {isPositive, multiplyAmount, negateAmount, sumAmounts} from '../../../utils/money';
 import {parseQty} from '../../../utils/numberInput';
 import {formatCount, formatPlural, formatSignedCount} from '../../../utils/text';
 
@@ -21,6 +21,9 @@ export function CountReviewSheet({values, catalog, submission, onClose}) {
     })
     .filter(({delta}) => delta !== 0);
   const valueChange = sumAmounts(differences.map(({product, delta}) => multiplyAmount(product.cost, delta)));
+  const valueText = isPositive(valueChange)
+    ? `a gain of ${formatMoney(valueChange)}`
+    : `a loss of ${formatMoney(negateAmount(valueChange))}`;
 
   return (
     <ConfirmSheet
@@ -38,7 +41,7 @@ export function CountReviewSheet({values, catalog, submission, onClose}) {
           <Notice
             tone="warning"
             message={`${formatPlural(differences.length, 'difference')} in ${formatPlural(values.lines.length, 'product')}`}
-            detail={`That’s ${formatMoney(valueChange)} at cost. Sales made since you counted still come off the stock.`}
+            detail={`That’s ${valueText} at cost. Sales made since you counted still come off the stock.`}
           />
           <RowGroup>
             {differences.map(({product, countedQty, expectedQty, delta}) => (

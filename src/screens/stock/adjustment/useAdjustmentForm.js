@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useFieldArray, useForm} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
 
 import {parseBillAmount} from './BillFields';
 import {useToday} from '../../../hooks/useFormatters';
@@ -14,17 +13,18 @@ import {useOwnWarehouses, useStockQty} from '../useWarehouses';
 
 /** The values and lines of one stock adjustment. `kind` is a key of `ADJUSTMENT_KINDS`. */
 export function useAdjustmentForm({kind, initialLines, initialWarehouseId}) {
-  const {currencyDigits} = useMembership().company;
-  const warehouses = useOwnWarehouses();
+  const {company, warehouses} = useMembership();
+  const {currencyDigits} = company;
+  const ownWarehouses = useOwnWarehouses();
   const sellingStore = useSellingStore();
   const getQty = useStockQty();
   const today = useToday();
-  // A retry sends the same id, so a lost response cannot move the stock twice.
-  const [adjustmentId] = useState(() => createUuid());
+  const sourceId = ownWarehouses.find(({id}) => id === initialWarehouseId)?.id ?? sellingStore.warehouseId;
+  const destinations = warehouses.filter(({id}) => id !== sourceId);
 
   /** A count holds as of the moment it is entered, so that moment's time and levels go with the line. */
   function buildEntry(product) {
-    const expectedQtys = Object.fromEntries(warehouses.map(({id}) => [id, getQty(product, id)]));
+    const expectedQtys = Object.fromEntries(ownWarehouses.map(({id}) => [id, getQty(product, id)]));
     return {enteredAt: new Date().toISOString(), expectedQtys};
   }
 
@@ -34,8 +34,8 @@ export function useAdjustmentForm({kind, initialLines, initialWarehouseId}) {
   }
 
   const [defaultValues] = useState(() => ({
-    warehouseId: warehouses.find(({id}) => id === initialWarehouseId)?.id ?? sellingStore.warehouseId,
-    toWarehouseId: '',
+    warehouseId: sourceId,
+    toWarehouseId: kind === 'transfer' && destinations.length === 1 ? destinations[0].id : '',
     hasBill: false,
     payable: {supplier: '', amount: '', dueDate: addDays(today, DEFAULT_PAYMENT_TERM_DAYS)},
     reason: ADJUSTMENT_KINDS[kind].reasons[0],
@@ -72,13 +72,16 @@ export function useAdjustmentForm({kind, initialLines, initialWarehouseId}) {
     },
 
     buildRequest: values => ({
-      id: adjustmentId,
       kind,
       warehouseId: values.warehouseId,
       toWarehouseId: values.toWarehouseId || null,
       reason: values.reason,
       payable: values.hasBill
-        ? {...values.payable, amount: parseBillAmount(values, currencyDigits).value}
+        ? {
+            ...values.payable,
+            supplier: values.payable.supplier.trim(),
+            amount: parseBillAmount(values, currencyDigits).value,
+          }
         : null,
       lines: values.lines.map(line => ({
         productId: line.productId,

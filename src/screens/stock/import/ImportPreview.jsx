@@ -8,7 +8,6 @@ import {
   Button,
   Card,
   CardList,
-  Columns,
   ErrorNotice,
   FigureRow,
   IconTile,
@@ -33,10 +32,7 @@ function ImportCounts({result: {newCount, changedCount, unchangedCount, refusedC
   const figures = Object.entries(counts).map(([label, count]) => ({label, text: formatCount(count)}));
   return (
     <Card gap="md">
-      <Columns>
-        <FigureRow figures={figures.slice(0, 2)} />
-        <FigureRow figures={figures.slice(2)} />
-      </Columns>
+      <FigureRow figures={figures} />
       {rows.length < newCount + changedCount + refusedCount && (
         <Text variant="caption">Only the first rows of each kind are listed.</Text>
       )}
@@ -71,7 +67,8 @@ export function ImportPreview({document, initialWarehouseId, pickError, onPickFi
   const preview = useImportPreview(document.file, {documentId: document.id, ...options});
   const importFile = useImportProducts();
   const result = importFile.data ?? preview.data;
-  const layout = preview.error?.code === 'column_required' ? preview.error.details : preview.data;
+  const lacksColumn = preview.error?.code === 'column_required';
+  const layout = lacksColumn ? preview.error.details : preview.data;
   const productCount = result ? result.newCount + result.changedCount : 0;
   const changeOption = name => value => {
     // Retry must not import with options that have had no preview.
@@ -119,23 +116,30 @@ export function ImportPreview({document, initialWarehouseId, pickError, onPickFi
       <ErrorNotice error={preview.error} onRetry={preview.refetch} />
     </>
   );
-  const disabledLabel = preview.isFetching ? 'Checking the file…' : 'Nothing to import';
-  const footer = importFile.isSuccess ? (
-    <Button label="Done" onPress={navigation.goBack} />
-  ) : (
-    <>
-      <ErrorNotice error={importFile.error} onRetry={startImport} />
-      <Button
-        label={productCount > 0 ? `Import ${formatPlural(productCount, 'product')}` : disabledLabel}
-        disabled={productCount === 0}
-        isLoading={importFile.isPending}
-        onPress={startImport}
-      />
-    </>
-  );
+
+  function renderFooter() {
+    if (importFile.isSuccess) {
+      return <Button label="Done" onPress={navigation.goBack} />;
+    }
+    if (lacksColumn) {
+      return <Button label="Choose columns" onPress={() => setIsMapping(true)} />;
+    }
+    const disabledLabel = preview.isFetching ? 'Checking the file…' : 'Nothing to import';
+    return (
+      <>
+        <ErrorNotice error={importFile.error} onRetry={startImport} />
+        <Button
+          label={productCount > 0 ? `Import ${formatPlural(productCount, 'product')}` : disabledLabel}
+          disabled={productCount === 0}
+          isLoading={importFile.isPending}
+          onPress={startImport}
+        />
+      </>
+    );
+  }
 
   return (
-    <Screen isNarrow hasOwnList header={<ScreenHeader title="Import products" />} footer={footer}>
+    <Screen isNarrow hasOwnList header={<ScreenHeader title="Import products" />} footer={renderFooter()}>
       <CardList
         header={
           <>

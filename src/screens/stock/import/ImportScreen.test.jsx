@@ -55,11 +55,11 @@ test('the preview lists new, changed and refused rows, and writes nothing', asyn
 });
 
 test('a column that is not recognized can be chosen', async () => {
-  await chooseFile(['Name,Preis', 'Whisk,9.50']);
+  await chooseFile(['Name,Shelf tag', 'Whisk,9.50']);
   await screen.findByText(/^No column for the price/);
 
-  await pressButton(/Columns/);
-  await pickOption('Price', 'Preis');
+  await pressButton('Choose columns');
+  await pickOption('Price', 'Shelf tag');
   await pressButton('Use these columns');
   await importOneProduct();
 
@@ -145,5 +145,5 @@ test('a cashier’s link to the import opens Stock, which offers none', async ()
   await renderApp({account: await hireMember(shop), path: 'import'});
 
   await screen.findByText('Oolong Tin');
-  expect(screen.queryByLabelText('Import products')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText('Manage products')).not.toBeOnTheScreen();
 });

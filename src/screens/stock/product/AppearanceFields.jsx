@@ -1,7 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
-import {Card, Field, Icon, Row, Stack, Text, TextButton, Touchable} from '../../../components';
+import {Card, Field, Icon, Row, Text, TextButton, Touchable, TrailingLayout} from '../../../components';
 import {createStyles, radii, sizes, useTheme} from '../../../theme';
 import {PhotoUploadControls} from '../../common/PhotoUpload';
 import {ProductImage, TONES_BY_TILE_COLOR} from '../../common/ProductImage';
@@ -61,15 +61,17 @@ export function AppearanceFields({form, photoUpload}) {
           product={{name, icon: name.trim() ? icon : (icon ?? ICONS_BY_LABEL.Box), color, photoPath}}
           height={64}
         />
-        <Stack flex={1}>
+        <TrailingLayout
+          trailing={
+            photoPath && (
+              <TextButton label="Remove photo" color="danger" onPress={() => setValue('photoPath', null)} />
+            )
+          }>
           <Text variant="strong">Picture</Text>
           <Text variant="caption">Shown in the point of sale.</Text>
-        </Stack>
-        {photoPath && (
-          <TextButton label="Remove photo" color="danger" onPress={() => setValue('photoPath', null)} />
-        )}
+        </TrailingLayout>
       </Row>
-      <PhotoUploadControls upload={photoUpload} />
+      <PhotoUploadControls upload={photoUpload} hasPhoto={photoPath !== null} />
       {!photoPath && (
         <>
           <Field label="Color">

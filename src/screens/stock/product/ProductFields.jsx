@@ -105,6 +105,15 @@ export function BasicFields({form, categories}) {
   );
 }
 
+function describeTracking(trackStock, hasChanged) {
+  if (!hasChanged) {
+    return 'Turn this off for things made to order.';
+  }
+  return trackStock
+    ? 'Count it after saving. What sold while it wasn’t tracked hasn’t come off the stock.'
+    : 'Sales will no longer come off its stock, and it leaves the stock value.';
+}
+
 export function StockFields({form, isNewProduct}) {
   const warehouses = useOwnWarehouses();
   const [trackStock, openingQty] = useWatch({control: form.control, name: ['trackStock', 'openingQty']});
@@ -116,7 +125,10 @@ export function StockFields({form, isNewProduct}) {
         name="trackStock"
         component={SwitchField}
         label="Track stock"
-        hint="Turn this off for things made to order."
+        hint={describeTracking(
+          trackStock,
+          !isNewProduct && trackStock !== form.formState.defaultValues.trackStock,
+        )}
       />
       {trackStock && (
         <Columns>

@@ -18,7 +18,10 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useCatalog, useMembership, usePermission} from '../../../hooks/useWorkspace';
 import {useStockMoves} from '../../../services/api/stock';
 import {findProduct} from '../../../services/catalog/catalog';
+import {useLayout} from '../../../theme';
 import {formatTaxRate} from '../../../utils/tax';
+import {formatCount} from '../../../utils/text';
+import {ConnectionBanner} from '../../common/ConnectionBanner';
 import {ProductImage} from '../../common/ProductImage';
 import {AdjustmentShortcuts} from '../AdjustmentShortcuts';
 import {MoveList} from '../MoveList';
@@ -28,13 +31,15 @@ import {useOwnWarehouses} from '../useWarehouses';
 function ProductSummary({product}) {
   const {company} = useMembership();
   const {formatMoney} = useFormatters();
+  const {hasLargeText} = useLayout();
   const warehouses = useOwnWarehouses();
   return (
     <Stack gap="lg">
+      <ConnectionBanner />
       <Card>
-        <Row gap="lg">
+        <Row canWrap gap="lg">
           <ProductImage product={product} height={88} />
-          <Stack flex={1} gap="xs" align="flex-start">
+          <Stack gap="xs" align="flex-start" style={hasLargeText ? {width: '100%'} : {flex: 1}}>
             <Text variant="heading">{product.name}</Text>
             <Figure variant="title">{formatMoney(product.price)}</Figure>
             {product.archived && <StatusBadge label="Archived" icon="archive-outline" />}
@@ -72,7 +77,7 @@ function ProductSummary({product}) {
           {product.barcode && <DetailRow label="Barcode" value={product.barcode} />}
           {product.category && <DetailRow label="Category" value={product.category} />}
           {product.trackStock ? (
-            <DetailRow label="Low-stock alert" value={`At ${product.lowStockAt} or fewer`} />
+            <DetailRow label="Low-stock alert" value={`At ${formatCount(product.lowStockAt)} or fewer`} />
           ) : (
             <DetailRow label="Stock" value="Not tracked" />
           )}
