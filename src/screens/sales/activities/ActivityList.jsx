@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {getActivityBadge} from './activityState';
 import {OfferCard} from './OfferCard';
@@ -20,14 +20,13 @@ import {
   Text,
   Touchable,
   useRefreshControl,
+  VirtualList,
 } from '../../../components';
-import {VirtualList} from '../../../components/VirtualList';
 import {useActivities} from '../../../services/api/activities';
 import {radii, useLayout} from '../../../theme';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 const CARD_MARGIN = 6;
-const THREE_COLUMN_MIN_WIDTH = 1280;
 const FILTERS = [
   {value: 'all', label: 'All', statuses: []},
   {value: 'running', label: 'Running', statuses: ['publishing', 'published']},
@@ -55,10 +54,10 @@ function ActivityTile({activity}) {
 
 export function ActivityList({segments}) {
   const navigation = useNavigation();
-  const {isPhone, isDesktop, gutter} = useLayout();
+  const {isPhone, isDesktop, isWide, gutter} = useLayout();
   const [filterValue, setFilterValue] = useState('all');
   const query = useActivities(FILTERS.find(({value}) => value === filterValue).statuses);
-  const wideColumnCount = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
+  const wideColumnCount = isWide ? 3 : 2;
   const columnCount = isPhone ? 1 : wideColumnCount;
   const newActivityProps = {
     label: 'New activity',
@@ -129,7 +128,7 @@ export function ActivityList({segments}) {
         renderItem={({item}) => <ActivityTile activity={item} />}
         keyExtractor={activity => activity.id}
         ListEmptyComponent={<View style={styles.tile}>{renderEmptyView()}</View>}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({cancelRefetch: false})}
+        pagedQuery={query}
         refreshControl={useRefreshControl(query.refetch)}
         style={styles.list}
         contentContainerStyle={{paddingHorizontal: gutter - CARD_MARGIN, paddingBottom: gutter}}

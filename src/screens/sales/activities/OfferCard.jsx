@@ -1,6 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 
-import {Card, Icon, Row, Stack, StatusBadge, Text} from '../../../components';
+import {Card, Icon, Row, Stack, StatusBadge, Text, TrailingLayout} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePhotoUri} from '../../../services/api/files';
 import {createStyles, radii, spacing} from '../../../theme';
@@ -11,13 +11,31 @@ export function describeItems(items) {
   return items.map(({name, qty}) => (qty > 1 ? `${formatCount(qty)} × ${name}` : name)).join(', ');
 }
 
+function OfferPrice({price, listPrice}) {
+  const {formatMoney} = useFormatters();
+  return (
+    <Stack align="flex-end">
+      <Text variant="heading" isTabular>
+        {formatMoney(price)}
+      </Text>
+      {listPrice && compareAmounts(price, listPrice) < 0 && (
+        <Text
+          variant="caption"
+          isTabular
+          aria-label={`instead of ${formatMoney(listPrice)}`}
+          style={{textDecorationLine: 'line-through'}}>
+          {formatMoney(listPrice)}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
 /** An activity as the customer sees it. `badge` lies on the cover, and `children` come last. */
 export function OfferCard({offer, badge, isSummary = false, children}) {
   const styles = useStyles();
-  const {formatMoney} = useFormatters();
   const {title, description, coverPath, items, price, listPrice} = offer;
   const coverUri = usePhotoUri(coverPath, 'full').data;
-  const isReduced = price && listPrice && compareAmounts(price, listPrice) < 0;
 
   return (
     <Card style={[styles.card, isSummary && styles.stretchedCard]}>
@@ -33,8 +51,8 @@ export function OfferCard({offer, badge, isSummary = false, children}) {
         )}
       </View>
       <Stack gap="sm" justify="space-between" style={styles.body}>
-        <Row gap="md" align="flex-start">
-          <Stack flex={1}>
+        <Row>
+          <TrailingLayout trailing={price && <OfferPrice price={price} listPrice={listPrice} />}>
             <Text
               variant="heading"
               color={title ? 'heading' : 'textMuted'}
@@ -44,23 +62,7 @@ export function OfferCard({offer, badge, isSummary = false, children}) {
             <Text variant="caption" numberOfLines={isSummary ? 1 : undefined}>
               {describeItems(items) || 'No products yet'}
             </Text>
-          </Stack>
-          {price && (
-            <Stack align="flex-end">
-              <Text variant="heading" isTabular>
-                {formatMoney(price)}
-              </Text>
-              {isReduced && (
-                <Text
-                  variant="caption"
-                  isTabular
-                  aria-label={`instead of ${formatMoney(listPrice)}`}
-                  style={styles.listPrice}>
-                  {formatMoney(listPrice)}
-                </Text>
-              )}
-            </Stack>
-          )}
+          </TrailingLayout>
         </Row>
         {!isSummary && description !== '' && <Text>{description}</Text>}
         {children}
@@ -82,5 +84,4 @@ const useStyles = createStyles(({colors}) => ({
   },
   badge: {position: 'absolute', top: spacing.sm, left: spacing.sm},
   body: {flexGrow: 1, padding: 10},
-  listPrice: {textDecorationLine: 'line-through'},
 }));

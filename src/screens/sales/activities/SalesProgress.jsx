@@ -11,7 +11,7 @@ export function SalesProgress({activity}) {
   return (
     <Stack gap="sm">
       <ProgressBar progress={cap ? sold / cap : 0} />
-      <Row gap="sm" justify="space-between">
+      <Row canWrap gap="sm" justify="space-between">
         <Text variant="label">
           {status === 'draft' ? 'Continue editing' : `${formatCount(sold)} of ${formatCount(cap)} sold`}
         </Text>

@@ -5,9 +5,7 @@ import {
   Button,
   ErrorNotice,
   Notice,
-  QueryFallback,
   Screen,
-  ScreenHeader,
   showToast,
   SplitView,
   StatusBadge,
@@ -20,7 +18,9 @@ import {publishActivity, useActivity, useActivityMutation} from '../../../../ser
 import {useLayout} from '../../../../theme';
 import {OfflineNotice} from '../../../common/ConnectionBanner';
 import {usePhotoUpload} from '../../../common/PhotoUpload';
+import {ActivityFallback} from '../ActivityFallback';
 import {OfferCard} from '../OfferCard';
+import {DeleteDraftButton} from './DeleteDraftButton';
 import {LeaveGuard} from './LeaveGuard';
 import {OfferStep} from './OfferStep';
 import {ReviewStep} from './ReviewStep';
@@ -116,11 +116,12 @@ function ActivityBuilder({activity}) {
         onGoToField={goToField}
       />
       {isDesktop && mainButton}
+      <DeleteDraftButton activityId={activity.id} onDeleted={draft.markDeleted} />
     </>
   );
 
   return (
-    <Screen key={stepIndex} header={header} footer={!isDesktop && mainButton}>
+    <Screen key={stepIndex} isNarrow={!isDesktop} header={header} footer={!isDesktop && mainButton}>
       <OfflineNotice activity="Saving the draft" />
       <ErrorNotice error={draft.saveError} onRetry={draft.saveInBackground} />
       {activity.lastError && (
@@ -152,9 +153,5 @@ export function ActivityBuilderScreen({route}) {
   if (query.isFetchedAfterMount && query.data?.status === 'draft') {
     return <ActivityBuilder key={activityId} activity={query.data} />;
   }
-  return (
-    <Screen header={<ScreenHeader title="New activity" />}>
-      <QueryFallback query={query} />
-    </Screen>
-  );
+  return <ActivityFallback title="New activity" query={query} />;
 }

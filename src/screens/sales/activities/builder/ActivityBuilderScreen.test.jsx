@@ -42,7 +42,7 @@ describe('the terms step', () => {
 
   test.each([
     ['Activity price', '11,99', 'The price is below your cost of $12.00.'],
-    ['Quantity cap', '6', 'Your stock covers only 5.'],
+    ['Quantity cap', '6', 'Your stock covers only 5 orders.'],
   ])('warns when %s is %s', async (label, text, warning) => {
     await fillField(label, text);
 

@@ -1,40 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {
-  ActionSheet,
-  IconTile,
-  ListRow,
-  Notice,
-  RowGroup,
-  Section,
-  SheetButton,
-  showToast,
-} from '../../../../components';
-import {deleteDraft, useActivityMutation, useActivityResults} from '../../../../services/api/activities';
+import {IconTile, ListRow, Notice, RowGroup, Section} from '../../../../components';
+import {useActivityResults} from '../../../../services/api/activities';
 import {useChannelStatus} from '../../../../services/api/onlineChannel';
 import {ActivityTerms} from '../ActivityTerms';
 import {RefusedOrdersNotice} from '../RefusedOrdersNotice';
 import {MarginNotice, StockNotice} from './TermsStep';
-
-function DeleteDraftSheet({activity, draft, onClose}) {
-  const removeDraft = useActivityMutation(deleteDraft);
-
-  async function confirmDeletion() {
-    await removeDraft.mutateAsync({activityId: activity.id});
-    draft.markDeleted();
-    showToast('Draft deleted');
-  }
-
-  return (
-    <ActionSheet
-      title="Delete this draft?"
-      message="It can’t be brought back."
-      confirmLabel="Delete"
-      onConfirm={confirmDeletion}
-      onClose={onClose}
-    />
-  );
-}
 
 export function ReviewStep({activity, draft, blockers, onGoToField}) {
   const navigation = useNavigation();
@@ -72,13 +43,6 @@ export function ReviewStep({activity, draft, blockers, onGoToField}) {
         />
       )}
       <ActivityTerms activity={draft.request} />
-      <SheetButton
-        label="Delete draft"
-        variant="destructive"
-        renderSheet={closeSheet => (
-          <DeleteDraftSheet activity={activity} draft={draft} onClose={closeSheet} />
-        )}
-      />
     </>
   );
 }

@@ -1,10 +1,10 @@
-import {validateEnd, validatePrice} from './useDraft';
+import {validateEnd} from './useDraft';
 import {ChipGroup, Columns, FormField, FormTextField, Notice, SelectField} from '../../../../components';
 import {useFormatters} from '../../../../hooks/useFormatters';
 import {useMembership} from '../../../../hooks/useWorkspace';
 import {compareAmounts, isPositive, subtractAmounts, takePercent} from '../../../../utils/money';
-import {formatAmountInput, parseQty} from '../../../../utils/numberInput';
-import {formatCount} from '../../../../utils/text';
+import {formatAmountInput, parsePositiveAmount, parseQty} from '../../../../utils/numberInput';
+import {formatCount, formatPlural} from '../../../../utils/text';
 import {DateTimeField} from '../../../common/DateTimeField';
 import {buildEntityOptions} from '../../../common/labels';
 import {AmountField, QtyField} from '../../../common/NumberFields';
@@ -49,7 +49,7 @@ export function StockNotice({draft}) {
       message={
         stockCoverage === 0
           ? 'Your stock doesn’t cover a single order.'
-          : `Your stock covers only ${formatCount(stockCoverage)}.`
+          : `Your stock covers only ${formatPlural(stockCoverage, 'order')}.`
       }
       detail="Orders up to the cap are accepted even when stock has run out."
     />
@@ -72,7 +72,7 @@ export function TermsStep({draft}) {
         nextName="cap"
         component={AmountField}
         label="Activity price"
-        validate={text => (text ? validatePrice(text, currencyDigits) : undefined)}
+        validate={text => (text ? parsePositiveAmount(text, currencyDigits).error : undefined)}
       />
       {listPrice !== null && isPositive(listPrice) && (
         <ChipGroup

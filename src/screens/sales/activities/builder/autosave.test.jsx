@@ -70,7 +70,7 @@ test('an invalid price does not keep the other fields from being saved', async (
   await fillField('Quantity cap', '3');
 
   await waitUntilSaved();
-  expect(screen.getByText('Enter a price above zero.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter an amount above 0.')).toBeOnTheScreen();
   expect(await listActivities(shop)).toMatchObject([{price: null, cap: 3}]);
 });
 

@@ -5,15 +5,9 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useAppStore} from '../../../../hooks/useAppStore';
 import {useMembership} from '../../../../hooks/useWorkspace';
 import {useSaveDraft} from '../../../../services/api/activities';
-import {isPositive} from '../../../../utils/money';
-import {formatAmountInput, parseAmount, parseQty} from '../../../../utils/numberInput';
+import {formatAmountInput, parsePositiveAmount, parseQty} from '../../../../utils/numberInput';
 
 const AUTOSAVE_DELAY_MS = 500;
-
-export function validatePrice(text, currencyDigits) {
-  const {value, error} = parseAmount(text, currencyDigits);
-  return error ?? (isPositive(value) ? undefined : 'Enter a price above zero.');
-}
 
 export function validateEnd(end, {start}) {
   return start && end && Date.parse(end) <= Date.parse(start)
@@ -25,9 +19,7 @@ export function validateEnd(end, {start}) {
 function buildDraftRequest(values, currencyDigits) {
   return {
     ...values,
-    price: validatePrice(values.price, currencyDigits)
-      ? null
-      : parseAmount(values.price, currencyDigits).value,
+    price: parsePositiveAmount(values.price, currencyDigits).value ?? null,
     cap: parseQty(values.cap).value ?? null,
     end: validateEnd(values.end, values) ? null : values.end,
   };

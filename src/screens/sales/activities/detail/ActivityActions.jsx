@@ -8,8 +8,8 @@ import {
   FormField,
   FormSheet,
   FormTextField,
-  Row,
   SheetButton,
+  ShortcutRow,
   ShortcutTile,
   showToast,
 } from '../../../../components';
@@ -23,6 +23,7 @@ import {
 } from '../../../../services/api/activities';
 import {parseQty} from '../../../../utils/numberInput';
 import {formatCount, joinParts} from '../../../../utils/text';
+import {OfflineNotice} from '../../../common/ConnectionBanner';
 import {DateTimeField} from '../../../common/DateTimeField';
 import {QtyField} from '../../../common/NumberFields';
 import {buildCopyRequest, isRunning} from '../activityState';
@@ -38,6 +39,7 @@ function TermsSheet({activity, onClose}) {
   });
   return (
     <FormSheet title="Change cap or end" form={form} submission={submission} onClose={onClose}>
+      <OfflineNotice activity="Changing an activity" />
       <FormTextField
         form={form}
         name="cap"
@@ -105,13 +107,13 @@ export function ActivityActions({activity}) {
   return (
     <>
       {isRunning(activity) ? (
-        <Row gap="sm" align="stretch">
+        <ShortcutRow>
           {renderAction({label: 'Change', icon: 'pencil-outline', tone: 'primary'}, TermsSheet)}
           <ShortcutTile label="Copy" icon="content-copy" tone="indigo" onPress={copyActivity} />
           {renderAction({label: 'End now', icon: 'flag-checkered', tone: 'warning'}, ClosingSheet, END_SHEET)}
           {activity.sold === 0 &&
             renderAction({label: 'Cancel', icon: 'cancel', tone: 'danger'}, ClosingSheet, CANCEL_SHEET)}
-        </Row>
+        </ShortcutRow>
       ) : (
         <Button
           label="Copy as a new activity"

@@ -1,13 +1,25 @@
 import {Card, ComparisonChart, ErrorNotice, FigureRow, Text} from '../../../../components';
 import {useFormatters} from '../../../../hooks/useFormatters';
+import {useMembership} from '../../../../hooks/useWorkspace';
 import {useActivityResults} from '../../../../services/api/activities';
+import {addDays, formatDateRange, getLocalDate} from '../../../../utils/dates';
 import {isPositive} from '../../../../utils/money';
 import {formatCount, formatPlural} from '../../../../utils/text';
 
 function OrdersChart({results: {buckets, bucketHours, orderCount}}) {
   const {formatInstant} = useFormatters();
+  const {company} = useMembership();
+
+  function formatBucket(start) {
+    if (bucketHours < 24) {
+      return formatInstant(start, 'dayAndTime');
+    }
+    const firstDate = getLocalDate(start, company);
+    return formatDateRange(firstDate, addDays(firstDate, bucketHours / 24 - 1));
+  }
+
   const points = buckets.map(({start, qty}) => ({
-    name: formatInstant(start, bucketHours < 24 ? 'dayAndTime' : 'date'),
+    name: formatBucket(start),
     axisLabel: formatInstant(start, bucketHours < 12 ? 'hour' : 'day'),
     value: qty,
     previousValue: 0,
@@ -36,7 +48,7 @@ export function ActivityResults({activityId}) {
   const figures = [
     {label: 'Income', text: results && formatMoney(results.income)},
     {label: 'Margin', text: results && formatMoney(results.grossProfit)},
-    {label: 'Owed to you', text: results && formatMoney(results.unsettledTotal), flex: 1.1},
+    {label: 'Owed to you', text: results && formatMoney(results.unsettledTotal)},
   ];
   return (
     <>

@@ -1,17 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {
-  ErrorNotice,
-  Notice,
-  QueryFallback,
-  Screen,
-  ScreenHeader,
-  StatusBadge,
-  SummaryBesideList,
-} from '../../../../components';
+import {ErrorNotice, Notice, ScreenHeader, StatusBadge, SummaryBesideList} from '../../../../components';
 import {retryDelivery, useActivity, useActivityMutation} from '../../../../services/api/activities';
 import {useLayout} from '../../../../theme';
 import {ConnectionBanner} from '../../../common/ConnectionBanner';
+import {ActivityFallback} from '../ActivityFallback';
 import {getActivityBadge, isRunning} from '../activityState';
 import {ActivityTerms} from '../ActivityTerms';
 import {OfferCard} from '../OfferCard';
@@ -28,7 +21,7 @@ function DeliveryNotice({activity: {id, status, lastError, nextAttemptAt}}) {
     const action = {label: 'Edit', onPress: () => navigation.replace('ActivityBuilder', {activityId: id})};
     return (
       <Notice
-        tone="danger"
+        tone={lastError ? 'danger' : 'primary'}
         message={lastError ? 'The online channel refused this activity' : 'This is a draft'}
         detail={lastError}
         action={action}
@@ -61,19 +54,15 @@ export function ActivityScreen({route}) {
   const {isDesktop} = useLayout();
   const query = useActivity(route.params.activityId);
   const activity = query.data;
-  const header = (
-    <ScreenHeader title="Activity">
-      {activity && <StatusBadge {...getActivityBadge(activity)} />}
-    </ScreenHeader>
-  );
   if (activity === undefined) {
-    return (
-      <Screen header={header}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
+    return <ActivityFallback title="Activity" query={query} />;
   }
 
+  const header = (
+    <ScreenHeader title="Activity">
+      <StatusBadge {...getActivityBadge(activity)} />
+    </ScreenHeader>
+  );
   const results = <ActivityResults activityId={activity.id} />;
   const summary = (
     <>

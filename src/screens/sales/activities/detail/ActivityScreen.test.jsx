@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {
+  buildInstantFromNow,
   connectChannel,
   createPublishedActivity,
   listReceivableRefs,
@@ -90,6 +91,14 @@ describe('without orders', () => {
     expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
     expect(screen.getByLabelText('Income: $0.00')).toBeOnTheScreen();
   });
+});
+
+test('a bar of several days is named by its date range', async () => {
+  await renderActivity({end: buildInstantFromNow(30 * 24)});
+
+  await channel.sendOrder(activity, {externalRef: 'WEB-1'});
+
+  expect(await screen.findByLabelText(/ – .*: Sold 1$/)).toBeOnTheScreen();
 });
 
 describe('with two orders', () => {
