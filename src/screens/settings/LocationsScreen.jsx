@@ -51,7 +51,12 @@ function LocationSheet({title, form, mutation, onClose, children}) {
 function StoreSheet({store, onClose}) {
   const options = buildEntityOptions(useMembership().warehouses);
   const form = useForm({
-    defaultValues: {id: store?.id, name: store?.name ?? '', warehouseId: store?.warehouseId ?? null},
+    defaultValues: {
+      id: store?.id,
+      name: store?.name ?? '',
+      warehouseId: store?.warehouseId ?? null,
+      receiptNote: store?.receiptNote ?? '',
+    },
   });
   return (
     <LocationSheet
@@ -66,6 +71,14 @@ function StoreSheet({store, onClose}) {
         label="Sells from"
         hint="Its sales come out of this warehouse. Changing it moves no stock."
         options={store ? options : [{value: null, label: 'A new warehouse of its own'}, ...options]}
+      />
+      <FormTextField
+        form={form}
+        name="receiptNote"
+        label="Receipt note (optional)"
+        hint="Shown on every receipt: your address, tax number or a thank-you."
+        maxLength={500}
+        multiline
       />
     </LocationSheet>
   );

@@ -128,6 +128,18 @@ describe('stores and warehouses', () => {
     expect(await screen.findByText('Supplies Harbor')).toBeOnTheScreen();
   });
 
+  test('a store takes a receipt note of several lines', async () => {
+    await pressButton(/^Sells from /);
+
+    await fillField('Receipt note (optional)', '12 Market Street\nThank you!');
+    await pressButton('Save');
+
+    await screen.findByText('Main store saved');
+    expect((await shop.owner.callApi('GET /stores')).items).toMatchObject([
+      {receiptNote: '12 Market Street\nThank you!'},
+    ]);
+  });
+
   test('a store can sell from a new warehouse', async () => {
     await saveLocation('Add warehouse', 'Depot');
     await waitUntilTextIsGone('Save');
