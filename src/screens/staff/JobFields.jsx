@@ -5,7 +5,7 @@ import {formatWeekday, ISO_WEEKDAYS, validateFactor} from './jobTerms';
 import {Columns, Field, FormField, FormTextField, Row, SegmentedControl, SelectField} from '../../components';
 import {useMembership} from '../../hooks/useWorkspace';
 import {useLayout} from '../../theme';
-import {parseAmount, parseQty} from '../../utils/numberInput';
+import {parseAmount, parsePositiveAmount, parseQty} from '../../utils/numberInput';
 import {ChoiceCell} from '../common/ChoiceCell';
 import {STAFF_ROLE_OPTIONS} from '../common/hiringLabels';
 import {buildEntityOptions} from '../common/labels';
@@ -83,11 +83,7 @@ export function WorkingTimeFields({form}) {
 export function PayFields({form}) {
   const {currencyDigits} = useMembership().company;
   const isSalaried = useWatch({control: form.control, name: 'payKind'}) === 'monthly';
-  const amountProps = {
-    form,
-    component: AmountField,
-    validate: text => parseAmount(text || '0', currencyDigits).error,
-  };
+  const amountProps = {form, component: AmountField};
   const factorProps = {
     form,
     inputMode: 'decimal',
@@ -95,15 +91,32 @@ export function PayFields({form}) {
     selectTextOnFocus: true,
     validate: validateFactor,
   };
+
+  function changePayKind(payKind) {
+    form.setValue('payKind', payKind, {shouldDirty: true});
+    // Beside a salary, the hourly rate is optional.
+    form.clearErrors('hourlyRate');
+  }
+
+  function validateHourlyRate(text) {
+    if (text.trim() !== '') {
+      return parseAmount(text, currencyDigits).error;
+    }
+    return isSalaried ? undefined : 'Enter the rate, or 0 for no pay.';
+  }
+
   return (
     <>
-      <FormField
-        form={form}
-        name="payKind"
-        component={SegmentedControl}
-        label="Kind of pay"
-        options={PAY_KIND_OPTIONS}
-      />
+      <Field label="Kind of pay">
+        <FormField
+          form={form}
+          name="payKind"
+          component={SegmentedControl}
+          label="Kind of pay"
+          options={PAY_KIND_OPTIONS}
+          onChange={changePayKind}
+        />
+      </Field>
       {isSalaried && (
         <FormTextField
           name="monthlySalary"
@@ -111,11 +124,17 @@ export function PayFields({form}) {
           label="Salary a month"
           hint="Overtime is paid only if you also set an hourly rate."
           {...amountProps}
-          validate={text => parseAmount(text, currencyDigits).error}
+          validate={text => parsePositiveAmount(text, currencyDigits).error}
         />
       )}
       <Columns>
-        <FormTextField name="hourlyRate" nextName="overtimeMultiplier" label="Hourly rate" {...amountProps} />
+        <FormTextField
+          name="hourlyRate"
+          nextName="overtimeMultiplier"
+          label="Hourly rate"
+          {...amountProps}
+          validate={validateHourlyRate}
+        />
         <FormTextField name="overtimeMultiplier" label="Overtime multiplier" prefix="×" {...factorProps} />
       </Columns>
       {!isSalaried && (

@@ -1,5 +1,5 @@
 import {addDays, formatLocalDate} from '../../utils/dates';
-import {formatAmountInput, parseAmount, parseQty} from '../../utils/numberInput';
+import {formatAmountInput, parseAmount, parsePositiveAmount, parseQty} from '../../utils/numberInput';
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const A_SUNDAY = '2023-01-01';
@@ -40,9 +40,9 @@ export function validateFactor(text) {
   return parseAmount(text, FACTOR_DIGITS).error && 'Enter a number such as 1.5.';
 }
 
-/** Convert the validated values of PayFields to the API's pay terms. A hidden field is left out. */
+/** Convert the validated values of PayFields to the API's pay terms. An amount that is 0, empty or hidden is null. */
 export function buildPayTerms(values, currencyDigits) {
-  const readAmount = text => parseAmount(text, currencyDigits).value ?? null;
+  const readAmount = text => parsePositiveAmount(text, currencyDigits).value ?? null;
   const isSalaried = values.payKind === 'monthly';
   return {
     hourlyRate: readAmount(values.hourlyRate),

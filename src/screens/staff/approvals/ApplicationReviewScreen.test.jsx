@@ -96,6 +96,7 @@ describe('personal data', () => {
       await pressButton(`Show ${label}`);
     }
     await screen.findByLabelText('Enlarge ID photo');
+    await fillField('Hourly rate', '17.50');
     await submitApproval();
     await pressControl('tab', 'Dashboard');
     await screen.findByLabelText('To approve: 0');
@@ -164,6 +165,22 @@ describe('approving', () => {
     });
   });
 
+  test('by the hour needs a rate', async () => {
+    await renderReview();
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText('Enter the rate, or 0 for no pay.')).toBeOnTheScreen();
+  });
+
+  test('at a rate of 0 sets no pay', async () => {
+    await renderReview();
+
+    await fillField('Hourly rate', '0');
+
+    expect((await submitApproval()).payRates).toMatchObject([{hourlyRate: null, monthlySalary: null}]);
+  });
+
   test('with a monthly salary needs its amount', async () => {
     await renderReview();
 
@@ -190,6 +207,7 @@ describe('approving', () => {
   ])('marks the field "%s" when the server refuses %s', async (label, text) => {
     await renderReview();
 
+    await fillField('Hourly rate', '17.50');
     await fillField(label, text);
     await pressButton('Approve');
 
