@@ -67,8 +67,10 @@ export function WelcomeFrame({title, subtitle, onBack, children}) {
 /** A question with its answer as a link, under a form. */
 export function FormFootnote({question, children}) {
   return (
-    <Row gap="xs" canWrap justify="center" style={styles.footnote}>
-      <Text>{question}</Text>
+    <Row gap="sm" canWrap justify="center" style={styles.footnote}>
+      <Text align="center" style={styles.question}>
+        {question}
+      </Text>
       {children}
     </Row>
   );
@@ -82,4 +84,5 @@ const styles = StyleSheet.create({
   titles: {marginVertical: spacing.sm},
   subtitle: {fontSize: 17, lineHeight: 24},
   footnote: {paddingVertical: spacing.lg},
+  question: {maxWidth: '100%'},
 });

@@ -19,10 +19,8 @@ export function Deadline({dueAt, caption}) {
   return (
     <Stack gap="md">
       <ProgressBar progress={1 - countDaysLeft(dueAt, nowMs) / (DELETION_PERIOD_DAYS + 1)} />
-      <Row gap="md">
-        <Stack flex={1}>
-          <Text variant="caption">{caption}</Text>
-        </Stack>
+      <Row gap="xs" canWrap justify="space-between">
+        <Text variant="caption">{caption}</Text>
         <Text variant="label" color="heading" isTabular>
           {describeDaysLeft(dueAt, nowMs)}
         </Text>

@@ -21,7 +21,7 @@ import {
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useAccount} from '../../../services/api/account';
 import {useOwnApplications, useWithdrawApplication} from '../../../services/api/applications';
-import {spacing} from '../../../theme';
+import {spacing, useLayout} from '../../../theme';
 import {formatLocalDate} from '../../../utils/dates';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {APPLICATION_BADGES, describePosition} from '../../common/hiringLabels';
@@ -98,6 +98,7 @@ function ClosedApplicationView({companyId}) {
 
 export function ApplicationStatusScreen({navigation, route}) {
   const {companyId} = route.params;
+  const {isDesktop} = useLayout();
   const query = useOwnApplications();
   const accountQuery = useAccount();
   const refreshStatus = () => Promise.all([query.refetch(), accountQuery.refetch()]);
@@ -122,26 +123,24 @@ export function ApplicationStatusScreen({navigation, route}) {
 
   const status = application.isHidden ? 'closed' : application.status;
   const {icon, tone, title, message} = STATUS_SUMMARIES[status];
-  const footer = (
-    <>
-      {status === 'rejected' && (
-        <Button
-          label="Correct and resend"
-          onPress={() => navigation.navigate('ApplicationCorrection', {companyId})}
-        />
+  const correctionButton = status === 'rejected' && (
+    <Button
+      label="Correct and resend"
+      onPress={() => navigation.navigate('ApplicationCorrection', {companyId})}
+    />
+  );
+  const withdrawalButton = (
+    <SheetButton
+      label="Withdraw application"
+      variant="destructive"
+      renderSheet={closeSheet => (
+        <WithdrawSheet application={application} onWithdrawn={finishWithdrawal} onClose={closeSheet} />
       )}
-      <SheetButton
-        label="Withdraw application"
-        variant="destructive"
-        renderSheet={closeSheet => (
-          <WithdrawSheet application={application} onWithdrawn={finishWithdrawal} onClose={closeSheet} />
-        )}
-      />
-    </>
+    />
   );
 
   return (
-    <Screen isNarrow header={header} footer={footer} onRefresh={refreshStatus}>
+    <Screen isNarrow header={header} footer={!isDesktop && correctionButton} onRefresh={refreshStatus}>
       <OfflineNotice activity="Checking for a decision" />
       <Stack gap="sm" align="center" role="status" aria-live="polite" style={{paddingVertical: spacing.md}}>
         <IconTile icon={icon} tone={tone} size={72} />
@@ -166,6 +165,8 @@ export function ApplicationStatusScreen({navigation, route}) {
           <DetailRow label="Bank account" value={application.bankAccount} />
         </RowGroup>
       )}
+      {isDesktop && correctionButton}
+      {withdrawalButton}
     </Screen>
   );
 }

@@ -84,7 +84,7 @@ function ApplicationReview({application, onRefresh}) {
   const decisionButtons = isPending && (
     <>
       <ErrorNotice error={submitError} onRetry={submitForm} />
-      <Row gap="md">
+      <Row gap="md" canWrap>
         <SheetButton
           label="Reject"
           variant="destructive"

@@ -125,7 +125,7 @@ function InviteCard({invite}) {
         </Text>
       </Stack>
       {isOpen && (
-        <Text variant="caption" color="primary" align="center" selectable>
+        <Text variant="caption" color="primary" align="center" selectable style={styles.texts}>
           {invite.link}
         </Text>
       )}

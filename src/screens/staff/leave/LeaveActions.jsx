@@ -53,7 +53,7 @@ export function LeaveActions({request: {id: leaveId, status, canDecide}, canCanc
   return (
     <>
       <ErrorNotice error={approve.error} onRetry={sendApproval} />
-      <Row gap="md">
+      <Row gap="md" canWrap>
         {canCancel && (
           <SheetButton
             label="Cancel request"
