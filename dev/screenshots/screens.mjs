@@ -1,11 +1,16 @@
-// The paths of the screens that each demo user can open. `{/list}` stands for the id of that list's first item.
+// The paths of the screens that each demo user can open. `{/list}` stands for the id of that list's first item,
+// and `{/list#field}` for another of its fields. The innermost placeholder is resolved first.
+const PLACEHOLDER = /\{([^#{}]+)(?:#(\w+))?\}/;
+
 const CASHIER_PATHS = [
   'dashboard',
   'sales',
+  'checkout',
   'sales/history',
   'receipts/{/sales}',
   'cash-up',
   'cash-up/drawer',
+  'drawers/{/cash-drawers?storeId={/stores}}',
   'sync',
   'staff',
   'shifts',
@@ -14,6 +19,7 @@ const CASHIER_PATHS = [
   'leave/new',
   'leave/{/leave}',
   'payslips',
+  'payslips/{/payslips#runId}',
   'profile',
   'stock',
   'products/{/products}',
@@ -32,6 +38,7 @@ const MANAGER_PATHS = [
   'schedule',
   'timesheets',
   'product-form',
+  'product-form/{/products}',
   'categories',
   'import',
   'reorder',
@@ -39,6 +46,7 @@ const MANAGER_PATHS = [
   'stock/count',
   'stock/transfer',
   'stock/damage',
+  'finance',
   'reports',
 ];
 
@@ -46,19 +54,21 @@ const OWNER_PATHS = [
   ...MANAGER_PATHS,
   'sales/activities',
   'new-activity',
-  'activities/{/activities}',
-  'activities/{/activities}/edit',
-  'approvals/{/entry-applications}',
+  'activities/{/activities?status=published}',
+  'activities/{/activities?status=draft}/edit',
+  'approvals/{/entry-applications?status=submitted}',
+  'approvals/{/entry-applications?status=rejected}',
   'invites',
   'invites/{/invite-codes}',
   'payroll',
   'payroll/{/payroll-runs}',
-  'finance',
   'finance/receivables',
   'finance/payables',
   'bills/{/payables}',
   'statement/sales',
+  'statement/payment_methods',
   'statement/products',
+  'statement/wages',
   'deletion-requests',
   'deletion-requests/{/deletion-requests}',
   'settings/company',
@@ -69,11 +79,43 @@ const OWNER_PATHS = [
   'settings/audit-log',
 ];
 
+const APPLICANT_PATHS = [
+  'welcome',
+  'join',
+  'create-company',
+  'application/{/me/entry-applications#companyId}',
+  'your-data',
+  'your-data/delete',
+];
+
+export const ROLES = ['owner', 'manager', 'cashier'];
+
 export const PATHS_BY_USER = {
   owner: OWNER_PATHS,
   manager: MANAGER_PATHS,
   cashier: CASHIER_PATHS,
-  applicant: ['welcome', 'join', 'create-company'],
+  applicant: APPLICANT_PATHS,
+  rejected: [...APPLICANT_PATHS, 'application/{/me/entry-applications#companyId}/correct'],
   leaving: ['deletion'],
-  anonymous: ['sign-in', 'sign-up', 'reset-password'],
+  anonymous: ['sign-in', 'sign-up', 'reset-password', 'join/K7RM4XWP'],
 };
+
+async function resolvePath(template, callApi) {
+  const [placeholder, listPath, fieldName = 'id'] = template.match(PLACEHOLDER) ?? [];
+  if (!placeholder) {
+    return template;
+  }
+  const [item] = (await callApi(listPath)).items;
+  return item && resolvePath(template.replace(placeholder, item[fieldName]), callApi);
+}
+
+/** Resolve to the file `name` and the `path` of each of `templates`, except those whose list is empty. */
+export async function resolveScreens(templates, callApi) {
+  const screens = await Promise.all(
+    templates.map(async template => ({
+      name: template.replace(/\{.+\}/, template.match(/status=(\w+)/)?.[1] ?? 'item').replaceAll('/', '-'),
+      path: await resolvePath(template, callApi),
+    })),
+  );
+  return screens.filter(screen => screen.path);
+}
