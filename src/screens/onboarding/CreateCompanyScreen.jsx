@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 
-import {LoadingView, QueryFallback, Skeleton, SubmitButton} from '../../components';
+import {QueryFallback, SubmitButton} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useCreateCompany, useLocaleOptions} from '../../services/api/companies';
 import {CompanyFields} from '../common/CompanyFields';
+import {FormSkeleton} from '../common/Skeletons';
 import {WelcomeFrame} from '../common/WelcomeFrame';
 
 function findDeviceTimezone(timezones) {
@@ -45,13 +46,6 @@ function CompanyForm({localeOptions}) {
 
 export function CreateCompanyScreen({navigation}) {
   const localeQuery = useLocaleOptions();
-  const skeleton = (
-    <LoadingView>
-      {[0, 1, 2, 3].map(index => (
-        <Skeleton key={index} height={72} />
-      ))}
-    </LoadingView>
-  );
   return (
     <WelcomeFrame
       title="Set up your shop"
@@ -60,7 +54,7 @@ export function CreateCompanyScreen({navigation}) {
       {localeQuery.data ? (
         <CompanyForm localeOptions={localeQuery.data} />
       ) : (
-        <QueryFallback query={localeQuery} skeleton={skeleton} />
+        <QueryFallback query={localeQuery} skeleton={<FormSkeleton />} />
       )}
     </WelcomeFrame>
   );

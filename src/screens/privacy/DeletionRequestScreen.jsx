@@ -19,6 +19,7 @@ import {spacing} from '../../theme';
 import {formatMinutes} from '../../utils/dates';
 import {getAccessibleData} from '../../utils/queries';
 import {OfflineNotice} from '../common/ConnectionBanner';
+import {DetailSkeleton} from '../common/Skeletons';
 
 const TITLE = 'Deletion request';
 
@@ -39,7 +40,7 @@ export function DeletionRequestScreen({route}) {
             message="It has been cancelled, so there’s nothing to erase."
           />
         ) : (
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
         )}
       </Screen>
     );

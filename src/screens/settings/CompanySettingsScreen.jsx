@@ -19,6 +19,7 @@ import {useLocaleOptions, useUpdateCompany} from '../../services/api/companies';
 import {useLayout} from '../../theme';
 import {CompanyFields} from '../common/CompanyFields';
 import {OfflineNotice} from '../common/ConnectionBanner';
+import {FormSkeleton} from '../common/Skeletons';
 
 export function CompanySettingsScreen({navigation}) {
   const {name, currency, timezone, payPeriod, payPeriodAnchorDate} = useMembership().company;
@@ -62,7 +63,7 @@ export function CompanySettingsScreen({navigation}) {
           {isDesktop && saveButton}
         </Card>
       ) : (
-        <QueryFallback query={localeQuery} />
+        <QueryFallback query={localeQuery} skeleton={<FormSkeleton />} />
       )}
       <Button
         label="Delete company"

@@ -31,6 +31,7 @@ import {getAccessibleData} from '../../../utils/queries';
 import {AuditRow} from '../../common/AuditRow';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {APPLICATION_BADGES} from '../../common/hiringLabels';
+import {DetailSkeleton} from '../../common/Skeletons';
 import {PayFields, PositionFields, WorkingTimeFields} from '../JobFields';
 import {buildPayTerms, buildPayValues, buildWorkingTime} from '../jobTerms';
 
@@ -123,7 +124,9 @@ function ApplicationReview({application, onRefresh}) {
 
   return (
     <Screen header={header} footer={!isDesktop && decisionButtons} onRefresh={onRefresh}>
-      <OfflineNotice activity="Deciding on an application" />
+      <OfflineNotice
+        activity={isPending ? 'Deciding on an application' : 'Opening their ID or bank account'}
+      />
       <SplitView start={<ApplicantSummary application={application} />} end={decision} />
       <DiscardGuard hasEdits={form.formState.isDirty && isPending} isSaved={approveApplication.isSuccess} />
     </Screen>
@@ -145,7 +148,7 @@ export function ApplicationReviewScreen({route}) {
           message="This application has been withdrawn, and its details are erased."
         />
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       )}
     </Screen>
   );

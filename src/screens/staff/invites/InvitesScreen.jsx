@@ -27,7 +27,7 @@ export function InvitesScreen({navigation}) {
   const header = (
     <>
       <ScreenHeader title="Invite codes">
-        <InviteButton label="New" aria-label="New invite" isSmall />
+        {query.data?.length !== 0 && <InviteButton label="New" aria-label="New invite" isSmall />}
       </ScreenHeader>
       <ConnectionBanner />
     </>

@@ -24,6 +24,7 @@ import {getAccessibleData} from '../../../utils/queries';
 import {formatTimeRange} from '../../../utils/shifts';
 import {joinParts} from '../../../utils/text';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {DetailSkeleton} from '../../common/Skeletons';
 import {PersonHeader} from '../PersonHeader';
 
 function ClashingShifts({shifts}) {
@@ -125,7 +126,11 @@ export function LeaveRequestScreen({route}) {
       header={header}
       footer={(canCancel || request?.canDecide) && <LeaveActions request={request} canCancel={canCancel} />}
       onRefresh={query.refetch}>
-      {request ? <LeaveDetails request={request} /> : <QueryFallback query={query} />}
+      {request ? (
+        <LeaveDetails request={request} />
+      ) : (
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      )}
     </Screen>
   );
 }

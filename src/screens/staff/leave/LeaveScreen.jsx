@@ -42,7 +42,7 @@ export function LeaveScreen({navigation}) {
           message={
             pendingLeaveCount > 0
               ? `${formatPlural(pendingLeaveCount, 'request')} for you to decide`
-              : 'Your team’s requests are all decided'
+              : 'Your team’s leave requests'
           }
           action={{label: 'View', onPress: () => navigation.navigate('Approvals')}}
         />

@@ -28,6 +28,7 @@ import {getAccessibleData} from '../../../utils/queries';
 import {joinParts} from '../../../utils/text';
 import {Amount, AmountRow} from '../../common/Amount';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {DetailSkeleton} from '../../common/Skeletons';
 import {useShareText} from '../../common/useShareText';
 import {LEAVE_TYPES} from '../leave/leaveLabels';
 
@@ -127,7 +128,11 @@ export function PayslipScreen({route}) {
   );
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      {payslip ? <Payslip payslip={payslip} /> : <QueryFallback query={query} />}
+      {payslip ? (
+        <Payslip payslip={payslip} />
+      ) : (
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      )}
     </Screen>
   );
 }

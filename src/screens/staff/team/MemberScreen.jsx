@@ -3,6 +3,7 @@ import {QueryFallback, Screen, ScreenHeader, StatusBadge} from '../../../compone
 import {useEmployee} from '../../../services/api/employees';
 import {getAccessibleData} from '../../../utils/queries';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
+import {DetailSkeleton} from '../../common/Skeletons';
 
 export function MemberScreen({route}) {
   const query = useEmployee(route.params.employeeId);
@@ -17,7 +18,11 @@ export function MemberScreen({route}) {
   );
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      {employee ? <EmployeeProfile key={employee.id} employee={employee} /> : <QueryFallback query={query} />}
+      {employee ? (
+        <EmployeeProfile key={employee.id} employee={employee} />
+      ) : (
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      )}
     </Screen>
   );
 }
