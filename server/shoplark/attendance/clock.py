@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shoplark.attendance.hours import get_overdue_time
 from shoplark.attendance.models import ClockEvent, ClockKind, PairingState, WorkPeriod
 from shoplark.attendance.periods import rebuild_work_periods
+from shoplark.attendance.reviews import request_review
 from shoplark.attendance.schemas import ClockState, CreateClockEventRequest, OpenPeriod
 from shoplark.attendance.time_records import load_time_records
 from shoplark.companies.queue_access import authorize_item
@@ -91,7 +92,8 @@ async def create_clock_event(
         sender_id=None if sender.user_id == author_id else sender.user_id,
     )
     await insert_entity(session, event)
-    await rebuild_work_periods(session, sender, person, event.at)
+    new_period_ids = await rebuild_work_periods(session, sender, person, event.at)
+    await request_review(session, sender, person, new_period_ids)
     return event
 
 

@@ -10,6 +10,7 @@ from shoplark.attendance.clock import find_open_period
 from shoplark.attendance.models import ClockCorrection, ClockEvent, ClockKind, PairingState, WorkPeriod
 from shoplark.attendance.pairing import MAX_CORRECTED_DURATION
 from shoplark.attendance.periods import derive_period_id, rebuild_work_periods
+from shoplark.attendance.reviews import resolve_review_requests
 from shoplark.attendance.schemas import CreateCorrectionRequest
 from shoplark.audit.models import AuditAction
 from shoplark.audit.service import record_action
@@ -55,6 +56,7 @@ async def create_correction(session: AsyncSession, member: Member, request: Crea
         )
     changed_times = [at for at in (request.start, period.at if period else None) if at is not None]
     await rebuild_work_periods(session, member, person, min(changed_times))
+    await resolve_review_requests(session, member, person)
 
     record_action(
         session, member, AuditAction.time_corrected, subject_id=request.id, person_id=person.user_id

@@ -82,10 +82,11 @@ async def find_rebuild_start(session: AsyncSession, employee_id: UUID, changed_f
 
 async def rebuild_work_periods(
     session: AsyncSession, member: Member, person: StaffMember, changed_from: datetime = EARLIEST_TIME
-) -> None:
+) -> list[UUID]:
     """Pair the events of `person`, whose lock the caller holds, and store the periods that differ.
 
     No event before `changed_from` may have been added or removed since the last call.
+    Return the ids of the new periods, except an open one.
     """
     start = await find_rebuild_start(session, person.id, changed_from)
     event_rows = await session.execute(
@@ -117,3 +118,4 @@ async def rebuild_work_periods(
     publish_event(
         session, EventType.clock_changed, Audience(company_id=member.company_id, store_id=person.store_id)
     )
+    return [row["id"] for row in new_rows if row["state"] is not PairingState.open]

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.companies.models import Membership
@@ -36,6 +37,11 @@ DECISION_NOTIFICATIONS = {
 }
 
 
+def match_approvers(person: StaffMember) -> ColumnElement[bool]:
+    """Match the Membership of each owner, and of each manager of the store of `person`."""
+    return OWNERS | ((Membership.role == Role.manager) & (Membership.store_id == person.store_id))
+
+
 async def create_leave(session: AsyncSession, member: Member, request: CreateLeaveRequest) -> None:
     person = await get_own_staff_member(session, member, lock=True)
     if stored_request := await session.get(LeaveRequest, request.id):
@@ -55,11 +61,10 @@ async def create_leave(session: AsyncSession, member: Member, request: CreateLea
             **dict(request),
         ),
     )
-    approvers = OWNERS | ((Membership.role == Role.manager) & (Membership.store_id == person.store_id))
     await notify_members(
         session,
         member.company_id,
-        approvers,
+        match_approvers(person),
         NotificationKind.leave_requested,
         subject_id=request.id,
         actor_id=member.user_id,

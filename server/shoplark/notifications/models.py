@@ -21,6 +21,7 @@ class NotificationKind(StrEnum):
     pay_changed = auto()
     ownership_received = auto()
     time_corrected = auto()
+    time_needs_review = auto()
     # The subject is a leave request.
     leave_requested = auto()
     leave_approved = auto()
