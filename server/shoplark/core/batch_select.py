@@ -9,6 +9,7 @@ from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, fu
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.pagination import AnySelect
+from shoplark.core.rows import list_named_rows
 from shoplark.core.schemas import Schema
 
 ModelT = TypeVar("ModelT", bound=Schema)
@@ -22,10 +23,7 @@ def match_ids(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnE
 
 async def fetch_models(session: AsyncSession, statement: AnySelect, model: type[ModelT]) -> list[ModelT]:
     """Return the rows of a `statement` whose column names are the field names of `model`."""
-    result = await session.execute(statement)
-    # `Row._asdict` would look the names up again for each row.
-    names = list(result.keys())
-    return [model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+    return [model.model_validate(row._asdict()) for row in list_named_rows(await session.execute(statement))]
 
 
 async def fetch_grouped_records(
