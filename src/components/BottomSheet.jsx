@@ -41,6 +41,7 @@ export function BottomSheet({title, footer, hasOwnList = false, onClose, childre
             isPhone ? [styles.sheet, {paddingBottom: insets.bottom}] : styles.dialog,
             hasOwnList && styles.tallPanel,
           ]}>
+          {/* A sheet that is opened from a header must not inherit the header's limit. */}
           <MaxFontScaleContext value={null}>
             <Row gap="md" justify="space-between" style={styles.header}>
               <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>

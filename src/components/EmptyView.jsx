@@ -45,11 +45,25 @@ export function NoResultsView({
   );
 }
 
+/** The server reports a malformed id in a path under that parameter's name, such as `payable_id`. */
+function isMissingRecord({status, fields = {}}) {
+  return status === 404 || Object.keys(fields).some(name => name.endsWith('_id'));
+}
+
 /** What a screen shows while `query` has no data: `skeleton`, or the error with Retry. */
 export function QueryFallback({query, skeleton = <ListSkeleton />}) {
   const {error, refetch} = query;
   if (!error) {
     return skeleton;
+  }
+  if (isMissingRecord(error)) {
+    return (
+      <EmptyView
+        icon="file-search-outline"
+        title="This couldn’t be loaded"
+        message="It may have been deleted, or the link may be incomplete."
+      />
+    );
   }
   const hasAnswer = error.status !== null;
   return (

@@ -77,8 +77,11 @@ export function DiscardSheet(props) {
   );
 }
 
-/** While `hasEdits`, asks before the screen is left. Once `isSaved`, calls `onLeave`, which by default goes back. */
-export function DiscardGuard({hasEdits, isSaved = false, onLeave}) {
+/**
+ * While `hasEdits`, asks before the screen is left, and calls any `onDiscard` if the user confirms.
+ * Once `isSaved`, calls `onLeave`, which by default goes back.
+ */
+export function DiscardGuard({hasEdits, isSaved = false, onDiscard, onLeave}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasEdits && !isSaved, ({data}) => setBlockedAction(data.action));
@@ -95,6 +98,7 @@ export function DiscardGuard({hasEdits, isSaved = false, onLeave}) {
       <DiscardSheet
         onConfirm={() => {
           setBlockedAction(null);
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }}
         onClose={() => setBlockedAction(null)}

@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  mainContent: {flexGrow: 1, flexShrink: 1, gap: 1},
+  // With `flexShrink` too, Yoga would ignore `flexBasis`, and the row would never wrap on a phone.
+  mainContent: {minWidth: 104, flexGrow: 1, gap: 1},
 });

@@ -3,7 +3,7 @@ import {Row, Stack} from './Layout';
 import {Text} from './Text';
 
 /** Names a `unit` of time, such as "week". `onStep` gets -1 for the previous one and 1 for the next. */
-export function RangeStepper({unit, title, subtitle, onStep}) {
+export function RangeStepper({unit, title, subtitle, canStepForward = true, onStep}) {
   return (
     <Row gap="md">
       <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
@@ -13,7 +13,12 @@ export function RangeStepper({unit, title, subtitle, onStep}) {
         </Text>
         {subtitle}
       </Stack>
-      <IconButton icon="chevron-right" label={`Next ${unit}`} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-right"
+        label={`Next ${unit}`}
+        disabled={!canStepForward}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }

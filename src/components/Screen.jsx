@@ -3,8 +3,12 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles, sizes, spacing, useLayout} from '../theme';
+import {MaxFontScaleContext} from './Text';
 import {useRefreshControl} from './useRefreshControl';
 import {useScrollToTopRequest} from './useScrollToTopRequest';
+
+// A header does not scroll, so its text grows less than the content's.
+const MAX_HEADER_FONT_SCALE = 1.4;
 
 /** True under a bottom tab bar, which already keeps clear of the home indicator. */
 export const HasTabBarContext = createContext(false);
@@ -32,7 +36,9 @@ export function Screen({header, footer, isNarrow = false, hasOwnList = false, on
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, safeArea]}>
       {header && (
-        <View style={[paddedColumn, styles.header, isDesktop && styles.desktopHeader]}>{header}</View>
+        <View style={[paddedColumn, styles.header, isDesktop && styles.desktopHeader]}>
+          <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{header}</MaxFontScaleContext>
+        </View>
       )}
       {hasOwnList ? (
         <View style={[column, styles.list]}>{children}</View>

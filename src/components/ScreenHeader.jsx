@@ -8,20 +8,10 @@ import {Icon} from './Icon';
 import {Row, Stack} from './Layout';
 import {OptionSheet} from './OptionSheet';
 import {SegmentedControl} from './SegmentedControl';
-import {MaxFontScaleContext, Text} from './Text';
+import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const DESKTOP_SEGMENT_WIDTH = 110;
-// A header does not scroll, so its text grows less than the content's.
-const MAX_FONT_SCALE = 1.4;
-
-function HeaderRow(rowProps) {
-  return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
-      <Row {...rowProps} />
-    </MaxFontScaleContext>
-  );
-}
 
 /** An action in a header. The desktop has room for its `label`, and for a `variant` other than 'secondary'. */
 export function HeaderButton({variant = 'secondary', ...buttonProps}) {
@@ -34,7 +24,7 @@ export function ScreenHeader({title, eyebrow, onBack, children}) {
   const navigation = useNavigation();
   const {isCompact, isDesktop} = useLayout();
   return (
-    <HeaderRow gap="md">
+    <Row gap="md">
       <IconButton icon="arrow-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
       <Stack flex={1} align="flex-start" justify="center" style={styles.innerTitles}>
         {eyebrow}
@@ -47,7 +37,7 @@ export function ScreenHeader({title, eyebrow, onBack, children}) {
         </Text>
       </Stack>
       {children}
-    </HeaderRow>
+    </Row>
   );
 }
 
@@ -61,7 +51,7 @@ export function TabHeader({eyebrow, title, segments, isBesidePanel = false, chil
   const isOneRow = isBesidePanel ? isWide : isDesktop;
   return (
     <>
-      <HeaderRow gap={isDesktop ? 'md' : 'sm'} canWrap={isOneRow}>
+      <Row gap={isDesktop ? 'md' : 'sm'} canWrap={isOneRow}>
         <Stack flex={1} align="flex-start" style={styles.titles}>
           {eyebrow}
           <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
@@ -74,7 +64,7 @@ export function TabHeader({eyebrow, title, segments, isBesidePanel = false, chil
           </View>
         )}
         {children}
-      </HeaderRow>
+      </Row>
       {segments && !isOneRow && <SegmentedControl {...segments} />}
     </>
   );

@@ -1,11 +1,11 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {TextInput, View} from 'react-native';
 
 import {createStyles, fonts, sizes, spacing, useTheme} from '../theme';
 import {IconButton} from './Button';
 import {Field, useFieldStyles} from './Field';
 import {Icon} from './Icon';
-import {Text} from './Text';
+import {MaxFontScaleContext, Text} from './Text';
 
 /**
  * A labeled text input. `prefix` is text, `icon` an icon name, and `accessory` an IconButton at the end.
@@ -26,6 +26,7 @@ export function TextField({
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const {colors, isDark} = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const stateStyle = error
     ? [fieldStyles.invalidFrame, isFocused && fieldStyles.focusedInvalidFrame]
@@ -43,6 +44,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}
