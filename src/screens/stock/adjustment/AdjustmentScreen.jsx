@@ -8,12 +8,14 @@ import {
   Card,
   DiscardGuard,
   EmptyView,
+  Notice,
   QueryFallback,
   Screen,
   ScreenHeader,
   showToast,
   SubmitButton,
 } from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useCatalog, usePermission} from '../../../hooks/useWorkspace';
 import {findProduct} from '../../../services/catalog/catalog';
@@ -25,6 +27,7 @@ import {AdjustmentLines} from './AdjustmentLines';
 import {CountReviewSheet} from './CountReviewSheet';
 import {useAdjustmentForm} from './useAdjustmentForm';
 import {useSaveAdjustment} from './useSaveAdjustment';
+import {useStoredCount} from './useStoredCount';
 import {WarehouseFields} from './WarehouseFields';
 
 /** Attach a refusal that names a product, such as "Only 3 left", to the quantity field of its line. */
@@ -52,6 +55,7 @@ function EarlierAttemptScreen({title}) {
 function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}) {
   const labels = ADJUSTMENT_KINDS[kind];
   const canAddBill = usePermission('manage_finance');
+  const {formatInstant} = useFormatters();
   const saveAdjustment = useSaveAdjustment();
   const linkedLines = decodeLinesParam(lines ?? productId).map(line => ({
     ...line,
@@ -63,6 +67,8 @@ function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}
     initialWarehouseId: warehouseId,
   });
   const {form} = adjustment;
+  const isStocktake = kind === 'count' && productId === undefined;
+  const {restoredStartedAt, removeStoredCount} = useStoredCount({form, catalog, isEnabled: isStocktake});
   const [step, setStep] = useState('editing');
 
   const submission = useFormSubmit(form, async values => {
@@ -70,6 +76,7 @@ function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}
       .catch(error => Promise.reject(attachErrorToLine(error, values.lines)))
       .finally(() => setStep('editing'));
     if (isSaved) {
+      removeStoredCount();
       showToast(labels.successMessage);
       setStep('saved');
     } else {
@@ -94,6 +101,13 @@ function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}
   return (
     <Screen isNarrow header={<ScreenHeader title={labels.title} />} footer={footer}>
       <OfflineNotice activity="Saving a stock change" />
+      {restoredStartedAt && (
+        <Notice
+          icon="history"
+          message="Your unfinished count is back"
+          detail={`You started it on ${formatInstant(restoredStartedAt, 'dayAndTime')}.`}
+        />
+      )}
       <Card gap="lg">
         <WarehouseFields form={form} isTransfer={kind === 'transfer'} />
         <ReasonField form={form} suggestions={labels.reasons} suggestionLayout="scroll" />
@@ -108,7 +122,11 @@ function AdjustmentForm({catalog, params: {kind, productId, lines, warehouseId}}
           onClose={() => setStep('editing')}
         />
       )}
-      <DiscardGuard hasEdits={form.formState.isDirty} isSaved={step === 'saved'} />
+      <DiscardGuard
+        hasEdits={form.formState.isDirty}
+        isSaved={step === 'saved'}
+        onDiscard={removeStoredCount}
+      />
     </Screen>
   );
 }

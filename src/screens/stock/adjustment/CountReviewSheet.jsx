@@ -11,7 +11,7 @@ export function CountReviewSheet({values, catalog, submission, onClose}) {
   const differences = values.lines
     .map(line => {
       const countedQty = parseQty(line.qty, {min: 0}).value;
-      const expectedQty = line.entry.expectedQtys[values.warehouseId];
+      const expectedQty = line.entry.expectedQtys[values.warehouseId] ?? 0;
       return {
         product: findProduct(catalog, line.productId),
         countedQty,
