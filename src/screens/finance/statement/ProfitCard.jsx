@@ -33,8 +33,9 @@ function ChangeBadge({value, previousValue}) {
 export function ProfitCard({statement: {income, grossProfit, previous, trend}}) {
   const {isDesktop} = useLayout();
   const {formatMoney, formatShortMoney} = useFormatters();
+  const hasIncome = trend.some(part => Number(part.income) !== 0 || Number(part.grossProfit) !== 0);
   return (
-    <Card gap="xl">
+    <Card gap={hasIncome ? 'xl' : 'md'}>
       <Stack>
         <Row canWrap gap="sm" justify="space-between">
           <Text variant="caption">Gross profit</Text>
@@ -43,21 +44,25 @@ export function ProfitCard({statement: {income, grossProfit, previous, trend}}) 
         <Figure>{formatMoney(grossProfit)}</Figure>
         <Text variant="caption">{`${formatMoney(previous.grossProfit)} in ${formatRange(previous)}`}</Text>
       </Stack>
-      <ComparisonChart
-        points={trend.map(part => ({
-          name: formatRange(part),
-          axisLabel: formatAxisLabel(part, trend),
-          value: part.grossProfit,
-          previousValue: part.income,
-        }))}
-        seriesName="Gross profit"
-        previousSeriesName="Income"
-        summary={`Gross profit of ${formatMoney(grossProfit)} on income of ${formatMoney(income)}`}
-        formatValue={formatMoney}
-        formatAxisValue={formatShortMoney}
-        maxAxisLabels={isDesktop ? 12 : 7}
-        height={isDesktop ? 170 : 110}
-      />
+      {hasIncome ? (
+        <ComparisonChart
+          points={trend.map(part => ({
+            name: formatRange(part),
+            axisLabel: formatAxisLabel(part, trend),
+            value: part.grossProfit,
+            previousValue: part.income,
+          }))}
+          seriesName="Gross profit"
+          previousSeriesName="Income"
+          summary={`Gross profit of ${formatMoney(grossProfit)} on income of ${formatMoney(income)}`}
+          formatValue={formatMoney}
+          formatAxisValue={formatShortMoney}
+          maxAxisLabels={isDesktop ? 12 : 7}
+          height={isDesktop ? 170 : 110}
+        />
+      ) : (
+        <Text color="textMuted">No income in this period.</Text>
+      )}
     </Card>
   );
 }

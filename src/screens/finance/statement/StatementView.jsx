@@ -8,6 +8,7 @@ import {StatementLines} from './StatementLines';
 import {
   IconTile,
   ListRow,
+  ListSkeleton,
   LoadingView,
   QueryFallback,
   RowGroup,
@@ -88,7 +89,7 @@ export function StatementView({segments}) {
         />
       }
       onRefresh={() => refetchQueryRoots(queryClient, [QUERY_ROOTS.finance])}>
-      <SplitView start={figures} end={details} />
+      <SplitView start={figures} end={query.isPending ? <ListSkeleton /> : details} />
     </Screen>
   );
 }
