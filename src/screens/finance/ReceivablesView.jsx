@@ -3,10 +3,12 @@ import {useState} from 'react';
 
 import {AgeingCard} from './AgeingCard';
 import {FinanceHeader} from './FinanceHeader';
+import {OwedRefundsCard} from './OwedRefundsCard';
 import {
   Button,
   CardList,
   EmptyView,
+  ErrorNotice,
   IconTile,
   QueryFallback,
   SummaryBesideList,
@@ -14,6 +16,7 @@ import {
 } from '../../components';
 import {useFormatters, useToday} from '../../hooks/useFormatters';
 import {useMembership} from '../../hooks/useWorkspace';
+import {useOwedRefunds} from '../../services/api/activities';
 import {useBalances, useReceivables} from '../../services/api/finance';
 import {countDaysBetween} from '../../utils/dateRanges';
 import {getLocalDate} from '../../utils/dates';
@@ -32,6 +35,11 @@ export function ReceivablesView({segments}) {
   const queryOptions = {enabled: useIsFocused()};
   const balancesQuery = useBalances(queryOptions);
   const query = useReceivables(queryOptions);
+  // Balances that an earlier release stored on the device have no `owedRefunds`.
+  const hasOwedRefunds = balancesQuery.data?.owedRefunds?.count > 0;
+  const refundsQuery = useOwedRefunds({enabled: queryOptions.enabled && hasOwedRefunds});
+  const refunds = hasOwedRefunds ? refundsQuery.data?.items : [];
+  const canSettle = Boolean(query.data && refunds) && query.data.length + refunds.length > 0;
   const [isSettling, setIsSettling] = useState(false);
   const formatAge = order => {
     const dayCount = countDaysBetween(getLocalDate(order.at, company), today);
@@ -55,14 +63,18 @@ export function ReceivablesView({segments}) {
   const summary = (
     <>
       <AgeingCard
-        title="Owed to you"
+        title={hasOwedRefunds ? 'Orders not paid out' : 'Owed to you'}
         query={balancesQuery}
         name="receivables"
         describeBracket={bracket =>
           bracket === 'current' ? 'From today' : `${bracket.replace('over', 'Over')} days old`
         }
       />
-      {query.data?.length > 0 && (
+      {hasOwedRefunds && <OwedRefundsCard balances={balancesQuery.data} />}
+      {refundsQuery.isLoadingError && (
+        <ErrorNotice error={refundsQuery.error} onRetry={refundsQuery.refetch} />
+      )}
+      {canSettle && (
         <Button label="Record a payout" icon="bank-transfer-in" onPress={() => setIsSettling(true)} />
       )}
     </>
@@ -93,12 +105,13 @@ export function ReceivablesView({segments}) {
         )}
         onPressItem={order => navigation.navigate('Receipt', {saleId: order.id})}
         emptyView={query.data ? emptyView : <QueryFallback query={query} />}
-        onRefresh={() => Promise.all([query.refetch(), balancesQuery.refetch()])}
+        onRefresh={() => Promise.all([query.refetch(), balancesQuery.refetch(), refundsQuery.refetch()])}
         pagedQuery={query}
       />
       {isSettling && (
         <SettlementSheet
           orders={query.data.slice(0, MAX_PAYOUT_ORDERS)}
+          refunds={refunds}
           hasMore={query.hasNextPage || query.data.length > MAX_PAYOUT_ORDERS}
           onClose={() => setIsSettling(false)}
         />

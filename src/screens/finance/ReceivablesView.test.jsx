@@ -78,16 +78,29 @@ test('a payout of one order is sent with the chosen date', async () => {
   expect(getLocalDate(settledAt, shop.company)).toBe(addDays(lastMonth.from, 14));
 });
 
-test('a fee added after a lost response is reported as not applied', async () => {
+test('a fee added after a lost response is booked on the settled orders', async () => {
   await startPayout();
   await submitWithLostResponse('Mark as settled', SETTLEMENT_ROUTE);
 
   await fillField('Fee kept by the channel', '2');
   await pressButton('Mark as settled');
 
-  expect(
-    await screen.findByText('2 orders were already settled. The earlier date and fee stay.'),
-  ).toBeOnTheScreen();
+  await screen.findByText('2 orders were already settled. The earlier date and any earlier fee stay.');
+  await pressControl('radio', 'Statement');
+  expect(await screen.findByLabelText('Channel fees: −$2.00')).toBeOnTheScreen();
+});
+
+test('balances without the refund fields show the total of the orders', async () => {
+  network.interceptRoute('GET /balances', async request => {
+    const {receivables, payables} = await (await directFetch(request)).json();
+    return Response.json({receivables, payables});
+  });
+  await renderReceivables();
+  await screen.findByText('Owed to you');
+
+  await pressControl('radio', 'Statement');
+
+  expect(await screen.findByLabelText('Owed to you now: $48.00, 2 online orders')).toBeOnTheScreen();
 });
 
 test('a total that fails to load offers Retry', async () => {

@@ -88,6 +88,11 @@ export function listActivityReceivables(http, {activityId}) {
   return http.get(`${buildPath(activityId)}/receivables`, {limit: MAX_PAGE_SIZE});
 }
 
+/** @returns {Promise<Schemas['Page_OwedRefundResponse_']>} */
+export function listOwedRefunds(http) {
+  return http.get('/owed-refunds', {limit: MAX_PAGE_SIZE});
+}
+
 /** @returns {Promise<Schemas['Page_RefusedOrderResponse_']>} */
 export function listRefusedOrders(http, {activityId, ...params}) {
   return http.get(`${buildPath(activityId)}/refused-orders`, params);
@@ -124,6 +129,10 @@ export function useActivityOrders(activityId) {
 
 export function useActivityReceivables(activityId) {
   return useApiQuery([QUERY_ROOTS.activities, 'receivables'], listActivityReceivables, {activityId});
+}
+
+export function useOwedRefunds(options) {
+  return useApiQuery([QUERY_ROOTS.finance, 'owedRefunds'], listOwedRefunds, {}, options);
 }
 
 export function useRefusedOrders(activityId) {

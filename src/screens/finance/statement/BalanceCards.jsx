@@ -26,14 +26,19 @@ export function BalanceCards({onOpen}) {
   if (data === undefined) {
     return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton height={92} />;
   }
-  const {receivables, payables} = data;
+  // Balances that an earlier release stored on the device have no `owedRefunds` or `netReceivable`.
+  const {receivables, owedRefunds, netReceivable = receivables.total, payables} = data;
   const overdueCount = payables.count - payables.ageing.find(({bracket}) => bracket === 'current').count;
   return (
     <Columns>
       <BalanceCard
         label="Owed to you now"
-        total={receivables.total}
-        detail={formatPlural(receivables.count, 'online order')}
+        total={netReceivable}
+        detail={
+          owedRefunds?.count > 0
+            ? `${formatPlural(receivables.count, 'order')}, ${formatPlural(owedRefunds.count, 'refund')}`
+            : formatPlural(receivables.count, 'online order')
+        }
         onPress={() => onOpen('receivables')}
       />
       <BalanceCard
