@@ -37,7 +37,10 @@ async def fetch_grouped_records(
 
     A group arrives as one row of arrays, which takes about half the CPU time of a result row for each record.
     """
-    rows = await session.execute(
+    await session.flush()
+    # A result of `session.execute` would keep the arrays in a reference cycle until a garbage collection.
+    connection = await session.connection()
+    rows = await connection.execute(
         select(group_by, *map(func.array_agg, columns)).where(*conditions).group_by(group_by)
     )
     return defaultdict(list, {key: sorted(map(build_record, *arrays)) for key, *arrays in rows})
