@@ -1,5 +1,6 @@
 """Writes a report as CSV in batches, so that neither memory nor a slow download holds up the server."""
 
+import asyncio
 import csv
 import io
 from collections.abc import AsyncIterator, Callable, Iterable, Sequence
@@ -70,6 +71,13 @@ async def stream_report(session_factory: SessionFactory, report: Report) -> Asyn
 
 
 async def fetch_batch(session_factory: SessionFactory, statement: AnySelect) -> Sequence[AnyRow]:
+    # After a disconnect Starlette cancels every await, also those that discard an interrupted connection.
+    return await asyncio.shield(execute_in_own_transaction(session_factory, statement))
+
+
+async def execute_in_own_transaction(
+    session_factory: SessionFactory, statement: AnySelect
+) -> Sequence[AnyRow]:
     async with begin_transaction(session_factory) as session:
         await session.execute(SET_READ_PLANNING)
         result = await (await session.connection()).execute(statement)
