@@ -10,14 +10,12 @@ from shoplark.catalog.schemas import (
     SaveTaxRateRequest,
     TaxRateResponse,
 )
-from shoplark.companies.access import require_permission
+from shoplark.companies.access import CompanyManager, require_permission
 from shoplark.core.database import DatabaseSession
 from shoplark.core.pagination import Page, PageQuery
 from shoplark.core.permissions import Member, Permission
 
 router = APIRouter(tags=["catalog"])
-
-CompanyManager = Annotated[Member, require_permission(Permission.manage_company)]
 
 
 @router.get("/tax-rates")

@@ -4,7 +4,7 @@ import asyncpg
 
 from shoplark.core.database import connect_to_database
 
-REQUIRED_REVISION = "0006"
+REQUIRED_REVISION = "0007"
 
 
 class UnmigratedDatabaseError(RuntimeError):

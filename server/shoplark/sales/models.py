@@ -63,6 +63,7 @@ class Sale(CompanyEntity):
             postgresql_where=text("has_price_mismatch OR sender_id IS NOT NULL"),
         ),
         build_company_foreign_key("activity_id", "activities"),
+        Index("ix_sales_activity", "activity_id", postgresql_where=text("activity_id IS NOT NULL")),
         Index(
             "uq_sales_external_ref",
             "company_id",
