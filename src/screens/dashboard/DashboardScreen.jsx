@@ -1,27 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 
-import {BestSellers} from './BestSellers';
+import {DashboardFigures} from './DashboardFigures';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {DeletionNotices} from './DeletionNotices';
-import {LatestSales} from './LatestSales';
-import {NegativeStockAlerts} from './NegativeStockAlerts';
-import {OnboardingChecklist} from './OnboardingChecklist';
-import {RevenueCard} from './RevenueCard';
-import {SalesChart, SalesChartCard} from './SalesChart';
-import {StatCards} from './StatCards';
-import {WagesCard} from './WagesCard';
-import {
-  Button,
-  Columns,
-  IconButton,
-  QueryFallback,
-  Row,
-  ScopePicker,
-  Screen,
-  Stack,
-  TabHeader,
-} from '../../components';
+import {Button, IconButton, QueryFallback, ScopePicker, Screen, TabHeader} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useToday} from '../../hooks/useFormatters';
 import {useOpenTab} from '../../hooks/useOpenTab';
@@ -39,84 +22,6 @@ const PERIOD_OPTIONS = [
   {value: 'week', label: 'Week'},
   {value: 'month', label: 'Month'},
 ];
-
-function PhoneFigures({dashboard, store, isCurrent, canSeeWages}) {
-  return (
-    <>
-      <Stack gap="md">
-        <RevenueCard dashboard={dashboard} isCurrent={isCurrent}>
-          {dashboard.onboarding.hasSales && (
-            <SalesChart dashboard={dashboard} background="fill" height={64} />
-          )}
-        </RevenueCard>
-        <StatCards dashboard={dashboard} store={store} />
-        <OnboardingChecklist progress={dashboard.onboarding} />
-        <ClockCard isCompact />
-        {canSeeWages && <WagesCard dashboard={dashboard} store={store} />}
-      </Stack>
-      <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
-      <LatestSales sales={dashboard.latestSales} />
-      <BestSellers products={dashboard.bestSellers} />
-    </>
-  );
-}
-
-/** For a tablet, or a desktop window that is too narrow for five cards in a row. */
-function MediumFigures({dashboard, store, isCurrent, canSeeWages}) {
-  return (
-    <>
-      <RevenueCard dashboard={dashboard} isCurrent={isCurrent}>
-        {dashboard.onboarding.hasSales && <SalesChart dashboard={dashboard} background="fill" height={110} />}
-      </RevenueCard>
-      <StatCards dashboard={dashboard} store={store} />
-      <Columns gap="lg">
-        <ClockCard isCompact />
-        {canSeeWages && <WagesCard dashboard={dashboard} store={store} />}
-      </Columns>
-      <OnboardingChecklist progress={dashboard.onboarding} />
-      <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
-      <Columns gap="lg">
-        <LatestSales sales={dashboard.latestSales} />
-        <BestSellers products={dashboard.bestSellers} />
-      </Columns>
-    </>
-  );
-}
-
-function WideFigures({dashboard, store, isCurrent, canSeeWages}) {
-  return (
-    <>
-      <StatCards dashboard={dashboard} store={store}>
-        <RevenueCard dashboard={dashboard} isCurrent={isCurrent} />
-      </StatCards>
-      <Columns gap="lg">
-        <ClockCard isCompact />
-        {canSeeWages && <WagesCard dashboard={dashboard} store={store} />}
-      </Columns>
-      <OnboardingChecklist progress={dashboard.onboarding} />
-      <NegativeStockAlerts alerts={dashboard.negativeStockAlerts} />
-      {dashboard.onboarding.hasSales && (
-        <Row gap="lg" align="stretch">
-          <Stack flex={2}>
-            <SalesChartCard dashboard={dashboard} />
-          </Stack>
-          <Stack flex={1}>
-            <BestSellers products={dashboard.bestSellers} />
-          </Stack>
-        </Row>
-      )}
-      <LatestSales sales={dashboard.latestSales} />
-    </>
-  );
-}
-
-function Figures(props) {
-  const {isPhone, isWide} = useLayout();
-  if (isPhone) {
-    return <PhoneFigures {...props} />;
-  }
-  return isWide ? <WideFigures {...props} /> : <MediumFigures {...props} />;
-}
 
 export const DashboardScreen = observer(function DashboardScreen({navigation, route}) {
   const {isDesktop} = useLayout();
@@ -171,7 +76,7 @@ export const DashboardScreen = observer(function DashboardScreen({navigation, ro
     <Screen header={header} onRefresh={query.refetch}>
       <DeletionNotices />
       {query.data ? (
-        <Figures
+        <DashboardFigures
           dashboard={query.data}
           store={store}
           isCurrent={isLive && !query.isError}

@@ -2,21 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 
 import {IconTile, ListRow, StatusBadge} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useMembership} from '../../hooks/useWorkspace';
 import {useAccount} from '../../services/api/account';
 import {useServerOffsetMs} from '../../services/api/attendance';
-import {buildQueuedSale} from '../../utils/receipt';
 import {joinParts} from '../../utils/text';
 import {SaleRow} from '../common/SaleRows';
+import {useQueuedSaleBuilder} from '../common/useQueuedSales';
 
 function QueuedSaleRow({item}) {
   const navigation = useNavigation();
-  const {company, stores} = useMembership();
-  const account = useAccount().data;
+  const buildSale = useQueuedSaleBuilder();
   const {formatInstant} = useFormatters();
   return (
     <SaleRow
-      sale={buildQueuedSale(item, {company, stores, account})}
+      sale={buildSale(item)}
       subtitle={formatInstant(item.occurredAt, 'dayAndTime')}
       onPress={() => navigation.navigate('Receipt', {saleId: item.id})}
     />

@@ -22,7 +22,7 @@ const BARCODE_PATTERN = /^\d{8,}$/;
 export function ProductFinder({ref, catalog, products, search, onSearchChange, onFindProduct}) {
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
-  const {isDesktop, isPhone} = useLayout();
+  const {isPhone, isWide} = useLayout();
   const {KeyboardScanner} = usePlatform();
   const canCreateProducts = usePermission('manage_products');
   const camera = useCameraScanner();
@@ -32,6 +32,9 @@ export function ProductFinder({ref, catalog, products, search, onSearchChange, o
   function dismissNotices() {
     setOutcome(null);
     setScannedCode(null);
+    if (camera.isDenied) {
+      camera.closeScanner();
+    }
   }
 
   useImperativeHandle(ref, () => ({dismissNotices}));
@@ -101,7 +104,7 @@ export function ProductFinder({ref, catalog, products, search, onSearchChange, o
           <Stack flex={1}>
             <SearchField
               label="Search products"
-              placeholder={isDesktop ? 'Type or scan a name or SKU, then press Enter' : 'Name or SKU'}
+              placeholder={isWide ? 'Type or scan a name or SKU, then press Enter' : 'Name or SKU'}
               value={search}
               {...scanInputProps}
             />

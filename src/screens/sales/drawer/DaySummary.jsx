@@ -29,7 +29,7 @@ import {
 import {useFormatters, useToday} from '../../../hooks/useFormatters';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useDaySummary} from '../../../services/api/cashDrawers';
-import {radii} from '../../../theme';
+import {radii, useLayout} from '../../../theme';
 import {addDays, formatRelativeDay, parseLocalDate} from '../../../utils/dates';
 import {isPositive} from '../../../utils/money';
 import {formatPlural, joinCounts, joinParts} from '../../../utils/text';
@@ -125,6 +125,7 @@ function SummaryBreakdowns({summary: {payments, cashiers}}) {
 export function DaySummary({header, store}) {
   const navigation = useNavigation();
   const {company} = useMembership();
+  const {isDesktop} = useLayout();
   const today = useToday();
   const date = parseLocalDate(useRoute().params?.date) ?? today;
   const query = useDaySummary({storeId: store.id, date});
@@ -154,7 +155,7 @@ export function DaySummary({header, store}) {
     </>
   );
   return (
-    <Screen header={header} onRefresh={query.refetch}>
+    <Screen isNarrow={!isDesktop} header={header} onRefresh={query.refetch}>
       <SplitView start={totals} end={summary && <SummaryBreakdowns summary={summary} />} />
     </Screen>
   );

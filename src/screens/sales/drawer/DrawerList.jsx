@@ -20,6 +20,7 @@ import {useCashDrawers} from '../../../services/api/cashDrawers';
 import {updateStore} from '../../../services/api/companies';
 import {QUERY_ROOTS} from '../../../services/api/queryKeys';
 import {useApiMutation} from '../../../services/api/useApiMutation';
+import {useLayout} from '../../../theme';
 
 function DrawerSetting({store}) {
   const saveStore = useApiMutation(updateStore, [QUERY_ROOTS.account]);
@@ -38,6 +39,7 @@ function DrawerSetting({store}) {
 export function DrawerList({header, store}) {
   const navigation = useNavigation();
   const {formatInstant, formatMoney} = useFormatters();
+  const {isDesktop} = useLayout();
   const isOwner = usePermission('manage_company');
   const query = useCashDrawers(store.id);
 
@@ -68,7 +70,7 @@ export function DrawerList({header, store}) {
       : 'The owner can turn on cash counts for this store.';
 
   return (
-    <Screen hasOwnList header={header}>
+    <Screen isNarrow={!isDesktop} hasOwnList header={header}>
       <CardList
         header={
           <>
