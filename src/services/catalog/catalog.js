@@ -50,9 +50,13 @@ export function createIncrementalSearch(products) {
   let previous = {text: '', matches: products};
   return function findMatches(search) {
     const text = normalizeSearchText(search);
-    const candidates = text.startsWith(previous.text) ? previous.matches : products;
-    previous = {text, matches: searchProducts(candidates, search)};
-    return previous.matches;
+    // The previous matches already contain every word before the previous search's last one.
+    const newWords = text.slice(previous.text.lastIndexOf(' ') + 1);
+    const matches = text.startsWith(previous.text)
+      ? searchProducts(previous.matches, newWords)
+      : searchProducts(products, text);
+    previous = {text, matches};
+    return matches;
   };
 }
 

@@ -29,6 +29,8 @@ test.each([
 
 test.each([
   ['extends', 'o', 'oolong t', [OOLONG]],
+  ['adds a word to', 'sku ', 'sku creme', [DESSERT]],
+  ['lengthens the last word of', 'sku l', 'sku lon', [OOLONG]],
   ['shortens', 'sku-2', 'sku', [DESSERT, OOLONG]],
   ['replaces', 'oolong', 'creme', [DESSERT]],
 ])('an incremental search that %s the previous one finds every match', (_verb, first, second, expected) => {
