@@ -19,7 +19,7 @@ test('a day with tax, a split payment and a refund closes on the expected cash',
     await app.pressButton('Open it');
     await app.fillField('Cash in the drawer now', '100');
     await app.pressButton('Start with this');
-    await expect(app.getText('$100.00 expected')).toBeVisible();
+    await expect(app.getControl('button', /\$100\.00.*Open/)).toBeVisible();
   });
 
   await test.step('sell for card and cash', async () => {

@@ -114,5 +114,7 @@ test('a queued sale is booked at the price charged, and flagged if that differs'
   await pressControl('radio', 'History');
   await pressButton(/Flagged/);
 
-  expect(await screen.findByText('Oolong Tin: charged $14.00, listed at $15.00')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Oolong Tin: charged $14.00, listed at $15.00 when it synced'),
+  ).toBeOnTheScreen();
 });
