@@ -3,8 +3,6 @@ import {StyleSheet} from 'react-native';
 import {Button} from './Button';
 import {IconTile} from './Icon';
 import {Row, Stack} from './Layout';
-import {describeError} from './Notice';
-import {ListSkeleton} from './Skeleton';
 import {Text} from './Text';
 
 /** An illustration, a sentence and what to do next (`children`). `sideIcons` is a pair that flanks `icon`. */
@@ -41,38 +39,6 @@ export function NoResultsView({
   return (
     <EmptyView icon="magnify" title="No results" message={message}>
       <Button label={clearLabel} variant="secondary" onPress={onClear} />
-    </EmptyView>
-  );
-}
-
-/** The server reports a malformed id in a path under that parameter's name, such as `payable_id`. */
-function isMissingRecord({status, fields = {}}) {
-  return status === 404 || Object.keys(fields).some(name => name.endsWith('_id'));
-}
-
-/** What a screen shows while `query` has no data: `skeleton`, or the error with Retry. */
-export function QueryFallback({query, skeleton = <ListSkeleton />}) {
-  const {error, refetch} = query;
-  if (!error) {
-    return skeleton;
-  }
-  if (isMissingRecord(error)) {
-    return (
-      <EmptyView
-        icon="file-search-outline"
-        title="This couldn’t be loaded"
-        message="It may have been deleted, or the link may be incomplete."
-      />
-    );
-  }
-  const hasAnswer = error.status !== null;
-  return (
-    <EmptyView
-      icon={hasAnswer ? 'alert-circle-outline' : 'cloud-off-outline'}
-      tone="warning"
-      title={hasAnswer ? 'This couldn’t be loaded' : error.message}
-      message={hasAnswer ? describeError(error) : 'Check your connection, then try again.'}>
-      <Button label="Retry" icon="refresh" onPress={refetch} />
     </EmptyView>
   );
 }

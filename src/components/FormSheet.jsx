@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
 
-import {BottomSheet, ConfirmActions, ConfirmSheet} from './BottomSheet';
+import {BottomSheet, ConfirmActions} from './BottomSheet';
 import {Button} from './Button';
 import {SubmitButton} from './Form';
 import {ErrorNotice, Notice} from './Notice';
@@ -52,27 +52,4 @@ export function FormSheet({
       {children}
     </BottomSheet>
   );
-}
-
-/** A `component`, by default a Button, that opens the sheet which `renderSheet(closeSheet)` returns. */
-export function SheetButton({component: Component = Button, renderSheet, ...props}) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Component onPress={() => setIsOpen(true)} {...props} />
-      {isOpen && renderSheet(() => setIsOpen(false))}
-    </>
-  );
-}
-
-/** A ConfirmSheet that runs the async `onConfirm`, shows its failure, and closes when it succeeds. */
-export function ActionSheet({onConfirm, ...sheetProps}) {
-  const [state, setState] = useState({isLoading: false, error: null});
-
-  function runAction() {
-    setState({isLoading: true, error: null});
-    onConfirm().then(sheetProps.onClose, error => setState({isLoading: false, error}));
-  }
-
-  return <ConfirmSheet {...state} onConfirm={runAction} {...sheetProps} />;
 }

@@ -2,8 +2,9 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
 import {Modal} from 'react-native';
 
+import {ActionSheet} from './ActionSheet';
 import {FormTextField} from './Form';
-import {ActionSheet, FormSheet} from './FormSheet';
+import {FormSheet} from './FormSheet';
 import {useFormSubmit} from '../hooks/useFormSubmit';
 import {fillField, pressButton} from '../testing/renderApp';
 

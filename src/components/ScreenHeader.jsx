@@ -1,15 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {sizes, spacing, useLayout} from '../theme';
+import {sizes, useLayout} from '../theme';
 import {Button, IconButton} from './Button';
-import {Icon} from './Icon';
 import {Row, Stack} from './Layout';
-import {OptionSheet} from './OptionSheet';
 import {SegmentedControl} from './SegmentedControl';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 const DESKTOP_SEGMENT_WIDTH = 110;
 
@@ -70,53 +66,9 @@ export function TabHeader({eyebrow, title, segments, isBesidePanel = false, chil
   );
 }
 
-/** An eyebrow that names the selected one of `options`, and lets the user change it if there are several. */
-export function ScopePicker({label, prefix = '', options, value, onChange}) {
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = (options.find(option => option.value === value) ?? options[0]).label;
-  const caption = (
-    <Text variant="caption" numberOfLines={1}>
-      {prefix + selectedLabel}
-    </Text>
-  );
-  if (options.length === 1) {
-    return caption;
-  }
-  return (
-    <>
-      <Touchable
-        aria-label={`${label}: ${selectedLabel}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.scopeButton}>
-        {caption}
-        <Icon name="chevron-down" size={16} color="textMuted" />
-      </Touchable>
-      {isOpen && (
-        <OptionSheet
-          title={label}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   titles: {minWidth: 120},
   innerTitles: {minHeight: sizes.touchTarget},
-  // The scope button's touch target reaches down over the title.
+  // A ScopePicker's touch target reaches down over the title.
   title: {maxWidth: '100%', pointerEvents: 'none'},
-  scopeButton: {
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingBottom: 26,
-    marginBottom: -26,
-    borderRadius: spacing.sm,
-  },
 });

@@ -32,8 +32,11 @@ function describeStock({qty, daysLeft}) {
   if (qty <= 0) {
     return 'Out of stock';
   }
-  const duration = daysLeft === 0 ? 'less than a day' : `about ${formatPlural(daysLeft ?? 0, 'day')}`;
-  return `${formatCount(qty)} left · ${daysLeft === null ? 'no recent sales' : duration}`;
+  if (daysLeft === null) {
+    return `${formatCount(qty)} left · no recent sales`;
+  }
+  const duration = daysLeft === 0 ? 'less than a day' : `about ${formatPlural(daysLeft, 'day')}`;
+  return `${formatCount(qty)} left · ${duration}`;
 }
 
 export const ReorderScreen = observer(function ReorderScreen({navigation}) {

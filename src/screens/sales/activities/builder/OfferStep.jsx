@@ -1,5 +1,4 @@
 import {
-  Button,
   Field,
   FormField,
   FormTextField,
@@ -59,7 +58,6 @@ function ItemsField({value: items, onChange, error}) {
     <Field label="What one order contains" error={error}>
       {items.length > 0 && <RowGroup>{items.map(renderItem)}</RowGroup>}
       <SheetButton
-        component={Button}
         label="Choose products"
         icon="format-list-checks"
         variant="secondary"

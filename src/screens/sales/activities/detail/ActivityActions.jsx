@@ -57,11 +57,13 @@ function TermsSheet({activity, onClose}) {
 }
 
 function ClosingSheet({activity, sendRequest, successMessage, ...sheetProps}) {
-  const close = useActivityMutation(sendRequest);
+  const closeActivity = useActivityMutation(sendRequest);
   return (
     <ActionSheet
       cancelLabel="Keep selling"
-      onConfirm={() => close.mutateAsync({activityId: activity.id}).then(() => showToast(successMessage))}
+      onConfirm={() =>
+        closeActivity.mutateAsync({activityId: activity.id}).then(() => showToast(successMessage))
+      }
       {...sheetProps}
     />
   );

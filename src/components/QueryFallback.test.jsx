@@ -1,6 +1,6 @@
 import {render, screen} from '@testing-library/react-native';
 
-import {QueryFallback} from './EmptyView';
+import {QueryFallback} from './QueryFallback';
 import {ApiError} from '../services/api/ApiError';
 
 function renderFailure(errorFields) {
