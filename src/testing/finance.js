@@ -2,14 +2,13 @@
 import {randomUUID} from 'node:crypto';
 
 import {connectChannel, createPublishedActivity} from './activities';
-import {createShop} from './shop';
-import {addDays, getLocalDate} from '../utils/dates';
+import {createNoonShop, getToday} from './timeAndPay';
+import {addDays} from '../utils/dates';
 
-/** Resolve to a shop with its date as `today`. It is about noon there, so the date outlasts the test. */
+/** Like `createNoonShop`, with the shop's date as `today`. */
 export async function createMiddayShop() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  const shop = await createShop({timezone: `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`});
-  return {...shop, today: getLocalDate(Date.now(), shop.company)};
+  const shop = await createNoonShop();
+  return {...shop, today: getToday(shop)};
 }
 
 /** Resolve to a bill: by default an expense of 100.00 from "City Power", due in ten days. */

@@ -2,7 +2,7 @@ import {create, TIMEOUT_ERROR} from 'apisauce';
 
 import {ApiError} from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const UNREACHABLE_ERROR = {code: 'unreachable', message: "Can't reach server"};
 const INTERRUPTED_ERROR = {code: 'download_interrupted', message: 'The download didn’t finish'};
