@@ -30,7 +30,7 @@ export function AmountRow({
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
-          {amount !== undefined && <Amount value={amount} color={amountColor} />}
+          {amount !== undefined && <Amount value={amount} color={amountColor} style={{marginLeft: 'auto'}} />}
         </Row>
         <Row gap="md" justify="space-between">
           <Text variant="caption">{subtitle}</Text>

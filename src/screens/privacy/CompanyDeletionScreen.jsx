@@ -100,7 +100,7 @@ function ScheduledDeletion({company}) {
         <Text variant="heading">{company.name} is going to be deleted</Text>
         <Deadline
           dueAt={company.deletionDueAt}
-          caption={`Erased on ${formatInstant(company.deletionDueAt, 'date')}`}
+          caption={`Will be erased on ${formatInstant(company.deletionDueAt, 'date')}`}
         />
       </Card>
       <Consequences />

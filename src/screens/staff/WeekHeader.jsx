@@ -1,14 +1,14 @@
+import {StyleSheet} from 'react-native';
+
 import {useWeekParam} from './useWeekParam';
-import {IconButton, RangeStepper, ScreenHeader, Stack} from '../../components';
+import {IconButton, RangeStepper, Row, ScreenHeader, Stack} from '../../components';
 import {useToday} from '../../hooks/useFormatters';
 import {useLayout} from '../../theme';
 import {addDays, formatShortDateRange, getWeekStart} from '../../utils/dates';
 import {ConnectionBanner} from '../common/ConnectionBanner';
 
-const DESKTOP_STEPPER_WIDTH = 340;
-
 /** The header of a screen that shows the week of `useWeekParam`. `storePicker` appears under the dates. */
-export function WeekHeader({title, badge, storePicker}) {
+export function WeekHeader({title, badge, storePicker, desktopActions, isNarrow = false}) {
   const {isDesktop} = useLayout();
   const today = useToday();
   const {weekStart, selectDate, stepWeek} = useWeekParam();
@@ -27,10 +27,22 @@ export function WeekHeader({title, badge, storePicker}) {
         {weekStart !== getWeekStart(today) && (
           <IconButton icon="calendar-today" label="Go to this week" onPress={() => selectDate(today)} />
         )}
-        {isDesktop && <Stack style={{width: DESKTOP_STEPPER_WIDTH}}>{stepper}</Stack>}
       </ScreenHeader>
-      {!isDesktop && stepper}
+      {isDesktop && !isNarrow ? (
+        <Row gap="xl" justify="space-between">
+          <Stack style={styles.desktopControl}>{stepper}</Stack>
+          <Stack gap="md" style={desktopActions && styles.desktopControl}>
+            {desktopActions}
+          </Stack>
+        </Row>
+      ) : (
+        stepper
+      )}
       <ConnectionBanner />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  desktopControl: {width: 340},
+});

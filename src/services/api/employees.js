@@ -63,8 +63,8 @@ export function revealField(http, {profileId, ...body}) {
   return http.post(`/profiles/${profileId}/reveal`, body);
 }
 
-export function useEmployees(params) {
-  return usePagedQuery([QUERY_ROOTS.employees, 'list'], listEmployees, params);
+export function useEmployees(params, options) {
+  return usePagedQuery([QUERY_ROOTS.employees, 'list'], listEmployees, params, options);
 }
 
 export function useEmployee(employeeId) {

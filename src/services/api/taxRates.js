@@ -18,16 +18,11 @@ export function createTaxRate(http, body) {
 }
 
 /**
- * @param {{id: string} & Schemas['TaxRateRequest']} taxRate
+ * @param {{id: string} & Schemas['SaveTaxRateRequest']} taxRate
  * @returns {Promise<Schemas['TaxRateResponse']>}
  */
 export function updateTaxRate(http, {id, ...body}) {
   return http.put(`/tax-rates/${id}`, body);
-}
-
-/** @returns {Promise<Schemas['TaxRateResponse']>} */
-export function assignTaxRate(http, {id, category}) {
-  return http.post(`/tax-rates/${id}/assign`, {category});
 }
 
 export function deleteTaxRate(http, {id}) {

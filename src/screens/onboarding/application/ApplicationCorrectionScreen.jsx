@@ -1,6 +1,7 @@
 import {ApplicationForm} from './ApplicationForm';
 import {EmptyView, QueryFallback, Screen, ScreenHeader} from '../../../components';
 import {useOwnApplications, useResubmitApplication} from '../../../services/api/applications';
+import {FormSkeleton} from '../../common/Skeletons';
 
 export function ApplicationCorrectionScreen({navigation, route}) {
   const {companyId} = route.params;
@@ -17,7 +18,7 @@ export function ApplicationCorrectionScreen({navigation, route}) {
             message="This application is no longer open."
           />
         ) : (
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={<FormSkeleton />} />
         )}
       </Screen>
     );

@@ -6,7 +6,6 @@ import {
   DetailRow,
   EmptyView,
   IconTile,
-  ListSkeleton,
   Notice,
   QueryFallback,
   RowGroup,
@@ -25,6 +24,7 @@ import {spacing, useLayout} from '../../../theme';
 import {formatLocalDate} from '../../../utils/dates';
 import {OfflineNotice} from '../../common/ConnectionBanner';
 import {APPLICATION_BADGES, describePosition} from '../../common/hiringLabels';
+import {DetailSkeleton} from '../../common/Skeletons';
 
 const STATUS_SUMMARIES = {
   submitted: {
@@ -74,7 +74,7 @@ function ClosedApplicationView({companyId}) {
 
   // After an approval, the application can leave its list before the membership arrives.
   if (!membership && isFetching) {
-    return <ListSkeleton />;
+    return <DetailSkeleton />;
   }
   if (!membership) {
     return (
@@ -111,7 +111,11 @@ export function ApplicationStatusScreen({navigation, route}) {
   if (!application) {
     return (
       <Screen isNarrow header={header}>
-        {query.data ? <ClosedApplicationView companyId={companyId} /> : <QueryFallback query={query} />}
+        {query.data ? (
+          <ClosedApplicationView companyId={companyId} />
+        ) : (
+          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        )}
       </Screen>
     );
   }

@@ -90,7 +90,7 @@ export function TaxRateSheet({taxRate, existingRates, onClose}) {
     );
   });
   const productOptions = [
-    {value: NO_PRODUCTS, label: taxRate ? 'No other products' : 'No products yet'},
+    {value: NO_PRODUCTS, label: taxRate ? 'No other products' : 'None for now'},
     {value: ALL_PRODUCTS, label: 'All products'},
     ...categories.map(name => ({value: name, label: name})),
   ].filter(option => !isAssignmentUnconfirmed || option.value === category);

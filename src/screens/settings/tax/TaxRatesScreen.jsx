@@ -17,10 +17,12 @@ import {
   showToast,
 } from '../../../components';
 import {deleteTaxRate, useTaxRateMutation, useTaxRates} from '../../../services/api/taxRates';
+import {useLayout} from '../../../theme';
 import {formatCount, formatPlural, joinParts} from '../../../utils/text';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
 export function TaxRatesScreen() {
+  const {isCompact} = useLayout();
   const query = useTaxRates();
   const removeRate = useTaxRateMutation(deleteTaxRate);
   const [sheetProps, setSheetProps] = useState(null);
@@ -29,7 +31,7 @@ export function TaxRatesScreen() {
 
   const renderRow = taxRate => (
     <ListRow
-      leading={<IconTile icon="percent-outline" tone="warning" />}
+      leading={!isCompact && <IconTile icon="percent-outline" tone="warning" />}
       title={taxRate.name}
       subtitle={joinParts([
         `${formatCount(Number(taxRate.percent))}% ${taxRate.isIncluded ? 'included' : 'added'}`,

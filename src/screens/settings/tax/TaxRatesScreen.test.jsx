@@ -61,11 +61,11 @@ describe('the first rate', () => {
     await pressButton('Give this rate to: All products');
 
     expect(screen.getByRole('radio', {name: 'All products'})).toBeChecked();
-    expect(screen.queryByRole('radio', {name: 'No products yet'})).not.toBeOnTheScreen();
+    expect(screen.queryByRole('radio', {name: 'None for now'})).not.toBeOnTheScreen();
   });
 
   test('can be saved for no products', async () => {
-    await pickOption('Give this rate to', 'No products yet');
+    await pickOption('Give this rate to', 'None for now');
 
     await pressButton('Save tax rate');
 

@@ -4,10 +4,10 @@ import {
   ActionSheet,
   BottomSheet,
   Button,
-  Columns,
   ErrorNotice,
   IconTile,
   ListRow,
+  Row,
   RowGroup,
   SheetButton,
   showToast,
@@ -84,15 +84,21 @@ export function ScheduleActions({schedule}) {
   return (
     <>
       <ErrorNotice error={copyWeek.error} onRetry={startCopy} />
-      <Columns>
+      <Row gap="md" canWrap>
         <Button
+          flex={1}
           label="Copy last week"
           variant="secondary"
           isLoading={copyWeek.isPending}
           onPress={startCopy}
         />
-        <SheetButton label="Publish" disabled={unpublishedCount === 0} renderSheet={renderPublishSheet} />
-      </Columns>
+        <SheetButton
+          label="Publish"
+          flex={3}
+          disabled={unpublishedCount === 0}
+          renderSheet={renderPublishSheet}
+        />
+      </Row>
       {copyResult && <SkippedShiftsSheet result={copyResult} onClose={() => setCopyResult(null)} />}
     </>
   );

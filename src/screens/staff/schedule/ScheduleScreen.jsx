@@ -82,25 +82,21 @@ export function ScheduleScreen({navigation, route}) {
       onChange={value => navigation.setParams({storeId: value})}
     />
   );
+  const actions = schedule && <ScheduleActions key={`${storeId}:${weekStart}`} schedule={schedule} />;
   const header = (
     <WeekHeader
       title="Schedule"
       badge={schedule && <PublicationBadge schedule={schedule} />}
       storePicker={storePicker}
+      desktopActions={actions}
     />
-  );
-  const actions = schedule && <ScheduleActions key={`${storeId}:${weekStart}`} schedule={schedule} />;
-  const hint = (
-    <Text variant="caption" align={isDesktop ? undefined : 'center'}>
-      Hold a shift to move it. Dashed ones are drafts.
-    </Text>
   );
 
   return (
     <Screen header={header} footer={!isDesktop && actions} onRefresh={query.refetch}>
       {schedule ? (
         <>
-          <Stack gap={isDesktop ? 'md' : 'sm'}>
+          <Stack gap="sm">
             <Suspense fallback={GRID_SKELETON}>
               <WeekGrid
                 schedule={schedule}
@@ -111,7 +107,9 @@ export function ScheduleScreen({navigation, route}) {
                 onStepWeek={stepWeek}
               />
             </Suspense>
-            {isDesktop ? <SplitView start={hint} end={actions} /> : hint}
+            <Text variant="caption" align="center">
+              Hold a shift to move it. Dashed ones are drafts.
+            </Text>
           </Stack>
           <SplitView
             start={<DayShifts schedule={schedule} date={date} onEdit={setSheetProps} />}

@@ -55,7 +55,8 @@ export function EmployeeProfile({employee}) {
       {employee.payRates && <PaySection employee={employee} />}
     </>
   );
-  const timeSections = !isOwn && employee.active && <TimeSections employeeId={employee.id} />;
+  const isSupervised = !isOwn && employee.active && (canManageStaff || employee.role !== 'owner');
+  const timeSections = isSupervised && <TimeSections employeeId={employee.id} />;
   const personalSections = (
     <>
       {employee.email && (

@@ -154,6 +154,15 @@ describe('a manager', () => {
     expect(await screen.findByLabelText('Add time on Monday')).toBeOnTheScreen();
   });
 
+  test('sees neither hours nor leave on the owner’s profile', async () => {
+    const {id} = await shop.owner.callApi('GET /me/employee');
+
+    await renderApp({account: manager, path: `team/${id}`});
+
+    await screen.findByText('Leave allowance');
+    expect(screen.queryByText(/^(This week|Latest leave)$/)).not.toBeOnTheScreen();
+  });
+
   test('sees a member’s leave on their profile', async () => {
     await createLeave(cashier, {type: 'sick', from: '2027-03-01', to: '2027-03-02'});
 

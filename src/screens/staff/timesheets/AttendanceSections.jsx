@@ -6,24 +6,36 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useNow} from '../../../hooks/useNow';
 import {useMembership} from '../../../hooks/useWorkspace';
 import {useAttendance, useServerOffsetMs} from '../../../services/api/attendance';
+import {useEmployees} from '../../../services/api/employees';
 import {countMinutes, formatMinutes, getLocalDate} from '../../../utils/dates';
 import {joinParts} from '../../../utils/text';
 import {ListPreview} from '../ListPreview';
 
-function StaffPeriodRow({period: {employeeId, employeeName, at}, ...rowProps}) {
+function StaffPeriodRow({period: {employeeId, employeeName, at}, hasTimesheet = true, ...rowProps}) {
   const navigation = useNavigation();
   const {company} = useMembership();
+  const openTimesheet = () => navigation.navigate('Timesheet', {employeeId, date: getLocalDate(at, company)});
   return (
     <ListRow
       leading={<Avatar name={employeeName} />}
       title={employeeName}
-      onPress={() => navigation.navigate('Timesheet', {employeeId, date: getLocalDate(at, company)})}
+      onPress={hasTimesheet ? openTimesheet : undefined}
       {...rowProps}
     />
   );
 }
 
+/** Return `canOpenTimesheet(employeeId)`. A manager sees the owner at work, but not the owner's timesheet. */
+function useTimesheetAccess() {
+  const {storeId} = useMembership();
+  const employees = useEmployees({active: true, limit: 200}, {enabled: storeId !== null}).data ?? [];
+  return employeeId =>
+    storeId === null ||
+    employees.some(employee => employee.id === employeeId && employee.storeId === storeId);
+}
+
 export function WorkingNow() {
+  const canOpenTimesheet = useTimesheetAccess();
   const {stores} = useMembership();
   const {formatInstant} = useFormatters();
   const nowMs = useNow() + useServerOffsetMs();
@@ -40,6 +52,7 @@ export function WorkingNow() {
         <StaffPeriodRow
           key={period.id}
           period={period}
+          hasTimesheet={canOpenTimesheet(period.employeeId)}
           subtitle={joinParts([
             `Since ${formatInstant(period.start, 'time')}`,
             stores.length > 1 && stores.find(({id}) => id === period.storeId)?.name,

@@ -95,7 +95,7 @@ export function TimesheetScreen({route}) {
   const timesheet = getAccessibleData(query);
   const title = employeeId === ownEmployeeId ? 'Your hours' : (timesheet?.employeeName ?? 'Timesheet');
   return (
-    <Screen isNarrow header={<WeekHeader title={title} />} onRefresh={query.refetch}>
+    <Screen isNarrow header={<WeekHeader isNarrow title={title} />} onRefresh={query.refetch}>
       {timesheet ? (
         <Timesheet timesheet={timesheet} onRefresh={query.refetch} />
       ) : (

@@ -61,6 +61,18 @@ test('a missing clock-out is corrected from the Staff tab, and stays in the hist
   ).toBeOnTheScreen();
 });
 
+test('a manager can open their own staff from Working now, but not the owner', async () => {
+  const manager = await hireHourlyMember(shop, {role: 'manager', fullName: 'Mei Chen'});
+  await createClockEvent(shop, cashier, 'in');
+  await createClockEvent(shop, shop.owner, 'in');
+
+  await renderApp({account: manager, path: 'staff'});
+
+  expect(await screen.findByRole('button', {name: /Ana Ruiz/})).toBeOnTheScreen();
+  expect(screen.getByText('Sam Patel')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Sam Patel/})).not.toBeOnTheScreen();
+});
+
 test('an earlier week leads back to the current one', async () => {
   await createClockEvent(shop, cashier, 'in');
   await renderApp({account: cashier, path: 'hours?date=2021-03-01'});

@@ -69,6 +69,7 @@ export function TimesheetsScreen({navigation, route}) {
         header={<TimeToCheck storeId={storeId} />}
         items={timesheets}
         columns={COLUMNS}
+        getSectionTitle={() => 'Hours by person'}
         renderRow={renderRow}
         onPressItem={({employeeId}) => navigation.navigate('Timesheet', {employeeId, date})}
         emptyView={
