@@ -34,7 +34,7 @@ function ChecklistField({items, noun, value: chosenItems, onChange, error}) {
   const areAllChosen = chosenItems.length === items.length;
   return (
     <Field error={error}>
-      <Row gap="md" justify="space-between">
+      <Row canWrap gap="md" justify="space-between">
         <Text variant="label">{`${formatPlural(chosenItems.length, noun)} · ${formatMoney(sumTotals(chosenItems))}`}</Text>
         <TextButton
           label={areAllChosen ? 'Clear all' : 'Select all'}
