@@ -22,7 +22,7 @@ from shoplark.privacy.requests import list_holding_company_ids
 from shoplark.reports.streaming import fetch_batch
 from shoplark.settings import Settings
 
-BATCH_ROW_COUNT = 2000
+BATCH_ROW_COUNT = 5000
 
 
 async def stream_records(session_factory: SessionFactory, statement: AnySelect) -> AsyncIterator[Records]:
