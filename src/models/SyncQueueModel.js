@@ -3,7 +3,7 @@ import {flow, getEnv, getSnapshot, types} from 'mobx-state-tree';
 import {ignoreStorageError} from '../services/deviceStorage';
 import {calculateRetryDelayMs, raceTimeout} from '../utils/async';
 
-export const FIRST_ATTEMPT_TIMEOUT_MS = 2000;
+const FIRST_ATTEMPT_TIMEOUT_MS = 2000;
 const ACKNOWLEDGEMENT_INTERVAL_MS = 500;
 const LOCK_NAME = 'queue';
 

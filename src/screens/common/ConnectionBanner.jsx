@@ -7,7 +7,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {describeQueueItems, getItemNoun} from '../../utils/queueItems';
 import {formatPlural} from '../../utils/text';
 
-export function describeOutage({isDeviceOnline}) {
+function describeOutage({isDeviceOnline}) {
   return isDeviceOnline ? "Can't reach server" : 'You’re offline';
 }
 

@@ -136,6 +136,7 @@ export function DaySummary({header, store}) {
       <RangeStepper
         unit="day"
         title={formatRelativeDay(date, today)}
+        canStepForward={date < today}
         onStep={step => navigation.setParams({date: addDays(date, step)})}
       />
       <UnsyncedSalesNotice storeId={store.id} />

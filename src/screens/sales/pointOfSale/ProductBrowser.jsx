@@ -57,7 +57,8 @@ function FilteredProducts({products, search, onSearchChange, emptyView, store}) 
       )}
       <ProductGrid
         products={visibleProducts}
-        filterKey={category ?? gridSearch}
+        category={category}
+        search={gridSearch}
         store={store}
         emptyView={visibleProducts.length === 0 ? emptyView : null}
         onRefresh={catalogSync.refreshCatalog}

@@ -9,8 +9,9 @@ import {sizes, useLayout} from '../../../theme';
 import {useCartPanelWidth} from '../checkout/CartPanel';
 
 const PREFERRED_TILE_WIDTH = 185;
-// About one row. Every tile drawn beyond the viewport is rendered again by each search keystroke.
 const DRAW_DISTANCE = 180;
+// Every tile drawn beyond the viewport is rendered again by each keystroke.
+const SEARCH_DRAW_DISTANCE = 40;
 
 function useColumnCount() {
   const {width, fontScale} = useWindowDimensions();
@@ -34,13 +35,20 @@ export function GridSkeleton() {
   );
 }
 
-/** The tiles of `products`. It scrolls back to the top when `filterKey` changes. */
-export const ProductGrid = memo(function ProductGrid({products, filterKey, store, emptyView, onRefresh}) {
+/** The tiles of `products`, which match `category` and `search`. A change of either scrolls to the top. */
+export const ProductGrid = memo(function ProductGrid({
+  products,
+  category,
+  search,
+  store,
+  emptyView,
+  onRefresh,
+}) {
   const {gutter, isPhone} = useLayout();
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [filterKey]);
+  }, [category, search]);
   const columnCount = useColumnCount();
   const renderTile = useCallback(
     ({item}) => <ProductTile product={item} store={store} isRow={columnCount === 1} />,
@@ -52,7 +60,7 @@ export const ProductGrid = memo(function ProductGrid({products, filterKey, store
       ref={listRef}
       data={products}
       numColumns={columnCount}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={search === '' ? DRAW_DISTANCE : SEARCH_DRAW_DISTANCE}
       renderItem={renderTile}
       keyExtractor={product => product.id}
       ListEmptyComponent={<View style={styles.emptyView}>{emptyView}</View>}
