@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shoplark.core.errors import InvalidInputError
@@ -69,8 +69,9 @@ def select_page(
         column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
     ]
     if query.cursor is not None:
-        last_key = decode_cursor(query.cursor, [column.type.python_type for column in key_columns])
-        key = tuple_(*sort_key)
+        values = decode_cursor(query.cursor, [column.type.python_type for column in key_columns])
+        # A literal has the type of its value. A sum can exceed the range of its column's type.
+        key, last_key = tuple_(*sort_key), tuple_(*map(literal, values))
         statement = statement.where(key < last_key if descending else key > last_key)
 
     ordering = [column.desc() if descending else column.asc() for column in sort_key]

@@ -14,7 +14,9 @@ from pydantic import (
     Field,
     PlainSerializer,
     StringConstraints,
+    ValidatorFunctionWrapHandler,
     WithJsonSchema,
+    WrapValidator,
 )
 from pydantic.alias_generators import to_camel
 
@@ -43,6 +45,11 @@ def normalize_text(value: str) -> str:
     return unicodedata.normalize("NFC", value)
 
 
+def validate_normalized_text(value: Any, validate_text: ValidatorFunctionWrapHandler) -> Any:
+    """Validate again after normalizing, because NFC can lengthen text past its limit."""
+    return validate_text(normalize_text(validate_text(value)))
+
+
 def normalize_decimal(amount: Decimal) -> Decimal:
     """Return `amount` with exactly two decimal places. PostgreSQL refuses a scale such as 0E-99999."""
     normalized_amount = amount.quantize(Decimal("0.01"))
@@ -63,7 +70,7 @@ def limit_text(max_length: int, *, min_length: int = 1) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
 
-NormalizeText = AfterValidator(normalize_text)
+NormalizeText = WrapValidator(validate_normalized_text)
 EmptyAsNone = AfterValidator(replace_empty_with_none)
 # Marks a response field that only some roles may read: when it is None, the key is absent.
 AbsentIfNone = Field(exclude_if=lambda value: value is None)

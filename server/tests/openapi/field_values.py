@@ -71,7 +71,8 @@ def list_boundary_values(schema, valid_value):
         case {"type": "array", "maxItems": max_count}:
             return [valid_value * count for count in (0, max_count, max_count + 1)]
         case {"maxLength": max_length}:
-            return ["é" * length for length in (0, max_length, max_length + 1)]
+            # NFC turns U+0958 into two characters.
+            return ["", "é" * max_length, "é" * (max_length + 1), "\u0958" * max_length]
     return BOUNDARY_VALUES_BY_FORMAT.get(schema.get("format"), [])
 
 

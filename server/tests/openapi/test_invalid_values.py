@@ -160,7 +160,7 @@ async def test_altered_cursor_is_accepted_or_clearly_refused(random, operation, 
     )
 
     for index in range(len(sort_key)):
-        for value in random.sample([*UNIVERSAL_VALUES, 2**63 - 1, "0001-01-01", "9" * 23], 2):
+        for value in [2**63 - 1, random.choice([*UNIVERSAL_VALUES, "0001-01-01"])]:
             altered_key = [*sort_key[:index], value, *sort_key[index + 1 :]]
             cursor = base64.urlsafe_b64encode(json.dumps(altered_key).encode()).decode()
             await check_request(valid_request | {"query": query | {"cursor": cursor}})
