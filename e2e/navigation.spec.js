@@ -78,3 +78,14 @@ test('saving a form returns to the screen before it, which shows the change', as
   await expect(app.page).toHaveURL(/\/app\/products\//);
   await expect(app.getText('Oolong Pouch')).toBeVisible();
 });
+
+test('pressing the selected tab scrolls to the top', async () => {
+  await app.page.setViewportSize({width: 390, height: 844});
+  await app.pressControl('tab', 'Finance');
+  await app.getText('Operating profit').scrollIntoViewIfNeeded();
+  await expect(app.getText('Change period')).not.toBeInViewport();
+
+  await app.pressControl('tab', 'Finance');
+
+  await expect(app.getText('Change period')).toBeInViewport();
+});

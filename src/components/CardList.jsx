@@ -25,9 +25,10 @@ export function CardList({
   pagedQuery,
 }) {
   const styles = useStyles();
-  const {isDesktop, gutter} = useLayout();
+  const {isDesktop, isWide, gutter} = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
   const isTable = isDesktop && columns !== undefined;
+  const visibleColumns = columns?.filter(column => isWide || !column.isOptional);
 
   function renderItem({item, index}) {
     const sectionTitle = getSectionTitle?.(item);
@@ -52,9 +53,13 @@ export function CardList({
             isFirst && styles.firstItem,
             !isInSection(items[index + 1]) && styles.lastItem,
           ]}>
-          {isFirst && isTable && <TableHeader columns={columns} />}
+          {isFirst && isTable && <TableHeader columns={visibleColumns} />}
           {(!isFirst || isTable) && <Divider />}
-          {isTable ? <TableRow columns={columns} item={item} onPress={onPress} /> : renderRow(item, onPress)}
+          {isTable ? (
+            <TableRow columns={visibleColumns} item={item} onPress={onPress} />
+          ) : (
+            renderRow(item, onPress)
+          )}
         </View>
       </>
     );

@@ -5,8 +5,12 @@ import {RowFrame} from './ListRow';
 import {Text} from './Text';
 
 /**
- * `renderCell` returns a string or an element.
- * @typedef {{title: string, flex?: number, isNumeric?: boolean, renderCell: (item: any) => any}} Column
+ * @typedef {object} Column
+ * @property {string} title
+ * @property {(item: any) => any} renderCell Returns a string or an element.
+ * @property {number} [flex]
+ * @property {boolean} [isNumeric]
+ * @property {boolean} [isOptional] CardList shows it only in a wide window.
  */
 
 function Cell({column, children}) {
@@ -40,7 +44,7 @@ export function TableRow({columns, item, onPress}) {
         return (
           <Cell key={column.title} column={column}>
             {typeof content === 'string' ? (
-              <Text numberOfLines={column.isNumeric ? undefined : 1} isTabular={column.isNumeric}>
+              <Text numberOfLines={column.isNumeric ? undefined : 2} isTabular={column.isNumeric}>
                 {content}
               </Text>
             ) : (

@@ -49,10 +49,10 @@ export function MoveList({query, showsProduct = false, header, emptyView}) {
   }
 
   const columns = [
-    {title: 'Time', renderCell: move => formatInstant(move.at, 'time')},
+    {title: 'Time', flex: 1.1, renderCell: move => formatInstant(move.at, 'time')},
     {title: 'Product', flex: 2.2, renderCell: move => move.productName},
-    {title: 'Change', flex: 1.4, renderCell: move => <StatusBadge {...MOVE_KINDS[move.kind]} />},
-    {title: 'Reason', flex: 2.4, renderCell: describeReason},
+    {title: 'Change', flex: 1.8, renderCell: move => <StatusBadge {...MOVE_KINDS[move.kind]} />},
+    {title: 'Reason', flex: 1.9, renderCell: describeReason},
     hasSeveralWarehouses && {title: 'Warehouse', flex: 1.3, renderCell: move => move.warehouseName},
     {title: 'By', flex: 1.3, renderCell: move => move.authorName ?? ''},
     {title: 'Units', flex: 0.7, isNumeric: true, renderCell: renderDelta},

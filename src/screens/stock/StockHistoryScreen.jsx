@@ -5,6 +5,7 @@ import {MoveList} from './MoveList';
 import {useWarehouseParam, WarehousePicker} from './WarehousePicker';
 import {ChipGroup, EmptyView, NoResultsView, Screen, ScreenHeader} from '../../components';
 import {useStockMoves} from '../../services/api/stock';
+import {useLayout} from '../../theme';
 import {ConnectionBanner} from '../common/ConnectionBanner';
 
 const KIND_OPTIONS = [
@@ -13,6 +14,7 @@ const KIND_OPTIONS = [
 ];
 
 export function StockHistoryScreen() {
+  const {isPhone} = useLayout();
   const warehouseId = useWarehouseParam();
   const [kind, setKind] = useState(null);
   const query = useStockMoves({kind, warehouseId});
@@ -22,7 +24,7 @@ export function StockHistoryScreen() {
       <ConnectionBanner />
       <ChipGroup
         label="Kind of change"
-        layout="scroll"
+        layout={isPhone ? 'scroll' : 'wrap'}
         options={KIND_OPTIONS}
         value={kind}
         onChange={setKind}

@@ -42,12 +42,17 @@ function useProductColumns(warehouseId) {
   return [
     {title: 'Product', flex: 3, renderCell: renderName},
     {title: 'SKU', flex: 1.2, renderCell: product => product.sku},
-    {title: 'Category', flex: 1.2, renderCell: product => product.category ?? ''},
-    canViewCosts && {title: 'Cost', isNumeric: true, renderCell: product => formatMoney(product.cost)},
-    {title: 'Price', isNumeric: true, renderCell: product => formatMoney(product.price)},
+    {title: 'Category', flex: 1.2, isOptional: true, renderCell: product => product.category ?? ''},
+    canViewCosts && {
+      title: 'Cost',
+      flex: 1.7,
+      isNumeric: true,
+      renderCell: product => formatMoney(product.cost),
+    },
+    {title: 'Price', flex: 1.8, isNumeric: true, renderCell: product => formatMoney(product.price)},
     {
       title: 'Stock',
-      flex: 1.3,
+      flex: 1.4,
       isNumeric: true,
       renderCell: product => <StockQty product={product} warehouseId={warehouseId} />,
     },

@@ -50,13 +50,14 @@ export function usePayableColumns(status, today) {
     {title: 'Due', renderCell: ({dueDate}) => formatLocalDate(dueDate)},
     status === 'open' && {
       title: 'Billed',
+      isOptional: true,
       flex: 1.1,
       isNumeric: true,
       renderCell: ({amount}) => formatMoney(amount),
     },
     {
       title: status === 'open' ? 'Left to pay' : 'Amount',
-      flex: 1.1,
+      flex: 1.4,
       isNumeric: true,
       renderCell: payable => <Amount {...selectAmount(payable, today)} />,
     },

@@ -21,6 +21,7 @@ import {useMembership} from '../../../hooks/useWorkspace';
 import {useStatement} from '../../../services/api/finance';
 import {QUERY_ROOTS} from '../../../services/api/queryKeys';
 import {refetchQueryRoots} from '../../../services/queryClient';
+import {useLayout} from '../../../theme';
 import {FinanceHeader} from '../FinanceHeader';
 import {RangePicker} from '../RangePicker';
 import {StaleDataNotice} from '../StaleDataNotice';
@@ -36,6 +37,7 @@ const SKELETON = (
 export function StatementView({segments}) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const {isDesktop} = useLayout();
   const {stores} = useMembership();
   const {range, storeId, rangePickerProps, storePickerProps} = useFinanceParams();
   const scope = {...range, storeId};
@@ -81,6 +83,7 @@ export function StatementView({segments}) {
 
   return (
     <Screen
+      isNarrow={!isDesktop}
       header={
         <FinanceHeader
           eyebrow={<ScopePicker {...storePickerProps} />}

@@ -69,7 +69,7 @@ export function ActivityScreen({route}) {
       <ConnectionBanner />
       <DeliveryNotice activity={activity} />
       <OfferCard offer={activity}>
-        <SalesProgress activity={activity} />
+        {activity.status !== 'draft' && <SalesProgress activity={activity} />}
       </OfferCard>
       <ActivityActions activity={activity} />
       {!isDesktop && results}

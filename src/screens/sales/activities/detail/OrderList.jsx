@@ -91,21 +91,19 @@ export function OrderList({activityId, isOnSale, children}) {
   );
   const header = (
     <Stack gap="lg">
+      {refusedCount > 0 && <RefusedOrdersNotice count={refusedCount} />}
       {children}
       <Section title="Orders" action={settleButton}>
         {refusedCount > 0 && (
-          <>
-            <RefusedOrdersNotice count={refusedCount} />
-            <SegmentedControl
-              label="Orders"
-              options={[
-                {value: 'booked', label: 'Booked'},
-                {value: 'refused', label: 'Refused'},
-              ]}
-              value={view}
-              onChange={setView}
-            />
-          </>
+          <SegmentedControl
+            label="Orders"
+            options={[
+              {value: 'booked', label: 'Booked'},
+              {value: 'refused', label: 'Refused'},
+            ]}
+            value={view}
+            onChange={setView}
+          />
         )}
       </Section>
     </Stack>
