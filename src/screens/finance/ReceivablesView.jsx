@@ -55,8 +55,8 @@ export function ReceivablesView({segments}) {
         </Text>
       ),
     },
-    {title: 'Ordered', flex: 2, renderCell: order => formatInstant(order.at, 'dateAndTime')},
-    {title: 'Age', renderCell: formatAge},
+    {title: 'Ordered', flex: 2.6, renderCell: order => formatInstant(order.at, 'dateAndTime')},
+    {title: 'Age', isOptional: true, renderCell: formatAge},
     {title: 'Amount', flex: 1.6, isNumeric: true, renderCell: order => <Amount value={order.total} />},
   ];
 

@@ -50,7 +50,7 @@ export function PayablesView({segments}) {
           bracket === 'current' ? 'Not overdue' : `${bracket.replace('over', 'Over')} days overdue`
         }
       />
-      {isDesktop && <Button {...addProps} />}
+      {isDesktop && query.data?.length !== 0 && <Button {...addProps} />}
     </>
   );
   const emptyView = (
