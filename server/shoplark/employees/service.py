@@ -20,9 +20,10 @@ from shoplark.employees.models import Employee, PastEmployment
 from shoplark.employees.profiles import get_profile
 from shoplark.employees.schemas import UpdateEmployeeRequest
 from shoplark.employees.staff import mark_pay_changed
+from shoplark.leave.models import LeaveRequest, LeaveStatus
 from shoplark.live.service import Audience, EventType, publish_event
 from shoplark.notifications.models import NotificationKind
-from shoplark.notifications.service import notify_members
+from shoplark.notifications.service import notify_members, resolve_notifications
 
 NOTIFICATION_KINDS = {
     AuditAction.job_changed: NotificationKind.job_changed,
@@ -147,6 +148,9 @@ async def deactivate_employee(session: AsyncSession, member: Member, employee_id
         await check_owner_remains(session, membership)
         change_access(session, membership, role=membership.role, store_id=membership.store_id, active=False)
         set_end_date(employee, member.get_today())
+        pending_leave = select(LeaveRequest.id).filter_by(employee_id=employee.id, status=LeaveStatus.pending)
+        for leave_id in await session.scalars(pending_leave):
+            await resolve_notifications(session, NotificationKind.leave_requested, leave_id)
         await report_change(session, member, employment, AuditAction.member_deactivated)
 
 

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.api import check_no_content, get_json, list_items, list_values
 from tests.support.hiring import approve_applicant, create_applicant, reject_applicant
+from tests.support.staff_time import create_leave
 
 
 async def list_summaries(client):
@@ -39,6 +40,15 @@ async def test_decision_marks_only_its_application_as_read(shop, owner, applican
     await decide_application(shop, applicant)
 
     assert await count_unread(owner) == 1
+
+
+async def test_deactivation_marks_the_members_leave_request_as_read(shop, owner, cashier):
+    await create_leave(cashier, "2125-03-10", "2125-03-16", type="sick")
+
+    await shop.deactivate_member(cashier)
+
+    assert await list_values(owner, "/notifications", "kind") == ["leave_requested"]
+    assert await count_unread(owner) == 0
 
 
 async def test_member_is_notified_of_approval_job_and_pay_newest_first(shop, applicant):
