@@ -2,10 +2,15 @@ import {screen} from '@testing-library/react-native';
 
 import {listReceivableRefs} from '../../testing/activities';
 import {createMiddayShop, openOnlineShop} from '../../testing/finance';
-import {submitWithLostResponse} from '../../testing/lostResponses';
 import {createRefusal, directFetch, network} from '../../testing/network';
 import {pickDayOfPreviousMonth} from '../../testing/pickers';
-import {fillField, pressButton, pressControl, renderApp} from '../../testing/renderApp';
+import {
+  pressWithLostResponse,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../testing/renderApp';
 import {getRange, stepRange} from '../../utils/dateRanges';
 import {addDays, getLocalDate} from '../../utils/dates';
 
@@ -80,7 +85,7 @@ test('a payout of one order is sent with the chosen date', async () => {
 
 test('a fee added after a lost response is booked on the settled orders', async () => {
   await startPayout();
-  await submitWithLostResponse('Mark as settled', SETTLEMENT_ROUTE);
+  await pressWithLostResponse('Mark as settled', SETTLEMENT_ROUTE);
 
   await fillField('Fee kept by the channel', '2');
   await pressButton('Mark as settled');

@@ -1,10 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {createBill, createMiddayShop, listBillPayments, listBills, payBill} from '../../../testing/finance';
-import {submitWithLostResponse} from '../../../testing/lostResponses';
 import {network} from '../../../testing/network';
 import {pickDayOfPreviousMonth} from '../../../testing/pickers';
-import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+import {pressWithLostResponse, fillField, pressButton, renderApp} from '../../../testing/renderApp';
 import {getRange, stepRange} from '../../../utils/dateRanges';
 import {addDays} from '../../../utils/dates';
 
@@ -89,7 +88,7 @@ describe('payments', () => {
 describe('after the lost response of a payment', () => {
   beforeEach(async () => {
     await startPartPayment('30');
-    await submitWithLostResponse('Save payment', `POST /payables/${bill.id}/payments`);
+    await pressWithLostResponse('Save payment', `POST /payables/${bill.id}/payments`);
   });
 
   test.each(['30.00', '90.00'])('a repeat with %s leaves one payment of that amount', async amount => {
@@ -136,7 +135,7 @@ describe('deletion', () => {
     network.setAllowsSockets(false);
     await renderBill();
     await pressButton('Delete bill');
-    await submitWithLostResponse('Delete', `DELETE /payables/${bill.id}`);
+    await pressWithLostResponse('Delete', `DELETE /payables/${bill.id}`);
 
     await pressButton('Delete');
 

@@ -1,9 +1,15 @@
 import {screen} from '@testing-library/react-native';
 
 import {createBill, createMiddayShop, listBills, payBill} from '../../../testing/finance';
-import {submitWithLostResponse} from '../../../testing/lostResponses';
 import {network} from '../../../testing/network';
-import {fillField, pressButton, pressControl, renderApp, restartApp} from '../../../testing/renderApp';
+import {
+  pressWithLostResponse,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../../testing/renderApp';
 import {addDays} from '../../../utils/dates';
 
 let shop;
@@ -87,7 +93,7 @@ test('a bill needs a supplier', async () => {
 
 test('a bill that is entered again after a lost response and a restart is saved once', async () => {
   const platform = await startBill('Leaf Traders', '80');
-  await submitWithLostResponse('Save bill', 'POST /payables');
+  await pressWithLostResponse('Save bill', 'POST /payables');
   await restartApp(platform, {path: 'finance/payables'});
 
   await enterBill('Leaf Traders', '80');
@@ -98,7 +104,7 @@ test('a bill that is entered again after a lost response and a restart is saved 
 
 test('an edit after a lost response changes the one bill', async () => {
   await startBill('Leaf Traders', '80');
-  await submitWithLostResponse('Save bill', 'POST /payables');
+  await pressWithLostResponse('Save bill', 'POST /payables');
 
   await fillField('Amount', '90');
   await saveBill();

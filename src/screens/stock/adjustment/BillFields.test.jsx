@@ -1,8 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {listBills} from '../../../testing/finance';
-import {submitWithLostResponse} from '../../../testing/lostResponses';
-import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+import {pressWithLostResponse, fillField, pressButton, renderApp} from '../../../testing/renderApp';
 import {createStockedShop} from '../../../testing/selling';
 import {hireMember} from '../../../testing/staff';
 
@@ -62,7 +61,7 @@ test('a manager is not offered a bill', async () => {
 
 test('a bill that is added after a lost response is saved', async () => {
   await startDelivery(shop.owner);
-  await submitWithLostResponse('Add to stock', 'POST /stock-moves');
+  await pressWithLostResponse('Add to stock', 'POST /stock-moves');
 
   setHasBill(true);
   await fillField('Supplier', 'Leaf Traders');
@@ -74,7 +73,7 @@ test('a bill that is added after a lost response is saved', async () => {
 describe('after a lost response', () => {
   beforeEach(async () => {
     await startBilledDelivery();
-    await submitWithLostResponse('Add to stock', 'POST /stock-moves');
+    await pressWithLostResponse('Add to stock', 'POST /stock-moves');
   });
 
   test('an edited amount changes the one bill', async () => {

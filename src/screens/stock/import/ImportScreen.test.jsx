@@ -1,9 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {submitWithLostResponse} from '../../../testing/lostResponses';
 import {failConnection, network, stallRequest} from '../../../testing/network';
 import {pickOption} from '../../../testing/pickers';
-import {pressButton, renderApp} from '../../../testing/renderApp';
+import {pressWithLostResponse, pressButton, renderApp} from '../../../testing/renderApp';
 import {createStockedShop} from '../../../testing/selling';
 import {hireMember} from '../../../testing/staff';
 
@@ -133,7 +132,7 @@ test('the settings cannot be edited while the import runs', async () => {
 test('a repeat after a lost response imports once and says so', async () => {
   await chooseFile(WHISK_LINES);
   await screen.findByLabelText('New: 1');
-  await submitWithLostResponse('Import 1 product', IMPORT_ROUTE);
+  await pressWithLostResponse('Import 1 product', IMPORT_ROUTE);
 
   await pressButton('Retry');
 

@@ -1,1 +1,0 @@
-export {pressWithLostResponse as submitWithLostResponse} from './renderApp';
