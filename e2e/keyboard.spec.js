@@ -26,3 +26,16 @@ test('a sale can be made with the keyboard alone', async ({openApp, shop}, {proj
 
   await expect(app.getText('Sale complete')).toBeVisible();
 });
+
+test('Tab follows the order of a list after its cells were reused', async ({openApp, shop}, {project}) => {
+  test.skip(project.name !== 'desktop', 'A phone has no Tab key');
+  await shop.createProduct({name: 'Sencha'});
+  const app = await openApp({account: shop.owner, path: 'sales'});
+  await app.getTile({name: 'Sencha'}).waitFor();
+  await shop.createProduct({name: 'Assam'});
+
+  await tabToControl(app.page, app.getTile({name: 'Assam'}));
+  await app.page.keyboard.press('Tab');
+
+  await expect(app.getTile({name: 'Sencha'})).toBeFocused();
+});

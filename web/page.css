@@ -60,3 +60,8 @@ input:not([type='checkbox']):focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+/* Tab and screen readers follow the `reading-order` of a list's cells. Only Chromium supports this. */
+div:has(> [data-list-cell]) {
+  reading-flow: source-order;
+}

@@ -8,18 +8,24 @@ import {useScrollToTopRequest} from './useScrollToTopRequest';
 
 // New rows appear at the top of live lists and must come into view, not be scrolled past.
 const SCROLL_ANCHORING = {disabled: true};
+const CELL_DATA_SET = {listCell: true};
 
 /**
  * react-native-web calls `onLayout` from a timer. If the list has shrunk by then, the handler from before
  * the timer names an index that no longer exists, and FlashList throws.
  */
-function Cell({onLayout, ref, style, children}) {
+function Cell({index, onLayout, ref, style, children}) {
   const latestHandler = useRef(onLayout);
   useLayoutEffect(() => {
     latestHandler.current = onLayout;
   }, [onLayout]);
   return (
-    <View ref={ref} style={style} onLayout={event => latestHandler.current(event)}>
+    <View
+      ref={ref}
+      // A reused cell keeps its position in the document, so web/page.css has the browser read cells by `index`.
+      dataSet={CELL_DATA_SET}
+      style={[style, {readingOrder: String(index)}]}
+      onLayout={event => latestHandler.current(event)}>
       {children}
     </View>
   );
