@@ -30,6 +30,7 @@ class DevSettings(DevDatabaseSettings, Settings):
     online_channel_url: HttpUrl | None = HttpUrl(f"{CHANNEL_ORIGIN}/activities")
     online_channel_secret: SecretStr = SecretStr(CHANNEL_SECRET)
     bcrypt_rounds: int = 4
+    sign_ups_per_hour: int = 1_000_000  # Nearly every app test creates accounts.
     require_https: bool = False
 
 

@@ -60,6 +60,7 @@ class Settings(DatabaseSettings):
     run_jobs: bool = True
     bcrypt_rounds: int = Field(default=12, ge=4, le=16)
     database_pool_size: int = Field(default=10, ge=1)
+    sign_ups_per_hour: int = Field(default=200, ge=1)  # For each IP address.
     require_https: bool = True
     web_directory: DirectoryPath | None = None
 

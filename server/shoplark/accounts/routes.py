@@ -2,7 +2,7 @@ from fastapi import APIRouter, Response
 
 from shoplark.accounts import service
 from shoplark.accounts.access import PossiblyErasedUser
-from shoplark.accounts.limits import limit_password_attempts
+from shoplark.accounts.limits import build_sign_up_limit, limit_password_attempts
 from shoplark.accounts.schemas import (
     AccountResponse,
     AuthOptionsResponse,
@@ -27,7 +27,14 @@ async def get_auth_options(settings: AppSettings, mailer: OptionalMailer) -> Aut
 
 
 @router.post("/auth/signup", status_code=201)
-async def sign_up(request: SignUpRequest, session: DatabaseSession, settings: AppSettings) -> TokenResponse:
+async def sign_up(
+    request: SignUpRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
+    address: ClientAddress,
+) -> TokenResponse:
+    await rate_limiter.count_attempt(build_sign_up_limit(settings), address)
     user = await service.create_user(session, request, settings)
     return await service.start_auth_session(session, user.id, settings)
 

@@ -4,7 +4,7 @@ import pytest
 
 from shoplark.core.errors import RateLimitError
 from shoplark.core.rate_limits import RateLimit
-from tests.support.api import Api, gather_statuses, read_refusal, run_app
+from tests.support.api import PASSWORD, Api, gather_statuses, read_refusal, run_app
 from tests.support.hiring import create_invite, request_lookup, request_submission
 
 EMAIL = "sam@example.com"
@@ -106,3 +106,13 @@ async def test_success_is_withheld_if_the_limit_is_reached_meanwhile(app):
     with pytest.raises(RateLimitError):
         async with rate_limiter.count_failures(limit, EMAIL):
             await rate_limiter.count_attempt(limit, EMAIL)
+
+
+async def test_sign_ups_from_one_address_are_limited(api, settings, monkeypatch):
+    monkeypatch.setattr(settings, "sign_ups_per_hour", 2)
+    await api.sign_up(email="second@example.com")
+    request = {"email": "third@example.com", "password": PASSWORD, "fullName": "Ana Ruiz"}
+
+    response = await api.create_client().post("/auth/signup", json=request)
+
+    assert read_refusal(response) == RATE_LIMITED
