@@ -115,7 +115,7 @@ def create_app(
 
     app = FastAPI(
         title="Shoplark",
-        version="0.1.0",
+        version="0.2.0",
         lifespan=lifespan,
         # The interactive documentation loads scripts from a CDN, which the content security policy forbids.
         docs_url=None,
