@@ -101,6 +101,7 @@ async def get_schedule(session: AsyncSession, member: Member, query: StoreWeek) 
             ScheduleRow(
                 employee_id=person.id,
                 employee_name=person.full_name,
+                is_active=person.active,
                 can_take_shifts=can_take_shifts(member, person),
                 scheduled_minutes=sum(get_shift_times(shift).count_paid_minutes() for shift in own_shifts),
                 shifts=own_shifts,

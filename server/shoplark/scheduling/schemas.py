@@ -60,6 +60,7 @@ class StoreWeek(Schema):
 class ScheduleRow(Schema):
     employee_id: UUID
     employee_name: str
+    is_active: bool
     can_take_shifts: bool
     scheduled_minutes: int = Field(description="In this store, without breaks.")
     shifts: list[ShiftResponse]

@@ -5,6 +5,7 @@ import {CellShiftsSheet} from './CellShiftsSheet';
 import {ScheduleActions} from './ScheduleActions';
 import {DayShifts, WeekTotals} from './ScheduleSummaries';
 import {ShiftSheet} from './ShiftSheet';
+import {UncoveredShiftsNotice} from './UncoveredShiftsNotice';
 import {
   describeError,
   ListSkeleton,
@@ -96,6 +97,7 @@ export function ScheduleScreen({navigation, route}) {
     <Screen header={header} footer={!isDesktop && actions} onRefresh={query.refetch}>
       {schedule ? (
         <>
+          <UncoveredShiftsNotice schedule={schedule} onEdit={setSheetProps} />
           <Stack gap="sm">
             <Suspense fallback={GRID_SKELETON}>
               <WeekGrid

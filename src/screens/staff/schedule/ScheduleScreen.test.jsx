@@ -6,7 +6,7 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 import * as cellModule from './ScheduleCell';
 import {pressButton, pressControl, renderApp} from '../../../testing/renderApp';
 import {pressCell, renderSchedule} from '../../../testing/scheduling';
-import {hireMember} from '../../../testing/staff';
+import {deactivateMember, hireMember} from '../../../testing/staff';
 import {
   createApprovedLeave,
   createNoonShop,
@@ -147,4 +147,13 @@ test('a manager sees hours, but no wages', async () => {
 
   expect(screen.getByText('Hours this week')).toBeOnTheScreen();
   expect(screen.queryByText('Planned wages')).not.toBeOnTheScreen();
+});
+
+test('an upcoming shift of a deactivated member is pointed out', async () => {
+  await deactivateMember(shop, cashier);
+
+  await renderSchedule(shop);
+
+  expect(await screen.findByText('1 shift needs someone else')).toBeOnTheScreen();
+  expect(screen.getByText('Ana Ruiz no longer works here.')).toBeOnTheScreen();
 });
