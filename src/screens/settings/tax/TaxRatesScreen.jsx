@@ -18,6 +18,7 @@ import {
 } from '../../../components';
 import {deleteTaxRate, useTaxRateMutation, useTaxRates} from '../../../services/api/taxRates';
 import {useLayout} from '../../../theme';
+import {formatTaxRate} from '../../../utils/tax';
 import {formatCount, formatPlural, joinParts} from '../../../utils/text';
 import {ConnectionBanner} from '../../common/ConnectionBanner';
 
@@ -43,13 +44,13 @@ export function TaxRatesScreen() {
           <IconButton
             icon="pencil-outline"
             variant="plain"
-            label={`Edit ${taxRate.name}`}
+            label={`Edit ${formatTaxRate(taxRate)}`}
             onPress={() => setSheetProps({taxRate})}
           />
           <IconButton
             icon="trash-can-outline"
             variant="plain"
-            label={`Delete ${taxRate.name}`}
+            label={`Delete ${formatTaxRate(taxRate)}`}
             onPress={() => setDeletedRate(taxRate)}
           />
         </Row>
@@ -89,7 +90,7 @@ export function TaxRatesScreen() {
       {sheetProps && <TaxRateSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
       {deletedRate && (
         <ActionSheet
-          title={`Delete ${deletedRate.name}?`}
+          title={`Delete ${formatTaxRate(deletedRate)}?`}
           message={`${formatPlural(deletedRate.productCount, 'product')} will be sold without tax. Past sales don’t change.`}
           confirmLabel="Delete rate"
           onConfirm={() => removeRate.mutateAsync(deletedRate).then(() => showToast('Tax rate deleted'))}

@@ -94,7 +94,7 @@ test('deleting a rate takes it off its products', async () => {
   await shop.addTaxRate();
   await renderTaxRates();
 
-  await pressButton('Delete Sales tax');
+  await pressButton(/^Delete Sales tax [\d.]+%$/);
   await pressButton('Delete rate');
 
   expect(await screen.findByText('Tax is off')).toBeOnTheScreen();
