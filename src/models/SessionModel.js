@@ -12,6 +12,8 @@ export const SessionModel = types
     userId: types.maybeNull(types.string),
     // The server ended the session; the user did not sign out.
     hasExpired: false,
+    // What the password reset starts with. As a route param, it would stay in the browser's history.
+    resetEmail: '',
   })
   .actions(self => {
     const {http, queryClient, storage} = getEnv(self);
@@ -40,6 +42,7 @@ export const SessionModel = types
       self.status = 'signedOut';
       self.userId = null;
       self.hasExpired = hasExpired;
+      self.resetEmail = '';
       stopPersistingAccount?.();
       yield getParent(self).switchWorkspace(null);
       // The sign-in screen is already loading its options, and removing that query would cancel it.
@@ -79,6 +82,10 @@ export const SessionModel = types
         revokeTokens(yield http.tokenManager.clearTokens());
         yield closeSession({hasExpired: false});
       }),
+
+      setResetEmail(email) {
+        self.resetEmail = email;
+      },
 
       expireSession: () => closeSession({hasExpired: true}),
     };

@@ -58,7 +58,8 @@ function CodeStep({email, onRestart}) {
 }
 
 export function ResetPasswordScreen({navigation}) {
-  const [{email, isCodeSent}, setProgress] = useState({email: '', isCodeSent: false});
+  const {session} = useAppStore();
+  const [{email, isCodeSent}, setProgress] = useState({email: session.resetEmail, isCodeSent: false});
   return isCodeSent ? (
     <CodeStep email={email} onRestart={() => setProgress({email, isCodeSent: false})} />
   ) : (

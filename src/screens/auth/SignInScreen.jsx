@@ -19,6 +19,11 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
     session.startSession(await signIn(services.http.anonymous, values)),
   );
 
+  function openPasswordReset() {
+    session.setResetEmail(form.getValues('email'));
+    navigation.navigate('ResetPassword');
+  }
+
   return (
     <WelcomeFrame title="Shoplark" subtitle="Sales, stock and staff, in one place.">
       {session.hasExpired && (
@@ -31,7 +36,7 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
       <CurrentPasswordField form={form} enterKeyHint="go" onSubmitEditing={submission.submitForm} />
       {canSendMail && (
         <Row justify="flex-end">
-          <TextButton label="Forgot password?" onPress={() => navigation.navigate('ResetPassword')} />
+          <TextButton label="Forgot password?" onPress={openPasswordReset} />
         </Row>
       )}
       <SubmitButton label="Sign in" submission={submission} />
