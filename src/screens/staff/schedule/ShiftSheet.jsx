@@ -83,7 +83,7 @@ export function ShiftSheet({schedule, row, date, shift, onSaved, onClose}) {
   const values = useWatch({control: form.control});
   const {start, end} = buildShiftTimes(values, company);
 
-  function finish(message) {
+  function closeWithToast(message) {
     onClose();
     showToast(message);
   }
@@ -97,7 +97,7 @@ export function ShiftSheet({schedule, row, date, shift, onSaved, onClose}) {
       end,
       breakMin,
     });
-    finish(shift ? 'Shift saved' : 'Shift added as a draft');
+    closeWithToast(shift ? 'Shift saved' : 'Shift added as a draft');
     onSaved?.(values.date);
   });
   const personOptions = schedule.rows
@@ -137,7 +137,7 @@ export function ShiftSheet({schedule, row, date, shift, onSaved, onClose}) {
         ])}
         detail={shift?.published ? 'This shift is published, so they’re told of a change.' : undefined}
       />
-      {shift && <RemoveShiftButton shift={shift} onRemoved={() => finish('Shift removed')} />}
+      {shift && <RemoveShiftButton shift={shift} onRemoved={() => closeWithToast('Shift removed')} />}
     </FormSheet>
   );
 }
