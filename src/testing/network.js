@@ -69,6 +69,16 @@ export const network = {
     return () => interceptors.delete(route);
   },
 
+  /** Return an array that collects the JSON bodies of the requests to `route`. */
+  recordBodies(route) {
+    const bodies = [];
+    network.interceptRoute(route, async request => {
+      bodies.push(await request.clone().json());
+      return directFetch(request);
+    });
+    return bodies;
+  },
+
   subscribeToConnectivity(listener) {
     connectivityListeners.add(listener);
     listener(network.isOnline);
