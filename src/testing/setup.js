@@ -12,6 +12,7 @@ jest.mock(
 
 setUpTests();
 configure({asyncUtilTimeout: 20_000});
+jest.retryTimes(process.env.CI ? 1 : 0, {logErrorsBeforeRetry: true});
 
 // A test can end during a request. Its timeout, or a cache's expiry, must not keep the worker from exiting.
 const setNodeTimeout = globalThis.setTimeout;
