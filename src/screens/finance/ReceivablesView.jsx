@@ -35,8 +35,7 @@ export function ReceivablesView({segments}) {
   const queryOptions = {enabled: useIsFocused()};
   const balancesQuery = useBalances(queryOptions);
   const query = useReceivables(queryOptions);
-  // Balances that an earlier release stored on the device have no `owedRefunds`.
-  const hasOwedRefunds = balancesQuery.data?.owedRefunds?.count > 0;
+  const hasOwedRefunds = balancesQuery.data?.owedRefunds.count > 0;
   const refundsQuery = useOwedRefunds({enabled: queryOptions.enabled && hasOwedRefunds});
   const refunds = hasOwedRefunds ? refundsQuery.data?.items : [];
   const canSettle = Boolean(query.data && refunds) && query.data.length + refunds.length > 0;

@@ -95,19 +95,6 @@ test('a fee added after a lost response is booked on the settled orders', async 
   expect(await screen.findByLabelText('Channel fees: −$2.00')).toBeOnTheScreen();
 });
 
-test('balances without the refund fields show the total of the orders', async () => {
-  network.interceptRoute('GET /balances', async request => {
-    const {receivables, payables} = await (await directFetch(request)).json();
-    return Response.json({receivables, payables});
-  });
-  await renderReceivables();
-  await screen.findByText('Owed to you');
-
-  await pressControl('radio', 'Statement');
-
-  expect(await screen.findByLabelText('Owed to you now: $48.00, 2 online orders')).toBeOnTheScreen();
-});
-
 test('a total that fails to load offers Retry', async () => {
   network.interceptRoute('GET /balances', async () => createRefusal(500));
 

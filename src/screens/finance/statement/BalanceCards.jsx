@@ -26,8 +26,7 @@ export function BalanceCards({onOpen}) {
   if (data === undefined) {
     return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton height={92} />;
   }
-  // Balances that an earlier release stored on the device have no `owedRefunds` or `netReceivable`.
-  const {receivables, owedRefunds, netReceivable = receivables.total, payables} = data;
+  const {receivables, owedRefunds, netReceivable, payables} = data;
   const overdueCount = payables.count - payables.ageing.find(({bracket}) => bracket === 'current').count;
   return (
     <Columns>
@@ -35,7 +34,7 @@ export function BalanceCards({onOpen}) {
         label="Owed to you now"
         total={netReceivable}
         detail={
-          owedRefunds?.count > 0
+          owedRefunds.count > 0
             ? `${formatPlural(receivables.count, 'order')}, ${formatPlural(owedRefunds.count, 'refund')}`
             : formatPlural(receivables.count, 'online order')
         }
