@@ -7,6 +7,10 @@ const FIRST_ATTEMPT_TIMEOUT_MS = 2000;
 const ACKNOWLEDGEMENT_INTERVAL_MS = 500;
 const LOCK_NAME = 'queue';
 
+export function buildQueueKeyPrefix(companyId) {
+  return `queue:${companyId}:`;
+}
+
 const QueueItemModel = types.model('QueueItem', {
   id: types.identifier,
   kind: types.string,

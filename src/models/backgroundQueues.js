@@ -1,6 +1,6 @@
 import {reaction} from 'mobx';
 
-import {SyncQueueModel} from './SyncQueueModel';
+import {buildQueueKeyPrefix, SyncQueueModel} from './SyncQueueModel';
 import {createClockEvent} from '../services/api/attendance';
 import {createSale} from '../services/api/sales';
 
@@ -17,7 +17,7 @@ export function startBackgroundQueues({http, storage}, {companyIds, userId, conn
     const handlers = {sale: createHandler(createSale), clock: createHandler(createClockEvent)};
     return SyncQueueModel.create(
       {},
-      {storage, connection, userId, keyPrefix: `queue:${companyId}:`, handlers},
+      {storage, connection, userId, keyPrefix: buildQueueKeyPrefix(companyId), handlers},
     );
   });
   const stopReaction = reaction(

@@ -3,7 +3,7 @@ import {CheckoutModel} from './CheckoutModel';
 import {createClockHandler} from './clockQueueHandler';
 import {HeldCartsModel} from './HeldCartsModel';
 import {startLiveUpdates} from './liveUpdates';
-import {SyncQueueModel} from './SyncQueueModel';
+import {buildQueueKeyPrefix, SyncQueueModel} from './SyncQueueModel';
 import {openQueryCache, WORKSPACE_CACHE_PREFIX} from './workspaceCache';
 import {SALE_QUERY_ROOTS, STOCK_QUERY_ROOTS} from '../services/api/queryKeys';
 import {createSale, SALE_QUERY_KEYS} from '../services/api/sales';
@@ -50,7 +50,7 @@ export async function openWorkspace(services, {membership, userId, connection}) 
       storage,
       connection,
       userId,
-      keyPrefix: `queue:${company.id}:`,
+      keyPrefix: buildQueueKeyPrefix(company.id),
       handlers: {sale: saleHandler, clock: createClockHandler({http, queryClient, refetchScheduler})},
       getLastServerTime: () => catalogSync.getCatalog()?.serverTime ?? null,
     },

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 
 import {Notice} from '../../components';
 import {useAppStore} from '../../hooks/useAppStore';
+import {buildQueueKeyPrefix} from '../../models/SyncQueueModel';
 import {useAccount} from '../../services/api/account';
 import {ignoreStorageError} from '../../services/deviceStorage';
 import {OfflineNotice} from '../common/ConnectionBanner';
@@ -16,7 +17,9 @@ export function ErasedAccountView() {
   const {formerCompanyIds} = useAccount().data;
   useEffect(() => {
     async function signOutIfQueuesAreEmpty() {
-      const keys = await Promise.all(formerCompanyIds.map(id => services.storage.listKeys(`queue:${id}:`)));
+      const keys = await Promise.all(
+        formerCompanyIds.map(id => services.storage.listKeys(buildQueueKeyPrefix(id))),
+      );
       if (keys.flat().length === 0) {
         clearInterval(timer);
         await session.signOut();
